@@ -1,0 +1,7 @@
+export const codePointLength = (text) => [...text].length;
+
+/** For comparing only: NFKC rewrites some surname kanji, so text is always stored as typed. */
+export const comparisonKey = (text) => text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+
+/** Digits as a Japanese keyboard types them: full-width, spaced, with any dash or the long-vowel mark. */
+export const plainDigits = (text) => comparisonKey(text).replace(/[\p{Pd}ー−]/gu, '-');

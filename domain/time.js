@@ -1,0 +1,24 @@
+const formats = new Map();
+
+/** Building a format costs far more than using one. */
+export function dateFormat(locale, options) {
+  const key = locale + JSON.stringify(options);
+  if (!formats.has(key)) formats.set(key, new Intl.DateTimeFormat(locale, options));
+  return formats.get(key);
+}
+
+/** Gives a function that writes an instant as `YYYY-MM-DD HH:mm:ss` on the zone's clocks. */
+export function wallClock(timeZone) {
+  const format = dateFormat('sv-SE', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    second: '2-digit',
+  });
+  return (instant) => format.format(new Date(instant));
+}
+
+export const todayIn = (timeZone) => wallClock(timeZone)(Date.now()).slice(0, 10);

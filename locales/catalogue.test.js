@@ -1,0 +1,35 @@
+import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
+import { test } from 'node:test';
+import en from './en/index.js';
+import ja from './ja/index.js';
+
+const keysOf = (entries, prefix = '') =>
+  Object.entries(entries).flatMap(([key, value]) =>
+    typeof value === 'string' || Array.isArray(value) ? prefix + key : keysOf(value, `${prefix}${key}.`),
+  );
+
+test('both catalogues have the same keys', () => {
+  // Japanese has no singular form.
+  const [english, japanese] = [en, ja].map((catalogue) =>
+    keysOf(catalogue).filter((key) => !key.endsWith('_one')),
+  );
+  assert.deepEqual(
+    english.filter((key) => !japanese.includes(key)),
+    [],
+  );
+  assert.deepEqual(
+    japanese.filter((key) => !english.includes(key)),
+    [],
+  );
+});
+
+test('no two parts define the same key', async () => {
+  const files = readdirSync(new URL('ja', import.meta.url)).filter((file) => file !== 'index.js');
+  const parts = await Promise.all(files.map((file) => import(`./ja/${file}`)));
+  const keys = parts.flatMap((part) => keysOf(part.default));
+  assert.deepEqual(
+    keys.filter((key, index) => keys.indexOf(key) !== index),
+    [],
+  );
+});

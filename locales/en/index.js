@@ -1,0 +1,36 @@
+import { joinParts } from '../options.js';
+import accounts from './accounts.js';
+import auth from './auth.js';
+import chat from './chat.js';
+import common from './common.js';
+import communities from './communities.js';
+import composer from './composer.js';
+import delivery from './delivery.js';
+import exporting from './exports.js';
+import files from './files.js';
+import groups from './groups.js';
+import invites from './invites.js';
+import members from './members.js';
+import notices from './notices.js';
+import posts from './posts.js';
+import results from './results.js';
+import roster from './roster.js';
+
+export default joinParts([
+  accounts,
+  auth,
+  chat,
+  common,
+  communities,
+  composer,
+  delivery,
+  exporting,
+  files,
+  groups,
+  invites,
+  members,
+  notices,
+  posts,
+  results,
+  roster,
+]);

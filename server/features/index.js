@@ -1,0 +1,36 @@
+import accounts from './accounts/index.js';
+import auth from './auth/index.js';
+import chat from './chat/index.js';
+import communities from './communities/index.js';
+import delivery from './delivery/index.js';
+import files from './files/index.js';
+import host from './host/index.js';
+import invites from './invites/index.js';
+import members from './members/index.js';
+import notices from './notices/index.js';
+import posts from './posts/index.js';
+import results from './results/index.js';
+
+// Express tries routes in order, so the busiest features come first. Hooks run in this order too.
+const features = [
+  posts,
+  results,
+  delivery,
+  chat,
+  auth,
+  communities,
+  members,
+  invites,
+  notices,
+  files,
+  accounts,
+  host,
+];
+
+const gather = (part) => features.flatMap((feature) => feature[part] ?? []);
+
+export const routes = gather('routes');
+export const socketEvents = gather('socketEvents');
+export const periodicTasks = gather('periodicTasks');
+export const hooks = gather('hooks');
+export const jobHandlers = Object.assign({}, ...gather('jobHandlers'));

@@ -1,0 +1,10 @@
+/** SQL for an array of one column of a membership's live groups, in the community's order. */
+export const liveGroups = (membership, column) => `ARRAY(
+  SELECT g.${column} FROM membership_groups mg JOIN groups g ON g.id = mg.group_id
+  WHERE mg.membership_id = ${membership}.id AND g.archived_at IS NULL ORDER BY g.position)`;
+
+export const MEMBERSHIP_COLUMNS = `m.id, m.community_id, m.user_id, m.role, m.status, m.display_name,
+  m.profile_complete, m.joined_at, ${liveGroups('m', 'id')} AS group_ids`;
+
+export const readMembership = (db, membershipId) =>
+  db.one(`SELECT ${MEMBERSHIP_COLUMNS} FROM memberships m WHERE m.id = $1`, [membershipId]);

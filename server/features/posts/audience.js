@@ -1,0 +1,25 @@
+import { rooms } from '../../platform/realtime/rooms.js';
+
+// Who may see a post. The arguments name rows of `posts` and `memberships` in the caller's SQL.
+
+export const isOut = (post) => `(${post}.published_at IS NOT NULL AND ${post}.retracted_at IS NULL)`;
+
+const isActiveIn = (post, member) =>
+  `${member}.community_id = ${post}.community_id AND ${member}.status = 'active'`;
+
+/** The post is addressed to this member, who is therefore notified, may answer and is counted. */
+export const isTargeted = (
+  post,
+  member,
+) => `(${isActiveIn(post, member)} AND (${post}.audience_all OR EXISTS (
+  SELECT 1 FROM post_groups aimed JOIN membership_groups joined USING (group_id)
+  WHERE aimed.post_id = ${post}.id AND joined.membership_id = ${member}.id)))`;
+
+/** Administrators also see posts addressed to others, and scheduled ones. */
+export const canSee = (post, member) => `(CASE WHEN ${member}.role = 'admin'
+  THEN ${isActiveIn(post, member)} AND ${post}.retracted_at IS NULL
+  ELSE ${isOut(post)} AND ${isTargeted(post, member)} END)`;
+
+/** The socket rooms that hold a published post's audience. */
+export const audienceRooms = ({ communityId, audienceAll, audienceGroupIds }) =>
+  audienceAll ? [rooms.community(communityId)] : audienceGroupIds.map(rooms.group);

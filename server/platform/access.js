@@ -1,0 +1,46 @@
+import { id } from '../../domain/fields.js';
+import { LIMITS } from '../../domain/limits.js';
+import { prepared } from './database/queries.js';
+import { Refusal } from './refusal.js';
+import { digest, mintToken } from './secrets.js';
+
+export const sessionIsLive = (session) =>
+  `${session}.last_used_at > now() - interval '${LIMITS.sessionIdleDays} days'`;
+
+/** Joins as `m` and `c`: the memberships that give access, with their communities. */
+export const ACTIVE_MEMBERSHIPS = `(memberships m JOIN communities c
+  ON c.id = m.community_id AND m.status = 'active' AND c.deleted_at IS NULL)`;
+
+const FIND_CALLER = prepared(`
+  SELECT s.id AS session_id, s.user_id, s.last_used_at < now() - interval '10 minutes' AS needs_renewal,
+    m.id AS membership_id, m.community_id, m.role, c.time_zone
+  FROM sessions s
+  LEFT JOIN ${ACTIVE_MEMBERSHIPS} ON m.user_id = s.user_id AND m.community_id = $2
+  WHERE s.token_hash = $1 AND ${sessionIsLive('s')}`);
+
+/** Gives the new session's token; only its hash is stored. */
+export async function openSession(db, userId) {
+  const token = mintToken();
+  await db.run('INSERT INTO sessions (user_id, token_hash) VALUES ($1, $2)', [userId, digest(token)]);
+  return token;
+}
+
+/** The one check of session, membership and role. `access` is `user`, `member` or `admin`. */
+export async function authorize(db, { token, access, communityId }) {
+  const caller =
+    typeof token === 'string' &&
+    (await db.one(FIND_CALLER, [digest(token), communityId && id.safeParse(communityId).data]));
+  if (!caller) throw new Refusal(401, 'not_signed_in');
+  if (caller.needsRenewal)
+    await db.run('UPDATE sessions SET last_used_at = now() WHERE id = $1', [caller.sessionId]);
+
+  const session = { id: caller.sessionId, userId: caller.userId };
+  if (access === 'user') return { session };
+  if (!caller.membershipId) throw new Refusal(403, 'not_member');
+  const isAdmin = caller.role === 'admin';
+  if (access === 'admin' && !isAdmin) throw new Refusal(403, 'admin_only');
+  return {
+    session,
+    member: { id: caller.membershipId, communityId: caller.communityId, isAdmin, timeZone: caller.timeZone },
+  };
+}

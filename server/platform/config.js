@@ -1,0 +1,66 @@
+import path from 'node:path';
+import { z } from 'zod';
+import { HostError } from './hostError.js';
+
+const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// address' });
+const wholeNumber = z.coerce
+  .number('must be a number')
+  .int('must be a whole number')
+  .min(0, 'must not be negative');
+const commaList = z.string().transform((list) =>
+  list
+    .split(',')
+    .map((entry) => entry.trim())
+    .filter(Boolean),
+);
+
+const settings = z.object({
+  HOST: z.string().default('127.0.0.1'),
+  PORT: wholeNumber.max(65535, 'must be at most 65535').default(3000),
+  PUBLIC_URL: webAddress.optional(),
+  DATA_DIR: z.string().default('./data'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address')
+    .optional(),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// address' }).optional(),
+  MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
+  SMS_WEBHOOK_URL: webAddress.optional(),
+  SMS_COUNTRIES: commaList
+    .pipe(z.array(z.string().toUpperCase().length(2, 'must list two-letter country codes')))
+    .default(['JP']),
+  SMS_CODES_PER_DAY: wholeNumber.default(2000),
+  SMS_PER_COMMUNITY_PER_DAY: wholeNumber.default(1000),
+  SMS_URGENT_RESERVE: wholeNumber.default(2000),
+  REGISTRATION_ALLOWLIST: commaList.optional(),
+  TRUST_PROXY: wholeNumber.default(0),
+  RATE_LIMIT_SCALE: z.coerce.number('must be a number').positive('must be above zero').default(1),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  SENTRY_DSN: webAddress.optional(),
+});
+
+const isOnAnotherMachine = (url) =>
+  Boolean(url) && !/^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
+
+function conflicts({ PUBLIC_URL, SMTP_URL, SMS_WEBHOOK_URL, MAIL_FROM }) {
+  return [
+    !PUBLIC_URL &&
+      [SMTP_URL, SMS_WEBHOOK_URL].some(isOnAnotherMachine) &&
+      'PUBLIC_URL is required once mail or SMS goes to another machine, so that links in messages work',
+    PUBLIC_URL && new URL(PUBLIC_URL).pathname !== '/' && 'PUBLIC_URL must have no path',
+    !MAIL_FROM && isOnAnotherMachine(SMTP_URL) && 'MAIL_FROM is required with SMTP_URL',
+  ].filter(Boolean);
+}
+
+/** Reads settings from an environment. An empty value counts as unset. */
+export function readConfig(env) {
+  const given = Object.keys(settings.shape).map((name) => [name, env[name]?.trim() || undefined]);
+  const { data, error } = settings.safeParse(Object.fromEntries(given));
+  const problems = error?.issues.map((issue) => `${issue.path[0]} ${issue.message}`) ?? conflicts(data);
+  if (problems.length > 0) throw new HostError(`Bad settings:\n  ${problems.join('\n  ')}`);
+  return {
+    ...data,
+    DATA_DIR: path.resolve(data.DATA_DIR),
+    PUBLIC_URL: new URL(data.PUBLIC_URL ?? `http://localhost:${data.PORT}`).origin,
+  };
+}

@@ -1,0 +1,59 @@
+import pg from 'pg';
+import { queriesOn } from './queries.js';
+
+const { DATE, INT8, NUMERIC } = pg.types.builtins;
+pg.types.setTypeParser(DATE, String);
+pg.types.setTypeParser(INT8, Number);
+pg.types.setTypeParser(NUMERIC, Number);
+
+async function openEngine({ DATABASE_URL, DATA_DIR }) {
+  if (DATABASE_URL)
+    return { poolOptions: { connectionString: DATABASE_URL, max: 10, options: '-c jit=off' } };
+  const { openEmbeddedEngine } = await import('./embedded.js');
+  return openEmbeddedEngine(DATA_DIR);
+}
+
+export async function openDatabase(config, log) {
+  const engine = await openEngine(config);
+  const pool = new pg.Pool({ connectionTimeoutMillis: 30_000, ...engine.poolOptions });
+  // A dropped connection fails its own queries; unheard, its error event would end the process.
+  pool.on('connect', (client) => client.on('error', () => {}));
+  pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
+
+  /** Inside `work`, use only `tx`: the embedded engine's one connection is taken until it returns. */
+  async function transaction(work, mode = '') {
+    const client = await pool.connect();
+    const followUps = [];
+    let result;
+    try {
+      await client.query(`BEGIN ${mode}`);
+      result = await work({ ...queriesOn(client), afterCommit: (followUp) => followUps.push(followUp) });
+      const { command } = await client.query('COMMIT');
+      if (command !== 'COMMIT') throw new Error('The transaction went on after a failed query.');
+      client.release();
+    } catch (error) {
+      await client.query('ROLLBACK').then(() => client.release(), client.release);
+      throw error;
+    }
+    for (const followUp of followUps) {
+      try {
+        await followUp();
+      } catch (err) {
+        log.error({ err }, 'step after commit failed');
+      }
+    }
+    return result;
+  }
+
+  return {
+    ...queriesOn(pool),
+    engine,
+    transaction,
+    /** Several reads that see the same moment. */
+    snapshot: (work) => transaction(work, 'ISOLATION LEVEL REPEATABLE READ READ ONLY'),
+    async close() {
+      await pool.end();
+      await engine.close?.();
+    },
+  };
+}

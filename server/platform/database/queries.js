@@ -1,0 +1,42 @@
+import { digest } from '../secrets.js';
+
+const camelNames = new Map();
+
+function camelCase(column) {
+  if (!camelNames.has(column))
+    camelNames.set(
+      column,
+      column.replace(/_(.)/g, (_, letter) => letter.toUpperCase()),
+    );
+  return camelNames.get(column);
+}
+
+function toObjects({ fields, rows }) {
+  const names = fields.map((field) => camelCase(field.name));
+  // Copying a blank row keeps wide rows in V8's fast layout.
+  const blank = Object.fromEntries(names.map((name) => [name, null]));
+  return rows.map((values) => {
+    const row = { ...blank };
+    for (let column = 0; column < names.length; column++) row[names[column]] = values[column];
+    return row;
+  });
+}
+
+/** Marks SQL on a hot path, so that each connection plans it once. */
+export const prepared = (text) => ({ name: digest(text), text });
+
+/** The query methods of the pool and of a transaction. Rows come back with camelCase keys. */
+export function queriesOn(connection) {
+  const query = (sql, values) =>
+    connection.query({ ...(typeof sql === 'string' ? { text: sql } : sql), values, rowMode: 'array' });
+  const rows = async (sql, values) => toObjects(await query(sql, values));
+  return {
+    connection,
+    rows,
+    one: async (sql, values) => (await rows(sql, values))[0],
+    column: async (sql, values) => (await query(sql, values)).rows.map(([first]) => first),
+    value: async (sql, values) => (await query(sql, values)).rows[0]?.[0],
+    /** Gives the number of rows changed. */
+    run: async (sql, values) => (await query(sql, values)).rowCount,
+  };
+}

@@ -1,0 +1,69 @@
+import express from 'express';
+import { id } from '../../../domain/fields.js';
+import { LIMITS } from '../../../domain/limits.js';
+import { LANGUAGES } from '../../../locales/options.js';
+import { authorize } from '../access.js';
+import { found } from '../refusal.js';
+import { translator } from '../translate.js';
+import { validate } from '../validate.js';
+
+const readJson = express.json({ limit: LIMITS.jsonBytes });
+
+export const languageOf = (req) => req.acceptsLanguages(...LANGUAGES) || LANGUAGES[0];
+
+export const fullPath = ({ access, path }) =>
+  access === 'member' || access === 'admin' ? `/api/communities/:communityId${path}` : `/api${path}`;
+
+/** A parameter named `…Id` that is not an id can match nothing. */
+const checkedParams = (params) =>
+  Object.fromEntries(
+    Object.entries(params).map(([name, value]) => [
+      name,
+      name.endsWith('Id') ? found(id.safeParse(value).data) : value,
+    ]),
+  );
+
+/**
+ * Mounts `{method, path, access, summary, query, body, readBody, status, handle}`.
+ * `access` is `public`, `user`, `member` or `admin`; the last two put the path under the community.
+ * `readBody` is middleware for bodies other than JSON. What `handle` returns is sent as JSON, nothing
+ * as 204, unless it has answered through `res` itself.
+ */
+export function mountRoute(app, route, services) {
+  async function checkAccess(req, res, next) {
+    if (route.access !== 'public') {
+      const token = req.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
+      req.caller = await authorize(services.db, {
+        token,
+        access: route.access,
+        communityId: req.params.communityId,
+      });
+    }
+    next();
+  }
+
+  async function answer(req, res) {
+    const language = languageOf(req);
+    const t = translator(language);
+    const params = checkedParams(req.params);
+    const query = route.query && validate(route.query, req.query, t);
+    const body = route.body && validate(route.body, req.body ?? {}, t);
+    const result = await route.handle({
+      ...services,
+      ...req.caller,
+      params,
+      query,
+      body,
+      language,
+      t,
+      req,
+      res,
+    });
+    if (res.headersSent) return;
+    if (result === undefined) res.status(204).end();
+    else res.status(route.status ?? 200).json(result);
+  }
+
+  const steps = [checkAccess, route.body && readJson, route.readBody?.(services), answer];
+  app[route.method](fullPath(route), steps.filter(Boolean));
+}

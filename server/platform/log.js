@@ -1,0 +1,16 @@
+import pino from 'pino';
+
+// Errors from the database and mail servers quote addresses and users' text, so messages are left out.
+const withoutMessage = (error) => ({
+  type: error.constructor.name,
+  code: error.code,
+  constraint: error.constraint,
+  frames: error.stack?.replace(error.message, '').match(/(?<=^ +at ).+/gm),
+});
+
+export const createLog = (level) =>
+  pino({
+    level,
+    base: null,
+    serializers: { err: level === 'debug' ? pino.stdSerializers.err : withoutMessage },
+  });

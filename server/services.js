@@ -1,0 +1,27 @@
+import { hooks } from './features/index.js';
+import { openDatabase } from './platform/database/index.js';
+import { migrate } from './platform/database/migrate.js';
+import { openJobs } from './platform/jobs.js';
+import { createLog } from './platform/log.js';
+import { createMessenger } from './platform/messenger.js';
+import { createPushService } from './platform/push.js';
+import { createRateLimits } from './platform/rateLimits.js';
+import { createRealtime } from './platform/realtime/index.js';
+import { createStorage } from './platform/storage/index.js';
+
+/** Opens everything that features use. Handlers, jobs, hooks and periodic tasks all receive these. */
+export async function openServices(config) {
+  const log = createLog(config.LOG_LEVEL);
+  const db = await openDatabase(config, log);
+  await migrate(db);
+  const services = { config, log, db, rateLimits: createRateLimits(config), jobs: await openJobs(db, log) };
+  services.realtime = await createRealtime(services);
+  services.messenger = createMessenger(services);
+  services.push = createPushService(services);
+  services.storage = await createStorage(services);
+  /** Lets other features act on a change, inside its transaction. */
+  services.announce = async (tx, name, details) => {
+    for (const hook of hooks) await hook[name]?.(services, tx, details);
+  };
+  return services;
+}

@@ -1,0 +1,64 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+import { eventually } from './wait.js';
+
+/**
+ * A local mail server and SMS gateway that keep what they are sent. Set `intercept` to an async function
+ * of the message: it may hang, or return the SMTP or HTTP status to refuse with.
+ */
+export async function startGateways() {
+  const messages = [];
+  const taken = new Set();
+
+  async function receive(message) {
+    const refusal = await gateways.intercept?.(message);
+    if (!refusal) messages.push(message);
+    return refusal;
+  }
+
+  const smtp = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    lenientAddressParsing: true,
+    closeTimeout: 1,
+    async onData(stream, { envelope }, done) {
+      const { subject, text, headers } = await simpleParser(stream);
+      const to = envelope.rcptTo.map(({ address }) => address).join();
+      const responseCode = await receive({ to, subject, text, headers });
+      done(responseCode && Object.assign(new Error('Refused'), { responseCode }));
+    },
+  });
+  // Tests kill senders in mid-message.
+  smtp.on('error', () => {});
+  const webhook = createServer(async (req, res) =>
+    res.writeHead((await receive(await json(req))) || 204).end(),
+  );
+  await Promise.all([smtp, webhook].map((server) => once(server.listen(0, '127.0.0.1'), 'listening')));
+
+  const gateways = {
+    env: {
+      SMTP_URL: `smtp://127.0.0.1:${smtp.server.address().port}`,
+      MAIL_FROM: 'renraku@example.jp',
+      SMS_WEBHOOK_URL: `http://127.0.0.1:${webhook.address().port}`,
+    },
+    messages,
+    intercept: null,
+    /** Waits for the oldest message to this address that no earlier call has taken. */
+    async next(to, timeoutMs) {
+      const message = await eventually(
+        () => messages.find((each) => each.to === to && !taken.has(each)),
+        timeoutMs,
+      );
+      taken.add(message);
+      return message;
+    },
+    async close() {
+      webhook.close().closeAllConnections();
+      await new Promise((resolve) => smtp.close(resolve));
+    },
+  };
+  return gateways;
+}
