@@ -1,0 +1,49 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { LoadingPage } from '../../components/shell/LoadingPage';
+import { Screen } from '../../components/ui/Screen';
+import { ErrorState } from '../../components/ui/states';
+import { CommunityContext } from '../../context/CommunityContext';
+import { useCommunityQuery, useProfileQuery } from '../../store/api';
+import { whenMembershipLost } from '../../store/communityMemory';
+import { listenToCommunity } from '../../store/socket';
+import { showError } from '../../utils/toast';
+import { ProfileSetup } from '../screens/members/ProfileSetup';
+import { CommunityNavigator } from './CommunityNavigator';
+
+/** Lets a member with a finished profile into a community's screens. */
+export function CommunityGate({ route, navigation }) {
+  const { communityId } = route.params;
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  const queries = [useCommunityQuery({ communityId }), useProfileQuery({ communityId })];
+  const [community, profile] = queries.map((query) => query.currentData);
+
+  useEffect(() => listenToCommunity(communityId), [communityId]);
+  useEffect(
+    () =>
+      dispatch(
+        whenMembershipLost(communityId, () => {
+          showError({ status: 403, message: t('errors.not_member') });
+          navigation.popTo('Communities');
+        }),
+      ),
+    [communityId, dispatch, navigation, t],
+  );
+
+  if (!community || !profile) {
+    const error = queries.find((query) => query.isError)?.error;
+    if (!error) return <LoadingPage />;
+    return (
+      <Screen title={t('tabs.Home')}>
+        <ErrorState error={error} onRetry={() => queries.forEach((query) => query.refetch())} />
+      </Screen>
+    );
+  }
+  return (
+    <CommunityContext value={{ communityId, community, profile, isAdmin: profile.role === 'admin' }}>
+      {profile.profileComplete ? <CommunityNavigator key={communityId} /> : <ProfileSetup />}
+    </CommunityContext>
+  );
+}

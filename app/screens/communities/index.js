@@ -1,0 +1,3 @@
+import { NotFound } from '../NotFound';
+
+export default [{ name: 'Communities', path: '', component: NotFound, personal: true }];

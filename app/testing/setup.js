@@ -1,0 +1,33 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@notifee/react-native', () => require('@notifee/react-native/jest-mock'));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock(
+  '@shopify/react-native-skia',
+  () => new Proxy({ __esModule: true }, { get: (known, name) => known[name] ?? `Skia${String(name)}` }),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'ja' }] }));
+jest.mock('expo-constants', () => ({ expoConfig: require('../../app.config') }));
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    getItem: (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => keychain.set(key, value),
+    deleteItemAsync: async (key) => keychain.delete(key),
+  };
+});
+jest.mock('expo-linking', () => require('./standIns').linking);
+jest.mock('socket.io-client', () => ({ io: () => require('./standIns').socket }));
+
+configure({ asyncUtilTimeout: 30_000 });
+beforeEach(() => AsyncStorage.clear());

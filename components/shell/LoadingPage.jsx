@@ -1,0 +1,11 @@
+import { View } from 'react-native';
+import { COLUMN, Page } from '../ui/Page';
+import { LoadingState } from '../ui/states';
+
+export const LoadingPage = () => (
+  <Page>
+    <View className={`${COLUMN} pt-24`}>
+      <LoadingState />
+    </View>
+  </Page>
+);

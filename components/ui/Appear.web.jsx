@@ -1,0 +1,1 @@
+export { View as Appear } from 'react-native';

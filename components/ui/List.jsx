@@ -1,0 +1,66 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { itemsOf } from '../../store/api';
+import { Button } from './Button';
+import { COLUMN } from './Page';
+import { END_SPACE } from './Screen';
+import { QueryState, usableData } from './states';
+import { useAction } from './useAction';
+import { useBottomClearance } from './useBottomClearance';
+
+const idOf = (item) => String(item.id);
+
+const inColumn = (content) =>
+  content ? (
+    <View>
+      <View className={`${COLUMN} gap-3 pb-3`}>{content}</View>
+    </View>
+  ) : null;
+
+/** A long list that draws only the rows in view. `renderItem` takes the item and its index. */
+export function List({ items, renderItem, header, footer, ...props }) {
+  const clearance = useBottomClearance();
+  return (
+    <LegendList
+      data={items}
+      keyExtractor={idOf}
+      renderItem={({ item, index }) => inColumn(renderItem(item, index))}
+      extraData={renderItem}
+      estimatedItemSize={80}
+      recycleItems={false}
+      ListHeaderComponent={inColumn(header)}
+      ListFooterComponent={inColumn(footer)}
+      keyboardShouldPersistTaps="handled"
+      style={{ flex: 1 }}
+      contentContainerStyle={{ paddingBottom: clearance + END_SPACE }}
+      {...props}
+    />
+  );
+}
+
+/** A `List` over an infinite query, with pull to refresh and its loading, `empty` and error states. */
+export function PagedList({ query, empty, ...props }) {
+  const { t } = useTranslation();
+  const [refresh, refreshing] = useAction(() => query.refetch());
+  const items = itemsOf(usableData(query));
+  const more = query.hasNextPage && (
+    <Button
+      small
+      variant="plain"
+      label={t('common.showMore')}
+      busy={query.isFetchingNextPage}
+      onPress={query.fetchNextPage}
+    />
+  );
+  return (
+    <List
+      items={items}
+      footer={items.length === 0 ? <QueryState query={query}>{() => empty}</QueryState> : more}
+      onEndReached={() => query.hasNextPage && query.fetchNextPage()}
+      onRefresh={refresh}
+      refreshing={refreshing}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { Pressable, View } from 'react-native';
+import { Icon, IconTile } from './Icon';
+import { Text } from './Text';
+import { useAction } from './useAction';
+
+/** A row that leads somewhere. `children` sit before the chevron. */
+export function MenuRow({ icon, tone, label, detail, onPress, disabled, children, ...props }) {
+  const [run, running] = useAction(onPress);
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={() => run()}
+      className={`min-h-[64px] flex-row items-center gap-3 rounded-2xl border-2 border-line bg-card px-4 py-2 active:opacity-70 ${disabled || running ? 'opacity-50' : ''}`}
+      {...props}
+    >
+      {icon && <IconTile name={icon} tone={tone} />}
+      <View className="flex-1">
+        <Text variant="strong">{label}</Text>
+        {detail ? <Text variant="caption">{detail}</Text> : null}
+      </View>
+      {children}
+      <Icon name="chevron-forward" size={18} colour="quiet" />
+    </Pressable>
+  );
+}

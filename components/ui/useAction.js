@@ -1,0 +1,22 @@
+import { useRef, useState } from 'react';
+import { showError } from '../../utils/toast';
+
+/** Wraps an async action: it runs once at a time, reports that it is busy, and shows its failure in a toast. */
+export function useAction(action) {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+
+  function run(...args) {
+    if (running.current) return;
+    const outcome = action(...args);
+    if (!outcome?.then) return;
+    running.current = true;
+    setBusy(true);
+    outcome.then(undefined, showError).then(() => {
+      running.current = false;
+      setBusy(false);
+    });
+  }
+
+  return [run, busy];
+}

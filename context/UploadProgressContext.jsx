@@ -1,0 +1,1 @@
+export const UploadProgressProvider = ({ children }) => children;

@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import { after, afterEach } from 'node:test';
+import { fileURLToPath } from 'node:url';
+import axe from 'axe-core';
+import { startTestServer } from '../../server/testing/index.js';
+import { launchBrowser } from './browser.js';
+
+export { eventually } from '../../server/testing/index.js';
+
+const SCREENSHOTS = fileURLToPath(new URL('../screenshots', import.meta.url));
+// Chromium logs every refused or offline request; those are the server's answers, not faults in the app.
+const NETWORK_NOISE = /Failed to load resource|WebSocket connection to/;
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
+export const field = (scope, label) =>
+  scope.getByLabel(label, { exact: typeof label === 'string' }).filter({ visible: true });
+/** Screens lower in the stack stay in the page, hidden. */
+export const text = (scope, words) => scope.getByText(words).filter({ visible: true }).first();
+
+async function accessFindings(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() =>
+    window.axe.run({ iframes: false, resultTypes: ['violations'] }),
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`);
+}
+
+async function photograph(page, name) {
+  const original = page.viewportSize();
+  for (const [width, colorScheme] of [
+    [390, 'light'],
+    [390, 'dark'],
+    [1280, 'dark'],
+    [1280, 'light'],
+  ]) {
+    await page.setViewportSize({ width, height: original.height });
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(250);
+    await page.screenshot({ path: `${SCREENSHOTS}/${name}-${width}-${colorScheme}.png` });
+  }
+  await page.setViewportSize(original);
+  await page.emulateMedia({ colorScheme: page.colorScheme });
+}
+
+/** Fails on a serious accessibility finding. With SCREENSHOTS=1 it also saves the screen in both widths and themes. */
+export async function checkScreen(page, name) {
+  if (process.env.SCREENSHOTS) await photograph(page, name);
+  assert.deepEqual(await accessFindings(page), [], `accessibility of ${name}`);
+}
+
+/** Call at a test file's top: the test server, with `open`. Any console error fails the test that caused it. */
+export async function startApp(settings) {
+  const [server, browser] = await Promise.all([startTestServer(settings), launchBrowser()]);
+  const consoleErrors = [];
+  afterEach(async () => {
+    await Promise.all(browser.contexts().map((context) => context.close()));
+    assert.deepEqual(consoleErrors.splice(0), []);
+  });
+  after(async () => {
+    await browser.close();
+    await server.close();
+  });
+
+  /** A fresh browser, signed in as `person` unless null. A path that starts with `C` is in their community. */
+  async function open(
+    person,
+    path = '/',
+    { width = 390, locale = 'ja-JP', colorScheme = 'light', ...options } = {},
+  ) {
+    const localStorage = person ? [{ name: 'ccn.token', value: person.token }] : [];
+    const context = await browser.newContext({
+      viewport: { width, height: 844 },
+      locale,
+      colorScheme,
+      storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+      ...options,
+    });
+    context.setDefaultTimeout(20_000);
+    context.on('weberror', (failure) => consoleErrors.push(failure.error().stack));
+    context.on('console', (message) => {
+      if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
+        consoleErrors.push(message.text());
+    });
+    const page = Object.assign(await context.newPage(), { colorScheme });
+    await page.goto(new URL(path.replace(/^C/, `/c/${person?.communityId}`), server.url).href);
+    return page;
+  }
+
+  return { ...server, open, consoleErrors };
+}

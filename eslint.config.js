@@ -1,0 +1,46 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+const NODE_CODE = ['{server,scripts,e2e,bench}/**', '*.config.js'];
+
+/** `folder` may not import from any of `others`. */
+const barred = (folder, ...others) => ({ target: `./${folder}`, from: others.map((other) => `./${other}`) });
+
+module.exports = defineConfig([
+  { ignores: ['dist*/', 'data/', 'android/', 'ios/', '.expo/'] },
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    rules: {
+      eqeqeq: 'error',
+      'prefer-const': 'error',
+      'no-unused-vars': ['error', { args: 'after-used', argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      'import/no-named-as-default-member': 'off',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            barred('app', 'server'),
+            barred('components', 'server', 'app'),
+            barred('context', 'server', 'app'),
+            barred('store', 'server', 'app', 'components', 'context'),
+            barred('utils', 'server', 'app', 'components', 'context', 'store'),
+            barred('domain', 'server', 'app', 'components', 'context', 'store', 'utils'),
+            barred('server', 'app', 'components', 'context', 'store', 'utils'),
+            barred('server/platform', 'server/features'),
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: NODE_CODE,
+    languageOptions: { globals: globals.node },
+    rules: { 'expo/no-env-var-destructuring': 'off', 'expo/no-dynamic-env-var': 'off' },
+  },
+  {
+    files: ['**/*.phone.test.jsx', 'app/testing/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+]);

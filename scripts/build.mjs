@@ -1,0 +1,5 @@
+import { ensurePackages } from './lib/packages.mjs';
+import { ensureWebBuild } from './lib/webBuild.mjs';
+
+ensurePackages();
+await ensureWebBuild();

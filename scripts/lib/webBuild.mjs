@@ -1,0 +1,42 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { filesIn, fingerprint, holds, inRoot } from './files.mjs';
+import { runExpo, step } from './run.mjs';
+
+const SOURCES = [
+  ...[
+    'app',
+    'assets',
+    'components',
+    'context',
+    'domain',
+    'locales',
+    'public',
+    'scripts/lib',
+    'store',
+    'utils',
+  ],
+  ...['index.js', 'package-lock.json', 'tailwind.palette.js'],
+  ...['app', 'babel', 'metro', 'tailwind'].map((tool) => `${tool}.config.js`),
+];
+const STAMP = 'dist/.sources';
+
+async function precompress(file) {
+  const bytes = await readFile(inRoot(file));
+  await writeFile(inRoot(`${file}.br`), await promisify(brotliCompress)(bytes));
+  await writeFile(inRoot(`${file}.gz`), await promisify(gzip)(bytes));
+}
+
+export async function ensureWebBuild() {
+  const sources = fingerprint(filesIn(...SOURCES).filter((file) => !file.includes('.test.')));
+  if (holds(STAMP, sources)) return;
+  step('Building the web app (a minute or two, the first time)');
+  runExpo(['export', '--platform', 'web']);
+  await Promise.all(
+    filesIn('dist')
+      .filter((file) => /\.(js|css|html|ttf)$/.test(file))
+      .map(precompress),
+  );
+  await writeFile(inRoot(STAMP), sources);
+}

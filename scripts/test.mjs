@@ -1,0 +1,45 @@
+import { availableParallelism } from 'node:os';
+import { ensureChromium } from './lib/chromium.mjs';
+import { filesIn } from './lib/files.mjs';
+import { ensurePackages } from './lib/packages.mjs';
+import { startPostgres } from './lib/postgres.mjs';
+import { run, runExpo, runNode, step } from './lib/run.mjs';
+import { ensureWebBuild } from './lib/webBuild.mjs';
+
+const nodeTests = (...folders) =>
+  runNode([
+    '--test',
+    '--test-reporter=spec',
+    `--test-concurrency=${Math.max(2, availableParallelism() - 1)}`,
+    ...filesIn(...folders).filter((file) => file.endsWith('.test.js')),
+  ]);
+
+const SUITES = {
+  lint: () => run('npm', ['run', '--silent', 'lint']),
+  api: () => nodeTests('domain', 'locales', 'server'),
+  phone: () => runNode(['node_modules/jest/bin/jest.js']),
+  async browser() {
+    ensureChromium();
+    await ensureWebBuild();
+    nodeTests('e2e');
+  },
+  async postgres() {
+    const { freePort } = await import('../server/testing/site.js');
+    const postgres = startPostgres(await freePort());
+    process.once('exit', postgres.remove);
+    process.env.TEST_DATABASE_URL = postgres.url;
+    nodeTests('server');
+    delete process.env.TEST_DATABASE_URL;
+  },
+  bundles: () =>
+    runExpo(['export', '-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', 'dist-phone']),
+};
+const USUAL_SUITES = ['lint', 'api', 'phone', 'browser'];
+
+ensurePackages();
+const asked = process.argv.slice(2);
+for (const name of asked.length > 0 ? asked : USUAL_SUITES) {
+  if (!SUITES[name]) throw new Error(`No suite "${name}". Choose from: ${Object.keys(SUITES).join(', ')}`);
+  step(`Tests: ${name}`);
+  await SUITES[name]();
+}

@@ -1,0 +1,54 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import { request } from './request';
+
+/**
+ * Features add their endpoints with `addEndpoints`. A community's queries take an object with `communityId`,
+ * by which its cache is purged. Queries that socket events keep fresh provide `Live`, and are fetched
+ * again whenever the socket may have missed something.
+ */
+export const api = createApi({
+  baseQuery: request,
+  refetchOnMountOrArgChange: true,
+  refetchOnReconnect: true,
+  tagTypes: [
+    'Live',
+    'Me',
+    'Communities',
+    'Community',
+    'Profile',
+    'Groups',
+    'Members',
+    'Invites',
+    'Posts',
+    'Post',
+    'Results',
+    'Storage',
+  ],
+  endpoints: (build) => ({
+    host: build.query({ query: () => ({ url: '/host' }) }),
+    community: build.query({
+      query: ({ communityId }) => ({ communityId }),
+      providesTags: ['Community', 'Storage', 'Live'],
+    }),
+    profile: build.query({
+      query: ({ communityId }) => ({ communityId, url: '/profile' }),
+      providesTags: ['Profile', 'Live'],
+    }),
+  }),
+});
+
+export const { useHostQuery, useCommunityQuery, useProfileQuery } = api;
+
+export const addEndpoints = (endpoints, addTagTypes = []) =>
+  api.enhanceEndpoints({ addTagTypes }).injectEndpoints({ endpoints });
+
+/** Options for `build.infiniteQuery` over a list route. `toRequest` turns the hook's argument into a request. */
+export const paged = (toRequest) => ({
+  infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
+  query({ queryArg, pageParam }) {
+    const options = toRequest(queryArg);
+    return { ...options, params: { ...options.params, cursor: pageParam || undefined } };
+  },
+});
+
+export const itemsOf = (data) => data?.pages.flatMap((page) => page.items) ?? [];

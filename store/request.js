@@ -1,0 +1,47 @@
+import axios from 'axios';
+import { i18n } from '../utils/i18n';
+import { SERVER_URL } from '../utils/serverUrl';
+import { membershipLost } from './communityMemory';
+import { endSession, selectToken } from './session';
+
+const TIMEOUT_MS = 30_000;
+
+export const apiUrl = (communityId, url = '') =>
+  `${SERVER_URL}/api${communityId ? `/communities/${encodeURIComponent(communityId)}` : ''}${url}`;
+
+export const requestHeaders = (token) => ({
+  'Accept-Language': i18n.language,
+  ...(token && { Authorization: `Bearer ${token}` }),
+});
+
+function refusalIn(response) {
+  if (!response?.headers['content-type']?.startsWith('application/json')) return undefined;
+  const { data, config } = response;
+  return (config.responseType === 'arraybuffer' ? JSON.parse(new TextDecoder().decode(data)) : data).error;
+}
+
+/**
+ * The one door to the server. Takes axios options, with `url` under the community when `communityId` is given.
+ * Gives `{data}` or `{error: {status, code, message, fields}}`.
+ */
+export async function request({ communityId, url, ...options }, { dispatch, getState, signal }) {
+  const token = selectToken(getState());
+  try {
+    const { data, headers } = await axios({
+      timeout: TIMEOUT_MS,
+      signal,
+      ...options,
+      url: apiUrl(communityId, url),
+      headers: { ...requestHeaders(token), ...options.headers },
+    });
+    return { data, meta: { headers: { ...headers } } };
+  } catch ({ response }) {
+    const refusal = refusalIn(response) ?? { code: 'unreachable', message: i18n.t('errors.unreachable') };
+    // A late reply to an earlier session says nothing about this one.
+    if (token && token === selectToken(getState())) {
+      if (response?.status === 401) dispatch(endSession({ expired: true }));
+      if (refusal.code === 'not_member') dispatch(membershipLost(communityId));
+    }
+    return { error: { status: response?.status ?? 0, ...refusal } };
+  }
+}

@@ -1,0 +1,60 @@
+class Markup {
+  constructor(source) {
+    this.source = source;
+  }
+}
+
+function render(value) {
+  if (value instanceof Markup) return value.source;
+  if (Array.isArray(value)) return value.map(render).join('');
+  return String(value ?? '').replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}
+
+/** A template tag that escapes every value except other `html` templates. */
+export const html = (strings, ...values) => new Markup(String.raw({ raw: strings }, ...values.map(render)));
+
+/** A whole A4 document for `printPage`. `body` and `styles` are `html` templates. */
+export const a4Page = ({ language, title, body, styles }) =>
+  html`<!doctype html>
+    <html lang="${language}">
+      <head>
+        <meta charset="utf-8" />
+        <title>${title}</title>
+        <style>
+          @page {
+            size: A4;
+            margin: 18mm;
+          }
+          body {
+            margin: 0;
+            font:
+              11pt/1.6 'Hiragino Sans',
+              'Noto Sans CJK JP',
+              'Yu Gothic',
+              sans-serif;
+            overflow-wrap: anywhere;
+          }
+          h1 {
+            margin: 0 0 4mm;
+            font-size: 20pt;
+          }
+          table {
+            width: 100%;
+            border-collapse: collapse;
+          }
+          th,
+          td {
+            padding: 1.5mm 2mm;
+            border-bottom: 0.2mm solid gray;
+            text-align: left;
+          }
+          tr {
+            break-inside: avoid;
+          }
+        </style>
+        ${styles}
+      </head>
+      <body>
+        ${body}
+      </body>
+    </html>`.source;

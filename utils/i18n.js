@@ -1,0 +1,20 @@
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import en from '../locales/en';
+import ja from '../locales/ja';
+import { LANGUAGES, TRANSLATION_OPTIONS } from '../locales/options';
+
+export const deviceLanguage = () =>
+  getLocales().find(({ languageCode }) => LANGUAGES.includes(languageCode))?.languageCode ?? 'en';
+
+export const i18n = createInstance().use(initReactI18next);
+
+// Browsers choose kanji shapes and line breaks by the page's language.
+i18n.on('languageChanged', (language) => globalThis.document?.documentElement.setAttribute('lang', language));
+
+i18n.init({
+  ...TRANSLATION_OPTIONS,
+  lng: deviceLanguage(),
+  resources: { ja: { translation: ja }, en: { translation: en } },
+});

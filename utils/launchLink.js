@@ -1,0 +1,11 @@
+import { addEventListener, getLinkingURL } from 'expo-linking';
+
+let latest = getLinkingURL();
+addEventListener('url', ({ url }) => (latest = url));
+
+/** The link that last opened the app, also one that arrived while sign-in was showing. It is given once. */
+export function launchLink() {
+  const url = latest;
+  latest = null;
+  return url;
+}
