@@ -1,51 +1,64 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 
-/** Each lane has its own worker, so a sign-in code never waits behind bulk mail. */
-const LANES = ['codes', 'urgent', 'bulk'];
-const BATCH_SIZE = 20;
+/**
+ * How many jobs each lane runs at once. Lanes never wait for each other, so a sign-in code goes out
+ * ahead of bulk mail, and a mail server that hangs holds up neither SMS nor push.
+ */
+const LANES = { codes: 50, fan_out: 2, urgent: 10, urgent_sms: 10, bulk: 10, bulk_sms: 10 };
 const POLL_MS = 1000;
+const CLOSING_GRACE_MS = 5000;
 
 // The first retry comes in 10 to 20 seconds, and the doubling waits add up to over a day.
 // A job that a killed process held expires after a minute.
 const RETRIES = { retryLimit: 14, retryDelay: 10, retryBackoff: true, expireInSeconds: 60 };
 
+/** The lane for a community's message by `email` or `sms`. */
+export const laneFor = ({ urgent, channel }) =>
+  (urgent ? 'urgent' : 'bulk') + (channel === 'sms' ? '_sms' : '');
+
 const bossConnection = ({ connection }) => ({ executeSql: (sql, values) => connection.query(sql, values) });
 
 export async function openJobs(db, log) {
-  const boss = new PgBoss({ db: bossConnection(db), schedule: false, maintenanceIntervalSeconds: 15 });
+  const boss = new PgBoss({ db: bossConnection(db), schedule: false, maintenanceIntervalSeconds: 10 });
   boss.on('error', (err) => log.warn({ err }, 'job queue upkeep failed'));
   await boss.start();
-  for (const lane of LANES) await boss.createQueue(lane);
+  for (const lane of Object.keys(LANES)) await boss.createQueue(lane);
 
   const alarms = new Map();
-  const wake = (lane) => alarms.get(lane)?.abort();
+  const wake = (lane) => alarms.get(lane)?.();
   let workers = [];
   let stopping = false;
 
-  async function workBatch(lane, perform) {
-    const batch = await boss.fetch(lane, { batchSize: BATCH_SIZE, includeMetadata: true });
-    await Promise.all(
-      batch.map(async ({ id, data: { kind, payload }, retryCount, retryLimit }) => {
-        try {
-          await perform(kind, payload, { lane, isLastTry: retryCount >= retryLimit });
-          await boss.deleteJob(lane, id);
-        } catch (err) {
-          log.warn({ err, kind }, 'job failed');
-          await boss.fail(lane, id).catch((err) => log.warn({ err, kind }, 'job left to expire'));
-        }
-      }),
-    );
-    return batch.length;
+  async function workJob(lane, { id, data: { kind, payload }, retryCount, retryLimit }, perform) {
+    try {
+      await perform(kind, payload, { lane, isLastTry: retryCount >= retryLimit });
+      await boss.deleteJob(lane, id);
+    } catch (err) {
+      log.warn({ err, kind }, 'job failed');
+      await boss.fail(lane, id).catch((err) => log.warn({ err, kind }, 'job left to expire'));
+    }
   }
 
+  /** Takes only jobs that it can start at once, so none expires while it waits for its turn. */
   async function workLane(lane, perform) {
+    const running = new Set();
+    const room = () => LANES[lane] - running.size;
     while (!stopping) {
-      const alarm = new AbortController();
-      alarms.set(lane, alarm);
-      const worked = await workBatch(lane, perform);
-      if (worked === 0) await sleep(POLL_MS, null, { signal: alarm.signal }).catch(() => {});
+      const alarm = new Promise((ring) => alarms.set(lane, ring));
+      const batch = room() > 0 ? await boss.fetch(lane, { batchSize: room(), includeMetadata: true }) : [];
+      for (const job of batch) {
+        const work = workJob(lane, job, perform).then(() => {
+          running.delete(work);
+          if (room() >= LANES[lane] / 2) wake(lane);
+        });
+        running.add(work);
+      }
+      const poll = setTimeout(wake, POLL_MS, lane);
+      await alarm;
+      clearTimeout(poll);
     }
+    await Promise.race([Promise.all(running), sleep(CLOSING_GRACE_MS, null, { ref: false })]);
   }
 
   return {
@@ -62,11 +75,11 @@ export async function openJobs(db, log) {
       tx.afterCommit(() => wake(lane));
     },
     work(perform) {
-      workers = LANES.map((lane) => workLane(lane, perform));
+      workers = Object.keys(LANES).map((lane) => workLane(lane, perform));
     },
     async close() {
       stopping = true;
-      LANES.forEach(wake);
+      Object.keys(LANES).forEach(wake);
       await Promise.all(workers);
       await boss.stop({ graceful: false });
     },
