@@ -1,0 +1,65 @@
+import { LIMITS } from '../domain/limits';
+import { addEndpoints, api, paged } from './api';
+import { onSocketEvent } from './socket';
+
+const providesTags = ['Invites', 'Live'];
+const invalidatesTags = ['Invites'];
+
+export const {
+  useInvitesInfiniteQuery,
+  useInviteSummaryQuery,
+  useInviteMutation,
+  useResendInviteMutation,
+  useResendInvitesMutation,
+  useRevokeInviteMutation,
+  useRevokeInvitesMutation,
+  useMyInvitesQuery,
+  useInviteByTokenQuery,
+  useAcceptInviteMutation,
+  useDeclineInviteMutation,
+} = addEndpoints((build) => {
+  const post = (url) =>
+    build.mutation({
+      query: ({ communityId, ...data }) => ({ communityId, url, method: 'post', data }),
+      invalidatesTags,
+    });
+  return {
+    invites: build.infiniteQuery({
+      ...paged(({ communityId, ...params }) => ({ communityId, url: '/invites', params })),
+      providesTags,
+    }),
+    inviteSummary: build.query({
+      query: ({ communityId }) => ({ communityId, url: '/invites/summary' }),
+      providesTags,
+    }),
+    invite: post('/invites'),
+    resendInvites: post('/invites/resend'),
+    revokeInvites: post('/invites/revoke'),
+    resendInvite: build.mutation({
+      query: ({ communityId, id }) => ({ communityId, url: `/invites/${id}/resend`, method: 'post' }),
+      invalidatesTags,
+    }),
+    revokeInvite: build.mutation({
+      query: ({ communityId, id }) => ({ communityId, url: `/invites/${id}`, method: 'delete' }),
+      invalidatesTags,
+    }),
+    myInvites: build.query({
+      query: () => ({ url: '/invites', params: { limit: LIMITS.maxPageSize } }),
+      providesTags: [...providesTags, 'Me'],
+    }),
+    inviteByToken: build.query({
+      query: (token) => ({ url: '/invites/look-up', method: 'post', data: { token } }),
+      providesTags: ['Me'],
+    }),
+    acceptInvite: build.mutation({
+      query: (data) => ({ url: '/invites/accept', method: 'post', data }),
+      invalidatesTags: ['Invites', 'Communities'],
+    }),
+    declineInvite: build.mutation({
+      query: (id) => ({ url: `/invites/${id}`, method: 'delete' }),
+      invalidatesTags,
+    }),
+  };
+});
+
+onSocketEvent('invites:update', (_, { dispatch }) => dispatch(api.util.invalidateTags(invalidatesTags)));
