@@ -1,1 +1,55 @@
-export const UploadProgressProvider = ({ children }) => children;
+import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useStore } from 'react-redux';
+import { TransferProgress } from '../components/files/TransferProgress';
+import { fetchFile, sendFile } from '../store/transfers';
+import { forgetSavedFiles, saveFile } from '../utils/saveFile';
+import { useCommunity } from './CommunityContext';
+
+const UploadProgressContext = createContext(null);
+
+/** Shows each running upload and download over whichever screen is open, and ends them at sign-out. */
+export function UploadProgressProvider({ children }) {
+  const [transfers, setTransfers] = useState([]);
+  const lastId = useRef(0);
+
+  const leave = useEffectEvent(() => {
+    transfers.forEach((transfer) => transfer.cancel());
+    forgetSavedFiles();
+  });
+  useEffect(() => () => leave(), []);
+
+  function track(direction, work) {
+    lastId.current += 1;
+    const id = lastId.current;
+    const stop = new AbortController();
+    const onProgress = ({ progress }) =>
+      setTransfers((all) => all.map((each) => (each.id === id ? { ...each, progress } : each)));
+    setTransfers((all) => [...all, { id, direction, cancel: () => stop.abort() }]);
+    return work({ signal: stop.signal, onProgress }).finally(() =>
+      setTransfers((all) => all.filter((each) => each.id !== id)),
+    );
+  }
+
+  return (
+    <UploadProgressContext value={track}>
+      {children}
+      {transfers.length > 0 && <TransferProgress transfers={transfers} />}
+    </UploadProgressContext>
+  );
+}
+
+function useTransfer(direction, move) {
+  const track = useContext(UploadProgressContext);
+  const store = useStore();
+  const communityId = useCommunity()?.communityId;
+  return (options) => track(direction, (watch) => move(store, { communityId, ...options }, watch));
+}
+
+/** Gives `upload({url, file, field, fields, method})`, which resolves to the reply or rejects with the refusal. */
+export const useUpload = () => useTransfer('uploading', sendFile);
+
+/** Gives `download({url, params, headers})`, which saves the reply under the name that the server gives it. */
+export function useDownload() {
+  const receive = useTransfer('downloading', fetchFile);
+  return (options) => receive(options).then(saveFile);
+}

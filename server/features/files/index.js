@@ -1,1 +1,3 @@
-export default {};
+const sweepStorage = ({ storage }) => storage.sweep();
+
+export default { periodicTasks: [{ everyMs: 5 * 60_000, run: sweepStorage }] };

@@ -1,0 +1,60 @@
+import { Image } from 'expo-image';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useCommunity } from '../../context/CommunityContext';
+import { useDownload } from '../../context/UploadProgressContext';
+import { isShownInline, sizeInWords } from '../../domain/storage';
+import { apiUrl, requestHeaders } from '../../store/request';
+import { selectToken } from '../../store/session';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { useAction } from '../ui/useAction';
+
+/** Kept out of the disk cache, which would outlive a sign-out. */
+export const Photo = ({ label, ...props }) => (
+  <Image
+    accessibilityLabel={label}
+    cachePolicy="memory"
+    contentFit="contain"
+    style={{ width: '100%', height: 220 }}
+    {...props}
+  />
+);
+
+function StoredPhoto({ url, label }) {
+  const { communityId } = useCommunity();
+  const token = useSelector(selectToken);
+  const [failed, setFailed] = useState(false);
+  // The web fetches the picture again for each new source object.
+  const source = useMemo(
+    () => ({ uri: apiUrl(communityId, url), headers: requestHeaders(token) }),
+    [communityId, url, token],
+  );
+  return failed ? null : <Photo label={label} source={source} onError={() => setFailed(true)} />;
+}
+
+/** A stored file that downloads when pressed, with its picture if it is a photo. `url` is under the community. */
+export function Attachment({ url, file: { name, mimeType, sizeBytes } }) {
+  const { t } = useTranslation();
+  const download = useDownload();
+  const [save, saving] = useAction(() => download({ url }));
+  return (
+    <Pressable
+      role="button"
+      aria-label={t('transfers.download', { name })}
+      onPress={() => save()}
+      className={`min-w-[200px] overflow-hidden rounded-2xl border-2 border-line bg-card active:opacity-70 ${saving ? 'opacity-50' : ''}`}
+    >
+      {isShownInline(mimeType) && <StoredPhoto key={url} url={url} label={t('transfers.photo', { name })} />}
+      <View className="min-h-[54px] flex-row items-center gap-3 px-4 py-2">
+        <View className="flex-1">
+          <Text variant="label">{name}</Text>
+          <Text variant="caption">{sizeInWords(sizeBytes)}</Text>
+        </View>
+        <Icon name="download-outline" colour="accent-ink" />
+      </View>
+    </Pressable>
+  );
+}
