@@ -9,10 +9,14 @@ CREATE TABLE memberships (
   display_name text NOT NULL DEFAULT '',
   name_key text NOT NULL DEFAULT '',
   profile_complete boolean NOT NULL DEFAULT false,
+  -- The profile is incomplete because a new year began, not because the member is new.
+  asked_to_regroup boolean NOT NULL DEFAULT false,
   joined_at timestamptz(3) NOT NULL DEFAULT now(),
   UNIQUE (user_id, community_id),
   UNIQUE (community_id, id)
 );
+CREATE INDEX memberships_by_name ON memberships (community_id, name_key, id) WHERE status = 'active';
+CREATE INDEX memberships_admins ON memberships (community_id) WHERE status = 'active' AND role = 'admin';
 
 CREATE TABLE groups (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -27,6 +31,7 @@ CREATE TABLE groups (
 CREATE UNIQUE INDEX groups_live_name ON groups (community_id, name_key) WHERE archived_at IS NULL;
 
 -- Rows of an archived group stay, which keeps its posts and chat readable to its old members.
+-- So do a removed member's, for the answers they leave behind; those are dropped if the member returns.
 CREATE TABLE membership_groups (
   community_id uuid NOT NULL,
   membership_id uuid NOT NULL,
@@ -50,3 +55,15 @@ CREATE TABLE action_log (
   FOREIGN KEY (community_id, subject_id) REFERENCES memberships (community_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON action_log (community_id, id);
+CREATE INDEX ON action_log (actor_id);
+CREATE INDEX ON action_log (subject_id);
+
+-- Lets a repeated request get its first answer instead of starting another year.
+CREATE TABLE new_years (
+  community_id uuid NOT NULL,
+  actor_id uuid NOT NULL,
+  request_id uuid NOT NULL,
+  outcome jsonb NOT NULL,
+  PRIMARY KEY (actor_id, request_id),
+  FOREIGN KEY (community_id, actor_id) REFERENCES memberships (community_id, id) ON DELETE CASCADE
+);

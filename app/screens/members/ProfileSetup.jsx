@@ -1,1 +1,35 @@
-export const ProfileSetup = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ProfileFields } from '../../../components/members/ProfileFields';
+import { useProfileForm } from '../../../components/members/useProfileForm';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { Screen } from '../../../components/ui/Screen';
+import { useCommunity } from '../../../context/CommunityContext';
+import { useIsOffline } from '../../../store/connection';
+
+/** Stands before Home until the profile is saved: on joining, and again when a new year begins. */
+export function ProfileSetup() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { profile } = useCommunity();
+  const isOffline = useIsOffline();
+  const editor = useProfileForm();
+  return (
+    <Screen
+      title={t('profile.title')}
+      onBack={() => navigation.popTo('Communities')}
+      footer={
+        <Button
+          label={t('profile.start')}
+          busy={editor.form.busy}
+          disabled={isOffline}
+          onPress={editor.form.submit}
+        />
+      }
+    >
+      <Callout text={t(profile.askedToRegroup ? 'profile.newYear' : 'profile.welcome')} />
+      <ProfileFields {...editor} />
+    </Screen>
+  );
+}

@@ -1,8 +1,29 @@
+import { ACTIVE_MEMBERSHIPS } from '../../platform/access.js';
 import { rooms } from '../../platform/realtime/rooms.js';
+import { Refusal } from '../../platform/refusal.js';
 
 /** Holds who is in a community, and in which groups, still until the transaction ends. Take it before row locks. */
 export const lockRoll = (tx, communityId) =>
   tx.run('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [communityId]);
+
+/** Locks the roll and gives the caller's role now: they may have been demoted or removed while they waited. */
+export async function lockRollAsMember(tx, member) {
+  await lockRoll(tx, member.communityId);
+  const role = await tx.value(`SELECT m.role FROM ${ACTIVE_MEMBERSHIPS} WHERE m.id = $1`, [member.id]);
+  if (!role) throw new Refusal(403, 'not_member');
+  return role;
+}
+
+export async function lockRollAsAdmin(tx, member) {
+  if ((await lockRollAsMember(tx, member)) !== 'admin') throw new Refusal(403, 'admin_only');
+}
+
+/** Makes a route's handler of `work(context, tx)`, run in a transaction in which the caller stays an administrator. */
+export const asAdmin = (work) => (context) =>
+  context.db.transaction(async (tx) => {
+    await lockRollAsAdmin(tx, context.member);
+    return work(context, tx);
+  });
 
 /**
  * Every change to a membership's status, role, name or groups goes through here, so that results,
@@ -17,6 +38,7 @@ export async function changeMemberships({ announce, realtime }, tx, communityId,
   tx.afterCommit(async () => {
     await realtime.recheck(userIds);
     realtime.emit(userIds.map(rooms.user), 'membership:update', { communityId });
+    if (userIds.length > 0) realtime.emit([rooms.admins(communityId)], 'members:update', { communityId });
   });
   return membershipIds;
 }

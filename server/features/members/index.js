@@ -1,13 +1,5 @@
-import { readMembership } from './membership.js';
+import { groupRoutes } from './groupRoutes.js';
+import { memberRoutes } from './memberRoutes.js';
+import { profileRoutes } from './profileRoutes.js';
 
-export default {
-  routes: [
-    {
-      method: 'get',
-      path: '/profile',
-      access: 'member',
-      summary: "Read the caller's membership",
-      handle: ({ db, member }) => readMembership(db, member.id),
-    },
-  ],
-};
+export default { routes: [...profileRoutes, ...groupRoutes, ...memberRoutes] };

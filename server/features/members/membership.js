@@ -4,7 +4,7 @@ export const liveGroups = (membership, column) => `ARRAY(
   WHERE mg.membership_id = ${membership}.id AND g.archived_at IS NULL ORDER BY g.position)`;
 
 export const MEMBERSHIP_COLUMNS = `m.id, m.community_id, m.user_id, m.role, m.status, m.display_name,
-  m.profile_complete, m.joined_at, ${liveGroups('m', 'id')} AS group_ids`;
+  m.profile_complete, m.asked_to_regroup, m.joined_at, ${liveGroups('m', 'id')} AS group_ids`;
 
 export const readMembership = (db, membershipId) =>
   db.one(`SELECT ${MEMBERSHIP_COLUMNS} FROM memberships m WHERE m.id = $1`, [membershipId]);

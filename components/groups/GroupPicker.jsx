@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { comparisonKey } from '../../domain/text';
+import { Button } from '../ui/Button';
+import { ChoiceRow } from '../ui/ChoiceRow';
+import { Text } from '../ui/Text';
+import { Field, TextField } from '../ui/TextField';
+
+const SEARCH_FROM = 13;
+const LONGEST_HALF_WIDTH_NAME = 8;
+
+/**
+ * Chooses any number of `groups`; `value` holds their ids. `showKind` marks those that anyone can join,
+ * and `offerAll` adds a button that ticks every group shown.
+ */
+export function GroupPicker({ label, hint, groups, value, onChange, error, showKind, offerAll }) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const isLong = groups.length >= SEARCH_FROM;
+  const key = isLong ? comparisonKey(search) : '';
+  const shown = groups.filter((group) => comparisonKey(group.name).includes(key));
+  const chosen = groups.filter((group) => value.includes(group.id));
+  const areChosen = (some) => some.every((group) => value.includes(group.id));
+
+  function toggle(some) {
+    const ids = some.map((group) => group.id);
+    const others = value.filter((id) => !ids.includes(id));
+    onChange(areChosen(some) ? others : [...others, ...ids]);
+  }
+
+  return (
+    <Field label={label} error={error}>
+      {hint ? (
+        <Text variant="caption" className="px-1">
+          {hint}
+        </Text>
+      ) : null}
+      {isLong && (
+        <TextField
+          hideLabel
+          label={t('groups.search')}
+          placeholder={t('groups.search')}
+          inputMode="search"
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      {offerAll && shown.length > 1 && (
+        <Button
+          small
+          variant="tinted"
+          className="self-start"
+          label={t(areChosen(shown) ? 'groups.untickAll' : 'groups.tickAll', { count: shown.length })}
+          onPress={() => toggle(shown)}
+        />
+      )}
+      <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
+        {shown.map((group) => (
+          <View
+            key={group.id}
+            className={group.name.length > LONGEST_HALF_WIDTH_NAME ? 'w-full' : 'min-w-[45%] max-w-full grow'}
+          >
+            <ChoiceRow
+              multiple
+              label={group.name}
+              detail={showKind && group.selfJoin ? t('groups.anyoneCanJoin') : null}
+              checked={value.includes(group.id)}
+              onPress={() => toggle([group])}
+            />
+          </View>
+        ))}
+      </View>
+      {shown.length === 0 && (
+        <Text variant="caption" className="px-1">
+          {t(key ? 'groups.noMatch' : 'groups.noneToChoose')}
+        </Text>
+      )}
+      {isLong && chosen.length > 0 && (
+        <Text variant="label" colour="accent-ink" className="px-1">
+          {t('groups.chosen', { names: chosen.map((group) => group.name).join(t('groups.separator')) })}
+        </Text>
+      )}
+    </Field>
+  );
+}

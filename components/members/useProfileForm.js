@@ -1,0 +1,27 @@
+import { useCommunity } from '../../context/CommunityContext';
+import { profileInput } from '../../domain/members';
+import { useGroups } from '../../store/groups';
+import { useSaveProfileMutation } from '../../store/members';
+import { useSchemaForm } from '../ui/form';
+import { useGroupEdits } from './useGroupEdits';
+
+/** The caller's profile form, with the groups they can choose and those that were assigned to them. */
+export function useProfileForm(onSaved) {
+  const { communityId, profile, isAdmin } = useCommunity();
+  const { groups, query } = useGroups(communityId);
+  const [saveProfile] = useSaveProfileMutation();
+  const assigned = groups.filter((group) => !group.selfJoin && profile.groupIds.includes(group.id));
+  const choices = groups.filter((group) => group.selfJoin || (isAdmin && !assigned.includes(group)));
+  const edits = useGroupEdits(choices, profile.groupIds);
+
+  const form = useSchemaForm({
+    schema: profileInput,
+    defaultValues: { displayName: profile.displayName },
+    async onSubmit({ displayName }) {
+      const groupIds = edits.isChanged ? edits.groupIds : undefined;
+      await saveProfile({ communityId, displayName, groupIds }).unwrap();
+      onSaved?.();
+    },
+  });
+  return { form, edits, assigned, choices, query };
+}

@@ -1,0 +1,119 @@
+import { z } from 'zod';
+import { flag, id, pageQuery } from '../../../domain/fields.js';
+import { groupChange, groupInput, groupOrder } from '../../../domain/groups.js';
+import { comparisonKey } from '../../../domain/text.js';
+import { pageOf, readCursor } from '../../platform/paging.js';
+import { found } from '../../platform/refusal.js';
+import { logAction } from './actionLog.js';
+import { asAdmin, changeMemberships } from './changes.js';
+import {
+  createGroups,
+  GROUP_COLUMNS,
+  orderGroups,
+  readGroup,
+  readLiveGroups,
+  requireLiveGroups,
+  requireRoomFor,
+  setArchived,
+  tellGroupsChanged,
+} from './groups.js';
+
+async function listGroups({ db, member, query }) {
+  const [position, groupId] = readCursor(query.cursor, z.tuple([z.int32(), id])) ?? [];
+  const rows = await db.rows(
+    `SELECT ${GROUP_COLUMNS} FROM groups g
+     WHERE g.community_id = $1 AND ($2 OR g.archived_at IS NULL)
+       AND ($3::integer IS NULL OR (g.position, g.id) > ($3, $4::uuid))
+     ORDER BY g.position, g.id LIMIT $5`,
+    [member.communityId, query.includeArchived, position, groupId, query.limit + 1],
+  );
+  return pageOf(rows, query.limit, (group) => [group.position, group.id]);
+}
+
+async function addGroup(context, tx) {
+  const { member, body } = context;
+  const [group] = await createGroups(tx, member.communityId, [body]);
+  await logAction(tx, member, 'group_created', { name: group.name });
+  tellGroupsChanged(context, tx, member.communityId);
+  return group;
+}
+
+async function editGroup(context, tx) {
+  const { member, params, body } = context;
+  const { communityId } = member;
+  const group = found(await readGroup(tx, communityId, params.groupId));
+  const { name, selfJoin, archived } = { ...group, ...body };
+  const others = (await readLiveGroups(tx, communityId)).filter((other) => other.id !== group.id);
+  if (!archived || !group.archived) requireRoomFor([name], others);
+
+  await changeMemberships(context, tx, communityId, async () => {
+    await tx.run('UPDATE groups SET name = $2, name_key = $3, self_join = $4 WHERE id = $1', [
+      group.id,
+      name,
+      comparisonKey(name),
+      selfJoin,
+    ]);
+    if (name !== group.name) await logAction(tx, member, 'group_renamed', { from: group.name, name });
+    if (selfJoin !== group.selfJoin)
+      await logAction(tx, member, selfJoin ? 'group_opened' : 'group_restricted', { name });
+    if (archived === group.archived) return [];
+
+    await logAction(tx, member, archived ? 'group_archived' : 'group_restored', { name });
+    const membershipIds = await setArchived(tx, [group.id], archived);
+    await orderGroups(
+      tx,
+      communityId,
+      others.map((other) => other.id),
+    );
+    return membershipIds;
+  });
+  tellGroupsChanged(context, tx, communityId);
+  return readGroup(tx, communityId, group.id);
+}
+
+async function reorderGroups(context, tx) {
+  const { member, body } = context;
+  await requireLiveGroups(tx, member.communityId, body.groupIds);
+  await changeMemberships(context, tx, member.communityId, async () => {
+    await orderGroups(tx, member.communityId, body.groupIds);
+    return [];
+  });
+  await logAction(tx, member, 'groups_reordered');
+  tellGroupsChanged(context, tx, member.communityId);
+}
+
+export const groupRoutes = [
+  {
+    method: 'get',
+    path: '/groups',
+    access: 'member',
+    summary: 'List groups in order, with their member counts',
+    query: pageQuery.extend({ includeArchived: flag.default(false) }),
+    handle: listGroups,
+  },
+  {
+    method: 'post',
+    path: '/groups',
+    access: 'admin',
+    summary: 'Create a group',
+    body: groupInput,
+    status: 201,
+    handle: asAdmin(addGroup),
+  },
+  {
+    method: 'put',
+    path: '/groups/order',
+    access: 'admin',
+    summary: 'Put groups in order',
+    body: groupOrder,
+    handle: asAdmin(reorderGroups),
+  },
+  {
+    method: 'patch',
+    path: '/groups/:groupId',
+    access: 'admin',
+    summary: 'Rename, archive or restore a group, or change who may join it',
+    body: groupChange,
+    handle: asAdmin(editGroup),
+  },
+];

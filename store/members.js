@@ -1,0 +1,29 @@
+import { addEndpoints, api, paged } from './api';
+import { onSocketEvent } from './socket';
+
+const PAGE_SIZE = 100;
+const ROLL_TAGS = ['Members', 'Groups'];
+
+const readAt =
+  (url) =>
+  ({ communityId, ...params }) => ({ communityId, url, params: { limit: PAGE_SIZE, ...params } });
+
+const memberUrl = (membershipId) => `/members/${encodeURIComponent(membershipId)}`;
+
+const rollChange = (method, url) => ({
+  query: ({ communityId, ...data }) => ({ communityId, url, method, data }),
+  invalidatesTags: [...ROLL_TAGS, 'Profile'],
+});
+
+export const { useMembersInfiniteQuery, useLazyMemberIdsQuery, useMemberQuery, useSaveProfileMutation } =
+  addEndpoints((build) => ({
+    members: build.infiniteQuery({ ...paged(readAt('/members')), providesTags: ['Members', 'Live'] }),
+    memberIds: build.query({ query: readAt('/members/ids') }),
+    member: build.query({
+      query: ({ communityId, membershipId }) => ({ communityId, url: memberUrl(membershipId) }),
+      providesTags: ['Members', 'Live'],
+    }),
+    saveProfile: build.mutation(rollChange('put', '/profile')),
+  }));
+
+onSocketEvent('members:update', (_, { dispatch }) => dispatch(api.util.invalidateTags(ROLL_TAGS)));
