@@ -23,3 +23,9 @@ export const canSee = (post, member) => `(CASE WHEN ${member}.role = 'admin'
 /** The socket rooms that hold a published post's audience. */
 export const audienceRooms = ({ communityId, audienceAll, audienceGroupIds }) =>
   audienceAll ? [rooms.community(communityId)] : audienceGroupIds.map(rooms.group);
+
+/** The rooms of everyone who can see the post. */
+export const viewerRooms = (post) => [
+  rooms.admins(post.communityId),
+  ...(post.publishedAt ? audienceRooms(post) : []),
+];
