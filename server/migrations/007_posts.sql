@@ -65,3 +65,13 @@ CREATE TABLE post_reads (
   FOREIGN KEY (community_id, membership_id) REFERENCES memberships (community_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON post_reads (membership_id);
+
+CREATE TABLE post_attachments (
+  file_id uuid PRIMARY KEY,
+  community_id uuid NOT NULL,
+  post_id uuid NOT NULL,
+  position integer NOT NULL,
+  FOREIGN KEY (community_id, file_id) REFERENCES stored_files (community_id, id) ON DELETE CASCADE,
+  FOREIGN KEY (community_id, post_id) REFERENCES posts (community_id, id) ON DELETE CASCADE
+);
+CREATE INDEX ON post_attachments (post_id);

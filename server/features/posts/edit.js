@@ -3,6 +3,7 @@ import { Refusal } from '../../platform/refusal.js';
 import { validate } from '../../platform/validate.js';
 import { logAction } from '../members/actionLog.js';
 import { requireLiveGroups } from '../members/groups.js';
+import { setAttachments } from './attachments.js';
 import { emitUpdate, lockPost } from './changes.js';
 import { CONTENT_COLUMNS, contentValues } from './publish.js';
 import { findPost, readPost } from './read.js';
@@ -83,6 +84,8 @@ export function editPost(context) {
         isOut && reworded,
       ],
     );
+
+    if (changes.attachmentIds) await setAttachments(context, tx, before.id, changes.attachmentIds);
 
     const post = await readPost(tx, before.id);
     if (isOut) {

@@ -1,5 +1,6 @@
 import { pageQuery } from '../../../domain/fields.js';
 import { audienceInput, feedQuery, postChanges, postInput } from '../../../domain/posts.js';
+import { attachmentRoutes, sweepUnusedUploads } from './attachments.js';
 import { closeOverdueIn, closeOverduePosts, closePost } from './close.js';
 import { editPost } from './edit.js';
 import { readFeed } from './feed.js';
@@ -83,8 +84,10 @@ export default {
       handle: ({ db, member, body, query }) =>
         previewRecipients(db, { communityId: member.communityId, ...body }, query),
     },
+    ...attachmentRoutes,
   ],
   periodicTasks: [
+    { everyMs: 3_600_000, run: sweepUnusedUploads },
     { everyMs: 1000, run: releaseDuePosts },
     { everyMs: 1000, run: closeOverduePosts },
   ],

@@ -8,9 +8,10 @@ import { validate } from '../../platform/validate.js';
 import { logAction } from '../members/actionLog.js';
 import { lockRoll } from '../members/changes.js';
 import { requireLiveGroups } from '../members/groups.js';
+import { setAttachments } from './attachments.js';
 import { audienceRooms } from './audience.js';
 import { emitUpdate } from './changes.js';
-import { findPost, POST_COLUMNS } from './read.js';
+import { findPost, POST_COLUMNS, readPost } from './read.js';
 import { requireEnoughVoters } from './recipients.js';
 
 export const CONTENT_COLUMNS = `type, title, body, audience_all, options, multi_select, anonymous, capacity,
@@ -89,7 +90,7 @@ export function createPost(context) {
   const options =
     body.options ?? t('posts.safetyOptions', { returnObjects: true }).map((label) => ({ label }));
   const content = contentOf({ ...body, options });
-  const { audienceGroupIds, scheduledFor, title } = content;
+  const { attachmentIds, audienceGroupIds, scheduledFor, title } = content;
   const contentDigest = body.clientId && digest(JSON.stringify(content));
 
   return db.transaction(async (tx) => {
@@ -102,6 +103,10 @@ export function createPost(context) {
     validate(postTiming, content, t);
     if (!post.audienceAll) await requireLiveGroups(tx, member.communityId, audienceGroupIds);
     await requireEnoughVoters(tx, post);
+    if (attachmentIds.length > 0) {
+      await setAttachments(context, tx, post.id, attachmentIds);
+      post.attachments = (await readPost(tx, post.id)).attachments;
+    }
     await logAction(tx, member, scheduledFor ? 'post_scheduled' : 'post_published', { title });
     if (scheduledFor) emitUpdate(context, tx, post);
     else await announcePublished(context, tx, post);

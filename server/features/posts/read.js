@@ -25,7 +25,10 @@ export const POST_COLUMNS = `p.id, p.community_id AS "communityId", p.type, p.ti
   ${iso('p.created_at')} AS "createdAt", ${iso('p.published_at')} AS "publishedAt",
   ${iso('p.scheduled_for')} AS "scheduledFor", p.held_because AS "heldBecause",
   ${iso('p.edited_at')} AS "editedAt",
-  '[]'::json AS attachments,
+  ARRAY(
+    SELECT (SELECT json_build_object('id', id, 'name', name, 'mimeType', mime_type, 'sizeBytes', size_bytes)
+      FROM stored_files WHERE id = file_id)
+    FROM post_attachments WHERE post_id = p.id ORDER BY position) AS attachments,
   CASE WHEN p.type = 'recruitment' THEN (SELECT count(*) FROM responses WHERE post_id = p.id) END AS responders`;
 
 // Whoever else can see a post is in its audience, so only administrators need a second look.
