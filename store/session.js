@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { signInHistory } from '../utils/signInHistory';
 import { forgetToken, readToken, saveToken } from '../utils/token';
 
 export const session = createSlice({
@@ -6,25 +7,27 @@ export const session = createSlice({
   initialState: () => ({ token: readToken() }),
   reducers: {
     signedIn: (state, { payload }) => ({ token: payload.token }),
-    signedOut: () => ({ token: null }),
+    signedOut: (state, { payload }) => ({ token: null, expired: payload.expired }),
   },
-  selectors: { selectToken: (state) => state.token },
+  selectors: { selectToken: (state) => state.token, selectExpired: (state) => Boolean(state.expired) },
 });
 
 export const { signedIn, signedOut } = session.actions;
-export const { selectToken } = session.selectors;
+export const { selectToken, selectExpired } = session.selectors;
 
 export const beginSession =
   ({ token, userId, sharedComputer }) =>
   async (dispatch) => {
     await saveToken(token, { sharedComputer });
+    await signInHistory.leaveStep();
     dispatch(signedIn({ token, userId }));
   };
 
-/** `expired` is true when the server ended the session rather than the user. */
+/** `expired` is true when the server ended the session rather than the user, who then returns to the same address. */
 export const endSession =
   ({ expired }) =>
-  async (dispatch) => {
-    await forgetToken();
+  async (dispatch, getState) => {
+    await forgetToken(selectToken(getState()));
+    if (!expired) signInHistory.resetAddress();
     dispatch(signedOut({ expired }));
   };

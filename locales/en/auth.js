@@ -1,6 +1,50 @@
 export default {
+  signIn: {
+    tagline: 'Reach the right people,\nand only them.',
+    branches: { news: 'News', surveys: 'Surveys', safety: 'Safety', chat: 'Chat' },
+    title: 'Sign in or join',
+    kinds: {
+      destination: 'E-mail address or mobile number',
+      email: 'E-mail address',
+      phone: 'Mobile number',
+    },
+    hint: 'We will send a six-digit code. There is no password.',
+    shared: 'This is a shared computer',
+    sharedDetail: 'Stay signed in for this tab only',
+    send: 'Send me a code',
+    haveCode: 'Enter a code I already have',
+    codeTitle: 'Enter your code',
+    sentTo: 'Within {{minutes}} minutes, enter the six digits sent to',
+    printed:
+      'No mail server is set up, so mail is printed in the server’s terminal. Look for your code there.',
+    submit: 'Sign in',
+    noMail: 'Nothing yet? Check your junk folder and mail filters.',
+    noSms: 'Nothing yet? Check that your phone is not blocking text messages.',
+    resend: 'Send again',
+    resent: 'A new code is on its way.',
+    changeDestination: 'Send elsewhere',
+  },
+  codeMessage: {
+    subject: 'Your Community Contact Network code',
+    signIn:
+      'Your code is {{code}}\nIt signs you in to Community Contact Network and lasts {{minutes}} minutes. Tell nobody. If you did not ask for it, ignore this.',
+    add: 'Your code is {{code}}\nIt adds this contact to a Community Contact Network account and lasts {{minutes}} minutes. Tell nobody. If you did not ask for it, ignore this.',
+  },
+  validation: { code: 'Please enter the six digits.' },
   fields: { destination: 'E-mail address or mobile number', code: 'Code', language: 'Language' },
   errors: {
+    wrong_code: 'This code is wrong or has expired. Please try again, or ask for a new one.',
+    too_many_codes:
+      'You can ask for {{max, number}} codes an hour for one address. Please try again in {{minutes}} min.',
+    too_many_codes_in_all:
+      'This address has had its limit of {{max, number}} codes an hour. Please try again in {{minutes}} min.',
+    too_many_codes_from_network:
+      'This network has reached its limit of {{max, number}} codes an hour. Please try again in {{minutes}} min, or on another network.',
+    too_many_wrong_codes:
+      'This network has reached its limit of {{max, number}} wrong codes an hour. Please try again in {{minutes}} min, or on another network.',
+    destination_taken:
+      'Another account uses this. Sign in to that account and change its details or delete it, then try again.',
+    last_destination: 'You need an e-mail address or a mobile number to sign in.',
     no_destination: 'An e-mail address or mobile number is needed.',
     not_an_address: 'This is not an e-mail address.',
     not_a_number: 'This is not a mobile number. Please check its digits.',

@@ -1,6 +1,51 @@
 export default {
+  signIn: {
+    tagline: '大切な連絡を、\n届けたい人にだけ。',
+    branches: { news: 'お知らせ', surveys: 'アンケート', safety: '安否確認', chat: 'チャット' },
+    title: 'ログイン・新規登録',
+    kinds: {
+      destination: 'メールアドレスまたは携帯電話番号',
+      email: 'メールアドレス',
+      phone: '携帯電話番号',
+    },
+    hint: '6桁の確認コードをお送りします。パスワードは不要です。',
+    shared: '共用のパソコンです',
+    sharedDetail: 'このタブを閉じるまで有効です',
+    send: '確認コードを送る',
+    haveCode: '届いているコードを入力する',
+    codeTitle: '確認コードの入力',
+    sentTo: '次の宛先に送った6桁のコードを、{{minutes}}分以内に入力してください。',
+    printed:
+      'このサーバーはメール送信が未設定のため、メールはサーバーのターミナルに表示されます。コードはそちらでご確認ください。',
+    submit: 'ログイン',
+    noMail: '届かないときは、迷惑メールフォルダと受信設定をご確認ください。',
+    noSms: '届かないときは、SMSの受信拒否設定をご確認ください。',
+    resend: 'コードを再送',
+    resent: '新しいコードを送りました。',
+    changeDestination: '宛先を変更',
+  },
+  // Each fits the 70 characters of one SMS.
+  codeMessage: {
+    subject: '【コミュニティ連絡網】確認コード',
+    signIn:
+      '確認コード：{{code}}\nコミュニティ連絡網のログイン用です。{{minutes}}分間有効。誰にも教えず、心当たりがなければ無視してください。',
+    add: '確認コード：{{code}}\nコミュニティ連絡網の連絡先登録用です。{{minutes}}分間有効。誰にも教えず、心当たりがなければ無視してください。',
+  },
+  validation: { code: '6桁の数字を入力してください。' },
   fields: { destination: 'メールアドレスまたは携帯電話番号', code: '確認コード', language: '言語' },
   errors: {
+    wrong_code: 'コードが違うか、有効期限が切れています。入力し直すか、コードを再送してください。',
+    too_many_codes:
+      '同じ宛先にコードを送れるのは1時間に{{max, number}}回までです。{{minutes}}分後にお試しください。',
+    too_many_codes_in_all:
+      'この宛先へのコードが1時間の上限（{{max, number}}回）に達しました。{{minutes}}分後にお試しください。',
+    too_many_codes_from_network:
+      'このネットワークから送れるコードは1時間に{{max, number}}回までです。{{minutes}}分後か、別の回線でお試しください。',
+    too_many_wrong_codes:
+      'このネットワークでの入力間違いが1時間の上限（{{max, number}}回）に達しました。{{minutes}}分後か、別の回線でお試しください。',
+    destination_taken:
+      'この連絡先は別のアカウントで使われています。そちらでログインして連絡先を変更するか、アカウントを削除してからお試しください。',
+    last_destination: 'ログインのため、メールアドレスか携帯電話番号のどちらかが必要です。',
     no_destination: 'メールアドレスか携帯電話番号が必要です。',
     not_an_address: 'メールアドレスの形式が正しくありません。',
     not_a_number: '携帯電話番号が正しくありません。桁数をお確かめください。',

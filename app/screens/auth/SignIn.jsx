@@ -1,1 +1,83 @@
-export const SignIn = () => null;
+import { useTranslation } from 'react-i18next';
+import { Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { CodeForm } from '../../../components/auth/CodeForm';
+import { DestinationForm } from '../../../components/auth/DestinationForm';
+import { LanguageSwitch } from '../../../components/auth/LanguageSwitch';
+import { useSignIn } from '../../../components/auth/useSignIn';
+import { Welcome } from '../../../components/auth/Welcome';
+import { Callout } from '../../../components/ui/Callout';
+import { Card } from '../../../components/ui/Card';
+import { Toggle } from '../../../components/ui/ChoiceRow';
+import { Heading } from '../../../components/ui/Heading';
+import { Page } from '../../../components/ui/Page';
+import { useIsWide } from '../../../components/ui/useIsWide';
+import { useHostQuery } from '../../../store/api';
+import { selectExpired } from '../../../store/session';
+
+function FirstStep({ flow: { draft, change, requestCode, openCodeStep } }) {
+  const { t } = useTranslation();
+  const host = useHostQuery().data;
+  const expired = useSelector(selectExpired);
+  return (
+    <>
+      {expired && <Callout tone="attention" text={t('errors.not_signed_in')} />}
+      <DestinationForm
+        kind={host?.offersPhone === false ? 'email' : 'destination'}
+        value={draft.destination}
+        onChange={(destination) => change({ destination })}
+        onSend={() => requestCode().then(openCodeStep)}
+        onHaveCode={openCodeStep}
+      >
+        {Platform.OS === 'web' && (
+          <Toggle
+            label={t('signIn.shared')}
+            detail={t('signIn.sharedDetail')}
+            value={draft.sharedComputer}
+            onChange={(sharedComputer) => change({ sharedComputer })}
+          />
+        )}
+      </DestinationForm>
+    </>
+  );
+}
+
+export function SignIn() {
+  const { t } = useTranslation();
+  const { bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const flow = useSignIn();
+  return (
+    <Page>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, padding: 16, paddingBottom: bottom + 16 }}
+      >
+        <View className="items-end pb-4">
+          <LanguageSwitch />
+        </View>
+        <View className={`items-center ${isWide ? 'grow flex-row justify-center gap-12 pb-16' : 'gap-6'}`}>
+          {/* On a phone the code's boxes must stay above the keyboard. */}
+          {(isWide || !flow.sent) && <Welcome />}
+          <Card strip="accent" className="w-full max-w-[420px]">
+            <View className="gap-4">
+              <Heading label={t('app.name')} title={t(flow.sent ? 'signIn.codeTitle' : 'signIn.title')} />
+              {flow.sent ? (
+                <CodeForm
+                  destination={flow.sent.destination}
+                  submitLabel={t('signIn.submit')}
+                  onSubmit={flow.submitCode}
+                  onResend={flow.requestCode}
+                  onBack={flow.leaveCodeStep}
+                />
+              ) : (
+                <FirstStep flow={flow} />
+              )}
+            </View>
+          </Card>
+        </View>
+      </ScrollView>
+    </Page>
+  );
+}

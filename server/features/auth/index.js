@@ -1,1 +1,89 @@
-export default {};
+import { accountChanges, codeAnswer, codeRequest } from '../../../domain/auth.js';
+import { readAccount, removeDestination, saveDestination, saveLanguage } from './account.js';
+import { forgetExpiredCodes, requestCode, sendCode } from './codes.js';
+import { forgetIdleSessions, signIn, signOut, signOutEverywhere } from './sessions.js';
+
+export default {
+  routes: [
+    {
+      method: 'post',
+      path: '/auth/code',
+      access: 'public',
+      summary: 'Send a sign-in code to an e-mail address or mobile number',
+      body: codeRequest,
+      handle: requestCode,
+    },
+    {
+      method: 'post',
+      path: '/auth/verify',
+      access: 'public',
+      summary: 'Exchange a code for a session token',
+      body: codeAnswer,
+      handle: signIn,
+    },
+    {
+      method: 'post',
+      path: '/auth/sign-out',
+      access: 'user',
+      summary: 'End this session',
+      handle: signOut,
+    },
+    {
+      method: 'post',
+      path: '/auth/sign-out-everywhere',
+      access: 'user',
+      summary: "End all of the caller's sessions",
+      handle: signOutEverywhere,
+    },
+    {
+      method: 'get',
+      path: '/me',
+      access: 'user',
+      summary: "Read the caller's account",
+      handle: readAccount,
+    },
+    {
+      method: 'patch',
+      path: '/me',
+      access: 'user',
+      summary: "Set the language of the caller's mail",
+      body: accountChanges,
+      handle: saveLanguage,
+    },
+    {
+      method: 'post',
+      path: '/me/code',
+      access: 'user',
+      summary: 'Send a code to an address or number that the caller wants to use',
+      body: codeRequest,
+      handle: (context) => requestCode(context, context.session.userId),
+    },
+    {
+      method: 'post',
+      path: '/me/verify',
+      access: 'user',
+      summary: "Add or change the caller's address or number, given its code",
+      body: codeAnswer,
+      handle: saveDestination,
+    },
+    {
+      method: 'delete',
+      path: '/me/email',
+      access: 'user',
+      summary: "Remove the caller's address, if they have a number",
+      handle: (context) => removeDestination(context, 'email'),
+    },
+    {
+      method: 'delete',
+      path: '/me/phone',
+      access: 'user',
+      summary: "Remove the caller's number, if they have an address",
+      handle: (context) => removeDestination(context, 'phone'),
+    },
+  ],
+  jobHandlers: { sendCode },
+  periodicTasks: [
+    { everyMs: 10 * 60_000, run: forgetExpiredCodes },
+    { everyMs: 24 * 60 * 60_000, run: forgetIdleSessions },
+  ],
+};

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { LANGUAGES } from '../locales/options.js';
+import { problem, requiredText } from './fields.js';
+import { plainDigits } from './text.js';
+
+export const codeRequest = z.object({
+  destination: requiredText(500),
+  clientId: requiredText(100).optional().describe('A random string, the same in both steps'),
+});
+
+export const codeAnswer = codeRequest.extend({
+  code: z
+    .string()
+    .overwrite((code) => plainDigits(code).replaceAll('-', ''))
+    .refine((code) => /^\d{6}$/.test(code), problem('validation.code')),
+});
+
+export const accountChanges = z.object({ language: z.enum(LANGUAGES) });

@@ -1,0 +1,28 @@
+import { openSession, sessionIsLive } from '../../platform/access.js';
+import { COLUMN_OF } from './account.js';
+import { redeemCode } from './codes.js';
+
+/** The first sign-in with an address makes its account. */
+export const signIn = (context) =>
+  redeemCode(context, null, async (tx, { channel, destination }) => {
+    const column = COLUMN_OF[channel];
+    const userId = await tx.value(
+      `INSERT INTO users (${column}, language) VALUES ($1, $2)
+       ON CONFLICT (${column}) DO UPDATE SET language = users.language RETURNING id`,
+      [destination, context.language],
+    );
+    return { token: await openSession(tx, userId), userId };
+  });
+
+export async function signOut({ db, realtime, session }) {
+  await db.run('DELETE FROM sessions WHERE id = $1', [session.id]);
+  await realtime.recheck([session.userId]);
+}
+
+export async function signOutEverywhere({ db, realtime, session }) {
+  await db.run('DELETE FROM sessions WHERE user_id = $1', [session.userId]);
+  await realtime.recheck([session.userId]);
+}
+
+export const forgetIdleSessions = ({ db }) =>
+  db.run(`DELETE FROM sessions s WHERE NOT ${sessionIsLive('s')}`);

@@ -1,0 +1,16 @@
+import { eventually } from './wait.js';
+
+const CODE = /(?:コード：|code is )(\d{6})/;
+const read = new WeakSet();
+
+/** Waits for the next code sent to an address in its stored form, passing over other mail without taking it. */
+export async function nextCode(gateways, to, timeoutMs) {
+  const message = await eventually(
+    () => gateways.messages.find((each) => each.to === to && !read.has(each) && CODE.test(each.text)),
+    timeoutMs,
+  );
+  read.add(message);
+  return message.text.match(CODE)[1];
+}
+
+export const anotherCode = (code) => String((Number(code) + 1) % 1e6).padStart(6, '0');

@@ -1,0 +1,51 @@
+import { addEndpoints } from './api';
+import { request } from './request';
+import { endSession } from './session';
+
+const SIGN_OUT_TIMEOUT_MS = 5000;
+
+const postTo = (url) => (data) => ({ method: 'post', url, data });
+
+export const {
+  useRequestSignInCodeMutation,
+  useSignInMutation,
+  useMeQuery,
+  useSaveLanguageMutation,
+  useRequestDestinationCodeMutation,
+  useSaveDestinationMutation,
+  useRemoveDestinationMutation,
+} = addEndpoints((build) => ({
+  requestSignInCode: build.mutation({ query: postTo('/auth/code') }),
+  signIn: build.mutation({ query: postTo('/auth/verify') }),
+  me: build.query({ query: () => ({ url: '/me' }), providesTags: ['Me'] }),
+  saveLanguage: build.mutation({
+    query: (language) => ({ method: 'patch', url: '/me', data: { language } }),
+    invalidatesTags: ['Me'],
+  }),
+  requestDestinationCode: build.mutation({ query: postTo('/me/code') }),
+  saveDestination: build.mutation({ query: postTo('/me/verify'), invalidatesTags: ['Me', 'Invites'] }),
+  removeDestination: build.mutation({
+    query: (kind) => ({ method: 'delete', url: `/me/${kind}` }),
+    invalidatesTags: ['Me', 'Invites'],
+  }),
+}));
+
+/** The device forgets the session even when the server cannot be told. */
+export const signOut = () => async (dispatch, getState) => {
+  await request(
+    { method: 'post', url: '/auth/sign-out', timeout: SIGN_OUT_TIMEOUT_MS },
+    { dispatch, getState },
+  );
+  await dispatch(endSession({ expired: false }));
+};
+
+// These are not mutations: the socket may learn of the end first, and that aborts every mutation under way.
+const endSessionAfter = (options) => async (dispatch, getState) => {
+  const { error } = await request(options, { dispatch, getState });
+  if (error) throw error;
+  await dispatch(endSession({ expired: false }));
+};
+
+export const signOutEverywhere = () => endSessionAfter({ method: 'post', url: '/auth/sign-out-everywhere' });
+
+export const deleteAccount = () => endSessionAfter({ method: 'delete', url: '/me' });
