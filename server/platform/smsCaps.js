@@ -2,6 +2,8 @@ import { laneFor } from './jobs.js';
 import { Refusal } from './refusal.js';
 import { Undeliverable } from './undeliverable.js';
 
+const HOST = 'host';
+
 const daily = (code, points) => ({ code, points, seconds: 24 * 60 * 60 });
 
 /** The caps that a message may draw on, in order. */
@@ -16,7 +18,7 @@ function capsFor(config, { communityId, lane }) {
 
 /** Counts one SMS against its daily cap. Gives the function that takes it back. */
 export async function countSms({ config, db, rateLimits }, message) {
-  const owner = message.communityId ?? 'host';
+  const owner = message.communityId ?? HOST;
   for (const cap of capsFor(config, message)) {
     try {
       await db.transaction((tx) => rateLimits.spend(tx, cap, owner));
@@ -26,4 +28,11 @@ export async function countSms({ config, db, rateLimits }, message) {
     }
   }
   throw new Undeliverable('sms_cap');
+}
+
+/** Refuses with 429 once the day's SMS for sign-in codes are used up. It counts nothing itself. */
+export async function requireSmsLeftForCodes({ config, rateLimits }, tx) {
+  const [cap] = capsFor(config, {});
+  await rateLimits.spend(tx, cap, HOST);
+  await rateLimits.refund(tx, cap, HOST);
 }

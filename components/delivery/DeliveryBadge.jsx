@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { Badge } from '../ui/Badge';
+
+const LOOKS = {
+  queued: { tone: 'amber', icon: 'time' },
+  sent: { tone: 'neutral', icon: 'paper-plane' },
+  failed: { tone: 'danger', icon: 'alert-circle' },
+  opted_out: { tone: 'neutral', icon: 'notifications-off' },
+  not_sent: { tone: 'neutral', icon: 'remove-circle' },
+};
+
+export function DeliveryBadge({ state, count }) {
+  const { t } = useTranslation();
+  const name = t(`followUp.states.${state}`);
+  return <Badge {...LOOKS[state]} label={count ? t('followUp.counted', { name, people: count }) : name} />;
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { Checkable } from '../ui/Checkable';
+import { Icon } from '../ui/Icon';
+import { ReadBar } from './ReadBar';
+
+const SHOWN_AT_FIRST = 4;
+
+/** Each group's readers. Choosing a group narrows the list below, and choosing it again widens it. */
+export function GroupReach({ groups, chosenId, onChoose }) {
+  const { t } = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+  if (groups.length < 2) return null;
+  const shown = groups.filter(({ id }, index) => showsAll || index < SHOWN_AT_FIRST || id === chosenId);
+
+  function choose(id) {
+    setShowsAll(false);
+    onChoose(id === chosenId ? undefined : id);
+  }
+  return (
+    <Section title={t('followUp.byGroup')}>
+      {shown.map(({ id, name, read, audienceSize }) => {
+        const checked = id === chosenId;
+        return (
+          <Checkable
+            key={id}
+            role="checkbox"
+            checked={checked}
+            onPress={() => choose(id)}
+            className={`min-h-target flex-row items-center gap-3 rounded-2xl border-2 px-4 pb-2.5 pt-1.5 active:opacity-70 ${checked ? 'border-accent bg-accent-tint' : 'border-line bg-page'}`}
+          >
+            <Icon
+              name={checked ? 'funnel' : 'funnel-outline'}
+              size={18}
+              colour={checked ? 'accent-ink' : 'quiet'}
+            />
+            <View className="flex-1">
+              <ReadBar label={name ?? t('followUp.noGroup')} read={read} audienceSize={audienceSize} />
+            </View>
+          </Checkable>
+        );
+      })}
+      {shown.length < groups.length && (
+        <Button
+          small
+          variant="plain"
+          label={t('followUp.allGroups', { total: groups.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,86 @@
+import { addEndpoints, api, paged } from './api';
+import { LIMITS } from '../domain/limits';
+import { onSocketEvent } from './socket';
+
+const GATHER_MS = 700;
+
+const reachTags = (_data, _error, { postId }) => ['Live', 'Members', { type: 'Reach', id: postId }];
+
+const recipientsRequest = ({ communityId, postId, ...params }) => ({
+  communityId,
+  url: `/posts/${postId}/recipients`,
+  params,
+});
+
+export const deliveryApi = addEndpoints(
+  (build) => ({
+    reach: build.query({
+      query: ({ communityId, postId }) => ({ communityId, url: `/posts/${postId}/reach` }),
+      providesTags: reachTags,
+    }),
+    postRecipients: build.infiniteQuery({ ...paged(recipientsRequest), providesTags: reachTags }),
+    fetchAllUnread: build.mutation({
+      async queryFn(scope, _api, _options, request) {
+        const people = [];
+        let cursor;
+        do {
+          const { data, error } = await request(
+            recipientsRequest({ ...scope, show: 'unread', limit: LIMITS.maxPageSize, cursor }),
+          );
+          if (error) return { error };
+          people.push(...data.items);
+          cursor = data.nextCursor;
+        } while (cursor);
+        return { data: people };
+      },
+    }),
+    remind: build.mutation({
+      query: ({ communityId, postId, who }) => ({
+        communityId,
+        url: `/posts/${postId}/remind`,
+        method: 'post',
+        data: { who },
+      }),
+    }),
+    notificationSettings: build.query({
+      query: ({ communityId }) => ({ communityId, url: '/notification-settings' }),
+      providesTags: ['NotificationSettings'],
+    }),
+    saveNotificationSettings: build.mutation({
+      query: ({ communityId, ...data }) => ({
+        communityId,
+        url: '/notification-settings',
+        method: 'patch',
+        data,
+      }),
+      invalidatesTags: ['NotificationSettings'],
+    }),
+    registerPushToken: build.mutation({ query: (data) => ({ url: '/push-tokens', method: 'post', data }) }),
+  }),
+  ['Reach', 'NotificationSettings'],
+);
+
+export const {
+  useReachQuery,
+  usePostRecipientsInfiniteQuery,
+  useFetchAllUnreadMutation,
+  useRemindMutation,
+  useNotificationSettingsQuery,
+  useSaveNotificationSettingsMutation,
+} = deliveryApi;
+
+const stale = new Set();
+
+/** Hundreds of people open an urgent post within seconds, so their events share one refetch. */
+function refetchReachSoon({ postId }, { dispatch }) {
+  if (stale.has(postId)) return;
+  stale.add(postId);
+  setTimeout(() => {
+    stale.delete(postId);
+    dispatch(api.util.invalidateTags([{ type: 'Reach', id: postId }]));
+  }, GATHER_MS);
+}
+
+onSocketEvent('reach:update', refetchReachSoon);
+// Answering also counts as reading.
+onSocketEvent('tally:update', refetchReachSoon);
