@@ -1,10 +1,63 @@
+const { version } = require('./package.json');
+const { light } = require('./tailwind.palette');
+
+const server = new URL(process.env.PUBLIC_URL || 'http://localhost:3000');
+const appId = process.env.APP_ID || 'org.example.contactnetwork';
+const opensWebLinks = server.protocol === 'https:';
+
+const cameraPermission = 'The camera is used to photograph receipts.';
+const photosPermission = 'Your photos are used only when you attach one or add a receipt.';
+
 module.exports = {
-  name: 'Community Contact Network',
+  name: 'Contact Network',
   slug: 'community-contact-network',
-  version: require('./package.json').version,
+  version,
   scheme: 'ccn',
+  icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   experiments: { reactCompiler: true },
+  extra: { serverUrl: server.origin },
+  locales: {
+    ja: {
+      ios: {
+        CFBundleDisplayName: '連絡網',
+        NSCameraUsageDescription: '領収書を撮影するためにカメラを使用します。',
+        NSPhotoLibraryUsageDescription: '写真の添付や領収書の登録のときだけ、写真を使用します。',
+      },
+      android: { app_name: '連絡網' },
+    },
+  },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    associatedDomains: opensWebLinks ? [`applinks:${server.host}`] : undefined,
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: appId,
+    // The offline cache holds other people's posts and messages.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: light.accent },
+    intentFilters: opensWebLinks
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: ['/invite/', '/join/', '/c/'].map((pathPrefix) => ({
+              scheme: 'https',
+              host: server.hostname,
+              pathPrefix,
+            })),
+          },
+        ]
+      : [],
+  },
   web: { bundler: 'metro', output: 'single' },
-  extra: { serverUrl: process.env.PUBLIC_URL || 'http://localhost:3000' },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 180, backgroundColor: light.accent }],
+    ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['ja', 'en'] }],
+  ],
 };

@@ -3,6 +3,7 @@ import { ensureChromium } from './lib/chromium.mjs';
 import { filesIn } from './lib/files.mjs';
 import { ensurePackages } from './lib/packages.mjs';
 import { startPostgres } from './lib/postgres.mjs';
+import { findOnPath, installFromDebian } from './lib/programs.mjs';
 import { run, runExpo, runNode, step } from './lib/run.mjs';
 import { ensureWebBuild } from './lib/webBuild.mjs';
 
@@ -20,6 +21,9 @@ const SUITES = {
   phone: () => runNode(['node_modules/jest/bin/jest.js']),
   async browser() {
     ensureChromium();
+    if (!findOnPath('pdftotext') && !installFromDebian('poppler-utils')) {
+      throw new Error('The statement test needs pdftotext, from Poppler, on PATH.');
+    }
     await ensureWebBuild();
     nodeTests('e2e');
   },
