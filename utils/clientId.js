@@ -1,0 +1,1 @@
+export { randomUUID as newClientId } from 'expo-crypto';
