@@ -1,24 +1,49 @@
 import { Server } from 'socket.io';
+import { joinCluster } from './cluster.js';
 import { reseat, rooms } from './rooms.js';
 
-export function createRealtime({ db }) {
+export async function createRealtime(services) {
   const io = new Server({ serveClient: false, maxHttpBufferSize: 100_000 });
-  const { sockets, adapter } = io.of('/');
+  const namespace = io.of('/');
 
-  const socketsOf = (userIds) =>
-    userIds
-      .flatMap((userId) => [...(adapter.rooms.get(rooms.user(userId)) ?? [])])
-      .map((id) => sockets.get(id));
+  const emitHere = ({ targets, event, payload, except }) =>
+    io.local.to(targets).except(except).emit(event, payload);
+
+  function recheckHere(userIds) {
+    const socketIds = userIds.flatMap((userId) => [
+      ...(namespace.adapter.rooms.get(rooms.user(userId)) ?? []),
+    ]);
+    return reseat(
+      services.db,
+      socketIds.map((id) => namespace.sockets.get(id)),
+    );
+  }
+
+  // Apps then reconnect, have their rooms checked afresh and fetch what they missed.
+  const dropEveryone = () => namespace.sockets.forEach((socket) => socket.conn.close());
+
+  const cluster = services.config.DATABASE_URL ? await joinCluster(io, services, dropEveryone) : null;
+  if (cluster) {
+    cluster.on('emit', emitHere);
+    cluster.on('recheck', recheckHere);
+    io.use((socket, next) => next(cluster.isLinked() ? undefined : new Error('server_error')));
+  }
 
   return {
     io,
     /** Each socket in any of the rooms gets the event once. */
     emit(targets, event, payload, { except = [] } = {}) {
       // Socket.IO takes an empty list to mean everyone.
-      if (targets.length > 0) io.to(targets).except(except).emit(event, payload);
+      if (targets.length === 0) return;
+      const emission = { targets, event, payload, except };
+      emitHere(emission);
+      cluster?.tell('emit', emission);
     },
     /** Call after a commit that changes these people's sessions, memberships, roles or groups. */
-    recheck: (userIds) => reseat(db, socketsOf(userIds)),
-    close: () => io.close(),
+    recheck: (userIds) => Promise.all([recheckHere(userIds), cluster?.ask('recheck', userIds)]),
+    async close() {
+      await io.close();
+      await cluster?.close();
+    },
   };
 }
