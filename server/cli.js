@@ -1,10 +1,33 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
+import { COMMANDS } from './host/commands.js';
 import { readConfig } from './platform/config.js';
-import { startServer } from './server.js';
+import { HostError } from './platform/hostError.js';
+import { Refusal } from './platform/refusal.js';
+import { translator } from './platform/translate.js';
 
-if (existsSync('.env')) process.loadEnvFile();
-const config = readConfig(process.env);
-const server = await startServer(config);
-console.log(`Community Contact Network is ready: ${config.PUBLIC_URL}`);
-for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => server.close());
+const usage = Object.entries(COMMANDS)
+  .map(([name, { takes, does }]) => `\n  ccn ${[name, ...takes].join(' ').padEnd(28)}${does}`)
+  .join('');
+
+async function main([name, ...args]) {
+  if (['help', '--help', '-h'].includes(name)) return console.log(`Usage:${usage}`);
+  if (COMMANDS[name]?.takes?.length !== args.length) throw new HostError(`Usage:${usage}`);
+  if (existsSync('.env')) process.loadEnvFile();
+  const config = readConfig(process.env);
+  await mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 }).catch((error) => {
+    throw new HostError(`DATA_DIR cannot be created (${error.message}).`);
+  });
+  await COMMANDS[name].run(config, ...args);
+}
+
+try {
+  await main(process.argv.slice(2));
+} catch (error) {
+  if (error instanceof Refusal) console.error(translator('en')(`errors.${error.code}`, error.values));
+  else console.error(error instanceof HostError || error.syscall ? error.message : error);
+  process.exitCode = 1;
+}
+// A hanging gateway's socket must not keep a stopped server alive.
+process.exit();

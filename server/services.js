@@ -25,3 +25,21 @@ export async function openServices(config) {
   };
   return services;
 }
+
+export async function closeServices({ db, jobs, messenger, realtime }) {
+  await Promise.all([realtime.close(), jobs.close()]);
+  messenger.close();
+  await db.close();
+}
+
+export async function withServices(config, work) {
+  const services = await openServices(config);
+  return work(services).finally(() => closeServices(services));
+}
+
+/** Opens the database alone, without migrating it. */
+export async function withDatabase(config, work) {
+  const log = createLog(config.LOG_LEVEL);
+  const db = await openDatabase(config, log);
+  return work({ config, db, log }).finally(db.close);
+}

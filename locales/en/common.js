@@ -30,6 +30,7 @@ export default {
     missingTitle: 'Page not found',
     missingBody: 'The address may be wrong, or the page may be for administrators.',
   },
+  actions: { host_appointed: "The server's host made {{subject}} an administrator" },
   roles: { admin: 'Administrator', member: 'Member' },
   tabs: { label: 'Main menu', Home: 'Home', Chat: 'Chat', Contact: 'Contact', Files: 'Files', More: 'More' },
   fields: {

@@ -29,6 +29,7 @@ export default {
     missingTitle: 'ページが見つかりません',
     missingBody: 'アドレスが違うか、管理者専用のページです。',
   },
+  actions: { host_appointed: 'サーバーの運営者が{{subject}}さんを管理者にしました' },
   roles: { admin: '管理者', member: 'メンバー' },
   tabs: {
     label: 'メインメニュー',

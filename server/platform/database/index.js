@@ -1,4 +1,6 @@
 import pg from 'pg';
+import { HostError } from '../hostError.js';
+import { postgresEngine } from './postgres.js';
 import { queriesOn } from './queries.js';
 
 const { DATE, INT8, NUMERIC } = pg.types.builtins;
@@ -7,8 +9,7 @@ pg.types.setTypeParser(INT8, Number);
 pg.types.setTypeParser(NUMERIC, Number);
 
 async function openEngine({ DATABASE_URL, DATA_DIR }) {
-  if (DATABASE_URL)
-    return { poolOptions: { connectionString: DATABASE_URL, max: 10, options: '-c jit=off' } };
+  if (DATABASE_URL) return postgresEngine(DATABASE_URL);
   const { openEmbeddedEngine } = await import('./embedded.js');
   return openEmbeddedEngine(DATA_DIR);
 }
@@ -19,6 +20,9 @@ export async function openDatabase(config, log) {
   // A dropped connection fails its own queries; unheard, its error event would end the process.
   pool.on('connect', (client) => client.on('error', () => {}));
   pool.on('error', (err) => log.warn({ err }, 'database connection lost'));
+  await pool.query('SELECT').catch((error) => {
+    throw new HostError(`The database does not answer (${error.message || error.code}). Check DATABASE_URL.`);
+  });
 
   /** Inside `work`, use only `tx`: the embedded engine's one connection is taken until it returns. */
   async function transaction(work, mode = '') {

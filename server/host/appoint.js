@@ -1,0 +1,36 @@
+import { logAction } from '../features/members/actionLog.js';
+import { admitMembers } from '../features/members/roll.js';
+import { requireDestination } from '../platform/destination.js';
+import { HostError } from '../platform/hostError.js';
+
+async function findCommunity(db, idOrName) {
+  const communities = await db.rows(
+    'SELECT id, name FROM communities WHERE deleted_at IS NULL ORDER BY name',
+  );
+  const matches = communities.filter(({ id, name }) => id === idOrName || name === idOrName);
+  if (matches.length === 1) return matches[0];
+  const choices = (matches.length > 0 ? matches : communities).map(
+    ({ id, name }) => `\n  ${id}  ${JSON.stringify(name)}`,
+  );
+  throw new HostError(`"${idOrName}" does not name one community. Use an id:${choices.join('')}`);
+}
+
+/** Makes someone an administrator, whether or not they have an account or belong to the community yet. */
+export async function appointAdministrator(services, { community: idOrName, contact }) {
+  const { channel, destination } = requireDestination(contact, services);
+  const column = channel === 'email' ? 'email' : 'phone';
+  return services.db.transaction(async (tx) => {
+    const community = await findCommunity(tx, idOrName);
+    const userId = await tx.value(
+      `INSERT INTO users (${column}) VALUES ($1) ON CONFLICT (${column}) DO UPDATE SET ${column} = $1 RETURNING id`,
+      [destination],
+    );
+    const [membership] = await admitMembers(services, tx, community.id, [
+      { userId, role: 'admin', displayName: '', groupIds: [] },
+    ]);
+    await logAction(tx, { id: null, communityId: community.id }, 'host_appointed', {
+      subjectId: membership.id,
+    });
+    return { name: community.name, destination };
+  });
+}

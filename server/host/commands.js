@@ -1,0 +1,74 @@
+import path from 'node:path';
+import { startServer } from '../server.js';
+import { withDatabase, withServices } from '../services.js';
+import { checkMail, checkStorage } from './checks.js';
+import { runErrand } from './errands.js';
+
+async function serve(config) {
+  const server = await startServer(config);
+  const stopAsked = new Promise((resolve) =>
+    ['SIGINT', 'SIGTERM'].forEach((signal) => process.on(signal, resolve)),
+  );
+  console.log(`\nCommunity Contact Network is ready: ${config.PUBLIC_URL}`);
+  if (!config.SMTP_URL) console.log('No mail server is set, so sign-in codes and invitations appear here.');
+  await stopAsked;
+  await server.close();
+}
+
+async function backup(config, file) {
+  const { files, lostFiles } = await runErrand(config, withDatabase, 'writeBackup', path.resolve(file));
+  console.log(`Backed up to ${file}. Stored files: ${files}.`);
+  if (lostFiles.length === 0) return;
+  console.error(
+    `These stored files are missing from DATA_DIR, and so from the backup: ${lostFiles.join(', ')}`,
+  );
+  process.exitCode = 1;
+}
+
+async function restore(config, file) {
+  const { restoreBackup } = await import('./backup/restore.js');
+  const { createdAt } = await withDatabase(config, (services) => restoreBackup(services, file));
+  console.log(`Restored the backup of ${createdAt}.`);
+}
+
+async function doctor(config) {
+  const checks = {
+    Database: () => runErrand(config, withDatabase, 'checkDatabase'),
+    Storage: () => checkStorage(config),
+    Mail: () => checkMail(config),
+  };
+  let failed = false;
+  for (const [name, check] of Object.entries(checks)) {
+    try {
+      console.log(`ok      ${name}: ${await check()}`);
+    } catch (error) {
+      console.log(`FAILED  ${name}: ${error.message}`);
+      failed = true;
+    }
+  }
+  process.exitCode = failed ? 1 : 0;
+}
+
+async function appoint(config, community, contact) {
+  const { name, destination } = await runErrand(config, withServices, 'appointAdministrator', {
+    community,
+    contact,
+  });
+  console.log(`${destination} is now an administrator of ${JSON.stringify(name)}, and can sign in.`);
+}
+
+async function demo(config) {
+  const { fillWithDemo } = await import('./demo/index.js');
+  const { administrator, member } = await fillWithDemo(config);
+  console.log(`The demo is ready. Start the server without SMTP_URL, and sign in as`);
+  console.log(`  ${administrator}  (administrator)\n  ${member}  (member)`);
+}
+
+export const COMMANDS = {
+  serve: { run: serve, takes: [], does: 'Serve the API, the socket and the web app' },
+  backup: { run: backup, takes: ['FILE'], does: 'Write the database and stored files to one archive' },
+  restore: { run: restore, takes: ['FILE'], does: 'Fill an empty installation from an archive' },
+  doctor: { run: doctor, takes: [], does: 'Check the database, storage and mail' },
+  appoint: { run: appoint, takes: ['COMMUNITY', 'CONTACT'], does: 'Give a community a new administrator' },
+  demo: { run: demo, takes: [], does: 'Fill an empty database with an invented PTA' },
+};

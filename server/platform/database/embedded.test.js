@@ -1,0 +1,83 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import { syncBuiltinESMExports } from 'node:module';
+import { after, test } from 'node:test';
+import { spawnCli } from '../../testing/process.js';
+import { createSite } from '../../testing/site.js';
+import { createLog } from '../log.js';
+import { openDatabase } from './index.js';
+import { prepared } from './queries.js';
+
+const site = await createSite(null);
+const db = await openDatabase(site.env, createLog('silent'));
+after(async () => {
+  await db.close();
+  await site.remove();
+});
+await db.run('CREATE TABLE numbers (n integer PRIMARY KEY, filler text)');
+
+test('300 interleaved queries, failures and transactions each get their own result', async () => {
+  const double = prepared('SELECT $1::int * 2');
+  const insert = (tx, n) => tx.run('INSERT INTO numbers VALUES ($1)', [n]);
+  const operations = [
+    async (n) => assert.equal(await db.value(double, [n]), n * 2),
+    (n) => assert.rejects(db.value('SELECT $1::int / 0', [n]), { code: '22012' }),
+    (n) => db.transaction((tx) => insert(tx, n)),
+    (n) =>
+      assert.rejects(
+        db.transaction((tx) => insert(tx, n).then(() => insert(tx, n))),
+        { code: '23505' },
+      ),
+  ];
+  const numbers = [...Array(300).keys()];
+  await Promise.all(numbers.map((n) => operations[n % 4](n)));
+  assert.deepEqual(
+    await db.column('SELECT n FROM numbers ORDER BY n'),
+    numbers.filter((n) => n % 4 === 2),
+  );
+});
+
+test('a replaced connection inherits neither a transaction nor prepared statements', async () => {
+  const count = prepared('SELECT count(*) FROM numbers WHERE n = -1');
+  await db.value(count);
+  const client = await db.connection.connect();
+  await client.query('BEGIN; INSERT INTO numbers VALUES (-1)');
+  client.release(true);
+  assert.equal(await db.value(count), 0);
+});
+
+test('a commit is flushed to disk before it returns', async (t) => {
+  const fsync = t.mock.method(fs, 'fsyncSync');
+  syncBuiltinESMExports();
+  await db.run('INSERT INTO numbers VALUES (-2)');
+  assert.ok(fsync.mock.callCount() > 0);
+});
+
+test('a second process is turned away from the directory', async () => {
+  const rival = spawnCli(['serve'], site.env);
+  assert.equal(await rival.exited, 1);
+  assert.match(rival.output, /Another process is using/);
+});
+
+test('upkeep stops a rewritten table from growing', async () => {
+  await db.run(`INSERT INTO numbers SELECT n, repeat('x', 200) FROM generate_series(1000, 3000) n`);
+  const size = () => db.value(`SELECT pg_relation_size('numbers')`);
+  const before = await size();
+  for (let round = 0; round < 8; round++) {
+    await db.run('UPDATE numbers SET n = n + 10000');
+    await db.engine.maintain(db);
+  }
+  assert.ok((await size()) < before * 3);
+});
+
+test('dates are not shifted, and sums are numbers', async () => {
+  assert.deepEqual(await db.one(`SELECT '2027-04-01'::date AS first_day, sum(5::bigint) AS total`), {
+    firstDay: '2027-04-01',
+    total: 5,
+  });
+});
+
+test('the engine is pinned, since a new minor release cannot open an older directory', () => {
+  const { dependencies } = JSON.parse(fs.readFileSync(new URL('../../../package.json', import.meta.url)));
+  assert.equal(dependencies['@electric-sql/pglite'], '0.6.4');
+});

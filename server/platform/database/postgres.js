@@ -1,0 +1,12 @@
+import { createReadStream, createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
+import copyStreams from 'pg-copy-streams';
+
+export const postgresEngine = (connectionString) => ({
+  // Compiling a query just in time takes longer than any of ours takes to run.
+  poolOptions: { connectionString, max: 10, keepAlive: true, options: '-c jit=off' },
+  copyOut: (tx, table, file) =>
+    pipeline(tx.connection.query(copyStreams.to(`COPY ${table} TO STDOUT`)), createWriteStream(file)),
+  copyIn: (tx, table, file) =>
+    pipeline(createReadStream(file), tx.connection.query(copyStreams.from(`COPY ${table} FROM STDIN`))),
+});
