@@ -1,7 +1,93 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SetupChecklist } from '../../components/communities/SetupChecklist';
+import { NotificationHint } from '../../components/delivery/NotificationHint';
+import { WaitingApplicants } from '../../components/invites/WaitingApplicants';
+import { EmptyFeed, NoMatches } from '../../components/posts/EmptyFeed';
+import { Feed } from '../../components/posts/Feed';
+import { MarkFilters, TypeFilter } from '../../components/posts/FeedFilters';
+import { PinStrip } from '../../components/posts/PinStrip';
+import { ScheduledRow } from '../../components/posts/ScheduledRow';
+import { IconButton } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
+import { SearchField } from '../../components/ui/SearchField';
+import { useCommunity } from '../../context/CommunityContext';
+import { useIsOffline } from '../../store/connection';
 
-export function Home() {
+export function Home({ navigation }) {
   const { t } = useTranslation();
-  return <Screen title={t('tabs.Home')} />;
+  const { isAdmin } = useCommunity();
+  const isOffline = useIsOffline();
+  const [filters, setFilters] = useState({});
+  const [isSearching, setIsSearching] = useState(false);
+  const isFiltered = Object.keys(filters).length > 0;
+
+  const setFilter = (name, value) =>
+    setFilters((current) =>
+      Object.fromEntries(Object.entries({ ...current, [name]: value }).filter(([, set]) => set)),
+    );
+
+  function toggleSearch() {
+    setIsSearching(!isSearching);
+    setFilter('search', '');
+  }
+
+  function clearFilters() {
+    setIsSearching(false);
+    setFilters({});
+  }
+
+  const toolbar = (
+    <>
+      {isSearching && (
+        <SearchField
+          autoFocus
+          label={t('posts.filter.words')}
+          onSearch={(words) => setFilter('search', words)}
+        />
+      )}
+      <TypeFilter filters={filters} onChange={setFilter} />
+    </>
+  );
+  const header = (
+    <>
+      <MarkFilters filters={filters} onChange={setFilter} />
+      {!isFiltered && (
+        <>
+          <NotificationHint />
+          <WaitingApplicants />
+          {isAdmin && <SetupChecklist />}
+          {isAdmin && <ScheduledRow />}
+          <PinStrip />
+        </>
+      )}
+    </>
+  );
+  return (
+    <Screen
+      title={t('tabs.Home')}
+      scroll={false}
+      toolbar={toolbar}
+      actions={
+        <IconButton
+          icon={isSearching ? 'close' : 'search'}
+          label={t(isSearching ? 'posts.filter.endSearch' : 'posts.filter.search')}
+          onPress={toggleSearch}
+        />
+      }
+      floatingAction={
+        isAdmin && {
+          label: t('posts.create'),
+          disabled: isOffline,
+          onPress: () => navigation.navigate('Compose'),
+        }
+      }
+    >
+      <Feed
+        filters={filters}
+        header={header}
+        empty={isFiltered ? <NoMatches filters={filters} onClear={clearFilters} /> : <EmptyFeed />}
+      />
+    </Screen>
+  );
 }

@@ -71,6 +71,10 @@ export default {
       title: 'Discard your draft?',
       body: 'What you have written so far will be lost.',
     },
+    copiedWithoutFiles: 'Copied without its attachments. Please check the audience and deadline.',
+    archived: '{{name}} (archived)',
+    unnamed: '(no name yet)',
+    places: 'Places: {{count, number}}',
     copied: 'Copied. Please check the audience and deadline.',
   },
 };

@@ -68,6 +68,9 @@ export default {
         'This was not sent, because its groups now hold too few people to keep the vote anonymous. Edit its audience and set a new time.',
     },
     manage: {
+      open: 'Manage',
+      pinned: 'Pinned to the top of Home.',
+      unpinned: 'Unpinned.',
       title: 'Manage post',
       edit: 'Edit',
       editDetail: 'Correct it, add groups or extend the deadline',

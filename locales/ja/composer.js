@@ -69,6 +69,10 @@ export default {
       title: '下書きを破棄しますか？',
       body: '書きかけの内容は元に戻せません。',
     },
+    copiedWithoutFiles: '添付ファイル以外をコピーしました。配信先と締切をご確認ください。',
+    archived: '{{name}}（アーカイブ済み）',
+    unnamed: '（名前未設定）',
+    places: '定員：{{count, number}}人',
     copied: 'コピーしました。配信先と締切をご確認ください。',
   },
 };

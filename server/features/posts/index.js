@@ -28,7 +28,8 @@ export default {
       summary: 'Publish or schedule a post; a repeat with the same clientId gives the first one',
       body: postInput,
       status: 201,
-      handle: createPost,
+      handle: (context) =>
+        context.db.transaction((tx) => createPost(context, tx, context.member, context.body)),
     },
     {
       method: 'get',

@@ -85,31 +85,30 @@ async function findEarlierTry(tx, member, clientId, contentDigest) {
   return findPost(tx, member, postId);
 }
 
-export function createPost(context) {
-  const { db, member, body, t } = context;
+/** Publishes or schedules `body`, as parsed by `postInput`. `context` is a route handler's. */
+export async function createPost(context, tx, member, body) {
+  const { t } = context;
   const options =
     body.options ?? t('posts.safetyOptions', { returnObjects: true }).map((label) => ({ label }));
   const content = contentOf({ ...body, options });
   const { attachmentIds, audienceGroupIds, scheduledFor, title } = content;
   const contentDigest = body.clientId && digest(JSON.stringify(content));
 
-  return db.transaction(async (tx) => {
-    await lockRoll(tx, member.communityId);
-    const origin = [member.communityId, member.id, body.clientId, contentDigest];
-    const saved = await tx.one(INSERT_POST, [...contentValues(content), ...origin, audienceGroupIds]);
-    if (!saved) return findEarlierTry(tx, member, body.clientId, contentDigest);
+  await lockRoll(tx, member.communityId);
+  const origin = [member.communityId, member.id, body.clientId, contentDigest];
+  const saved = await tx.one(INSERT_POST, [...contentValues(content), ...origin, audienceGroupIds]);
+  if (!saved) return findEarlierTry(tx, member, body.clientId, contentDigest);
 
-    const { targetsAuthor, ...post } = { ...saved, audienceGroupIds };
-    validate(postTiming, content, t);
-    if (!post.audienceAll) await requireLiveGroups(tx, member.communityId, audienceGroupIds);
-    await requireEnoughVoters(tx, post);
-    if (attachmentIds.length > 0) {
-      await setAttachments(context, tx, post.id, attachmentIds);
-      post.attachments = (await readPost(tx, post.id)).attachments;
-    }
-    await logAction(tx, member, scheduledFor ? 'post_scheduled' : 'post_published', { title });
-    if (scheduledFor) emitUpdate(context, tx, post);
-    else await announcePublished(context, tx, post);
-    return { ...asNew(post, targetsAuthor), unread: false };
-  });
+  const { targetsAuthor, ...post } = { ...saved, audienceGroupIds };
+  validate(postTiming, content, t);
+  if (!post.audienceAll) await requireLiveGroups(tx, member.communityId, audienceGroupIds);
+  await requireEnoughVoters(tx, post);
+  if (attachmentIds.length > 0) {
+    await setAttachments(context, tx, post.id, attachmentIds);
+    post.attachments = (await readPost(tx, post.id)).attachments;
+  }
+  await logAction(tx, member, scheduledFor ? 'post_scheduled' : 'post_published', { title });
+  if (scheduledFor) emitUpdate(context, tx, post);
+  else await announcePublished(context, tx, post);
+  return { ...asNew(post, targetsAuthor), unread: false };
 }

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReachSummary } from '../../../components/delivery/ReachSummary';
+import { ManageSheet } from '../../../components/posts/ManageSheet';
+import { PostArticle } from '../../../components/posts/PostArticle';
+import { PostState } from '../../../components/posts/PostState';
+import { useReadMark } from '../../../components/posts/useReadMark';
+import { AnswerForm } from '../../../components/results/AnswerForm';
+import { ResultsSummary } from '../../../components/results/ResultsSummary';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { Screen } from '../../../components/ui/Screen';
+import { useCommunity } from '../../../context/CommunityContext';
+import { useIsOffline } from '../../../store/connection';
+import { usePost } from '../../../store/posts';
+
+function Sections({ post, isAdmin }) {
+  const { t } = useTranslation();
+  const isOut = post.publishedAt !== null;
+  const takesAnswers = isOut && post.type !== 'announcement';
+  return (
+    <>
+      {post.heldBecause && (
+        <Callout tone="danger" icon="warning" text={t(`posts.held.${post.heldBecause}`)} />
+      )}
+      <PostArticle post={post} />
+      {takesAnswers && <AnswerForm post={post} />}
+      {takesAnswers && isAdmin && <ResultsSummary post={post} />}
+      {isOut && isAdmin && <ReachSummary post={post} />}
+    </>
+  );
+}
+
+export function Post({ route }) {
+  const { t } = useTranslation();
+  const { communityId, isAdmin } = useCommunity();
+  const isOffline = useIsOffline();
+  const [isManaging, setIsManaging] = useState(false);
+  const query = usePost(communityId, route.params.postId);
+  const post = query.currentData;
+  const canManage = isAdmin && post !== undefined;
+  useReadMark(post);
+
+  const manage = (
+    <Button
+      small
+      variant="tinted"
+      icon="options"
+      label={t('posts.manage.open')}
+      disabled={isOffline}
+      onPress={() => setIsManaging(true)}
+    />
+  );
+  return (
+    <Screen title={t(post ? `postTypes.${post.type}` : 'posts.post')} actions={canManage && manage}>
+      <PostState query={query}>
+        {(shown) => <Sections key={shown.id} post={shown} isAdmin={isAdmin} />}
+      </PostState>
+      {canManage && isManaging && <ManageSheet post={post} onClose={() => setIsManaging(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { PostCard } from '../../../components/posts/PostCard';
+import { PagedList } from '../../../components/ui/List';
+import { Screen } from '../../../components/ui/Screen';
+import { EmptyState } from '../../../components/ui/states';
+import { useCommunity } from '../../../context/CommunityContext';
+import { useScheduledPostsInfiniteQuery } from '../../../store/posts';
+
+export function ScheduledPosts() {
+  const { t } = useTranslation();
+  const query = useScheduledPostsInfiniteQuery({ communityId: useCommunity().communityId });
+  return (
+    <Screen title={t('posts.schedule.title')} scroll={false}>
+      <PagedList
+        query={query}
+        renderItem={(post) => <PostCard post={post} />}
+        empty={
+          <EmptyState icon="alarm" title={t('posts.schedule.empty')} body={t('posts.schedule.emptyBody')} />
+        }
+      />
+    </Screen>
+  );
+}

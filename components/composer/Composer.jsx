@@ -1,0 +1,81 @@
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../store/connection';
+import { showSuccess } from '../../utils/toast';
+import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
+import { FormText } from '../ui/form';
+import { Screen } from '../ui/Screen';
+import { FieldError } from '../ui/TextField';
+import { AnswerFields } from './AnswerFields';
+import { AttachmentsField } from './AttachmentsField';
+import { AudienceFields } from './AudienceFields';
+import { PreviewSheet } from './PreviewSheet';
+import { SendingFields } from './SendingFields';
+import { TypeField } from './TypeField';
+import { useDraft } from './useDraft';
+
+/** The field at fault may be scrolled out of view. */
+function FaultNotice({ control }) {
+  const { t } = useTranslation();
+  const { errors } = useFormState({ control });
+  return <FieldError error={Object.keys(errors).length > 0 && t('composer.checkFields')} />;
+}
+
+/** Writes a new post, or edits `post`. `onSent` receives the saved post. */
+export function Composer({ post, isAnswered, onSent }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const isOut = Boolean(post?.publishedAt);
+  const [previewed, setPreviewed] = useState(null);
+  const [isUploading, setIsUploading] = useState(false);
+  const { form, send, discard, isResumed } = useDraft(post, setPreviewed);
+  const { control } = form;
+  const [type, attachments] = useWatch({ control, name: ['type', 'attachments'] });
+
+  async function finish(choices) {
+    const saved = await send({ ...previewed, ...choices });
+    setPreviewed(null);
+    const sent = saved.scheduledFor ? 'composer.scheduled' : 'composer.sent';
+    showSuccess(t(isOut ? 'common.saved' : sent));
+    onSent(saved);
+  }
+
+  const footer = (
+    <>
+      <FaultNotice control={control} />
+      <Button label={t('composer.review')} disabled={isOffline || isUploading} onPress={form.submit} />
+    </>
+  );
+  return (
+    <Screen title={t(post ? 'composer.editTitle' : 'composer.title')} footer={footer}>
+      {isResumed && (
+        <Callout icon="document-text" text={t('composer.resumed')}>
+          <Button
+            small
+            variant="plain"
+            icon="trash-outline"
+            className="-my-2 self-end"
+            label={t('composer.discard.label')}
+            onPress={discard}
+          />
+        </Callout>
+      )}
+      {!isOut && <TypeField form={form} />}
+      <FormText control={control} name="title" label={t('fields.title')} />
+      <FormText multiline control={control} name="body" label={t('fields.body')} />
+      <AttachmentsField form={form} isUploading={isUploading} onUploading={setIsUploading} />
+      <AnswerFields control={control} type={type} isOut={isOut} isAnswered={isAnswered} />
+      <AudienceFields form={form} sent={isOut ? post : undefined} />
+      <SendingFields control={control} type={type} isOut={isOut} />
+      {previewed && (
+        <PreviewSheet
+          post={{ ...post, ...previewed, attachments }}
+          onSend={finish}
+          onClose={() => setPreviewed(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useCommunity } from '../../context/CommunityContext';
+import { itemsOf } from '../../store/api';
+import { useGroups } from '../../store/groups';
+import { useAudiencePreviewInfiniteQuery } from '../../store/posts';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+function Names({ query }) {
+  const { t } = useTranslation();
+  const { groupName } = useGroups(useCommunity().communityId);
+  return (
+    <View role="group" aria-label={t('composer.recipients')} className="gap-2 px-4 pb-4">
+      {itemsOf(query.currentData).map(({ id, displayName, groupIds }) => (
+        <View key={id} className="flex-row flex-wrap items-baseline gap-x-2">
+          <Text>{displayName || t('composer.unnamed')}</Text>
+          <Text variant="caption" colour="neutral-ink">
+            {groupIds.map(groupName).join(t('posts.separator'))}
+          </Text>
+        </View>
+      ))}
+      {query.hasNextPage && (
+        <Button small variant="plain" label={t('common.showMore')} onPress={query.fetchNextPage} />
+      )}
+    </View>
+  );
+}
+
+/** How many people an audience holds right now. It opens to show who they are. */
+export function Recipients({ audienceAll, audienceGroupIds }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const query = useAudiencePreviewInfiniteQuery({
+    communityId: useCommunity().communityId,
+    ...(audienceAll ? { audienceAll } : { audienceGroupIds: [...audienceGroupIds].sort() }),
+  });
+  const counts = query.currentData?.pages[0];
+  const uncounted = query.isError ? 'composer.notCounted' : 'composer.counting';
+  return (
+    <View className="rounded-2xl bg-accent-tint">
+      <Pressable
+        role="button"
+        aria-expanded={isOpen}
+        onPress={() => (query.isError ? query.refetch() : setIsOpen(!isOpen))}
+        className="min-h-[54px] flex-row items-center gap-3 px-4 py-2 active:opacity-70"
+      >
+        <Icon name="people" colour="accent-ink" />
+        <View aria-live="polite" className="flex-1">
+          <Text variant="strong" colour="accent-ink">
+            {counts ? t('composer.reach', { count: counts.recipients }) : t(uncounted)}
+          </Text>
+          {counts?.invitees > 0 && (
+            <Text variant="caption" colour="attention-ink">
+              {t('composer.invitees', { count: counts.invitees })}
+            </Text>
+          )}
+        </View>
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} colour="accent-ink" />
+      </Pressable>
+      {isOpen && counts?.recipients > 0 && <Names query={query} />}
+    </View>
+  );
+}

@@ -1,0 +1,24 @@
+import { View } from 'react-native';
+import { Attachment } from '../files/Attachment';
+import { Card } from '../ui/Card';
+import { LinkedText } from './LinkedText';
+import { PostFacts } from './PostFacts';
+import { PostHead } from './PostHead';
+import { stripTone } from './postLook';
+
+/** A post in full, on its own screen and in the composer's preview. */
+export function PostArticle({ post, children }) {
+  return (
+    <Card strip={stripTone(post)}>
+      <PostHead post={post} />
+      {post.body ? <LinkedText selectable text={post.body} className="leading-7" /> : null}
+      {post.attachments.map((file) => (
+        <Attachment key={file.id} url={`/attachments/${file.id}`} file={file} />
+      ))}
+      {children}
+      <View className="border-t border-line pt-3">
+        <PostFacts post={post} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,127 @@
+import { useSelector } from 'react-redux';
+import { LIMITS } from '../domain/limits';
+import { addEndpoints, api, paged } from './api';
+import { addPost, dropPost, patchPost, selectFromFeed, selectFromPins } from './postCache';
+import { onSocketEvent } from './socket';
+
+export { patchPost };
+
+/** Puts a mutation's reply in the cache. A refusal is the caller's to show. */
+const onSuccess =
+  (toAction) =>
+  (args, { dispatch, queryFulfilled }) =>
+    queryFulfilled.then(
+      ({ data }) => dispatch(toAction(args.postId, data)),
+      () => {},
+    );
+
+const toPost =
+  (method, path = '') =>
+  ({ communityId, postId, ...data }) => ({ communityId, url: `/posts/${postId}${path}`, method, data });
+
+const postsApi = addEndpoints(
+  (build) => ({
+    feed: build.infiniteQuery({
+      ...paged(({ communityId, ...params }) => ({ communityId, url: '/posts', params })),
+      providesTags: ['Posts', 'Live'],
+    }),
+    pinnedPosts: build.query({
+      query: ({ communityId }) => ({
+        communityId,
+        url: '/posts',
+        params: { pinned: true, limit: LIMITS.maxPageSize },
+      }),
+      providesTags: ['PinnedPosts', 'Live'],
+    }),
+    scheduledPosts: build.infiniteQuery({
+      ...paged(({ communityId }) => ({ communityId, url: '/scheduled-posts' })),
+      providesTags: ['ScheduledPosts', 'Live'],
+    }),
+    post: build.query({
+      query: ({ communityId, postId }) => ({ communityId, url: `/posts/${encodeURIComponent(postId)}` }),
+      providesTags: (post, error, { postId }) => [{ type: 'Post', id: postId }, 'Live'],
+      onQueryStarted: ({ postId }, { dispatch, queryFulfilled }) =>
+        queryFulfilled.catch(({ error }) => error?.status === 404 && dispatch(dropPost(postId))),
+    }),
+    audiencePreview: build.infiniteQuery({
+      ...paged(({ communityId, ...data }) => ({
+        communityId,
+        url: '/audience/preview',
+        method: 'post',
+        params: { limit: 50 },
+        data,
+      })),
+      providesTags: ['Members', 'Invites', 'Live'],
+    }),
+    createPost: build.mutation({
+      query: ({ communityId, ...data }) => ({ communityId, url: '/posts', method: 'post', data }),
+      invalidatesTags: ['Posts', 'ScheduledPosts'],
+    }),
+    editPost: build.mutation({
+      query: toPost('patch'),
+      onQueryStarted: onSuccess(patchPost),
+      invalidatesTags: ['Storage', 'Results'],
+    }),
+    closePost: build.mutation({ query: toPost('post', '/close'), onQueryStarted: onSuccess(patchPost) }),
+    retractPost: build.mutation({
+      query: toPost('delete'),
+      onQueryStarted: onSuccess(dropPost),
+      invalidatesTags: ['Storage'],
+    }),
+    markPostRead: build.mutation({
+      query: toPost('post', '/read'),
+      onQueryStarted: onSuccess((postId) => patchPost(postId, { unread: false })),
+    }),
+    discardUpload: build.mutation({
+      query: ({ communityId, fileId }) => ({ communityId, url: `/attachments/${fileId}`, method: 'delete' }),
+      invalidatesTags: ['Storage'],
+    }),
+  }),
+  ['PinnedPosts', 'ScheduledPosts'],
+);
+
+export const {
+  useFeedInfiniteQuery,
+  usePinnedPostsQuery,
+  useScheduledPostsInfiniteQuery,
+  usePostQuery,
+  useAudiencePreviewInfiniteQuery,
+  useCreatePostMutation,
+  useEditPostMutation,
+  useClosePostMutation,
+  useRetractPostMutation,
+  useMarkPostReadMutation,
+  useDiscardUploadMutation,
+} = postsApi;
+
+/** The post's query. Until it answers, and when offline, the copy from Home stands in. */
+export function usePost(communityId, postId) {
+  const query = usePostQuery({ communityId, postId });
+  const listed = useSelector(
+    (state) => selectFromFeed(state, postId) ?? selectFromPins(state, { communityId, postId }),
+  );
+  const isGone = query.currentData === null || query.error?.status === 404;
+  return { ...query, isGone, currentData: isGone ? undefined : (query.currentData ?? listed) };
+}
+
+const refetch = (...tags) => api.util.invalidateTags(['ScheduledPosts', ...tags.filter(Boolean)]);
+
+onSocketEvent('post:new', (post, { dispatch, getState }) => {
+  const { data: profile } = api.endpoints.profile.select({ communityId: post.communityId })(getState());
+  dispatch(addPost({ ...post, unread: post.unread && post.authorId !== profile?.id }));
+  dispatch(refetch({ type: 'Post', id: post.id }, post.pinned && 'PinnedPosts'));
+});
+
+onSocketEvent('post:update', (post, { dispatch, getState }) => {
+  // The member's group may just have been added to its audience.
+  const isMissing = post.publishedAt && !selectFromFeed(getState(), post.id);
+  dispatch(patchPost(post.id, post));
+  dispatch(refetch(isMissing && 'Posts', post.pinned && 'PinnedPosts'));
+});
+
+onSocketEvent('post:retract', ({ postId }, { dispatch }) => {
+  dispatch(dropPost(postId));
+  dispatch(refetch());
+});
+
+onSocketEvent('post:read', ({ postId }, { dispatch }) => dispatch(patchPost(postId, { unread: false })));
