@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SetupChecklist } from '../../components/communities/SetupChecklist';
 import { NotificationHint } from '../../components/delivery/NotificationHint';
 import { WaitingApplicants } from '../../components/invites/WaitingApplicants';
 import { EmptyFeed, NoMatches } from '../../components/posts/EmptyFeed';
@@ -56,7 +55,6 @@ export function Home({ navigation }) {
         <>
           <NotificationHint />
           <WaitingApplicants />
-          {isAdmin && <SetupChecklist />}
           {isAdmin && <ScheduledRow />}
           <PinStrip />
         </>

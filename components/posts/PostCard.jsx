@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useIsOffline } from '../../store/connection';
 import { useMarkPostReadMutation } from '../../store/posts';
-import { AnswerForm } from '../results/AnswerForm';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { LinkedText } from './LinkedText';
@@ -34,7 +33,6 @@ export function PostCard({ post }) {
         ) : null}
         <PostFacts brief post={post} />
       </Pressable>
-      {takesAnswers && post.publishedAt && <AnswerForm compact post={post} />}
       <View className="-mb-2 flex-row flex-wrap justify-end gap-2 border-t border-line pt-3">
         {post.unread && isWhole && (
           <Button

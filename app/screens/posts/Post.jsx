@@ -5,8 +5,6 @@ import { ManageSheet } from '../../../components/posts/ManageSheet';
 import { PostArticle } from '../../../components/posts/PostArticle';
 import { PostState } from '../../../components/posts/PostState';
 import { useReadMark } from '../../../components/posts/useReadMark';
-import { AnswerForm } from '../../../components/results/AnswerForm';
-import { ResultsSummary } from '../../../components/results/ResultsSummary';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { Screen } from '../../../components/ui/Screen';
@@ -17,15 +15,12 @@ import { usePost } from '../../../store/posts';
 function Sections({ post, isAdmin }) {
   const { t } = useTranslation();
   const isOut = post.publishedAt !== null;
-  const takesAnswers = isOut && post.type !== 'announcement';
   return (
     <>
       {post.heldBecause && (
         <Callout tone="danger" icon="warning" text={t(`posts.held.${post.heldBecause}`)} />
       )}
       <PostArticle post={post} />
-      {takesAnswers && <AnswerForm post={post} />}
-      {takesAnswers && isAdmin && <ResultsSummary post={post} />}
       {isOut && isAdmin && <ReachSummary post={post} />}
     </>
   );
