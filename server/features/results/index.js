@@ -1,1 +1,11 @@
-export default {};
+import { answerRoutes } from './answers.js';
+import { exportRoutes } from './exports/routes.js';
+import { hooks } from './hooks.js';
+import { tallyTask } from './liveTally.js';
+import { resultRoutes } from './resultRoutes.js';
+
+export default {
+  routes: [...answerRoutes, ...resultRoutes, ...exportRoutes],
+  hooks,
+  periodicTasks: [tallyTask],
+};

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { idList, text } from './fields.js';
+import { LIMITS } from './limits.js';
+
+/** How many options a post takes, and which, is checked as the answer is saved. */
+export const responseInput = z.object({
+  optionIds: idList(LIMITS.maxOptions).default([]),
+  comment: text(LIMITS.comment).nullish(),
+});
+
+/** A whole percentage that says 0 only for nobody and 100 only for everybody. */
+export function percentOf(part, whole) {
+  if (part === 0) return 0;
+  if (part >= whole) return 100;
+  return Math.min(99, Math.max(1, Math.round((part * 100) / whole)));
+}
+
+/** Null when a recruitment has no capacity. */
+export const placesLeft = (capacity, applicants) => (capacity ? Math.max(0, capacity - applicants) : null);

@@ -1,0 +1,86 @@
+import { archiveQuery, EXPORT_FORMATS, exportQuery } from '../../../../domain/exports.js';
+import { todayIn, wallClock } from '../../../../domain/time.js';
+import { logAction } from '../../members/actionLog.js';
+import { splitGroupsOf } from '../breakdown.js';
+import { findCountedPost } from '../countedPost.js';
+import { fileName, MIME_TYPES, sendWhole, writeTable } from './file.js';
+import { filesOfPeriod, postsOfPeriod } from './period.js';
+import { gather, TABLES } from './tables.js';
+
+const PREVIEW_ROWS = 5;
+
+async function askedTable({ db, member, params, query, t }) {
+  const { post, kind, people } = await db.snapshot(async (tx) => {
+    const found = await findCountedPost(tx, member, params.postId);
+    return { post: found, ...(await gather(tx, found, query)) };
+  });
+  return {
+    post,
+    kind,
+    table: TABLES[kind](people, { ...query, post, t, clock: wallClock(member.timeZone) }),
+  };
+}
+
+const fileRoute = (format) => ({
+  path: `/posts/:postId/results.${format}`,
+  summary: `Export a post's results as ${format.toUpperCase()}`,
+  query: exportQuery,
+  produces: MIME_TYPES[format],
+  async handle(context) {
+    const { db, member, res, t } = context;
+    const { post, kind, table } = await askedTable(context);
+    const suffix = kind === 'answers' ? [] : [t(`exports.tables.${kind}`)];
+    await sendWhole(res, {
+      name: fileName([post.title, todayIn(member.timeZone), ...suffix], format),
+      chunks: await writeTable(table, format),
+      beforeSending: () =>
+        logAction(db, member, `${kind}_exported`, { title: post.title, format: format.toUpperCase() }),
+    });
+  },
+});
+
+export const exportRoutes = [
+  ...EXPORT_FORMATS.map(fileRoute),
+  {
+    path: '/posts/:postId/results/preview',
+    summary: "Preview an export's first rows, with the groups that it can be narrowed to",
+    query: exportQuery,
+    async handle(context) {
+      const { post, table } = await askedTable(context);
+      const { header, items, rowOf } = table;
+      return {
+        header,
+        rows: items.slice(0, PREVIEW_ROWS).map(rowOf),
+        rowCount: items.length,
+        groups: splitGroupsOf(post),
+      };
+    },
+  },
+  {
+    path: '/results.zip',
+    summary: 'Export every result published in a period',
+    query: archiveQuery,
+    produces: MIME_TYPES.zip,
+    async handle({ db, member, query: { from, to, format }, res, t }) {
+      const posts = await postsOfPeriod(db, member, { from, to });
+      const { zipped } = await import('./zip.js');
+      await sendWhole(res, {
+        name: fileName([t('exports.period.fileName'), from, to], 'zip'),
+        chunks: zipped(filesOfPeriod(posts, { db, member, format, t, clock: wallClock(member.timeZone) })),
+        beforeSending: () => logAction(db, member, 'period_exported', { from, to }),
+      });
+    },
+  },
+  {
+    path: '/results/preview',
+    summary: "Preview the first posts of a period's export",
+    query: archiveQuery,
+    async handle({ db, member, query }) {
+      const posts = await postsOfPeriod(db, member, query);
+      return {
+        posts: posts.slice(0, PREVIEW_ROWS).map(({ body, isOpen, ...post }) => post),
+        postCount: posts.length,
+      };
+    },
+  },
+].map((route) => ({ method: 'get', access: 'admin', ...route }));

@@ -1,0 +1,104 @@
+import { columnWidths } from '../../../../domain/exports.js';
+import { batchesOf } from './batches.js';
+import { zipped } from './zip.js';
+
+// The sheet is streamed, as building a whole workbook in memory stalls the server on a long roll.
+
+const SCHEMAS = 'http://schemas.openxmlformats.org';
+const MAIN = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
+const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
+const TYPES = 'application/vnd.openxmlformats';
+const PROLOGUE = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
+const [TEXT_STYLE, HEADER_STYLE] = [1, 2];
+const [NARROWEST, WIDEST, ROWS_MEASURED] = [10, 60, 100];
+
+const relationships = (targets) =>
+  `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${Object.entries(targets)
+    .map(
+      ([type, target], index) =>
+        `<Relationship Id="rId${index + 1}" Type="${RELATIONS}/${type}" Target="${target}"/>`,
+    )
+    .join('')}</Relationships>`;
+
+// Number format 49 is "Text", which keeps `1-2` as written even after the cell is edited.
+const FIXED_PARTS = {
+  '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types">
+    <Default Extension="rels" ContentType="${TYPES}-package.relationships+xml"/>
+    <Default Extension="xml" ContentType="application/xml"/>
+    <Override PartName="/xl/workbook.xml" ContentType="${TYPES}-officedocument.spreadsheetml.sheet.main+xml"/>
+    <Override PartName="/xl/styles.xml" ContentType="${TYPES}-officedocument.spreadsheetml.styles+xml"/>
+    <Override PartName="/xl/worksheets/sheet1.xml" ContentType="${TYPES}-officedocument.spreadsheetml.worksheet+xml"/>
+  </Types>`,
+  '_rels/.rels': relationships({ officeDocument: 'xl/workbook.xml' }),
+  'xl/_rels/workbook.xml.rels': relationships({ worksheet: 'worksheets/sheet1.xml', styles: 'styles.xml' }),
+  'xl/workbook.xml': `<workbook ${MAIN} xmlns:r="${RELATIONS}">
+    <bookViews><workbookView/></bookViews><sheets><sheet name="Sheet1" sheetId="1" r:id="rId1"/></sheets>
+  </workbook>`,
+  'xl/styles.xml': `<styleSheet ${MAIN}>
+    <fonts count="2">
+      <font><sz val="11"/><name val="Yu Gothic"/></font><font><b/><sz val="11"/><name val="Yu Gothic"/></font>
+    </fonts>
+    <fills count="2">
+      <fill><patternFill patternType="none"/></fill><fill><patternFill patternType="gray125"/></fill>
+    </fills>
+    <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
+    <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
+    <cellXfs count="3">${[
+      [0, 0],
+      [49, 0],
+      [49, 1],
+    ]
+      .map(
+        ([format, font]) => `<xf numFmtId="${format}" fontId="${font}" fillId="0" borderId="0" xfId="0"
+        applyNumberFormat="1" applyFont="1" applyAlignment="1"><alignment vertical="top" wrapText="1"/></xf>`,
+      )
+      .join('')}</cellXfs>
+  </styleSheet>`,
+};
+
+/** What XML cannot hold is written `_xHHHH_`, and so is the underscore of text that looks like that. */
+const escapeText = (text) =>
+  text
+    .replace(
+      /_(?=x[\da-f]{4})|[^\t\n\r -\ufffd]/gi,
+      (char) => `_x${char.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
+    )
+    .replace(/[&<>\r]/g, (char) => `&#${char.charCodeAt(0)};`);
+
+const columnName = (index) =>
+  (index < 26 ? '' : columnName(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
+
+function rowMarkup(row, number) {
+  const style = number === 1 ? HEADER_STYLE : TEXT_STYLE;
+  const cells = row.map((cell, column) => {
+    if (cell === null) return '';
+    const start = `<c r="${columnName(column)}${number}"`;
+    if (typeof cell === 'number') return `${start}><v>${cell}</v></c>`;
+    return `${start} s="${style}" t="inlineStr"><is><t xml:space="preserve">${escapeText(cell)}</t></is></c>`;
+  });
+  return `<row r="${number}">${cells.join('')}</row>`;
+}
+
+function columnsMarkup({ header, items, rowOf }) {
+  const widths = columnWidths([header, ...items.slice(0, ROWS_MEASURED).map(rowOf)]);
+  const columns = widths.map((width, index) => {
+    const fitted = Math.min(WIDEST, Math.max(NARROWEST, width + 3));
+    return `<col min="${index + 1}" max="${index + 1}" width="${fitted}" customWidth="1"/>`;
+  });
+  return `<cols>${columns.join('')}</cols>`;
+}
+
+function* sheet(table) {
+  yield `${PROLOGUE}<worksheet ${MAIN}><sheetViews><sheetView workbookViewId="0">
+    <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>
+  </sheetView></sheetViews>${columnsMarkup(table)}<sheetData>`;
+  let number = 0;
+  for (const rows of batchesOf(table)) yield rows.map((row) => rowMarkup(row, ++number)).join('');
+  yield '</sheetData></worksheet>';
+}
+
+export const write = (table) =>
+  zipped([
+    ...Object.entries(FIXED_PARTS).map(([name, markup]) => [name, [PROLOGUE + markup]]),
+    ['xl/worksheets/sheet1.xml', sheet(table)],
+  ]);

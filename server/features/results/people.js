@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { id, text } from '../../../domain/fields.js';
+import { pageOf, readCursor } from '../../platform/paging.js';
+import { rollOf } from './roll.js';
+
+/** Post $1 as `p`, its roll as `roll` and each person's answer, if any, as `r`. Screens and exports both read this. */
+export const ROLL_WITH_ANSWERS = `posts p JOIN LATERAL ${rollOf('p')} roll ON p.id = $1
+  LEFT JOIN responses r ON r.post_id = $1 AND r.membership_id = roll.membership_id`;
+
+// Groups are looked up after paging, for the people on the page alone.
+const withPeople = (page, order) => `
+  SELECT page.*, who.display_name, who.group_ids, who.group_names
+  FROM (${page} ORDER BY ${order} LIMIT $2) page JOIN posts p ON p.id = $1,
+    LATERAL (SELECT * FROM ${rollOf('p')} roll WHERE roll.membership_id = page.membership_id LIMIT 1) who
+  ORDER BY ${order}`;
+
+const RESPONSES = withPeople(
+  `SELECT id, membership_id, option_ids, comment, created_at, updated_at, arrival FROM responses
+   WHERE post_id = $1 AND arrival > $3 AND ($4::uuid IS NULL OR $4 = ANY(option_ids))
+     AND (NOT $5 OR comment IS NOT NULL)`,
+  'arrival',
+);
+
+const NON_RESPONDERS = withPeople(
+  `SELECT roll.membership_id, roll.name_key FROM ${ROLL_WITH_ANSWERS}
+   WHERE r.membership_id IS NULL AND ($3::text IS NULL OR (roll.name_key, roll.membership_id) > ($3, $4::uuid))`,
+  'name_key, membership_id',
+);
+
+// Normalising can make a name's key many times longer than the name.
+const NAME_CURSOR = z.tuple([text(1000), id]);
+
+export async function listResponses(db, post, { cursor, limit, optionId, commented = false }) {
+  const after = readCursor(cursor, z.int()) ?? 0;
+  const rows = await db.rows(RESPONSES, [post.id, limit + 1, after, optionId, commented]);
+  const { items, nextCursor } = pageOf(rows, limit, (row) => row.arrival);
+  return { items: items.map(({ arrival, ...response }) => response), nextCursor };
+}
+
+export async function listNonResponders(db, post, { cursor, limit }) {
+  const after = readCursor(cursor, NAME_CURSOR) ?? [null, null];
+  const rows = await db.rows(NON_RESPONDERS, [post.id, limit + 1, ...after]);
+  const { items, nextCursor } = pageOf(rows, limit, (row) => [row.nameKey, row.membershipId]);
+  return {
+    items: items.map(({ membershipId, nameKey, ...person }) => ({ id: membershipId, ...person })),
+    nextCursor,
+  };
+}

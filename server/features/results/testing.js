@@ -1,0 +1,36 @@
+import { parse } from 'csv-parse/sync';
+import { readSheet } from 'read-excel-file/node';
+import { addSchool as addPostSchool } from '../posts/testing.js';
+
+const idsOf = (post, labels) =>
+  labels.map((label) => post.options.find((option) => option.label === label).id);
+
+/** Answers with the options of these labels, and gives the whole reply. */
+export const choose = (person, post, labels = [], comment) =>
+  person.put(`C/posts/${post.id}/response`, { optionIds: idsOf(post, [labels].flat()), comment });
+
+export const recordsOf = (bytes) => parse(Buffer.from(bytes), { bom: true, record_delimiter: '\r\n' });
+export const cellsOf = (bytes) => readSheet(Buffer.from(bytes), { trim: false });
+
+/** The posts' school, with its administrator's ways of reading results and changing the roll. */
+export async function addSchool(server) {
+  const school = await addPostSchool(server);
+  const { admin } = school;
+  const read = (post, path) => admin.ok.get(`C/posts/${post.id}/${path}`);
+  return {
+    ...school,
+    read,
+    /** As `responders/audience: count count…`. */
+    async figures(post) {
+      const { responders, audienceSize, options } = await read(post, 'tally');
+      return [`${responders}/${audienceSize}:`, ...options.map(({ count }) => count)].join(' ');
+    },
+    names: async (post, list) => (await read(post, list)).items.map((person) => person.displayName),
+    csv: async (post, query = '') =>
+      recordsOf((await admin.get(`C/posts/${post.id}/results.csv?${query}`)).bytes),
+    close: (post) => admin.ok.post(`C/posts/${post.id}/close`),
+    move: (person, groupIds) => admin.ok.patch(`C/members/${person.id}`, { groupIds }),
+    remove: (person) => admin.ok.delete(`C/members/${person.id}`),
+    addMembers: (length, details) => Promise.all(Array.from({ length }, () => school.addMember(details))),
+  };
+}
