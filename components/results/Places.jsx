@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { placesLeft } from '../../domain/responses';
+import { Badge } from '../ui/Badge';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
+
+export function Places({ capacity, applicants }) {
+  const { t } = useTranslation();
+  const left = placesLeft(capacity, applicants);
+  const tone = left === 0 ? 'attention' : 'success';
+  const taken = t(capacity ? 'results.appliedOf' : 'results.applied', { people: applicants, capacity });
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <Text variant="strong">{taken}</Text>
+        {left !== null && (
+          <Badge
+            tone={tone}
+            filled={left === 0}
+            label={left === 0 ? t('results.full') : t('results.placesLeft', { count: left })}
+          />
+        )}
+      </View>
+      {left !== null && <ProgressBar label={taken} fraction={applicants / capacity} tone={tone} />}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRemembered } from '../../context/CommunityContext';
+import { issueWording } from '../../domain/issues';
+import { responseInput } from '../../domain/responses';
+import { useAnswerMutation, useWithdrawAnswerMutation } from '../../store/results';
+
+const isSame = (one, other) =>
+  one.comment === other.comment &&
+  one.optionIds.length === other.optionIds.length &&
+  one.optionIds.every((id) => other.optionIds.includes(id));
+
+/** The member's answer in the making. The card and the post share it, and it outlasts leaving the screen. */
+export function useAnswer(post) {
+  const { t } = useTranslation();
+  const [draft, setDraft] = useRemembered(`answer:${post.id}`);
+  const [triedEmpty, setTriedEmpty] = useState(false);
+  const [save, saving] = useAnswerMutation();
+  const [remove] = useWithdrawAnswerMutation();
+
+  const target = { communityId: post.communityId, postId: post.id };
+  const saved = { optionIds: post.myResponse?.optionIds ?? [], comment: post.myResponse?.comment ?? '' };
+  const shown = (post.status === 'open' && draft) || saved;
+  // The options may have been edited since the draft was made.
+  const optionIds = post.options.map(({ id }) => id).filter((id) => shown.optionIds.includes(id));
+  const answer = { optionIds, comment: shown.comment };
+  const lacksChoice = post.options.length > 0 && optionIds.length === 0;
+  const commentError = responseInput.safeParse(answer, { error: issueWording(t) }).error?.issues[0].message;
+  const discard = () => setDraft(undefined);
+
+  function change(changes) {
+    const next = { ...answer, ...changes };
+    setTriedEmpty(false);
+    setDraft(isSame(next, saved) ? undefined : next);
+  }
+
+  return {
+    ...answer,
+    isChanged: !isSame(answer, saved),
+    hasNewComment: answer.comment !== saved.comment,
+    isSending: saving.isLoading,
+    choiceError:
+      triedEmpty && lacksChoice && t(post.multiSelect ? 'errors.choose_some' : 'errors.choose_one'),
+    commentError,
+    discard,
+    setComment: (comment) => change({ comment }),
+    choose(id) {
+      const toggled = optionIds.includes(id) ? optionIds.filter((other) => other !== id) : [...optionIds, id];
+      change({ optionIds: post.multiSelect ? toggled : [id] });
+    },
+    async send() {
+      setTriedEmpty(lacksChoice);
+      if (lacksChoice || commentError) return;
+      await save({ ...target, ...answer }).unwrap();
+      discard();
+    },
+    withdraw: () => remove(target).unwrap().then(discard),
+  };
+}
