@@ -17,3 +17,9 @@ export function percentOf(part, whole) {
 
 /** Null when a recruitment has no capacity. */
 export const placesLeft = (capacity, applicants) => (capacity ? Math.max(0, capacity - applicants) : null);
+
+export const hasResults = ({ type, publishedAt }) => type !== 'announcement' && publishedAt !== null;
+
+/** The labels of the chosen options, in the options' order. */
+export const labelsOf = (options, optionIds) =>
+  options.filter(({ id }) => optionIds.includes(id)).map(({ label }) => label);

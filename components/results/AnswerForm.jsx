@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { labelsOf } from '../../domain/responses';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Text } from '../ui/Text';
@@ -8,14 +9,13 @@ import { AnswerOptions } from './AnswerOptions';
 import { Given } from './Given';
 import { OpenAnswer } from './OpenAnswer';
 import { Places } from './Places';
-import { wordAnswer } from './wording';
 
 // A card shows all the options or none, as showing only the first few would favour them.
 const MOST_OPTIONS_IN_CARD = 5;
 
 function SavedAnswer({ post: { options, myResponse }, compact }) {
   const { t } = useTranslation();
-  const answer = wordAnswer(t, options, myResponse);
+  const answer = labelsOf(options, myResponse.optionIds).join(t('results.separator'));
   return (
     <View className="gap-1">
       <Given text={answer ? t('answer.yours', { answer }) : t('answer.recruitment.given')} />

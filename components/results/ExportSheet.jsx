@@ -14,12 +14,12 @@ import { Field } from '../ui/TextField';
 import { ExportPreview } from './ExportPreview';
 import { FormatChoice } from './FormatChoice';
 
-export function ExportSheet({ post, onClose }) {
+export function ExportSheet({ post, initialTable, onClose }) {
   const { t } = useTranslation();
   const download = useDownload();
   const isOffline = useIsOffline();
   const tables = tablesOf(post);
-  const [table, setTable] = useState(tables[0]);
+  const [table, setTable] = useState(initialTable ?? tables[0]);
   const [format, setFormat] = useState('csv');
   const [optionColumns, setOptionColumns] = useState(false);
   // Null stands for every group.

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { itemsOf } from '../../store/api';
 import { useResultPeopleInfiniteQuery } from '../../store/results';
+import { RemindButton } from '../delivery/RemindButton';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { ExportButtons } from './ExportButtons';
 import { TallyCard } from './TallyCard';
+import { wordName } from './wording';
 
 const NAMES_SHOWN = 8;
 
@@ -20,9 +22,7 @@ function FirstNames({ post, list, title, total }) {
   });
   const people = itemsOf(currentData);
   if (total === 0 || people.length === 0) return null;
-  const names = people
-    .map((person) => person.displayName || t('results.noName'))
-    .join(t('results.separator'));
+  const names = people.map((person) => wordName(t, person)).join(t('results.separator'));
   const more = total - people.length;
   return (
     <View className="gap-1 border-t border-line pt-3">
@@ -60,6 +60,7 @@ export function ResultsSummary({ post }) {
       {(tally) => (
         <>
           {!post.anonymous && <People post={post} tally={tally} />}
+          {tally.responders < tally.audienceSize && <RemindButton small post={post} who="unanswered" />}
           <View className="gap-2 border-t border-line pt-4">
             <ExportButtons post={post} />
             {!post.anonymous && (

@@ -6,8 +6,4 @@ export const wordShare = (t, { responders, audienceSize }) =>
 export const wordChosen = (t, people, responders) =>
   t('results.chosen', { people, percent: percentOf(people, responders) });
 
-export const wordAnswer = (t, options, { optionIds }) =>
-  options
-    .filter(({ id }) => optionIds.includes(id))
-    .map(({ label }) => label)
-    .join(t('results.separator'));
+export const wordName = (t, { displayName }) => displayName || t('results.noName');

@@ -33,6 +33,7 @@ export default {
   results: {
     title: 'Results',
     open: 'See full results',
+    none: 'This post has no results to show',
     live: 'Live',
     final: 'Final',
     rate: 'Response rate',

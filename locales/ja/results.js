@@ -33,6 +33,7 @@ export default {
   results: {
     title: '集計結果',
     open: '結果を詳しく見る',
+    none: 'この投稿に集計結果はありません',
     live: '集計中',
     final: '確定',
     rate: '回答率',

@@ -1,5 +1,5 @@
 import { tablesOf } from '../../../../domain/exports.js';
-import { percentOf } from '../../../../domain/responses.js';
+import { labelsOf, percentOf } from '../../../../domain/responses.js';
 import { Refusal } from '../../../platform/refusal.js';
 import { breakDown, splitGroupsOf } from '../breakdown.js';
 import { requireNamed } from '../countedPost.js';
@@ -34,11 +34,7 @@ function answerTable(items, { post, optionColumns, t, clock }) {
   const groupsOf = groupNamer(post);
   const extra = optionColumns ? post.options : [];
   const [applied, unanswered] = [t('exports.cells.applied'), t('exports.cells.unanswered')];
-  const wordAnswer = (optionIds) =>
-    post.options
-      .filter(({ id }) => optionIds.includes(id))
-      .map(({ label }) => label)
-      .join(SEPARATOR) || applied;
+  const wordAnswer = (optionIds) => labelsOf(post.options, optionIds).join(SEPARATOR) || applied;
   return {
     header: [
       ...headings(t, 'name', 'groups', 'answer', 'comment', 'answeredAt'),

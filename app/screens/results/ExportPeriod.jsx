@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FormatChoice } from '../../../components/results/FormatChoice';
+import { PeriodPreview } from '../../../components/results/PeriodPreview';
+import { Button } from '../../../components/ui/Button';
+import { DateField } from '../../../components/ui/DateField';
+import { Pills } from '../../../components/ui/Pills';
+import { Screen } from '../../../components/ui/Screen';
+import { QueryState } from '../../../components/ui/states';
+import { Text } from '../../../components/ui/Text';
+import { useCommunity } from '../../../context/CommunityContext';
+import { useDownload } from '../../../context/UploadProgressContext';
+import { archiveQuery } from '../../../domain/exports';
+import { issueWording } from '../../../domain/issues';
+import { fiscalPeriod, fiscalYearOf, todayIn } from '../../../domain/time';
+import { useIsOffline } from '../../../store/connection';
+import { usePeriodPreviewQuery } from '../../../store/results';
+
+function presetsOf({ timeZone, fiscalStartMonth }) {
+  const year = fiscalYearOf(todayIn(timeZone), fiscalStartMonth);
+  return {
+    thisYear: fiscalPeriod(year, fiscalStartMonth),
+    lastYear: fiscalPeriod(year - 1, fiscalStartMonth),
+  };
+}
+
+export function ExportPeriod() {
+  const { t } = useTranslation();
+  const { communityId, community } = useCommunity();
+  const download = useDownload();
+  const isOffline = useIsOffline();
+  const presets = presetsOf(community);
+  const [period, setPeriod] = useState(presets.thisYear);
+  const [format, setFormat] = useState('csv');
+  const { success, error } = archiveQuery.safeParse(period, { error: issueWording(t) });
+  const preview = usePeriodPreviewQuery({ communityId, ...period }, { skip: !success });
+  const names = Object.keys(presets);
+
+  return (
+    <Screen
+      title={t('exports.period.title')}
+      footer={
+        <Button
+          icon="share-outline"
+          label={t('exports.period.save')}
+          disabled={isOffline || !success || !preview.currentData?.postCount}
+          onPress={() => download({ url: '/results.zip', params: { ...period, format } })}
+        />
+      }
+    >
+      <Text>{t('exports.period.intro')}</Text>
+      <Pills
+        wrap
+        label={t('exports.period.presets')}
+        options={names.map((value) => ({ value, label: t(`exports.period.${value}`) }))}
+        value={names.find((name) => presets[name].from === period.from && presets[name].to === period.to)}
+        onChange={(name) => setPeriod(presets[name])}
+      />
+      <View className="flex-row flex-wrap gap-3">
+        {['from', 'to'].map((end) => (
+          <DateField
+            key={end}
+            className="min-w-[160px] flex-1"
+            label={t(`fields.${end}`)}
+            value={period[end]}
+            onChange={(date) => setPeriod({ ...period, [end]: date })}
+            error={error?.issues.find(({ path }) => path[0] === end)?.message}
+          />
+        ))}
+      </View>
+      <FormatChoice value={format} onChange={setFormat} />
+      {success && <QueryState query={preview}>{(data) => <PeriodPreview preview={data} />}</QueryState>}
+    </Screen>
+  );
+}

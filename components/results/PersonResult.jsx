@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { labelsOf } from '../../domain/responses';
+import { Badge } from '../ui/Badge';
+import { Text } from '../ui/Text';
+import { useDates } from '../ui/useDates';
+import { wordName } from './wording';
+
+/** Someone whom the post counts, with their answer if they gave one. `place` is their turn in the list. */
+export function PersonResult({ post, person, place }) {
+  const { t } = useTranslation();
+  const { dateTime } = useDates();
+  const { groupNames, optionIds, comment } = person;
+  const isApplicant = post.type === 'recruitment' && optionIds !== undefined;
+  const time = isApplicant ? person.createdAt : person.updatedAt;
+  return (
+    <View testID="person-result" className="gap-2 rounded-2xl border-2 border-line bg-card px-4 py-3">
+      <View className="flex-row items-center gap-3">
+        {isApplicant && <Badge filled tone="accent" label={String(place)} />}
+        <View className="flex-1">
+          <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+            <Text variant="strong" className="shrink">
+              {wordName(t, person)}
+            </Text>
+            {time && <Text variant="caption">{dateTime(time)}</Text>}
+          </View>
+          {groupNames.length > 0 && <Text variant="caption">{groupNames.join(t('results.separator'))}</Text>}
+        </View>
+      </View>
+      {optionIds?.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {labelsOf(post.options, optionIds).map((label) => (
+            <Badge key={label} tone="accent" label={label} />
+          ))}
+        </View>
+      )}
+      {comment ? <Text selectable>{comment}</Text> : null}
+    </View>
+  );
+}
