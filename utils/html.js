@@ -13,8 +13,7 @@ function render(value) {
 /** A template tag that escapes every value except other `html` templates. */
 export const html = (strings, ...values) => new Markup(String.raw({ raw: strings }, ...values.map(render)));
 
-/** A whole A4 document for `printPage`. `body` and `styles` are `html` templates. */
-export const a4Page = ({ language, title, body, styles }) =>
+const a4Source = ({ language, title, body, styles }) =>
   html`<!doctype html>
     <html lang="${language}">
       <head>
@@ -58,3 +57,6 @@ export const a4Page = ({ language, title, body, styles }) =>
         ${body}
       </body>
     </html>`.source;
+
+/** A document for `printPage`, from `{language, title, body, styles}`. The last two are `html` templates. */
+export const a4Page = (parts) => ({ title: parts.title, html: a4Source(parts) });

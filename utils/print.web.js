@@ -1,7 +1,7 @@
 const FRAME_ID = 'print-frame';
 
 /** Opens the browser's print dialog. The frame stays until the next print, as some browsers read it late. */
-export async function printPage(html) {
+export async function printPage({ html }) {
   document.getElementById(FRAME_ID)?.remove();
   const frame = Object.assign(document.createElement('iframe'), {
     id: FRAME_ID,
