@@ -1,4 +1,5 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
+import { LIMITS } from '../domain/limits';
 import { request } from './request';
 
 /**
@@ -52,3 +53,17 @@ export const paged = (toRequest) => ({
 });
 
 export const itemsOf = (data) => data?.pages.flatMap((page) => page.items) ?? [];
+
+/** For a `queryFn` that needs a whole list. `send` is that function's fourth argument. */
+export async function everyPage(send, options) {
+  const items = [];
+  let cursor;
+  do {
+    const params = { ...options.params, limit: LIMITS.maxPageSize, cursor };
+    const { data, error } = await send({ ...options, params });
+    if (error) return { error };
+    items.push(...data.items);
+    cursor = data.nextCursor;
+  } while (cursor);
+  return { data: items };
+}
