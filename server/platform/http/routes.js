@@ -64,6 +64,8 @@ export function mountRoute(app, route, services) {
     else res.status(route.status ?? 200).json(result);
   }
 
-  const steps = [checkAccess, route.body && readJson, route.readBody?.(services), answer];
+  // An upload may take minutes, in which its sender may be removed or demoted.
+  const readUpload = route.readBody && [route.readBody(services), checkAccess];
+  const steps = [checkAccess, route.body && readJson, readUpload, answer];
   app[route.method](fullPath(route), steps.filter(Boolean));
 }
