@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useIsOffline } from '../../store/connection';
 import { useMarkPostReadMutation } from '../../store/posts';
+import { AnswerForm } from '../results/AnswerForm';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { LinkedText } from './LinkedText';
@@ -20,9 +21,8 @@ export function PostCard({ post }) {
   const isOffline = useIsOffline();
   const [markRead] = useMarkPostReadMutation();
   const open = () => navigation.navigate('Post', { postId: post.id });
-  const takesAnswers = post.type !== 'announcement';
   // Administrators telephone those who have not read, so a post counts as read only once all of it was shown.
-  const isWhole = !takesAnswers && !isLong(post.body) && post.attachments.length === 0;
+  const isWhole = post.type === 'announcement' && !isLong(post.body) && post.attachments.length === 0;
 
   return (
     <Card role="article" aria-label={post.title} strip={stripTone(post)} className="mb-1">
@@ -33,6 +33,7 @@ export function PostCard({ post }) {
         ) : null}
         <PostFacts brief post={post} />
       </Pressable>
+      <AnswerForm compact post={post} />
       <View className="-mb-2 flex-row flex-wrap justify-end gap-2 border-t border-line pt-3">
         {post.unread && isWhole && (
           <Button

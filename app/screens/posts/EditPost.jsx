@@ -3,7 +3,9 @@ import { Composer } from '../../../components/composer/Composer';
 import { PostState } from '../../../components/posts/PostState';
 import { Screen } from '../../../components/ui/Screen';
 import { useCommunity } from '../../../context/CommunityContext';
+import { isQuestion } from '../../../domain/posts';
 import { usePost } from '../../../store/posts';
+import { useTallyQuery } from '../../../store/results';
 
 export function EditPost({ route, navigation }) {
   const { t } = useTranslation();
@@ -11,7 +13,12 @@ export function EditPost({ route, navigation }) {
   const { communityId } = useCommunity();
   const query = usePost(communityId, postId);
   const post = query.currentData;
-  if (post) return <Composer post={post} onSent={() => navigation.popTo('Post', { postId })} />;
+  const tally = useTallyQuery({ communityId, postId }, { skip: !post?.publishedAt || !isQuestion(post) });
+  const isAnswered = tally.currentData?.responders > 0;
+  if (post)
+    return (
+      <Composer post={post} isAnswered={isAnswered} onSent={() => navigation.popTo('Post', { postId })} />
+    );
   return (
     <Screen title={t('composer.editTitle')}>
       <PostState query={query} />

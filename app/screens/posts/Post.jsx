@@ -5,6 +5,8 @@ import { ManageSheet } from '../../../components/posts/ManageSheet';
 import { PostArticle } from '../../../components/posts/PostArticle';
 import { PostState } from '../../../components/posts/PostState';
 import { useReadMark } from '../../../components/posts/useReadMark';
+import { AnswerForm } from '../../../components/results/AnswerForm';
+import { ResultsSummary } from '../../../components/results/ResultsSummary';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { Screen } from '../../../components/ui/Screen';
@@ -21,6 +23,8 @@ function Sections({ post, isAdmin }) {
         <Callout tone="danger" icon="warning" text={t(`posts.held.${post.heldBecause}`)} />
       )}
       <PostArticle post={post} />
+      <AnswerForm post={post} />
+      {isAdmin && <ResultsSummary post={post} />}
       {isOut && isAdmin && <ReachSummary post={post} />}
     </>
   );
