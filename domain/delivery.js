@@ -29,8 +29,11 @@ export const DELIVERY_STATES = ['queued', 'sent', 'failed', 'opted_out', 'not_se
 /** These posts go out first, and also to members who have turned notifications off. */
 export const isPressing = (post) => post.urgent || post.type === 'safety';
 
-export const canRemind = (post, who) =>
-  Boolean(post.publishedAt) &&
-  (who === 'unread' ? !post.anonymous : post.type !== 'announcement' && post.status === 'open');
+export const showsReaders = (post) => Boolean(post.publishedAt) && !post.anonymous;
+
+const awaitsAnswers = (post) =>
+  Boolean(post.publishedAt) && post.type !== 'announcement' && post.status === 'open';
+
+export const canRemind = (post, who) => (who === 'unread' ? showsReaders(post) : awaitsAnswers(post));
 
 export const postPath = ({ communityId, postId }) => `/c/${communityId}/posts/${postId}`;

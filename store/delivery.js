@@ -1,5 +1,7 @@
-import { addEndpoints, api, paged } from './api';
+import { skipToken } from '@reduxjs/toolkit/query/react';
+import { showsReaders } from '../domain/delivery';
 import { LIMITS } from '../domain/limits';
+import { addEndpoints, api, paged } from './api';
 import { onSocketEvent } from './socket';
 
 const GATHER_MS = 700;
@@ -61,13 +63,17 @@ export const deliveryApi = addEndpoints(
 );
 
 export const {
-  useReachQuery,
   usePostRecipientsInfiniteQuery,
   useFetchAllUnreadMutation,
   useRemindMutation,
   useNotificationSettingsQuery,
   useSaveNotificationSettingsMutation,
 } = deliveryApi;
+
+export const useReach = (post) =>
+  deliveryApi.useReachQuery(
+    post && showsReaders(post) ? { communityId: post.communityId, postId: post.id } : skipToken,
+  );
 
 const stale = new Set();
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useReachQuery } from '../../store/delivery';
+import { showsReaders } from '../../domain/delivery';
+import { useReach } from '../../store/delivery';
 import { Button } from '../ui/Button';
 import { ReachCard } from './ReachCard';
 
@@ -8,9 +9,8 @@ import { ReachCard } from './ReachCard';
 export function ReachSummary({ post }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const skip = post.anonymous || !post.publishedAt;
-  const reach = useReachQuery({ communityId: post.communityId, postId: post.id }, { skip }).currentData;
-  if (skip) return null;
+  const reach = useReach(post).currentData;
+  if (!showsReaders(post)) return null;
   const link = (
     <Button
       variant="tinted"

@@ -1,5 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
+import { RETRIES, retryUpkeep } from './jobRetries.js';
+import { startPeriodicTasks } from './periodic.js';
 
 /**
  * How many jobs each lane runs at once. Lanes never wait for each other, so a sign-in code goes out
@@ -8,10 +10,6 @@ import PgBoss from 'pg-boss';
 const LANES = { codes: 50, fan_out: 2, urgent: 10, urgent_sms: 10, bulk: 10, bulk_sms: 10 };
 const POLL_MS = 1000;
 const CLOSING_GRACE_MS = 5000;
-
-// The first retry comes in 10 to 20 seconds, and the doubling waits add up to over a day.
-// A job that a killed process held expires after a minute.
-const RETRIES = { retryLimit: 14, retryDelay: 10, retryBackoff: true, expireInSeconds: 60 };
 
 /** The lane for a community's message by `email` or `sms`. */
 export const laneFor = ({ urgent, channel }) =>
@@ -27,10 +25,13 @@ export async function openJobs(db, log) {
 
   const alarms = new Map();
   const wake = (lane) => alarms.get(lane)?.();
+  const underWay = new Set();
   let workers = [];
+  let upkeep;
   let stopping = false;
 
   async function workJob(lane, { id, data: { kind, payload }, retryCount, retryLimit }, perform) {
+    underWay.add(id);
     try {
       await perform(kind, payload, { lane, isLastTry: retryCount >= retryLimit });
       await boss.deleteJob(lane, id);
@@ -38,6 +39,7 @@ export async function openJobs(db, log) {
       log.warn({ err, kind }, 'job failed');
       await boss.fail(lane, id).catch((err) => log.warn({ err, kind }, 'job left to expire'));
     }
+    underWay.delete(id);
   }
 
   /** Takes only jobs that it can start at once, so none expires while it waits for its turn. */
@@ -76,11 +78,12 @@ export async function openJobs(db, log) {
     },
     work(perform) {
       workers = Object.keys(LANES).map((lane) => workLane(lane, perform));
+      upkeep = startPeriodicTasks(retryUpkeep, { db, log, underWay });
     },
     async close() {
       stopping = true;
       Object.keys(LANES).forEach(wake);
-      await Promise.all(workers);
+      await Promise.all([...workers, upkeep?.close()]);
       await boss.stop({ graceful: false });
     },
   };

@@ -6,7 +6,7 @@ import { Undeliverable } from './undeliverable.js';
 
 export { Undeliverable };
 
-// Both are well inside a job's expiry, after which another worker would send the message again.
+// Both are well inside the minute after which another process would send the message again.
 const PATIENCE_MS = { mail: 40_000, sms: 15_000 };
 
 const terminal = {
@@ -14,16 +14,16 @@ const terminal = {
 };
 
 /** Sends `{to, subject, text, lane, communityId}` to an e-mail address or a phone number. */
-export function createMessenger(services) {
+export function createMessenger(services, patienceMs = PATIENCE_MS) {
   const { config } = services;
   const mail = config.SMTP_URL && createMail(config);
   const sms = config.SMS_WEBHOOK_URL && createSms(config);
   const offersPhone = Boolean(sms) || !mail;
   const underWay = new Set();
 
-  async function handOver(gateway, message, patienceMs) {
+  async function handOver(gateway, message, timeoutMs) {
     const attempt = new AbortController();
-    const timer = setTimeout(() => attempt.abort(), patienceMs);
+    const timer = setTimeout(() => attempt.abort(), timeoutMs);
     underWay.add(attempt);
     try {
       await (gateway ?? terminal).send(message, attempt.signal);
@@ -39,7 +39,7 @@ export function createMessenger(services) {
       throw new Undeliverable('sms_country');
     const uncount = await countSms(services, message);
     try {
-      await handOver(sms, message, PATIENCE_MS.sms);
+      await handOver(sms, message, patienceMs.sms);
     } catch (error) {
       // Otherwise the retries during an outage would use up the day's cap.
       await uncount();
@@ -52,7 +52,7 @@ export function createMessenger(services) {
     offersPhone,
     /** Throws `Undeliverable` when retrying is useless, and anything else when it may help. */
     send: (message) =>
-      message.to.includes('@') ? handOver(mail, message, PATIENCE_MS.mail) : sendSms(message),
+      message.to.includes('@') ? handOver(mail, message, patienceMs.mail) : sendSms(message),
     close() {
       underWay.forEach((attempt) => attempt.abort());
       mail?.close();

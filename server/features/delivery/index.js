@@ -1,1 +1,44 @@
-export default {};
+import { recipientsQuery, reminderInput } from '../../../domain/delivery.js';
+import { deliverPost } from './deliver.js';
+import { fanOutPost, startRound } from './fanOut.js';
+import { listRecipients, readReach } from './reach.js';
+import { remind } from './remind.js';
+import { settingsRoutes } from './settings.js';
+
+export default {
+  routes: [
+    {
+      method: 'get',
+      path: '/posts/:postId/reach',
+      access: 'admin',
+      summary: "Count a post's readers and deliveries, in total and by group",
+      handle: readReach,
+    },
+    {
+      method: 'get',
+      path: '/posts/:postId/recipients',
+      access: 'admin',
+      summary: 'List who has and has not read a post, with their delivery state and address',
+      query: recipientsQuery,
+      handle: listRecipients,
+    },
+    {
+      method: 'post',
+      path: '/posts/:postId/remind',
+      access: 'admin',
+      summary: 'Send a post again to those who have not read it, or not answered',
+      body: reminderInput,
+      handle: remind,
+    },
+    ...settingsRoutes,
+  ],
+  jobHandlers: { fanOutPost, deliverPost },
+  hooks: {
+    postPublished: (services, tx, { post }) => startRound(services, tx, post, 'new'),
+    async postEdited(services, tx, { post, notifyAgain, addedGroupIds }) {
+      const exceptGroupIds = post.audienceGroupIds.filter((id) => !addedGroupIds.includes(id));
+      if (notifyAgain) await startRound(services, tx, post, 'edited');
+      else if (addedGroupIds.length > 0) await startRound(services, tx, post, 'new', { exceptGroupIds });
+    },
+  },
+};

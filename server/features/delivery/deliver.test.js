@@ -1,0 +1,169 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { startTestServer } from '../../testing/index.js';
+import { queueEmptied } from '../../testing/queue.js';
+import { addSchool, inHours, postEventsOf } from '../posts/testing.js';
+import { fanOutPost } from './fanOut.js';
+import { newNumber, statesOf, watchDeliveries } from './testing.js';
+
+const server = await startTestServer({ LOG_LEVEL: 'error' });
+after(server.close);
+const { messagesTo, pushesTo, timesTold, duringOutage } = watchDeliveries(server);
+
+const NEVER = [0, 0];
+const ONCE = [1, 1];
+const TWICE = [2, 2];
+
+test('each person in the audience is told once, and nobody else is', async () => {
+  const { A, B, inA, admin, addMember, publish } = await addSchool(server);
+  const [inBoth, inNeither] = [await addMember({ groups: ['A', 'B'] }), await addMember()];
+  await publish({ audienceGroupIds: [A, B] });
+  assert.deepEqual(await timesTold(inA, inBoth, inNeither, admin), [ONCE, ONCE, NEVER, NEVER]);
+});
+
+test('mail holds title, full text and link in each language; an SMS holds title and link', async () => {
+  const { id, inA, addMember, publish } = await addSchool(server);
+  const [maria, grandfather] = [await addMember({ language: 'en' }), await addMember({ phone: newNumber() })];
+  const body = `髙橋です①\n.\n<b>{{title}}</b> $t(app.name)\n${'あ'.repeat(9000)}`;
+  const title = '地震 {{tag}} $t(app.name)';
+  const post = await publish({ type: 'safety', title, body, urgent: true, deadline: '2099-03-31T15:30:00Z' });
+  const link = `${server.url}/c/${id}/posts/${post.id}`;
+
+  const [[japanese], [english], [sms]] = await Promise.all([inA, maria, grandfather].map(messagesTo));
+  assert.equal(japanese.subject, `【緊急】【安否確認】${title} - さくら小学校PTA`);
+  assert.equal(english.subject, `[Urgent] [Safety check] ${title} - さくら小学校PTA`);
+  for (const { text } of [japanese, english])
+    for (const part of [title, body, link]) assert.ok(text.includes(part));
+  assert.match(japanese.text, /締切：2099年4月1日水曜日 0:30/);
+  assert.equal(sms.text, `${japanese.subject}\n${link}`);
+
+  const [push] = await pushesTo(maria);
+  assert.deepEqual(push, {
+    audience: [maria.userId],
+    title: 'さくら小学校PTA',
+    body: `[Urgent] [Safety check] ${title}`,
+    data: { communityId: id, postId: post.id, urgent: true },
+  });
+});
+
+test('turning notifications off holds for all but urgent posts and safety checks, in that community only', async () => {
+  const { A, inA, inB, admin, publish } = await addSchool(server);
+  await inA.ok.patch('C/notification-settings', { messages: false });
+  await inB.ok.patch('C/notification-settings', { push: false });
+  assert.deepEqual(await inA.ok.get('C/notification-settings'), { push: true, messages: false });
+  const post = await publish();
+  assert.deepEqual(await timesTold(inA, inB), [
+    [0, 1],
+    [1, 0],
+  ]);
+  assert.deepEqual(await statesOf(admin, post, { groupId: A }), { 青木: 'opted_out' });
+
+  await publish({ urgent: true });
+  await publish({ type: 'safety' });
+  const other = await addSchool(server);
+  await other.addMember({ user: inA });
+  await other.publish();
+  assert.deepEqual(await timesTold(inA, inB), [
+    [3, 4],
+    [3, 2],
+  ]);
+});
+
+const STOPS = {
+  'the member leaves the group': ({ inB }) => inB.ok.put('C/profile', { displayName: '馬場', groupIds: [] }),
+  'the member is removed': ({ admin, inB }) => admin.ok.delete(`C/members/${inB.id}`),
+  'the member turns mail off': ({ inB }) => inB.ok.patch('C/notification-settings', { messages: false }),
+  'the post is retracted': ({ admin }, post) => admin.ok.delete(`C/posts/${post.id}`),
+  'the community is deleted': ({ id }) =>
+    server.db.run('UPDATE communities SET deleted_at = now() WHERE id = $1', [id]),
+  'the community is purged': ({ id }) => server.db.run('DELETE FROM communities WHERE id = $1', [id]),
+};
+for (const [event, happen] of Object.entries(STOPS)) {
+  test(`queued mail is not sent once ${event}`, async () => {
+    const school = await addSchool(server);
+    const classmate = await school.addMember({ groups: ['B'] });
+    await duringOutage(
+      () => school.publish({ audienceGroupIds: [school.B] }),
+      (post) => happen(school, post),
+    );
+    assert.deepEqual(await messagesTo(school.inB), []);
+    assert.equal((await messagesTo(classmate)).length, event.startsWith('the member') ? 1 : 0);
+  });
+}
+
+test('no further event reaches a member who is removed with a socket open', async () => {
+  const { inA, inB, admin, publish } = await addSchool(server);
+  const [staying, removed] = [await inA.connect(), await inB.connect()];
+  await admin.ok.delete(`C/members/${inB.id}`);
+  await publish();
+  await staying.waitFor('notification:show');
+  assert.deepEqual(await postEventsOf(removed), []);
+  assert.deepEqual(removed.payloads('notification:show'), []);
+});
+
+test('an edit is silent unless it is to notify again', async () => {
+  const { inA, admin, addMember, publish } = await addSchool(server);
+  const post = await publish();
+  await admin.ok.patch(`C/posts/${post.id}`, { body: '雨天決行', pinned: true });
+  assert.deepEqual(await timesTold(inA), [ONCE]);
+  const newcomer = await addMember();
+  await admin.ok.patch(`C/posts/${post.id}`, { title: '運動会は延期', notifyAgain: true });
+  assert.deepEqual(await timesTold(inA, newcomer), [TWICE, ONCE]);
+  assert.match((await messagesTo(inA))[1].subject, /^【更新】運動会は延期/);
+  assert.match((await messagesTo(newcomer))[0].subject, /^運動会は延期/);
+});
+
+test('corrections and reminders made during an outage arrive as one mail with the latest text', async () => {
+  const { inA, admin, publish } = await addSchool(server);
+  await duringOutage(
+    () => publish({ body: '9時集合' }),
+    (post) => admin.ok.post(`C/posts/${post.id}/remind`, { who: 'unread' }),
+    (post) => admin.ok.patch(`C/posts/${post.id}`, { body: '10時集合', notifyAgain: true }),
+  );
+  assert.deepEqual(
+    (await messagesTo(inA)).map(({ text }) => text.match(/\d+時集合/)[0]),
+    ['10時集合'],
+  );
+});
+
+test('the first mail still arrives when the reminder that took its place is no longer needed', async () => {
+  const { inA, admin, publish } = await addSchool(server);
+  await duringOutage(
+    () => publish(),
+    (post) => admin.ok.post(`C/posts/${post.id}/remind`, { who: 'unread' }),
+    (post) => inA.ok.post(`C/posts/${post.id}/read`),
+  );
+  assert.deepEqual(
+    (await messagesTo(inA)).map(({ subject }) => subject),
+    ['運動会について - さくら小学校PTA'],
+  );
+});
+
+test('adding a group notifies only the newly included', async () => {
+  const { A, B, inA, inB, admin, addMember, publish } = await addSchool(server);
+  const [inBoth, moved] = [await addMember({ groups: ['A', 'B'] }), await addMember({ groups: ['A'] })];
+  const post = await publish({ audienceGroupIds: [A] });
+  await queueEmptied(server.db);
+  const joinedLater = await addMember({ groups: ['A'] });
+  await admin.ok.patch(`C/members/${moved.id}`, { groupIds: [B] });
+  await admin.ok.patch(`C/posts/${post.id}`, { audienceGroupIds: [A, B] });
+  assert.deepEqual(await timesTold(inA, inB, inBoth, moved, joinedLater), [ONCE, ONCE, ONCE, ONCE, NEVER]);
+});
+
+test('a scheduled post tells nobody before its time', async () => {
+  const { inA, admin, publish } = await addSchool(server);
+  const post = await publish({ scheduledFor: inHours(1) });
+  assert.deepEqual(await timesTold(inA), [NEVER]);
+  await admin.ok.patch(`C/posts/${post.id}`, { scheduledFor: null });
+  assert.deepEqual(await timesTold(inA), [ONCE]);
+});
+
+test('a fan-out that runs again after a crash tells nobody twice', async () => {
+  const { inA, publish } = await addSchool(server);
+  const post = await publish();
+  const round = { roundId: crypto.randomUUID(), postId: post.id, occasion: 'edited', exceptGroupIds: [] };
+  for (const expected of [ONCE, TWICE, TWICE]) {
+    assert.deepEqual(await timesTold(inA), [expected]);
+    await fanOutPost(server.services, round);
+  }
+});

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { DELIVERY_STATES, NO_GROUP } from '../../../domain/delivery.js';
+import { id, text } from '../../../domain/fields.js';
+import { pageOf, readCursor } from '../../platform/paging.js';
+import { countInvitees } from '../invites/pending.js';
+import { findCountedPost, requireNamed } from '../results/countedPost.js';
+import { rollOf } from '../results/roll.js';
+
+const ROLL = `posts p JOIN LATERAL ${rollOf('p')} roll ON p.id = $1
+  LEFT JOIN post_reads r ON r.post_id = $1 AND r.membership_id = roll.membership_id
+  LEFT JOIN deliveries d ON d.post_id = $1 AND d.membership_id = roll.membership_id`;
+
+// Until the first round has been worked out, everyone counts as queued.
+const STATE = `CASE WHEN d.queued_round_id IS NOT NULL THEN 'queued'
+  WHEN p.published_at IS NOT NULL AND NOT EXISTS (SELECT FROM delivery_rounds WHERE post_id = $1) THEN 'queued'
+  ELSE coalesce(d.outcome, 'not_sent') END`;
+
+const COUNTS = `
+  WITH people AS (SELECT roll.group_ids, r.read_at, ${STATE} AS state FROM ${ROLL})
+  SELECT count(*) AS audience_size, count(read_at) AS read, count(*) - count(read_at) AS unread,
+    json_build_object(${DELIVERY_STATES.map((state) => `'${state}', count(*) FILTER (WHERE state = '${state}')`)})
+      AS deliveries,
+    (SELECT json_object_agg(coalesce(group_id::text, '${NO_GROUP}'), counts) FROM (
+      SELECT group_id, json_build_object('audienceSize', count(*), 'read', count(read_at)) AS counts
+      FROM people LEFT JOIN unnest(group_ids) group_id ON true GROUP BY group_id) counted) AS by_group,
+    (SELECT invited FROM frozen_results WHERE post_id = $1) AS invited,
+    (SELECT max(created_at) FROM delivery_rounds WHERE post_id = $1 AND occasion IN ('unread', 'unanswered'))
+      AS reminded_at
+  FROM people`;
+
+export async function readReach({ db, member, params }) {
+  const post = requireNamed(await findCountedPost(db, member, params.postId));
+  const { byGroup, invited, ...counts } = await db.one(COUNTS, [post.id]);
+  const groups = [...post.groups, { id: NO_GROUP, name: null }]
+    .filter(({ id }) => (post.audienceAll ? byGroup?.[id] : post.audienceGroupIds.includes(id)))
+    .map((group) => ({ ...group, audienceSize: 0, read: 0, ...byGroup?.[group.id] }));
+  return { ...counts, invited: invited ?? (await countInvitees(db, post)), groups };
+}
+
+const FILTERS = {
+  all: 'true',
+  read: 'r.read_at IS NOT NULL',
+  unread: 'r.read_at IS NULL',
+  undelivered: `${STATE} <> 'sent'`,
+};
+
+// Groups and addresses are looked up for the page alone. Someone who has left keeps their address to themselves.
+const recipientsSql = (show) => `
+  SELECT page.*, who.display_name, who.group_names, u.email, u.phone
+  FROM (
+    SELECT roll.membership_id AS id, roll.name_key, r.read_at, ${STATE} AS state, d.failure FROM ${ROLL}
+    WHERE ${FILTERS[show]} AND ($3::text IS NULL OR (roll.name_key, roll.membership_id) > ($3, $4::uuid))
+      AND ($5::text IS NULL OR $5 = ANY(coalesce(nullif(roll.group_ids::text[], '{}'), '{${NO_GROUP}}')))
+    ORDER BY name_key, id LIMIT $2
+  ) page
+  JOIN posts p ON p.id = $1
+  JOIN LATERAL (SELECT * FROM ${rollOf('p')} roll WHERE roll.membership_id = page.id LIMIT 1) who ON true
+  LEFT JOIN memberships m ON m.id = page.id AND m.status = 'active'
+  LEFT JOIN users u ON u.id = m.user_id
+  ORDER BY page.name_key, page.id`;
+
+const NAME_CURSOR = z.tuple([text(1000), id]);
+
+export async function listRecipients({ db, member, params, query: { cursor, limit, show, groupId } }) {
+  const post = requireNamed(await findCountedPost(db, member, params.postId));
+  const after = readCursor(cursor, NAME_CURSOR) ?? [null, null];
+  const rows = await db.rows(recipientsSql(show), [post.id, limit + 1, ...after, groupId]);
+  const { items, nextCursor } = pageOf(rows, limit, (row) => [row.nameKey, row.id]);
+  return {
+    items: items.map(({ nameKey, failure, ...person }) => ({
+      ...person,
+      failure: person.state === 'failed' ? failure : null,
+    })),
+    nextCursor,
+  };
+}
