@@ -5,3 +5,5 @@ export const comparisonKey = (text) => text.normalize('NFKC').toLowerCase().repl
 
 /** Digits as a Japanese keyboard types them: full-width, spaced, with any dash or the long-vowel mark. */
 export const plainDigits = (text) => comparisonKey(text).replace(/[\p{Pd}ー−]/gu, '-');
+
+export const isSameText = (one, other) => comparisonKey(one) === comparisonKey(other);

@@ -1,7 +1,40 @@
 import { useTranslation } from 'react-i18next';
+import { ExitRow } from '../../components/auth/ExitRow';
+import { AdminMenu } from '../../components/communities/AdminMenu';
+import { STAY_ON_PICKER } from '../../components/communities/useLanding';
+import { Section } from '../../components/ui/Card';
+import { MenuRow } from '../../components/ui/MenuRow';
 import { Screen } from '../../components/ui/Screen';
+import { useCommunity } from '../../context/CommunityContext';
 
-export function More() {
+export function More({ navigation }) {
   const { t } = useTranslation();
-  return <Screen title={t('tabs.More')} />;
+  const { profile, isAdmin } = useCommunity();
+  return (
+    <Screen title={t('tabs.More')}>
+      <Section title={t('more.sections.mine')}>
+        <MenuRow
+          icon="person"
+          label={t('more.Profile')}
+          detail={`${profile.displayName} · ${t(`roles.${profile.role}`)}`}
+          onPress={() => navigation.navigate('Profile')}
+        />
+        <MenuRow
+          icon="swap-horizontal"
+          tone="purple"
+          label={t('more.Communities')}
+          onPress={() => navigation.popTo('Communities', STAY_ON_PICKER)}
+        />
+        <MenuRow
+          icon="key"
+          tone="success"
+          label={t('account.title')}
+          detail={t('more.accountDetail')}
+          onPress={() => navigation.navigate('Account')}
+        />
+      </Section>
+      {isAdmin && <AdminMenu />}
+      <ExitRow way="signOut" />
+    </Screen>
+  );
 }

@@ -1,8 +1,8 @@
-import { nanoid } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useRequestSignInCodeMutation, useSignInMutation } from '../../store/auth';
 import { beginSession } from '../../store/session';
+import { newClientId } from '../../utils/clientId';
 import { signInHistory } from '../../utils/signInHistory';
 
 /** `draft` is the first step's form; `sent` is the draft for which a code was asked, or null before that. */
@@ -12,7 +12,7 @@ export function useSignIn() {
   const [signIn] = useSignInMutation();
   const [sent, setSent] = useState(signInHistory.savedStep);
   const [draft, setDraft] = useState(
-    () => sent ?? { destination: '', sharedComputer: false, clientId: nanoid() },
+    () => sent ?? { destination: '', sharedComputer: false, clientId: newClientId() },
   );
   useEffect(() => signInHistory.watch(sent, setSent), [sent]);
 

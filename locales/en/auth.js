@@ -30,6 +30,36 @@ export default {
       'Your code is {{code}}\nIt signs you in to Community Contact Network and lasts {{minutes}} minutes. Tell nobody. If you did not ask for it, ignore this.',
     add: 'Your code is {{code}}\nIt adds this contact to a Community Contact Network account and lasts {{minutes}} minutes. Tell nobody. If you did not ask for it, ignore this.',
   },
+  account: {
+    title: 'My account',
+    destinations: 'Where you sign in and are reached',
+    destinationsHint: 'Posts reach you by e-mail, or by SMS if you have only a number.',
+    set: { email: 'Set your e-mail address', phone: 'Set your mobile number' },
+    remove: { email: 'Remove my current address', phone: 'Remove my current number' },
+    language: 'Language (言語)',
+    languageHint: 'For the app and the mail that it sends you.',
+    leaving: 'Signing out and deleting',
+    exits: {
+      signOut: {
+        label: 'Sign out',
+        title: 'Sign out?',
+        body: 'Drafts and unsent messages on this device will be erased.',
+        confirmLabel: 'Sign out',
+      },
+      everywhere: {
+        label: 'Sign out everywhere',
+        title: 'Sign out on every device?',
+        body: 'Use this if you have lost a device. It signs this one out too.',
+        confirmLabel: 'Sign out',
+      },
+      delete: {
+        label: 'Delete my account',
+        title: 'Delete your account?',
+        body: 'You leave every community, and your name and contact details are erased. Past answers still count, without your name. This cannot be undone.',
+        confirmLabel: 'Delete',
+      },
+    },
+  },
   validation: { code: 'Please enter the six digits.' },
   fields: { destination: 'E-mail address or mobile number', code: 'Code', language: 'Language' },
   errors: {
@@ -44,6 +74,8 @@ export default {
       'This network has reached its limit of {{max, number}} wrong codes an hour. Please try again in {{minutes}} min, or on another network.',
     destination_taken:
       'Another account uses this. Sign in to that account and change its details or delete it, then try again.',
+    last_admin_of:
+      'You are the only administrator of “{{name}}”. First make someone else an administrator, or delete the community.',
     last_destination: 'You need an e-mail address or a mobile number to sign in.',
     no_destination: 'An e-mail address or mobile number is needed.',
     not_an_address: 'This is not an e-mail address.',

@@ -1,1 +1,3 @@
-export default [];
+import { Account } from './Account';
+
+export default [{ name: 'Account', path: 'account', component: Account, personal: true }];

@@ -1,6 +1,7 @@
 import { accountChanges, codeAnswer, codeRequest } from '../../../domain/auth.js';
 import { readAccount, removeDestination, saveDestination, saveLanguage } from './account.js';
 import { forgetExpiredCodes, requestCode, sendCode } from './codes.js';
+import { deleteAccount } from './deleteAccount.js';
 import { forgetIdleSessions, signIn, signOut, signOutEverywhere } from './sessions.js';
 
 export default {
@@ -79,6 +80,13 @@ export default {
       access: 'user',
       summary: "Remove the caller's number, if they have an address",
       handle: (context) => removeDestination(context, 'phone'),
+    },
+    {
+      method: 'delete',
+      path: '/me',
+      access: 'user',
+      summary: "Delete the caller's account",
+      handle: deleteAccount,
     },
   ],
   jobHandlers: { sendCode },

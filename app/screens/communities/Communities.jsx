@@ -1,0 +1,69 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CommunityRow } from '../../../components/communities/CommunityRow';
+import { DeletedCommunities } from '../../../components/communities/DeletedCommunities';
+import { useLanding } from '../../../components/communities/useLanding';
+import { MyInvitations } from '../../../components/invites/MyInvitations';
+import { Button, IconButton } from '../../../components/ui/Button';
+import { Screen } from '../../../components/ui/Screen';
+import { EmptyState, QueryState } from '../../../components/ui/states';
+import { itemsOf } from '../../../store/api';
+import { useCommunitiesInfiniteQuery, useRegistrationQuery } from '../../../store/communities';
+import { useMyInvitesQuery } from '../../../store/invites';
+import { useMyJoinRequestsQuery } from '../../../store/joining';
+
+export function Communities({ navigation }) {
+  const { t } = useTranslation();
+  const query = useCommunitiesInfiniteQuery();
+  const mayRegister = useRegistrationQuery().data?.allowed !== false;
+  const isAwaited = [useMyInvitesQuery(), useMyJoinRequestsQuery()].some(
+    ({ data }) => data?.items.length > 0,
+  );
+  useLanding(query);
+  // Unread counts change while this screen lies under a community's.
+  useEffect(() => navigation.addListener('focus', () => query.refetch()), [navigation, query]);
+
+  const communities = itemsOf(query.currentData);
+  const isNewcomer = communities.length === 0 && !isAwaited;
+  return (
+    <Screen
+      hideBack
+      title={t('picker.title')}
+      actions={
+        <IconButton
+          icon="person-circle"
+          label={t('account.title')}
+          onPress={() => navigation.navigate('Account')}
+        />
+      }
+    >
+      <MyInvitations />
+      <QueryState query={query}>
+        {() => (
+          <View className="gap-2">
+            {isNewcomer && (
+              <EmptyState icon="people" title={t('picker.emptyTitle')} body={t('picker.emptyBody')} />
+            )}
+            {communities.map((community) => (
+              <CommunityRow key={community.id} community={community} />
+            ))}
+            {query.hasNextPage && (
+              <Button small variant="plain" label={t('common.showMore')} onPress={query.fetchNextPage} />
+            )}
+            {mayRegister && (
+              <Button
+                className="mt-3"
+                variant={isNewcomer ? 'filled' : 'tinted'}
+                icon="add"
+                label={t('register.title')}
+                onPress={() => navigation.navigate('Register')}
+              />
+            )}
+          </View>
+        )}
+      </QueryState>
+      <DeletedCommunities />
+    </Screen>
+  );
+}

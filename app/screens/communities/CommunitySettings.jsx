@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CommunityFields } from '../../../components/communities/CommunityFields';
+import { DeleteCommunitySheet } from '../../../components/communities/DeleteCommunitySheet';
+import { FiscalStartField, TimeZoneField } from '../../../components/communities/SettingsFields';
+import { Button } from '../../../components/ui/Button';
+import { FormControl, useSchemaForm } from '../../../components/ui/form';
+import { MenuRow } from '../../../components/ui/MenuRow';
+import { Screen } from '../../../components/ui/Screen';
+import { useCommunity } from '../../../context/CommunityContext';
+import { communitySettings, RESTORE_DAYS } from '../../../domain/communities';
+import { useChangeCommunityMutation } from '../../../store/communities';
+import { useIsOffline } from '../../../store/connection';
+import { showSuccess } from '../../../utils/toast';
+
+const settingsOf = ({ name, type, timeZone, fiscalStartMonth }) => ({
+  name,
+  type,
+  timeZone,
+  fiscalStartMonth,
+});
+
+export function CommunitySettings() {
+  const { t } = useTranslation();
+  const { communityId, community } = useCommunity();
+  const isOffline = useIsOffline();
+  const [changeCommunity] = useChangeCommunityMutation();
+  const [saved, setSaved] = useState(settingsOf(community));
+  const [isDeleting, setIsDeleting] = useState(false);
+  const { control, submit, busy } = useSchemaForm({
+    schema: communitySettings,
+    defaultValues: saved,
+    async onSubmit(values) {
+      // Sending only what was changed here keeps what another administrator has changed meanwhile.
+      const changes = Object.entries(values).filter(([field, value]) => value !== saved[field]);
+      await changeCommunity({ communityId, ...Object.fromEntries(changes) }).unwrap();
+      setSaved(values);
+      showSuccess(t('common.saved'));
+    },
+  });
+  return (
+    <Screen
+      title={t('settings.title')}
+      footer={<Button label={t('common.save')} busy={busy} disabled={isOffline} onPress={submit} />}
+    >
+      <CommunityFields control={control} />
+      <FormControl as={TimeZoneField} control={control} name="timeZone" />
+      <FormControl as={FiscalStartField} control={control} name="fiscalStartMonth" />
+      <MenuRow
+        icon="trash"
+        tone="danger"
+        label={t('settings.delete')}
+        detail={t('settings.deleteDetail', { days: RESTORE_DAYS })}
+        disabled={isOffline}
+        onPress={() => setIsDeleting(true)}
+      />
+      {isDeleting && <DeleteCommunitySheet onClose={() => setIsDeleting(false)} />}
+    </Screen>
+  );
+}

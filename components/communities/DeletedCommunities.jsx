@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { useDeletedCommunitiesQuery, useRestoreCommunityMutation } from '../../store/communities';
+import { useIsOffline } from '../../store/connection';
+import { showSuccess } from '../../utils/toast';
+import { Button } from '../ui/Button';
+import { Card, Section } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { useDates } from '../ui/useDates';
+
+export function DeletedCommunities() {
+  const { t } = useTranslation();
+  const { dateTime } = useDates();
+  const isOffline = useIsOffline();
+  const deleted = useDeletedCommunitiesQuery().data?.items ?? [];
+  const [restoreCommunity] = useRestoreCommunityMutation();
+  async function restore(id) {
+    await restoreCommunity(id).unwrap();
+    showSuccess(t('picker.restored'));
+  }
+  if (deleted.length === 0) return null;
+  return (
+    <Section title={t('picker.deleted')}>
+      {deleted.map(({ id, name, purgeAt }) => (
+        <Card key={id}>
+          <Text variant="strong">{name}</Text>
+          <Text variant="caption">{t('picker.purgeAt', { time: dateTime(purgeAt) })}</Text>
+          <Button
+            small
+            variant="tinted"
+            icon="arrow-undo"
+            label={t('picker.restore')}
+            disabled={isOffline}
+            onPress={() => restore(id)}
+          />
+        </Card>
+      ))}
+    </Section>
+  );
+}

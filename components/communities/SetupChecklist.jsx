@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCommunity } from '../../context/CommunityContext';
+import { useSetupQuery } from '../../store/communities';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Text } from '../ui/Text';
+
+function Step({ name, isDone, screens }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View role="listitem" className="gap-2">
+      <View className="flex-row items-center gap-3">
+        <Icon
+          name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          colour={isDone ? 'success-ink' : 'quiet'}
+        />
+        <Text variant="strong" colour={isDone ? 'quiet' : 'ink'} className="flex-1">
+          {t(`setup.steps.${name}`)}
+        </Text>
+        {isDone && <Badge tone="success" label={t('common.done')} />}
+      </View>
+      {!isDone && (
+        <View className="flex-row flex-wrap gap-2 pl-9">
+          {screens.map((screen) => (
+            <Button
+              key={screen}
+              small
+              variant="tinted"
+              label={t(`setup.open.${screen}`)}
+              onPress={() => navigation.navigate(screen)}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+/** For the empty feed, beside the prompt to write a first post. */
+export function SetupChecklist() {
+  const { t } = useTranslation();
+  const { communityId, isAdmin } = useCommunity();
+  const setup = useSetupQuery({ communityId }, { skip: !isAdmin }).currentData;
+  if (!setup) return null;
+  const steps = [
+    { name: 'register', isDone: true },
+    { name: 'groups', isDone: setup.hasGroups, screens: ['Groups'] },
+    { name: 'invite', isDone: setup.hasInvited, screens: ['JoinLinks', 'RosterImport', 'Invites'] },
+  ];
+  return (
+    <Card strip="success">
+      <Text role="heading" aria-level={2} variant="heading">
+        {t('setup.title')}
+      </Text>
+      <ProgressBar
+        tone="success"
+        label={t('setup.title')}
+        fraction={steps.filter((step) => step.isDone).length / steps.length}
+      />
+      <View role="list" className="gap-4 pt-1">
+        {steps.map((step) => (
+          <Step key={step.name} {...step} />
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,111 @@
+import { RESTORE_DAYS } from '../../../domain/communities.js';
+import { isSameText } from '../../../domain/text.js';
+import { laneFor } from '../../platform/jobs.js';
+import { tryToSend } from '../../platform/messenger.js';
+import { pageOf } from '../../platform/paging.js';
+import { rooms } from '../../platform/realtime/rooms.js';
+import { found, Refusal } from '../../platform/refusal.js';
+import { translator } from '../../platform/translate.js';
+import { logAction } from '../members/actionLog.js';
+import { lockRoll } from '../members/changes.js';
+import { pageValues, readCommunity } from './read.js';
+
+const PURGE_AT = `c.deleted_at + interval '${RESTORE_DAYS} days'`;
+
+/** Joins as `m` and `c`: the deleted communities that can still be restored, with their administrators. */
+const RESTORERS = `(memberships m JOIN communities c
+  ON c.id = m.community_id AND m.status = 'active' AND m.role = 'admin' AND ${PURGE_AT} > now())`;
+
+async function setDeleted({ realtime }, tx, actor, deleted) {
+  const { communityId } = actor;
+  await tx.run('UPDATE communities SET deleted_at = CASE WHEN $2 THEN now() END WHERE id = $1', [
+    communityId,
+    deleted,
+  ]);
+  await logAction(tx, actor, deleted ? 'community_deleted' : 'community_restored');
+  const userIds = await tx.column(
+    `SELECT user_id FROM memberships WHERE community_id = $1 AND status = 'active'`,
+    [communityId],
+  );
+  tx.afterCommit(async () => {
+    await realtime.recheck(userIds);
+    realtime.emit(userIds.map(rooms.user), 'membership:update', { communityId });
+  });
+}
+
+/** Otherwise the time to undo could pass before the other administrators noticed. */
+async function tellOtherAdmins({ jobs }, tx, member) {
+  const others = await tx.rows(
+    `SELECT m.id, CASE WHEN u.email IS NULL THEN 'sms' ELSE 'email' END AS channel
+     FROM ${RESTORERS} JOIN users u ON u.id = m.user_id WHERE c.id = $1 AND m.id <> $2`,
+    [member.communityId, member.id],
+  );
+  for (const channel of ['email', 'sms']) {
+    const payloads = others
+      .filter((other) => other.channel === channel)
+      .map(({ id }) => ({ membershipId: id }));
+    await jobs.enqueue(tx, laneFor({ channel }), 'sendDeletionNotice', payloads);
+  }
+}
+
+export async function sendDeletionNotice({ config, db, messenger }, { membershipId }, attempt) {
+  const admin = await db.one(
+    `SELECT coalesce(u.email, u.phone) AS to, u.language, c.name, m.community_id
+     FROM ${RESTORERS} JOIN users u ON u.id = m.user_id WHERE m.id = $1`,
+    [membershipId],
+  );
+  if (!admin) return;
+  const { to, language, name, communityId } = admin;
+  const word = (part) =>
+    translator(language)(`deletionNotice.${part}`, {
+      name,
+      days: RESTORE_DAYS,
+      url: `${config.PUBLIC_URL}/?list=1`,
+    });
+  await tryToSend(messenger, { to, communityId, subject: word('subject'), text: word('text') }, attempt);
+}
+
+export async function deleteCommunity(context, tx) {
+  const { member, session, body } = context;
+  const { name } = await readCommunity(tx, member.communityId, session.userId);
+  if (!isSameText(body.name, name)) throw new Refusal(400, 'wrong_community_name');
+  await setDeleted(context, tx, member, true);
+  await tellOtherAdmins(context, tx, member);
+}
+
+export async function listDeletedCommunities({ db, session, query }) {
+  const rows = await db.rows(
+    `SELECT c.id, c.name, c.type, c.deleted_at, ${PURGE_AT} AS purge_at FROM ${RESTORERS}
+     WHERE m.user_id = $1 AND ($2::timestamptz IS NULL OR (c.deleted_at, c.id) > ($2, $3))
+     ORDER BY c.deleted_at, c.id LIMIT $4`,
+    [session.userId, ...pageValues(query)],
+  );
+  return pageOf(rows, query.limit, ({ deletedAt, id }) => [deletedAt, id]);
+}
+
+export function restoreCommunity(context) {
+  const { communityId } = context.params;
+  const { userId } = context.session;
+  return context.db.transaction(async (tx) => {
+    await lockRoll(tx, communityId);
+    const admin = await tx.one(
+      `SELECT m.id, m.community_id FROM ${RESTORERS} WHERE c.id = $1 AND m.user_id = $2`,
+      [communityId, userId],
+    );
+    await setDeleted(context, tx, found(admin), false);
+    return readCommunity(tx, communityId, userId);
+  });
+}
+
+export async function purgeDeletedCommunities({ db, storage }) {
+  const DUE = `SELECT id FROM communities c WHERE c.deleted_at IS NOT NULL AND ${PURGE_AT} <= now()`;
+  for (const communityId of await db.column(DUE)) {
+    await db.transaction(async (tx) => {
+      await lockRoll(tx, communityId);
+      // It may have been restored, or purged by another process, while we waited.
+      if (!(await tx.value(`${DUE} AND id = $1`, [communityId]))) return;
+      await storage.removeCommunity(tx, communityId);
+      await tx.run('DELETE FROM communities WHERE id = $1', [communityId]);
+    });
+  }
+}

@@ -1,0 +1,47 @@
+import { comparisonKey } from '../../../domain/text.js';
+import { readDestination } from '../../platform/destination.js';
+import { Refusal } from '../../platform/refusal.js';
+import { digest } from '../../platform/secrets.js';
+import { readAccount } from '../auth/account.js';
+import { logAction } from '../members/actionLog.js';
+import { createGroups } from '../members/groups.js';
+import { admitMembers } from '../members/roll.js';
+import { readCommunity } from './read.js';
+
+// Each community brings its own storage and SMS allowance.
+const REGISTRATIONS = { code: 'too_many_registrations', points: 50, seconds: 24 * 60 * 60 };
+
+export async function mayRegister(context) {
+  const allowlist = context.config.REGISTRATION_ALLOWLIST;
+  if (!allowlist) return true;
+  const { email, phone } = await readAccount(context);
+  return allowlist.some((entry) =>
+    entry.startsWith('@')
+      ? email?.endsWith(comparisonKey(entry))
+      : [email, phone].includes(readDestination(entry, context).destination),
+  );
+}
+
+export async function registerCommunity(context) {
+  const { db, rateLimits, body } = context;
+  const { userId } = context.session;
+  if (!(await mayRegister(context))) throw new Refusal(403, 'registration_limited');
+  const key = body.clientId && digest(`${userId} ${body.clientId}`);
+
+  return db.transaction(async (tx) => {
+    const communityId = await tx.value(
+      `INSERT INTO communities (name, type, registration_key) VALUES ($1, $2, $3)
+       ON CONFLICT (registration_key) DO NOTHING RETURNING id`,
+      [body.name, body.type, key],
+    );
+    if (!communityId) {
+      const earlierId = await tx.value('SELECT id FROM communities WHERE registration_key = $1', [key]);
+      return readCommunity(tx, earlierId, userId);
+    }
+    await rateLimits.spend(tx, REGISTRATIONS, userId);
+    const [founder] = await admitMembers(context, tx, communityId, [{ userId, role: 'admin' }]);
+    await createGroups(tx, communityId, body.groups);
+    await logAction(tx, founder, 'community_registered', { name: body.name });
+    return readCommunity(tx, communityId, userId);
+  });
+}

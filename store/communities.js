@@ -1,0 +1,51 @@
+import { LIMITS } from '../domain/limits';
+import { addEndpoints, api, paged } from './api';
+import { onSocketEvent } from './socket';
+
+const params = { limit: LIMITS.maxPageSize };
+
+export const {
+  useCommunitiesInfiniteQuery,
+  useDeletedCommunitiesQuery,
+  useRegistrationQuery,
+  useRegisterCommunityMutation,
+  useChangeCommunityMutation,
+  useDeleteCommunityMutation,
+  useRestoreCommunityMutation,
+  useSetupQuery,
+} = addEndpoints(
+  (build) => ({
+    communities: build.infiniteQuery({
+      ...paged(() => ({ url: '/communities', params })),
+      providesTags: ['Communities'],
+    }),
+    deletedCommunities: build.query({
+      query: () => ({ url: '/deleted-communities', params }),
+      providesTags: ['Communities'],
+    }),
+    registration: build.query({ query: () => ({ url: '/registration' }), providesTags: ['Me'] }),
+    registerCommunity: build.mutation({
+      query: (data) => ({ method: 'post', url: '/communities', data }),
+      invalidatesTags: ['Communities'],
+    }),
+    changeCommunity: build.mutation({
+      query: ({ communityId, ...data }) => ({ method: 'patch', communityId, data }),
+      invalidatesTags: ['Community'],
+    }),
+    deleteCommunity: build.mutation({
+      query: ({ communityId, ...data }) => ({ method: 'delete', communityId, data }),
+      invalidatesTags: ['Communities'],
+    }),
+    restoreCommunity: build.mutation({
+      query: (id) => ({ method: 'post', url: `/deleted-communities/${id}/restore` }),
+      invalidatesTags: ['Communities'],
+    }),
+    setup: build.query({
+      query: ({ communityId }) => ({ communityId, url: '/setup' }),
+      providesTags: ['Groups', 'Members', 'Invites', 'JoinLinks'],
+    }),
+  }),
+  ['JoinLinks'],
+);
+
+onSocketEvent('community:update', (_, { dispatch }) => dispatch(api.util.invalidateTags(['Community'])));
