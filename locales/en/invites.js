@@ -164,7 +164,6 @@ export default {
     invites_resent_other: 'Resent {{count, number}} invitations',
     invites_revoked_one: 'Revoked an invitation',
     invites_revoked_other: 'Revoked {{count, number}} invitations',
-    admin_invite_accepted: 'Became an administrator by invitation',
     join_link_created: 'Made a QR code for joining',
     join_link_extended: 'Extended a QR code for joining',
     join_link_revoked: 'Revoked a QR code for joining',

@@ -150,7 +150,6 @@ export default {
     admin_invited: '管理者の招待を送りました',
     invites_resent_other: '{{count, number}}件の招待を再送しました',
     invites_revoked_other: '{{count, number}}件の招待を取り消しました',
-    admin_invite_accepted: '招待を受けて管理者になりました',
     join_link_created: '参加用QRコードを作りました',
     join_link_extended: '参加用QRコードの期限を延長しました',
     join_link_revoked: '参加用QRコードを無効にしました',

@@ -60,6 +60,8 @@ CREATE TABLE join_requests (
   display_name text NOT NULL,
   status text NOT NULL DEFAULT 'waiting' CHECK (status IN ('waiting', 'declined')),
   created_at timestamptz(3) NOT NULL DEFAULT now(),
+  -- When administrators were sent a message about it.
+  announced_at timestamptz(3),
   UNIQUE (user_id, community_id),
   UNIQUE (community_id, id)
 );

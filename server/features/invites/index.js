@@ -1,1 +1,22 @@
-export default {};
+import { voidRequests } from './joining/deciding.js';
+import { announceWaitingRequests, sendApproval, sendWaitingCount } from './joining/messages.js';
+import { joiningRoutes } from './joining/routes.js';
+import { voidInvites } from './manage.js';
+import { forgetStaleInvites } from './retention.js';
+import { inviteRoutes } from './routes.js';
+import { sendInvite } from './sending.js';
+
+export default {
+  routes: [...inviteRoutes, ...joiningRoutes],
+  jobHandlers: { sendInvite, sendApproval, sendWaitingCount },
+  periodicTasks: [
+    { everyMs: 5 * 60_000, run: announceWaitingRequests },
+    { everyMs: 6 * 60 * 60_000, run: forgetStaleInvites },
+  ],
+  hooks: {
+    async membershipsChanged(services, tx, change) {
+      await voidInvites(services, tx, change);
+      await voidRequests(services, tx, change);
+    },
+  },
+};

@@ -1,0 +1,95 @@
+import { found, Refusal } from '../../../platform/refusal.js';
+import { lockRoll } from '../../members/changes.js';
+import { signalRequests } from '../admit.js';
+import { pageByCreation } from '../list.js';
+import { LINKS } from './joinLinks.js';
+
+const REQUESTS_A_DAY = { code: 'too_many_join_requests', points: 20, seconds: 24 * 60 * 60 };
+
+const askedGroups = (column) => `ARRAY(
+  SELECT g.${column} FROM join_request_groups rg JOIN groups g ON g.id = rg.group_id
+  WHERE rg.request_id = r.id AND g.archived_at IS NULL ORDER BY g.position)`;
+
+export const REQUEST_COLUMNS = `r.id, r.community_id, r.display_name, r.status, r.created_at,
+  ${askedGroups('id')} AS group_ids, ${askedGroups('name')} AS group_names`;
+
+const SELECT_MINE = `SELECT ${REQUEST_COLUMNS}, c.name AS community_name
+  FROM join_requests r JOIN communities c ON c.id = r.community_id AND c.deleted_at IS NULL`;
+
+const findMyRequest = (db, userId, communityId) =>
+  db.one(`${SELECT_MINE} WHERE r.user_id = $1 AND r.community_id = $2`, [userId, communityId]);
+
+export const listMyRequests = ({ db, session, query }) =>
+  pageByCreation(query, (page) =>
+    db.rows(
+      `${SELECT_MINE} WHERE r.user_id = $4 AND ($1::timestamptz IS NULL OR (r.created_at, r.id) < ($1, $2))
+       ORDER BY r.created_at DESC, r.id DESC LIMIT $3`,
+      [...page, session.userId],
+    ),
+  );
+
+/** `joined` says that the caller already has all that the link offers. */
+async function findLink(db, userId, token) {
+  const link = await db.one(
+    `SELECT l.community_id, c.name AS community_name, l.group_id, g.name AS group_name,
+       l.expires_at <= now() AS expired, m.display_name,
+       m.id IS NOT NULL AND (g.id IS NULL OR EXISTS (
+         SELECT 1 FROM membership_groups WHERE membership_id = m.id AND group_id = g.id)) AS joined
+     FROM ${LINKS} JOIN communities c ON c.id = l.community_id AND c.deleted_at IS NULL
+     LEFT JOIN memberships m ON m.user_id = $1 AND m.community_id = c.id AND m.status = 'active'
+     WHERE l.token = $2 AND g.archived_at IS NULL`,
+    [userId, token],
+  );
+  if (!link) throw new Refusal(404, 'join_link_unknown');
+  return link;
+}
+
+const covers = (request, { groupId }) => Boolean(request) && (!groupId || request.groupIds.includes(groupId));
+
+/** Someone who asked in time can go on waiting at the link after it expires. */
+export async function lookUpLink({ db, session: { userId }, body }) {
+  const [link, earlier] = await db.snapshot(async (tx) => {
+    const seen = await findLink(tx, userId, body.token);
+    return [seen, await findMyRequest(tx, userId, seen.communityId)];
+  });
+  const request = covers(earlier, link) ? earlier : null;
+  if (link.expired && !link.joined && !request) throw new Refusal(409, 'join_link_expired');
+  return { ...link, displayName: link.displayName ?? earlier?.displayName ?? '', request };
+}
+
+export const askToJoin = (context) =>
+  context.db.transaction(async (tx) => {
+    const { userId } = context.session;
+    const { token, displayName } = context.body;
+    const { communityId } = await findLink(tx, userId, token);
+    await lockRoll(tx, communityId);
+    const link = await findLink(tx, userId, token);
+    if (link.joined) throw new Refusal(409, 'join_already_member');
+    if (link.expired) throw new Refusal(409, 'join_link_expired');
+
+    const earlier = await findMyRequest(tx, userId, communityId);
+    const waiting = earlier?.status === 'waiting' ? earlier : null;
+    if (covers(waiting, link) && waiting.displayName === displayName) return waiting;
+    await context.rateLimits.spend(tx, REQUESTS_A_DAY, userId);
+
+    // A changed request gets a new id, so an approval grants only what the administrator saw.
+    await tx.run('DELETE FROM join_requests WHERE user_id = $1 AND community_id = $2', [userId, communityId]);
+    await tx.run(
+      `WITH asked AS (INSERT INTO join_requests (community_id, user_id, display_name) VALUES ($1, $2, $3) RETURNING id)
+       INSERT INTO join_request_groups (community_id, request_id, group_id)
+       SELECT $1, asked.id, g.id FROM asked, groups g WHERE g.id = ANY($4)`,
+      [communityId, userId, displayName, [link.groupId, ...(waiting?.groupIds ?? [])]],
+    );
+    signalRequests(context, tx, communityId, [userId]);
+    return findMyRequest(tx, userId, communityId);
+  });
+
+export const withdrawRequest = (context) =>
+  context.db.transaction(async (tx) => {
+    const { userId } = context.session;
+    const communityId = await tx.value(
+      'DELETE FROM join_requests WHERE id = $1 AND user_id = $2 RETURNING community_id',
+      [context.params.joinRequestId, userId],
+    );
+    signalRequests(context, tx, found(communityId), [userId]);
+  });

@@ -1,0 +1,115 @@
+import { comparisonKey } from '../../../domain/text.js';
+import { requireDestination } from '../../platform/destination.js';
+import { found, Refusal } from '../../platform/refusal.js';
+import { logAction } from '../members/actionLog.js';
+import { requireLiveGroups } from '../members/groups.js';
+import { FRESH_EXPIRY } from './links.js';
+import { IS_WORTH_RESENDING, readInvite, STATUS } from './list.js';
+import { queueInvites, signalInvites } from './sending.js';
+
+/** Adds groups to the open invites of `people`, each `{destination, groupIds}`. */
+export const addInvitedGroups = (tx, communityId, people) =>
+  tx.run(
+    `INSERT INTO invite_groups (community_id, invite_id, group_id)
+     SELECT $1, (SELECT id FROM invites
+       WHERE destination = given.destination AND community_id = $1 AND accepted_by IS NULL), given.group_id
+     FROM unnest($2::text[], $3::uuid[]) AS given (destination, group_id)
+     ON CONFLICT DO NOTHING`,
+    [
+      communityId,
+      people.flatMap(({ destination, groupIds }) => groupIds.map(() => destination)),
+      people.flatMap(({ groupIds }) => groupIds),
+    ],
+  );
+
+/** Invites `people`, each `{destination, displayName, groupIds}`. An address's open invite is renewed with this role. */
+export async function invitePeople(context, tx, role, people) {
+  const { member, language } = context;
+  const names = people.map(({ displayName }) => displayName);
+  const invites = await tx.rows(
+    `INSERT INTO invites AS i (community_id, inviter_id, role, language, expires_at, destination, display_name, name_key)
+     SELECT $1, $2, $3, $4, ${FRESH_EXPIRY}, * FROM unnest($5::text[], $6::text[], $7::text[])
+     ON CONFLICT (destination, community_id) WHERE accepted_by IS NULL DO UPDATE SET
+       inviter_id = $2, role = $3, language = $4, expires_at = excluded.expires_at, created_at = now(),
+       display_name = coalesce(nullif(excluded.display_name, ''), i.display_name),
+       name_key = coalesce(nullif(excluded.name_key, ''), i.name_key),
+       queued = true, queued_at = now(), undeliverable_reason = NULL
+     RETURNING id, destination`,
+    [
+      member.communityId,
+      member.id,
+      role,
+      language,
+      people.map(({ destination }) => destination),
+      names,
+      names.map(comparisonKey),
+    ],
+  );
+  await addInvitedGroups(tx, member.communityId, people);
+  await queueInvites(context, tx, invites);
+  return invites;
+}
+
+export async function inviteOne(context, tx) {
+  const { member, body } = context;
+  const { destination } = requireDestination(body.destination, context);
+  await requireLiveGroups(tx, member.communityId, body.groupIds);
+  const [{ id }] = await invitePeople(context, tx, body.role, [{ ...body, destination }]);
+  await logAction(tx, member, `${body.role}_invited`);
+  return readInvite(tx, id);
+}
+
+// Chooses one open invite by $2, or those of the status $3, or all.
+const CHOSEN = `i.community_id = $1 AND i.accepted_by IS NULL
+  AND ($2::uuid IS NULL OR i.id = $2) AND ($3::text IS NULL OR ${STATUS} = $3)`;
+
+async function changeInvites({ member, params: { inviteId }, body }, tx, { sql, action, followUp }) {
+  const invites = await tx.rows(`${sql} RETURNING id, destination`, [
+    member.communityId,
+    inviteId,
+    body?.status,
+  ]);
+  const count = invites.length;
+  if (inviteId && count === 0) {
+    found(
+      await tx.value('SELECT id FROM invites WHERE community_id = $1 AND id = $2', [
+        member.communityId,
+        inviteId,
+      ]),
+    );
+    throw new Refusal(409, 'invite_used');
+  }
+  await followUp(invites);
+  if (count > 0) await logAction(tx, member, action, { count });
+  return { count };
+}
+
+export const resendInvites = (context, tx) =>
+  changeInvites(context, tx, {
+    sql: `UPDATE invites i SET expires_at = ${FRESH_EXPIRY}, queued = true, queued_at = now(), undeliverable_reason = NULL
+      WHERE ${CHOSEN} AND (i.id = $2 OR ${IS_WORTH_RESENDING})`,
+    action: 'invites_resent',
+    followUp: (invites) => queueInvites(context, tx, invites),
+  });
+
+export const revokeInvites = (context, tx) =>
+  changeInvites(context, tx, {
+    sql: `DELETE FROM invites i WHERE ${CHOSEN}`,
+    action: 'invites_revoked',
+    followUp: (invites) => signalInvites(context, tx, context.member.communityId, invites),
+  });
+
+/** Voids the invites to those just removed, and the administrator invites from those no longer administrators. */
+export async function voidInvites(services, tx, { communityId, membershipIds }) {
+  const voided = await tx.rows(
+    `DELETE FROM invites WHERE community_id = $1 AND accepted_by IS NULL AND (
+       destination = ANY(ARRAY(
+         SELECT unnest(ARRAY[u.email, u.phone]) FROM memberships m JOIN users u ON u.id = m.user_id
+         WHERE m.id = ANY($2) AND m.status = 'removed'))
+       OR role = 'admin' AND inviter_id = ANY(ARRAY(
+         SELECT id FROM memberships WHERE id = ANY($2) AND (status = 'removed' OR role <> 'admin'))))
+     RETURNING destination`,
+    [communityId, membershipIds],
+  );
+  if (voided.length > 0) await signalInvites(services, tx, communityId, voided);
+}
