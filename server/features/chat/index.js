@@ -1,1 +1,55 @@
-export default {};
+import { attachmentMessageInput, messageInput } from '../../../domain/chat.js';
+import { pageQuery } from '../../../domain/fields.js';
+import { receiveUpload } from '../../platform/storage/index.js';
+import { downloadAttachment, sendAttachment } from './attachments.js';
+import { listMessages, markRoomRead } from './history.js';
+import { listRooms } from './rooms.js';
+import { sendMessage } from './send.js';
+
+export default {
+  routes: [
+    {
+      method: 'get',
+      path: '/rooms',
+      access: 'member',
+      summary: "List the community's room and those of the caller's groups",
+      query: pageQuery,
+      handle: listRooms,
+    },
+    {
+      method: 'get',
+      path: '/rooms/:roomId/messages',
+      access: 'member',
+      summary: "List a room's messages, newest first",
+      query: pageQuery,
+      handle: listMessages,
+    },
+    {
+      method: 'post',
+      path: '/rooms/:roomId/read',
+      access: 'member',
+      summary: "Mark a room's messages as read by the caller",
+      handle: markRoomRead,
+    },
+    {
+      method: 'post',
+      path: '/rooms/:roomId/messages',
+      access: 'member',
+      summary: 'Send a message with an attachment; a repeated clientId gives the first one back',
+      readBody: receiveUpload('file'),
+      upload: 'file',
+      body: attachmentMessageInput,
+      status: 201,
+      handle: sendAttachment,
+    },
+    {
+      method: 'get',
+      path: '/rooms/:roomId/messages/:messageId/attachment',
+      access: 'member',
+      summary: "Download a message's attachment",
+      produces: 'application/octet-stream',
+      handle: downloadAttachment,
+    },
+  ],
+  socketEvents: [{ name: 'message:send', payload: messageInput, handle: sendMessage }],
+};

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { id, requiredText, text } from './fields.js';
+import { LIMITS } from './limits.js';
+
+/** May be empty beside an attachment. */
+export const messageText = text(LIMITS.message);
+
+export const messageInput = z.object({ roomId: id, clientId: id, text: requiredText(LIMITS.message) });
+
+export const attachmentMessageInput = z.object({
+  clientId: id,
+  // Multipart bodies turn each line break into two characters.
+  text: z
+    .string()
+    .overwrite((typed) => typed.replaceAll('\r\n', '\n'))
+    .pipe(messageText)
+    .default(''),
+});

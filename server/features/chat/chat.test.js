@@ -1,0 +1,192 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import { assertRefused, startTestServer } from '../../testing/index.js';
+import { formWith } from '../../testing/uploads.js';
+import { say, textsIn } from './testing.js';
+
+const server = await startTestServer();
+after(() => server.close());
+
+async function addClub() {
+  const club = await server.addCommunity({ groups: ['A', 'B'] });
+  const hanako = await club.addMember({ name: '髙橋 花子', groups: ['A'] });
+  return { ...club, hanako, socket: await hanako.connect() };
+}
+
+const archive = (groupId) => server.db.run('UPDATE groups SET archived_at = now() WHERE id = $1', [groupId]);
+const attach = (person, roomId, fields) =>
+  person.post(
+    `C/rooms/${roomId}/messages`,
+    formWith('12345', { fields: { clientId: randomUUID(), ...fields } }),
+  );
+
+test("a group's room admits its members only, and not an administrator outside it", async () => {
+  const { id, groups, admin, hanako, socket, addMember } = await addClub();
+  const roomIds = async (person) => (await person.ok.get('C/rooms')).items.map((room) => room.id);
+  assert.deepEqual(await roomIds(hanako), [id, groups.A]);
+  assert.deepEqual(await roomIds(admin), [id]);
+
+  for (const outsider of [admin, await addMember({ groups: ['B'] })]) {
+    const listening = await outsider.connect();
+    await say(socket, groups.A, 'Aだけ');
+    await hanako.ok.post(`C/rooms/${groups.A}/read`);
+    assert.equal((await say(listening, groups.A, '入れて')).error.code, 'not_found');
+    assertRefused(await outsider.get(`C/rooms/${groups.A}/messages`), 404, 'not_found');
+    assertRefused(await outsider.post(`C/rooms/${groups.A}/read`), 404, 'not_found');
+    assertRefused(await attach(outsider, groups.A), 404, 'not_found');
+    assert.deepEqual(listening.heard, []);
+  }
+  assert.deepEqual(await textsIn(hanako, groups.A), ['Aだけ', 'Aだけ']);
+});
+
+test("another community's rooms are closed", async () => {
+  const [ours, theirs] = [await addClub(), await addClub()];
+  assert.equal((await say(ours.socket, theirs.id, 'x')).error.code, 'not_member');
+  assert.equal((await say(ours.socket, randomUUID(), 'x')).error.code, 'not_found');
+  assertRefused(await ours.admin.get(`C/rooms/${theirs.id}/messages`), 404, 'not_found');
+});
+
+test('leaving a group, removal and signing out each take effect on an open socket', async () => {
+  const { id, groups, admin, hanako, socket, addMember } = await addClub();
+  const friend = await addMember({ groups: ['A'] });
+  const friendSocket = await friend.connect();
+  await admin.ok.patch(`C/members/${hanako.id}`, { groupIds: [] });
+  await say(friendSocket, groups.A, 'after leaving');
+  assert.equal((await say(socket, groups.A, 'x')).error.code, 'not_found');
+
+  await admin.ok.delete(`C/members/${hanako.id}`);
+  await say(friendSocket, id, 'after removal');
+  assert.equal((await say(socket, id, 'x')).error.code, 'not_member');
+  assert.deepEqual(socket.payloads('message:new'), []);
+
+  await server.db.run('DELETE FROM sessions WHERE user_id = $1', [friend.userId]);
+  assert.equal((await say(friendSocket, id, 'x')).error.code, 'not_signed_in');
+});
+
+test("an archived group's room is read-only, listed last, and still acknowledges a resend", async () => {
+  const { id, groups, addMember } = await addClub();
+  const member = await addMember({ groups: ['A', 'B'] });
+  const socket = await member.connect();
+  const sent = await say(socket, groups.A, '一年間ありがとう');
+  await archive(groups.A);
+  assert.equal((await say(socket, groups.A, 'x')).error.code, 'room_archived');
+  assertRefused(await attach(member, groups.A), 409, 'room_archived');
+  assert.deepEqual(await say(socket, groups.A, sent.text, sent.clientId), sent);
+  assert.deepEqual(await textsIn(member, groups.A), [sent.text]);
+
+  const first = await member.ok.get('C/rooms?limit=2');
+  const second = await member.ok.get(`C/rooms?limit=2&cursor=${first.nextCursor}`);
+  assert.deepEqual(
+    [...first.items, ...second.items].map((room) => room.id),
+    [id, groups.B, groups.A],
+  );
+  assert.equal(second.items[0].archived, true);
+});
+
+test('a message is broadcast as typed, with a display name and nothing of the account', async () => {
+  const { id, admin, hanako, socket } = await addClub();
+  const listening = await admin.connect();
+  const text = ' <b>\ufa19田</b>\n😀 ';
+  const sent = await say(socket, id, text);
+  assert.deepEqual([sent.text, sent.senderName], [text, '髙橋 花子']);
+  assert.deepEqual(await listening.waitFor('message:new'), sent);
+  assert.deepEqual((await admin.ok.get(`C/rooms/${id}/messages`)).items, [{ ...sent, readCount: 0 }]);
+  assert.doesNotMatch(JSON.stringify(sent), new RegExp(`${hanako.email}|${hanako.userId}`));
+});
+
+test('one client id sent from several sockets at once makes one message', async () => {
+  const { id, admin, hanako } = await addClub();
+  const listening = await admin.connect();
+  const sockets = await Promise.all([1, 2, 3, 4].map(() => hanako.connect()));
+  const clientId = randomUUID();
+  const acknowledgements = await Promise.all(sockets.map((socket) => say(socket, id, 'once', clientId)));
+  await listening.settle();
+  for (const acknowledgement of acknowledgements)
+    assert.deepEqual(listening.payloads('message:new'), [acknowledgement]);
+  assert.equal((await say(listening, id, "someone else's", clientId)).text, "someone else's");
+});
+
+test('a burst keeps its order, and pages without gaps while more arrive', async () => {
+  const { id, hanako, socket } = await addClub();
+  const texts = Array.from({ length: 45 }, (_, index) => String(index));
+  await Promise.all(texts.map((text) => say(socket, id, text)));
+  const paged = [];
+  for (let cursor = ''; cursor !== null;) {
+    const page = await hanako.ok.get(`C/rooms/${id}/messages?cursor=${cursor}`);
+    paged.push(...page.items.map(({ text }) => text));
+    cursor = page.nextCursor;
+    await say(socket, id, 'newer');
+  }
+  assert.deepEqual(paged.reverse(), texts);
+  assertRefused(await hanako.get(`C/rooms/${id}/messages?cursor=nonsense`), 400, 'bad_cursor');
+});
+
+test('a message holds 1 to 2,000 code points', async () => {
+  const { id, socket } = await addClub();
+  assert.equal((await say(socket, id, '𠮷'.repeat(2000))).text.length, 4000);
+  assert.equal(
+    (await say(socket, id, 'あ'.repeat(2001))).error.message,
+    'Message: Please use at most 2,000 characters.',
+  );
+  for (const text of ['', ' \n　', 'a\0', 7])
+    assert.equal((await say(socket, id, text)).error.code, 'bad_input');
+  assert.equal((await say(socket, id, 'x', 'not-a-uuid')).error.code, 'bad_input');
+});
+
+test('"read by" leaves out the sender, and moves only when someone opens the room', async () => {
+  const { id, admin, hanako, socket, addMember } = await addClub();
+  const open = (person) => person.ok.post(`C/rooms/${id}/read`);
+  const counts = async () =>
+    (await hanako.ok.get(`C/rooms/${id}/messages`)).items.map(({ readCount }) => readCount);
+  const isUnread = async (person) => (await person.ok.get('C/rooms')).items[0].unread;
+
+  const first = await say(socket, id, 'first');
+  assert.deepEqual([await isUnread(hanako), await isUnread(admin)], [false, true]);
+  await open(hanako);
+  assert.deepEqual(await counts(), [0]);
+  await open(admin);
+  await open(admin);
+  assert.equal(await isUnread(admin), false);
+  const second = await say(socket, id, 'second');
+  assert.deepEqual(await counts(), [0, 1]);
+  assert.equal(socket.payloads('read:update').length, 2);
+
+  await open(await addMember());
+  await socket.settle();
+  assert.deepEqual(socket.payloads('read:update').at(-1), {
+    communityId: id,
+    roomId: id,
+    counts: [
+      { id: second.id, readCount: 1 },
+      { id: first.id, readCount: 2 },
+    ],
+  });
+});
+
+test('an attachment is stored once, reaches the room only, and leaves its message when freed', async () => {
+  const { id, groups, admin, hanako, socket } = await addClub();
+  const fields = { clientId: randomUUID(), text: '資料\nです' };
+  const [{ body: sent }, retry] = await Promise.all([1, 2].map(() => attach(hanako, groups.A, fields)));
+  assert.deepEqual(retry.body, sent);
+  assert.deepEqual([sent.text, sent.attachment.name], [fields.text, '資料.pdf']);
+  assert.deepEqual(await socket.waitFor('message:new'), sent);
+  assert.equal((await admin.ok.get('C')).storageUsedBytes, 5);
+
+  const url = `C/rooms/${groups.A}/messages/${sent.id}/attachment`;
+  assert.equal(String((await hanako.get(url)).bytes), '12345');
+  assertRefused(await admin.get(url), 404, 'not_found');
+  assertRefused(await admin.get(url.replace(groups.A, id)), 404, 'not_found');
+
+  await server.db.transaction((tx) => server.services.storage.remove(tx, id, [sent.attachmentKey]));
+  const [left] = (await hanako.ok.get(`C/rooms/${groups.A}/messages`)).items;
+  assert.deepEqual([left.text, left.hasAttachment, left.attachment], [fields.text, true, null]);
+  assertRefused(await hanako.get(url), 404, 'not_found');
+});
+
+test('an attachment past the storage limit makes no message', async () => {
+  const { id, hanako } = await addClub();
+  await server.db.run('UPDATE communities SET storage_limit_bytes = 4 WHERE id = $1', [id]);
+  assertRefused(await attach(hanako, id), 413, 'storage_full');
+  assert.deepEqual(await textsIn(hanako, id), []);
+});

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { id } from '../../../domain/fields.js';
+import { prepared } from '../../platform/database/queries.js';
+import { pageOf, readCursor } from '../../platform/paging.js';
+import { rooms } from '../../platform/realtime/rooms.js';
+import { found } from '../../platform/refusal.js';
+
+const PREVIEW_LENGTH = 80;
+
+/** SQL that is true when room `r` admits a member of its community. Being an administrator does not help. */
+export const admits = (membershipId) => `(r.group_id IS NULL OR EXISTS (
+  SELECT FROM membership_groups WHERE membership_id = ${membershipId} AND group_id = r.group_id))`;
+
+/** The sockets that may hear a chat room. */
+export const listenersOf = ({ communityId, roomId }) => [
+  roomId === communityId ? rooms.community(roomId) : rooms.group(roomId),
+];
+
+const COLUMNS = 'r.id, r.community_id, r.group_id, r.name, r.archived, r.position';
+
+const FIND_ROOM = prepared(
+  `SELECT ${COLUMNS} FROM chat_rooms r WHERE r.community_id = $1 AND ${admits('$2')} AND r.id = $3`,
+);
+
+export const findRoom = async (db, member, roomId) =>
+  found(await db.one(FIND_ROOM, [member.communityId, member.id, roomId]));
+
+export async function listRooms({ db, member, query: { cursor, limit } }) {
+  const after = readCursor(cursor, z.tuple([z.boolean(), z.int32(), id])) ?? [null, null, null];
+  const listed = await db.rows(
+    `SELECT ${COLUMNS}, latest.preview AS last_message,
+       coalesce(latest.sender_membership_id <> $2 AND latest.position > coalesce(mark.position, 0), false) AS unread
+     FROM chat_rooms r
+     LEFT JOIN read_marks mark ON mark.membership_id = $2 AND mark.room_id = r.id
+     LEFT JOIN LATERAL (
+       SELECT position, sender_membership_id, json_build_object(
+         'text', left(text, ${PREVIEW_LENGTH}),
+         'senderName', (SELECT display_name FROM memberships WHERE id = sender_membership_id)) AS preview
+       FROM messages WHERE room_id = r.id ORDER BY position DESC LIMIT 1
+     ) latest ON true
+     WHERE r.community_id = $1 AND ${admits('$2')}
+       AND ($3::boolean IS NULL OR (r.archived, r.position, r.id) > ($3, $4, $5))
+     ORDER BY r.archived, r.position, r.id LIMIT $6`,
+    [member.communityId, member.id, ...after, limit + 1],
+  );
+  return pageOf(listed, limit, (room) => [room.archived, room.position, room.id]);
+}

@@ -1,0 +1,137 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import fc from 'fast-check';
+import { REASONS } from '../../../domain/notices.js';
+import { assertRefused, startTestServer } from '../../testing/index.js';
+
+const server = await startTestServer();
+after(() => server.close());
+
+const LATE = { reason: 'late', targetName: 'Taro', date: '2027-04-10' };
+const NONE = { absent: 0, late: 0, early_leave: 0, other: 0 };
+
+async function addClub() {
+  const club = await server.addCommunity();
+  return { ...club, parent: await club.addMember({ name: '髙橋 花子' }) };
+}
+
+const send = (person, changes) => person.ok.post('C/notices', { ...LATE, ...changes });
+const listed = async (person, query = '') => (await person.ok.get(`C/notices?${query}`)).items;
+
+test('a notice and its checked mark reach the administrators and the sender, and nobody else', async () => {
+  const { admin, parent, addMember } = await addClub();
+  const other = await addMember();
+  const [inbox, own, others] = await Promise.all([admin, parent, other].map((person) => person.connect()));
+  const notice = await send(parent, { time: '９時５分', date: '２０２７／４／１０', note: '通院のため' });
+  assert.deepEqual(
+    [notice.date, notice.time, notice.senderName, notice.checked],
+    ['2027-04-10', '09:05', '髙橋 花子', false],
+  );
+  assert.deepEqual(await inbox.waitFor('notice:new'), notice);
+  assert.deepEqual(await listed(admin, 'unchecked=true'), [notice]);
+
+  await admin.ok.patch(`C/notices/${notice.id}`, { checked: true });
+  assert.equal((await own.waitFor('notice:update')).checked, true);
+  assert.deepEqual(await listed(parent), [{ ...notice, checked: true }]);
+  assert.deepEqual(await listed(admin, 'unchecked=true'), []);
+  assert.deepEqual(await listed(admin, 'mine=true'), []);
+  assert.deepEqual(await listed(other, 'mine=false'), []);
+  await others.settle();
+  assert.deepEqual(others.heard, []);
+});
+
+test("only a community's own administrators check and total its notices", async () => {
+  const [{ parent }, elsewhere] = [await addClub(), await addClub()];
+  const { id } = await send(parent);
+  const totals = 'C/notices/totals?from=2027-01-01&to=2027-12-31';
+  assertRefused(await parent.patch(`C/notices/${id}`, { checked: true }), 403, 'admin_only');
+  assertRefused(await parent.get(totals), 403, 'admin_only');
+  assertRefused(await elsewhere.admin.patch(`C/notices/${id}`, { checked: true }), 404, 'not_found');
+  assert.deepEqual(await elsewhere.admin.ok.get(totals), { byReason: NONE, byPerson: [] });
+});
+
+test('a double tap or a retry makes one notice', async () => {
+  const { admin, parent } = await addClub();
+  const clientId = randomUUID();
+  for (const reply of await Promise.all([1, 2, 3].map(() => send(parent, { clientId }))))
+    assert.deepEqual(await listed(admin), [reply]);
+});
+
+test('the inbox pages newest first', async () => {
+  const { admin, parent } = await addClub();
+  for (const note of ['1', '2', '3']) await send(parent, { note });
+  const first = await admin.ok.get('C/notices?limit=2');
+  const rest = await listed(admin, `cursor=${first.nextCursor}`);
+  assert.deepEqual(
+    [...first.items, ...rest].map(({ note }) => note),
+    ['3', '2', '1'],
+  );
+  assertRefused(await admin.get('C/notices?cursor=x'), 400, 'bad_cursor');
+});
+
+test('bad input is refused beside its field, and saves nothing', async () => {
+  const { admin, parent } = await addClub();
+  const faults = {
+    reason: 'ill',
+    targetName: '　',
+    date: '2027-02-30',
+    time: '25:00',
+    note: 'あ'.repeat(501),
+  };
+  for (const [field, value] of Object.entries(faults)) {
+    const reply = await parent.post('C/notices', { ...LATE, [field]: value });
+    assertRefused(reply, 400, 'bad_input');
+    assert.deepEqual(Object.keys(reply.body.error.fields), [field]);
+  }
+  assert.deepEqual(await listed(admin), []);
+  assertRefused(await admin.get('C/notices/totals?from=2027-04-02&to=2027-04-01'), 400, 'bad_input');
+  assert.equal((await send(parent, { note: '𠮷'.repeat(500), time: '' })).time, null);
+});
+
+test('totals match names ignoring width, case and spaces, and "other" needs no name', async () => {
+  const { admin, parent } = await addClub();
+  const spellings = ['Taro Yamada', 'ＴＡＲＯ　ｙａｍａｄａ', ' taroyamada'];
+  for (const targetName of spellings) await send(parent, { targetName });
+  await send(parent, { reason: 'other', targetName: undefined, note: '会費について' });
+  const { byReason, byPerson } = await admin.ok.get('C/notices/totals?from=2027-04-10&to=2027-04-10');
+  assert.deepEqual(byReason, { ...NONE, late: 3, other: 1 });
+  assert.deepEqual(byPerson, [
+    { ...NONE, late: 3, targetName: spellings.find((name) => name === byPerson[0].targetName) },
+  ]);
+});
+
+test('totals agree with a plain count over any inclusive range', async () => {
+  const date = fc.constantFrom('2027-03-30', '2027-03-31', '2027-04-01', '2027-04-02');
+  const notice = fc.record({
+    date,
+    reason: fc.constantFrom(...REASONS),
+    targetName: fc.constantFrom('太郎', '花子'),
+  });
+  const count = (notices) =>
+    Object.fromEntries(
+      REASONS.map((reason) => [reason, notices.filter((each) => each.reason === reason).length]),
+    );
+
+  const agrees = fc.asyncProperty(fc.array(notice), date, date, async (notices, ...ends) => {
+    const [from, to] = ends.sort();
+    const { admin } = await server.addCommunity();
+    await Promise.all(notices.map((each) => send(admin, each)));
+    const inRange = notices.filter((each) => each.date >= from && each.date <= to);
+    const people = [...new Set(inRange.map(({ targetName }) => targetName))].map((targetName) => ({
+      targetName,
+      ...count(inRange.filter((each) => each.targetName === targetName)),
+    }));
+    const { byReason, byPerson } = await admin.ok.get(`C/notices/totals?from=${from}&to=${to}`);
+    assert.deepEqual([byReason, new Set(byPerson)], [count(inRange), new Set(people)]);
+  });
+  await fc.assert(agrees, { seed: 6, numRuns: 15 });
+});
+
+test('deleting an account blanks the names and notes that it sent', async () => {
+  const { admin, parent } = await addClub();
+  await send(parent, { note: '発熱のため' });
+  await parent.ok.delete('/api/me');
+  const [{ reason, targetName, note, senderName }] = await listed(admin);
+  assert.deepEqual([reason, targetName, note, senderName], ['late', '', '', '']);
+});
