@@ -7,6 +7,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { CrashBoundary } from '../components/shell/CrashBoundary';
 import { DeviceRoot } from '../components/shell/DeviceRoot';
 import { LoadingPage } from '../components/shell/LoadingPage';
+import { ReleaseKeeper } from '../components/shell/ReleaseKeeper';
 import { Toasts } from '../components/ui/Toasts';
 import { createAppStore } from '../store';
 import { selectToken } from '../store/session';
@@ -29,6 +30,7 @@ export function Root() {
         <DeviceRoot>
           <SafeAreaProvider>
             <Appearance>
+              <ReleaseKeeper />
               <CrashBoundary>
                 <SessionGate />
               </CrashBoundary>

@@ -1,4 +1,5 @@
 import { addListener, createAction, createSlice } from '@reduxjs/toolkit';
+import { recordsLoaded, takeRecords } from './offline/records';
 import { signedOut } from './session';
 
 /** The server says the user no longer belongs to this community. The payload is its id. */
@@ -11,22 +12,25 @@ export const whenMembershipLost = (communityId, effect) =>
     effect,
   });
 
+const memoryId = (communityId, key) => `${communityId}.${key}`;
+
 /** What this device remembers for the user in each community, such as a draft or a dismissed hint. */
 export const communityMemory = createSlice({
   name: 'communityMemory',
   initialState: {},
   reducers: {
     remembered(state, { payload: { communityId, key, value } }) {
-      state[communityId] = { ...state[communityId], [key]: value };
+      state[memoryId(communityId, key)] = value ?? undefined;
     },
   },
   extraReducers: (builder) =>
     builder
+      .addCase(recordsLoaded, takeRecords('communityMemory'))
       .addCase(signedOut, () => ({}))
       .addCase(membershipLost, (state, { payload }) => {
-        delete state[payload];
+        for (const id of Object.keys(state)) if (id.startsWith(memoryId(payload, ''))) delete state[id];
       }),
-  selectors: { selectRemembered: (state, communityId, key) => state[communityId]?.[key] },
+  selectors: { selectRemembered: (state, communityId, key) => state[memoryId(communityId, key)] },
 });
 
 export const { remembered } = communityMemory.actions;

@@ -1,27 +1,63 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
-import { cacheStorage } from '../utils/cacheStorage';
+import { deviceStorage, storageOf } from '../utils/cacheStorage';
 import { api } from './api';
 import { communityMemory } from './communityMemory';
 import { connection } from './connection';
+import { claimOutboxOnSignIn, clearOnSignOut, restoreRecords } from './offline/ownership';
+import { purgeLostCommunity, purgeUnlistedCommunities, purgeUnlistedRooms } from './offline/purge';
+import { saveChangedRecords } from './offline/records';
+import { mirrorQueries, savedQueries } from './offline/savedQueries';
+import { outbox } from './outbox';
 import { preferences } from './preferences';
-import { session, signedOut } from './session';
+import { selectToken, session } from './session';
+
+/** Raise this when a saved reply changes shape, so that a new release does not draw an old one's data. */
+const CACHE_VERSION = 1;
+
+const LISTENERS = [
+  saveChangedRecords,
+  mirrorQueries,
+  clearOnSignOut,
+  claimOutboxOnSignIn,
+  purgeLostCommunity,
+  purgeUnlistedCommunities,
+  purgeUnlistedRooms,
+];
+
+const persisted = ({ name, reducer }, options) => ({
+  [name]: persistReducer({ key: name, timeout: 0, ...options }, reducer),
+});
 
 export function createAppStore() {
   const listeners = createListenerMiddleware();
-  listeners.startListening({
-    actionCreator: signedOut,
-    effect: (_, { dispatch }) => dispatch(api.util.resetApiState()),
-  });
+  for (const listener of LISTENERS) listeners.startListening(listener);
+
+  const ownStorage = () => storageOf(selectToken(store.getState()));
   const store = configureStore({
-    reducer: persistReducer(
-      { key: 'ccn', storage: cacheStorage, whitelist: ['preferences', 'communityMemory'], timeout: 0 },
-      combineSlices(api, session, preferences, communityMemory, connection),
+    reducer: combineSlices(
+      api,
+      session,
+      connection,
+      outbox,
+      communityMemory,
+      persisted(preferences, { storage: deviceStorage }),
+      persisted(savedQueries, {
+        storage: {
+          getItem: async (key) => ownStorage()?.getItem(key),
+          setItem: async (key, value) => ownStorage()?.setItem(key, value),
+        },
+        version: CACHE_VERSION,
+        migrate: async (saved) => (saved?._persist.version === CACHE_VERSION ? saved : undefined),
+      }),
     ),
     middleware: (defaults) =>
       defaults({ serializableCheck: false, immutableCheck: false })
         .prepend(listeners.middleware)
         .concat(api.middleware),
   });
-  return { store, persistor: persistStore(store) };
+  // The screens wait for the persistor, and so find their drafts already loaded.
+  const persistor = persistStore(store, { manualPersist: true });
+  restoreRecords(store).finally(persistor.persist);
+  return { store, persistor };
 }

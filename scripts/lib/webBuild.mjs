@@ -28,11 +28,20 @@ async function precompress(file) {
   await writeFile(inRoot(`${file}.gz`), await promisify(gzip)(bytes));
 }
 
+/** Tells the service worker which files make up this release. Its changed bytes make browsers update. */
+async function describeRelease() {
+  const files = filesIn('dist').filter((file) => !/^dist\/(sw.*\.js|metadata\.json)$/.test(file));
+  const release = { id: fingerprint(files), files: files.map((file) => file.slice('dist'.length)) };
+  const worker = await readFile(inRoot('public/sw.js'), 'utf8');
+  await writeFile(inRoot('dist/sw.js'), `const RELEASE = ${JSON.stringify(release)};\n${worker}`);
+}
+
 export async function ensureWebBuild() {
   const sources = fingerprint(filesIn(...SOURCES).filter((file) => !file.includes('.test.')));
   if (holds(STAMP, sources)) return;
   step('Building the web app (a minute or two, the first time)');
   runExpo(['export', '--platform', 'web']);
+  await describeRelease();
   await Promise.all(
     filesIn('dist')
       .filter((file) => /\.(js|css|html|ttf)$/.test(file))

@@ -1,1 +1,3 @@
-export default [];
+import { ChatRoom } from './ChatRoom';
+
+export default [{ name: 'ChatRoom', path: 'chat/:roomId', component: ChatRoom }];

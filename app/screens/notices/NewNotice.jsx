@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/ui/Button';
+import { DateField } from '../../../components/ui/DateField';
+import { FormControl, FormText, useSchemaForm } from '../../../components/ui/form';
+import { Pills } from '../../../components/ui/Pills';
+import { Screen } from '../../../components/ui/Screen';
+import { Field } from '../../../components/ui/TextField';
+import { useLeaveGuard } from '../../../components/ui/useLeaveGuard';
+import { useCommunity } from '../../../context/CommunityContext';
+import { needsTargetName, noticeInput, REASONS } from '../../../domain/notices';
+import { todayIn } from '../../../domain/time';
+import { useIsOffline } from '../../../store/connection';
+import { useSendNoticeMutation } from '../../../store/notices';
+import { newClientId } from '../../../utils/clientId';
+import { showSuccess } from '../../../utils/toast';
+
+export function NewNotice({ navigation }) {
+  const { t } = useTranslation();
+  const { communityId, community } = useCommunity();
+  const isOffline = useIsOffline();
+  const [sendNotice] = useSendNoticeMutation();
+  const [lastTry, setLastTry] = useState(null);
+
+  async function send(notice) {
+    // A retry keeps its id and so makes no second notice. A corrected one must not be taken for a retry.
+    const content = JSON.stringify(notice);
+    const clientId = lastTry?.content === content ? lastTry.clientId : newClientId();
+    setLastTry({ content, clientId });
+    await sendNotice({ communityId, ...notice, clientId }).unwrap();
+    showSuccess(t('notices.sent'));
+    navigation.popTo('Tabs', { screen: 'Contact' });
+  }
+
+  const { control, submit, busy } = useSchemaForm({
+    schema: noticeInput,
+    defaultValues: {
+      reason: REASONS[0],
+      targetName: '',
+      date: todayIn(community.timeZone),
+      time: '',
+      note: '',
+    },
+    onSubmit: send,
+  });
+  const reason = useWatch({ control, name: 'reason' });
+  useLeaveGuard(useFormState({ control }).isDirty);
+  const optional = (name) => t('common.optional', { label: t(`fields.${name}`) });
+
+  return (
+    <Screen
+      title={t('notices.writeTitle')}
+      footer={
+        <Button
+          icon="paper-plane"
+          label={t('notices.send')}
+          busy={busy}
+          disabled={isOffline}
+          onPress={submit}
+        />
+      }
+    >
+      <Field label={t('fields.reason')}>
+        <FormControl
+          as={Pills}
+          wrap
+          control={control}
+          name="reason"
+          label={t('fields.reason')}
+          options={REASONS.map((value) => ({ value, label: t(`notices.reasons.${value}`) }))}
+        />
+      </Field>
+      <FormText
+        control={control}
+        name="targetName"
+        label={needsTargetName(reason) ? t('fields.targetName') : optional('targetName')}
+        hint={t('notices.targetHint')}
+      />
+      <FormControl as={DateField} control={control} name="date" label={t('fields.date')} />
+      <FormControl
+        as={DateField}
+        optional
+        mode="time"
+        control={control}
+        name="time"
+        label={optional('time')}
+      />
+      <FormText
+        multiline
+        control={control}
+        name="note"
+        label={optional('note')}
+        hint={t('notices.privacy')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { lazy, Suspense, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PersonTotals, ReasonTotals } from '../../../components/notices/Totals';
+import { List } from '../../../components/ui/List';
+import { Screen } from '../../../components/ui/Screen';
+import { LoadingState, QueryState, usableData } from '../../../components/ui/states';
+import { useCommunity } from '../../../context/CommunityContext';
+import { todayIn } from '../../../domain/time';
+import { useNoticeTotalsQuery } from '../../../store/notices';
+
+const RangePicker = lazy(() => import('../../../components/notices/RangePicker'));
+
+const nameOf = (person) => person.targetName;
+
+export function NoticeTotals() {
+  const { t } = useTranslation();
+  const { communityId, community } = useCommunity();
+  const today = todayIn(community.timeZone);
+  const [range, setRange] = useState({ from: today, to: today });
+  const totals = useNoticeTotalsQuery({ communityId, ...range });
+
+  return (
+    <Screen title={t('notices.totalsTitle')} scroll={false}>
+      <List
+        items={usableData(totals)?.byPerson ?? []}
+        keyExtractor={nameOf}
+        renderItem={(person) => <PersonTotals person={person} />}
+        header={
+          <>
+            <Suspense fallback={<LoadingState />}>
+              <RangePicker today={today} range={range} onChange={setRange} />
+            </Suspense>
+            <QueryState query={totals}>{(data) => <ReasonTotals range={range} totals={data} />}</QueryState>
+          </>
+        }
+      />
+    </Screen>
+  );
+}

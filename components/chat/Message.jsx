@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCommunity } from '../../context/CommunityContext';
+import { Attachment } from '../files/Attachment';
+import { Text } from '../ui/Text';
+import { useDates } from '../ui/useDates';
+
+const BUBBLES = {
+  theirs: { className: 'rounded-tl-md bg-neutral-tint', colour: 'ink' },
+  mine: { className: 'rounded-br-md bg-purple-fill', colour: 'inverse' },
+  unsent: { className: 'rounded-br-md bg-purple-tint', colour: 'ink' },
+};
+
+export function Bubble({ kind, text }) {
+  const { className, colour } = BUBBLES[kind];
+  return (
+    <View className={`max-w-[85%] rounded-[20px] px-4 py-2.5 ${className}`}>
+      <Text selectable colour={colour}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function Message({ message }) {
+  const { id, roomId, text, attachment, hasAttachment, senderName, createdAt, readCount } = message;
+  const { t } = useTranslation();
+  const { dateTime } = useDates();
+  const isMine = message.senderMembershipId === useCommunity().profile.id;
+  return (
+    <View role="article" className={`gap-1 ${isMine ? 'items-end' : 'items-start'}`}>
+      {!isMine && (
+        <Text variant="label" colour="neutral-ink" className="px-1">
+          {senderName || t('common.formerMember')}
+        </Text>
+      )}
+      {text.trim() !== '' && <Bubble kind={isMine ? 'mine' : 'theirs'} text={text} />}
+      {attachment && (
+        <View className="w-[300px] max-w-[85%]">
+          <Attachment url={`/rooms/${roomId}/messages/${id}/attachment`} file={attachment} />
+        </View>
+      )}
+      {hasAttachment && !attachment && (
+        <Text variant="caption" className="rounded-2xl border border-line px-4 py-2">
+          {t('chat.attachmentDeleted')}
+        </Text>
+      )}
+      <Text variant="caption" className="px-1">
+        {dateTime(createdAt)}
+        {readCount > 0 && ` · ${t('chat.readBy', { people: readCount })}`}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { useCommunity, useRemembered } from '../../context/CommunityContext';
+import { useUpload } from '../../context/UploadProgressContext';
+import { messageText } from '../../domain/chat';
+import { issueWording } from '../../domain/issues';
+import { receiveMessage } from '../../store/chat';
+import { queueMessage } from '../../store/outboxSender';
+import { newClientId } from '../../utils/clientId';
+import { useAction } from '../ui/useAction';
+
+/** What is being written in a room. Text goes to the outbox; a file is uploaded at once, and stays here if that fails. */
+export function useMessageDraft(roomId) {
+  const { t } = useTranslation();
+  const { communityId, profile } = useCommunity();
+  const dispatch = useDispatch();
+  const upload = useUpload();
+  const [draft, saveDraft] = useRemembered(`chatDraft.${roomId}`);
+  const [attached, setAttached] = useState(null);
+
+  const text = draft ?? '';
+  const error = messageText.safeParse(text, { error: issueWording(t) }).error?.issues[0].message;
+  const canSend = !error && (attached !== null || text.trim() !== '');
+
+  async function sendWithFile({ file, clientId }) {
+    dispatch(
+      receiveMessage(await upload({ url: `/rooms/${roomId}/messages`, file, fields: { clientId, text } })),
+    );
+    setAttached(null);
+    saveDraft(undefined);
+  }
+
+  const [send, isUploading] = useAction(() => {
+    if (!canSend) return;
+    if (attached) return sendWithFile(attached);
+    dispatch(queueMessage({ clientId: newClientId(), userId: profile.userId, communityId, roomId, text }));
+    saveDraft(undefined);
+  });
+
+  const attach = (file) => setAttached(file && { file, clientId: newClientId() });
+
+  function setText(typed) {
+    saveDraft(typed || undefined);
+    // Other words make it another message, not a retry of the last.
+    if (attached) attach(attached.file);
+  }
+
+  return { text, setText, file: attached?.file, attach, error, canSend, send, isUploading };
+}

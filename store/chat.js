@@ -1,0 +1,72 @@
+import { LIMITS } from '../domain/limits';
+import { addEndpoints, api, itemsOf, paged } from './api';
+import { messageUnqueued } from './outbox';
+import { onSocketEvent } from './socket';
+
+const MESSAGES_PER_PAGE = 30;
+
+/** A reply already on its way may be older than the change, so `change` runs again once it has arrived. */
+const patch = (endpointName, arg, change) => (dispatch) => {
+  const apply = () => dispatch(api.util.updateQueryData(endpointName, arg, change));
+  apply();
+  dispatch(api.util.getRunningQueryThunk(endpointName, arg))?.then(apply);
+};
+
+const patchRoom = ({ communityId, roomId }, changes) =>
+  patch('rooms', { communityId }, (rooms) => {
+    for (const room of itemsOf(rooms)) if (room.id === roomId) Object.assign(room, changes);
+  });
+
+export const { useRoomsInfiniteQuery, useMessagesInfiniteQuery, useMarkRoomReadMutation } = addEndpoints(
+  (build) => ({
+    rooms: build.infiniteQuery({
+      ...paged(({ communityId }) => ({ communityId, url: '/rooms', params: { limit: LIMITS.maxPageSize } })),
+      providesTags: ['Live', 'Community', 'Groups'],
+    }),
+    messages: build.infiniteQuery({
+      ...paged(({ communityId, roomId }) => ({
+        communityId,
+        url: `/rooms/${encodeURIComponent(roomId)}/messages`,
+        params: { limit: MESSAGES_PER_PAGE },
+      })),
+      providesTags: ['Live'],
+    }),
+    markRoomRead: build.mutation({
+      query: ({ communityId, roomId }) => ({ communityId, url: `/rooms/${roomId}/read`, method: 'post' }),
+      onQueryStarted: (room, { dispatch }) => dispatch(patchRoom(room, { unread: false })),
+    }),
+  }),
+);
+
+/** Shows a stored message. One's own arrives twice: as the broadcast and as the acknowledgement. */
+export const receiveMessage = (message) => (dispatch, getState) => {
+  const { communityId, roomId, clientId, text, senderName, senderMembershipId } = message;
+  const profile = api.endpoints.profile.select({ communityId })(getState()).data;
+  dispatch(
+    patch('messages', { communityId, roomId }, (history) => {
+      if (itemsOf(history).some(({ id }) => id === message.id)) return;
+      const [{ items, nextCursor }] = history.pages;
+      const place = items.findIndex(({ position }) => position < message.position);
+      if (place >= 0) items.splice(place, 0, message);
+      // A resent message may belong to a page that is not loaded yet.
+      else if (!nextCursor) items.push(message);
+    }),
+  );
+  dispatch(
+    patchRoom(message, { lastMessage: { text, senderName }, unread: senderMembershipId !== profile?.id }),
+  );
+  dispatch(messageUnqueued(clientId));
+};
+
+onSocketEvent('message:new', (message, { dispatch }) => dispatch(receiveMessage(message)));
+
+onSocketEvent('read:update', ({ communityId, roomId, counts }, { dispatch }) => {
+  const countOf = new Map(counts.map(({ id, readCount }) => [id, readCount]));
+  dispatch(
+    patch('messages', { communityId, roomId }, (history) => {
+      // Counts only rise, so an event that was overtaken changes nothing.
+      for (const message of itemsOf(history))
+        if (countOf.get(message.id) > (message.readCount ?? 0)) message.readCount = countOf.get(message.id);
+    }),
+  );
+});
