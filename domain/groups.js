@@ -5,10 +5,10 @@ import { LIMITS } from './limits.js';
 export const groupName = requiredText(LIMITS.groupName);
 export const groupIdList = idList(LIMITS.groupsPerCommunity);
 
-export const groupInput = z.object({ name: groupName, selfJoin: z.boolean().default(true) });
+/** The app asks which kind a group is; other callers may leave it out. */
+export const groupForm = z.object({ name: groupName, selfJoin: z.boolean() });
+export const groupInput = groupForm.extend({ selfJoin: z.boolean().default(true) });
 
-export const groupChange = z
-  .object({ name: groupName, selfJoin: z.boolean(), archived: z.boolean() })
-  .partial();
+export const groupChange = groupForm.extend({ archived: z.boolean() }).partial();
 
 export const groupOrder = z.object({ groupIds: groupIdList });

@@ -4,6 +4,10 @@ import { groupIdList } from './groups.js';
 import { LIMITS } from './limits.js';
 
 export const ROLES = ['member', 'admin'];
+export const LOG_KINDS = ['all', 'admin', 'groups', 'roll'];
+
+/** In place of a group's id: those who are in no live group. */
+export const NO_GROUP = 'none';
 
 /** People × groups in one bulk change, which keeps the roll's lock short. */
 const MOST_PLACEMENTS = 50_000;
@@ -19,7 +23,7 @@ export const profileInput = z.object({
 export const memberFilter = z.object({
   search: searchText,
   role: z.enum(ROLES).optional(),
-  groupId: z.union([id, z.literal('none')]).optional(),
+  groupId: z.union([id, z.literal(NO_GROUP)]).optional(),
 });
 
 export const memberChange = z.object({ role: z.enum(ROLES), groupIds: groupIdList }).partial();

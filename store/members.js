@@ -15,15 +15,47 @@ const rollChange = (method, url) => ({
   invalidatesTags: [...ROLL_TAGS, 'Profile'],
 });
 
-export const { useMembersInfiniteQuery, useLazyMemberIdsQuery, useMemberQuery, useSaveProfileMutation } =
-  addEndpoints((build) => ({
-    members: build.infiniteQuery({ ...paged(readAt('/members')), providesTags: ['Members', 'Live'] }),
-    memberIds: build.query({ query: readAt('/members/ids') }),
-    member: build.query({
-      query: ({ communityId, membershipId }) => ({ communityId, url: memberUrl(membershipId) }),
-      providesTags: ['Members', 'Live'],
+export const {
+  useMembersInfiniteQuery,
+  useLazyMemberIdsQuery,
+  useMemberQuery,
+  useSaveProfileMutation,
+  useLeaveCommunityMutation,
+  useChangeRoleMutation,
+  useRegroupMembersMutation,
+  useRemoveMembersMutation,
+  useNewYearPreviewQuery,
+  useStartNewYearMutation,
+  useActionLogInfiniteQuery,
+} = addEndpoints((build) => ({
+  members: build.infiniteQuery({ ...paged(readAt('/members')), providesTags: ['Members', 'Live'] }),
+  memberIds: build.query({ query: readAt('/members/ids') }),
+  member: build.query({
+    query: ({ communityId, membershipId }) => ({ communityId, url: memberUrl(membershipId) }),
+    providesTags: ['Members', 'Live'],
+  }),
+  saveProfile: build.mutation(rollChange('put', '/profile')),
+  leaveCommunity: build.mutation({
+    query: ({ communityId }) => ({ communityId, url: '/profile', method: 'delete' }),
+    invalidatesTags: ['Communities'],
+  }),
+  changeRole: build.mutation({
+    query: ({ communityId, membershipId, role }) => ({
+      communityId,
+      url: memberUrl(membershipId),
+      method: 'patch',
+      data: { role },
     }),
-    saveProfile: build.mutation(rollChange('put', '/profile')),
-  }));
+    invalidatesTags: ['Members', 'Profile'],
+  }),
+  regroupMembers: build.mutation(rollChange('post', '/members/regroup')),
+  removeMembers: build.mutation(rollChange('post', '/members/remove')),
+  newYearPreview: build.query({
+    query: ({ communityId, ...data }) => ({ communityId, url: '/new-year/preview', method: 'post', data }),
+    keepUnusedDataFor: 0,
+  }),
+  startNewYear: build.mutation(rollChange('post', '/new-year')),
+  actionLog: build.infiniteQuery({ ...paged(readAt('/log')), providesTags: ROLL_TAGS }),
+}));
 
 onSocketEvent('members:update', (_, { dispatch }) => dispatch(api.util.invalidateTags(ROLL_TAGS)));

@@ -62,8 +62,8 @@ CREATE INDEX ON action_log (subject_id);
 CREATE TABLE new_years (
   community_id uuid NOT NULL,
   actor_id uuid NOT NULL,
-  request_id uuid NOT NULL,
+  preview_key text NOT NULL,
   outcome jsonb NOT NULL,
-  PRIMARY KEY (actor_id, request_id),
+  PRIMARY KEY (community_id, actor_id, preview_key),
   FOREIGN KEY (community_id, actor_id) REFERENCES memberships (community_id, id) ON DELETE CASCADE
 );

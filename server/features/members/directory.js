@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { id, text } from '../../../domain/fields.js';
+import { NO_GROUP } from '../../../domain/members.js';
 import { comparisonKey, plainDigits } from '../../../domain/text.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
 import { MEMBERSHIP_COLUMNS } from './membership.js';
@@ -21,7 +22,7 @@ function matching(communityId, { search, role, groupId }) {
   const bind = (value) => `$${values.push(value)}`;
   const conditions = [`m.community_id = ${bind(communityId)}`, `m.status = 'active'`];
   if (role) conditions.push(`m.role = ${bind(role)}`);
-  if (groupId === 'none') {
+  if (groupId === NO_GROUP) {
     conditions.push(`NOT EXISTS (SELECT 1 FROM membership_groups mg JOIN groups g ON g.id = mg.group_id
       WHERE mg.membership_id = m.id AND g.community_id = $1 AND g.archived_at IS NULL)`);
   } else if (groupId) {

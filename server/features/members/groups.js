@@ -5,7 +5,7 @@ import { Refusal } from '../../platform/refusal.js';
 import { lockRoll } from './changes.js';
 
 export const GROUP_COLUMNS = `g.id, g.community_id, g.name, g.self_join, g.position,
-  g.archived_at IS NOT NULL AS archived,
+  g.archived_at, g.archived_at IS NOT NULL AS archived,
   (SELECT count(*) FROM membership_groups mg JOIN memberships m ON m.id = mg.membership_id
    WHERE mg.group_id = g.id AND m.status = 'active') AS member_count`;
 

@@ -6,7 +6,7 @@ import { listMemberIds, listMembers, readMember } from './directory.js';
 import { readLiveGroups, requireLiveGroups } from './groups.js';
 import { readMembership } from './membership.js';
 import { regroup, replaceGroups } from './placements.js';
-import { removeMembers, requireActiveMembers, setRole } from './roll.js';
+import { activeAmong, removeMembers, setRole } from './roll.js';
 
 async function editMember(context, tx) {
   const { member, params, body } = context;
@@ -32,18 +32,18 @@ async function removeOne(context, tx) {
 
 async function regroupMany(context, tx) {
   const { member, body } = context;
-  await requireActiveMembers(tx, member.communityId, body.membershipIds);
+  const membershipIds = await activeAmong(tx, member.communityId, body.membershipIds);
   await requireLiveGroups(tx, member.communityId, [...body.addGroupIds, ...body.removeGroupIds]);
   const changedIds = await changeMemberships(context, tx, member.communityId, () =>
-    regroup(tx, member, body),
+    regroup(tx, member, { ...body, membershipIds }),
   );
   return { changed: changedIds.length };
 }
 
 async function removeMany(context, tx) {
   const { member, body } = context;
-  await requireActiveMembers(tx, member.communityId, body.membershipIds);
-  const removedIds = await removeMembers(context, tx, member, body.membershipIds);
+  const membershipIds = await activeAmong(tx, member.communityId, body.membershipIds);
+  const removedIds = await removeMembers(context, tx, member, membershipIds);
   return { removed: removedIds.length };
 }
 

@@ -6,12 +6,14 @@ import { changeMemberships } from './changes.js';
 import { MEMBERSHIP_COLUMNS } from './membership.js';
 import { placeInGroups } from './placements.js';
 
-export async function requireActiveMembers(db, communityId, membershipIds) {
-  const active = await db.value(
-    `SELECT count(*) FROM memberships WHERE community_id = $1 AND id = ANY($2) AND status = 'active'`,
-    [communityId, membershipIds],
-  );
-  if (active < new Set(membershipIds).size) throw new Refusal(400, 'unknown_member');
+/** Refuses ids from another community, and leaves out people who have gone since they were chosen. */
+export async function activeAmong(db, communityId, membershipIds) {
+  const known = await db.rows('SELECT id, status FROM memberships WHERE community_id = $1 AND id = ANY($2)', [
+    communityId,
+    membershipIds,
+  ]);
+  if (known.length < new Set(membershipIds).size) throw new Refusal(400, 'unknown_member');
+  return known.filter(({ status }) => status === 'active').map(({ id }) => id);
 }
 
 /** A deleted community needs none, so that its last administrator can go on to delete their account. */

@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { NotificationSettings } from '../../../components/delivery/NotificationSettings';
+import { LeaveCommunity } from '../../../components/members/LeaveCommunity';
+import { ProfileFields } from '../../../components/members/ProfileFields';
+import { useProfileForm } from '../../../components/members/useProfileForm';
+import { Button } from '../../../components/ui/Button';
+import { Screen } from '../../../components/ui/Screen';
+import { useIsOffline } from '../../../store/connection';
+import { showSuccess } from '../../../utils/toast';
+
+export function Profile() {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const editor = useProfileForm(() => showSuccess(t('common.saved')));
+  return (
+    <Screen
+      title={t('profile.title')}
+      footer={
+        <Button
+          label={t('common.save')}
+          busy={editor.form.busy}
+          disabled={isOffline}
+          onPress={editor.form.submit}
+        />
+      }
+    >
+      <ProfileFields {...editor} />
+      <NotificationSettings />
+      <LeaveCommunity />
+    </Screen>
+  );
+}

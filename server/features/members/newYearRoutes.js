@@ -1,0 +1,106 @@
+import { confirmedNewYear, newYearPlan } from '../../../domain/newYear.js';
+import { postInput } from '../../../domain/posts.js';
+import { Refusal } from '../../platform/refusal.js';
+import { createPost } from '../posts/publish.js';
+import { logAction } from './actionLog.js';
+import { changeMemberships, lockRollAsMember } from './changes.js';
+import { createGroups, orderGroups, readLiveGroups, setArchived, tellGroupsChanged } from './groups.js';
+import { previewNewYear } from './newYearPreview.js';
+import { removeMembers, setRole } from './roll.js';
+
+/** Each fresh group takes the name, kind and place of the one it follows, and nothing else. */
+async function turnOverGroups(tx, communityId, { archiveGroupIds, renewGroups }) {
+  const groups = await readLiveGroups(tx, communityId);
+  const membershipIds = await setArchived(tx, archiveGroupIds, true);
+  if (renewGroups) {
+    const old = groups.filter((group) => archiveGroupIds.includes(group.id));
+    const fresh = await createGroups(tx, communityId, old);
+    await orderGroups(
+      tx,
+      communityId,
+      groups.map((group) => (fresh[old.indexOf(group)] ?? group).id),
+    );
+  }
+  return membershipIds;
+}
+
+const askToRegroup = (tx, communityId) =>
+  tx.column(
+    `UPDATE memberships SET profile_complete = false, asked_to_regroup = true
+     WHERE community_id = $1 AND status = 'active' AND profile_complete RETURNING id`,
+    [communityId],
+  );
+
+async function carryOut(services, tx, actor, plan, preview) {
+  const { communityId } = actor;
+  await setRole(services, tx, actor, plan.newAdminIds, 'admin');
+  await removeMembers(
+    services,
+    tx,
+    actor,
+    preview.leavers.map(({ id }) => id),
+  );
+  await changeMemberships(services, tx, communityId, async () => {
+    const movedIds = await turnOverGroups(tx, communityId, plan);
+    const askedIds = plan.askToRegroup ? await askToRegroup(tx, communityId) : [];
+    return [...new Set([...movedIds, ...askedIds])];
+  });
+  tellGroupsChanged(services, tx, communityId);
+  // After the leavers have gone, so that it does not reach them, and while its author is still an administrator.
+  if (plan.announcement)
+    await createPost(
+      services,
+      tx,
+      actor,
+      postInput.parse({ ...plan.announcement, type: 'announcement', audienceAll: true }),
+    );
+  await setRole(services, tx, actor, plan.retiringAdminIds, 'member');
+
+  const outcome = { archived: preview.archivedGroups.length, removed: preview.leavers.length };
+  await logAction(tx, actor, 'new_year_started', outcome);
+  return outcome;
+}
+
+function startNewYear(context) {
+  const { db, member } = context;
+  const { previewKey, ...plan } = context.body;
+  const key = [member.communityId, member.id, previewKey];
+  return db.transaction(async (tx) => {
+    const role = await lockRollAsMember(tx, member);
+    const earlier = await tx.value(
+      'SELECT outcome FROM new_years WHERE community_id = $1 AND actor_id = $2 AND preview_key = $3',
+      key,
+    );
+    if (earlier) return earlier;
+    if (role !== 'admin') throw new Refusal(403, 'admin_only');
+
+    const preview = await previewNewYear(tx, member, plan);
+    if (preview.previewKey !== previewKey) throw new Refusal(409, 'preview_outdated');
+    const outcome = await carryOut(context, tx, member, plan, preview);
+    await tx.run(
+      'INSERT INTO new_years (community_id, actor_id, preview_key, outcome) VALUES ($1, $2, $3, $4)',
+      [...key, outcome],
+    );
+    return outcome;
+  });
+}
+
+export const newYearRoutes = [
+  {
+    method: 'post',
+    path: '/new-year/preview',
+    access: 'admin',
+    summary: 'Show what a new year would change',
+    body: newYearPlan,
+    handle: ({ db, member, body }) => db.snapshot((tx) => previewNewYear(tx, member, body)),
+  },
+  {
+    method: 'post',
+    path: '/new-year',
+    // The handler checks the role, since someone who repeats the request may have just handed theirs over.
+    access: 'member',
+    summary: 'Start a new year as previewed (administrators only; safe to repeat)',
+    body: confirmedNewYear,
+    handle: startNewYear,
+  },
+];
