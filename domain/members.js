@@ -4,7 +4,6 @@ import { groupIdList } from './groups.js';
 import { LIMITS } from './limits.js';
 
 export const ROLES = ['member', 'admin'];
-export const LOG_KINDS = ['all', 'admin', 'groups', 'roll'];
 
 /** In place of a group's id: those who are in no live group. */
 export const NO_GROUP = 'none';

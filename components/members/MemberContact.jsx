@@ -1,5 +1,6 @@
+import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { addressOf } from '../delivery/recipientWording';
 import { Section } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
 
@@ -11,9 +12,9 @@ export function MemberContact({ member: { email, phone } }) {
         <MenuRow
           icon="call"
           tone="success"
-          label={phone}
+          label={addressOf({ phone })}
           detail={t('members.call')}
-          onPress={() => Linking.openURL(`tel:${phone}`)}
+          onPress={() => openURL(`tel:${phone}`)}
         />
       )}
       {email && (
@@ -21,7 +22,7 @@ export function MemberContact({ member: { email, phone } }) {
           icon="mail"
           label={email}
           detail={t('members.mail')}
-          onPress={() => Linking.openURL(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)}
+          onPress={() => openURL(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)}
         />
       )}
     </Section>

@@ -1,6 +1,7 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { namePattern } from '../../domain/nameSearch';
 import { comparisonKey } from '../../domain/text';
 import { Button } from '../ui/Button';
 import { SearchField } from '../ui/SearchField';
@@ -14,8 +15,8 @@ export function PeopleSheet({ hint, people, renderPerson, ...props }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [limit, setLimit] = useState(BATCH);
-  const key = comparisonKey(search);
-  const matches = people.filter((person) => comparisonKey(person.displayName).includes(key));
+  const pattern = new RegExp(namePattern(search), 'u');
+  const matches = people.filter((person) => pattern.test(comparisonKey(person.displayName)));
   return (
     <Sheet {...props}>
       <Text variant="caption">{hint}</Text>

@@ -50,7 +50,8 @@ export default {
     },
     reset: 'Start again',
     resetTitle: 'Clear your choices and start again?',
-    intro: 'Nothing changes until you confirm on the last step.',
+    intro:
+      'Nothing changes until you confirm on the last step. Invite this year’s newcomers afterwards, so that they join the fresh groups.',
     renew: 'Create fresh groups with the same names',
     renewDetail: 'They start empty and show nothing from last year.',
     archiveHint: 'Their members can still read what was sent. Untick any group that carries on as it is.',

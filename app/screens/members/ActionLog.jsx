@@ -7,7 +7,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { SearchField } from '../../../components/ui/SearchField';
 import { EmptyState } from '../../../components/ui/states';
 import { useCommunity } from '../../../context/CommunityContext';
-import { LOG_KINDS } from '../../../domain/members';
+import { LOG_KINDS } from '../../../domain/actionLog';
 import { useActionLogInfiniteQuery } from '../../../store/members';
 
 export function ActionLog() {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, text } from '../../../domain/fields.js';
 import { NO_GROUP } from '../../../domain/members.js';
+import { namePattern } from '../../../domain/nameSearch.js';
 import { comparisonKey, plainDigits } from '../../../domain/text.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
 import { MEMBERSHIP_COLUMNS } from './membership.js';
@@ -31,9 +32,8 @@ function matching(communityId, { search, role, groupId }) {
     );
   }
   if (search) {
-    const key = bind(comparisonKey(search));
-    conditions.push(`(strpos(m.name_key, ${key}) > 0 OR strpos(u.email, ${key}) > 0
-      OR strpos(u.phone, ${bind(numberPart(search))}) > 0)`);
+    conditions.push(`(m.name_key ~ ${bind(namePattern(search))}
+      OR strpos(u.email, ${bind(comparisonKey(search))}) > 0 OR strpos(u.phone, ${bind(numberPart(search))}) > 0)`);
   }
   const from = `FROM memberships m LEFT JOIN users u ON u.id = m.user_id WHERE ${conditions.join(' AND ')}`;
   return { from, values, bind };

@@ -7,6 +7,7 @@ import { found } from '../../platform/refusal.js';
 import { logAction } from './actionLog.js';
 import { asAdmin, changeMemberships } from './changes.js';
 import {
+  COUNTED_GROUP_COLUMNS,
   createGroups,
   GROUP_COLUMNS,
   orderGroups,
@@ -21,7 +22,7 @@ import {
 async function listGroups({ db, member, query }) {
   const [position, groupId] = readCursor(query.cursor, z.tuple([z.int32(), id])) ?? [];
   const rows = await db.rows(
-    `SELECT ${GROUP_COLUMNS} FROM groups g
+    `SELECT ${member.isAdmin ? COUNTED_GROUP_COLUMNS : GROUP_COLUMNS} FROM groups g
      WHERE g.community_id = $1 AND ($2 OR g.archived_at IS NULL)
        AND ($3::integer IS NULL OR (g.position, g.id) > ($3, $4::uuid))
      ORDER BY g.position, g.id LIMIT $5`,
@@ -87,7 +88,7 @@ export const groupRoutes = [
     method: 'get',
     path: '/groups',
     access: 'member',
-    summary: 'List groups in order, with their member counts',
+    summary: 'List groups in order, with their member counts for administrators',
     query: pageQuery.extend({ includeArchived: flag.default(false) }),
     handle: listGroups,
   },

@@ -5,12 +5,14 @@ import { Refusal } from '../../platform/refusal.js';
 import { lockRoll } from './changes.js';
 
 export const GROUP_COLUMNS = `g.id, g.community_id, g.name, g.self_join, g.position,
-  g.archived_at, g.archived_at IS NOT NULL AS archived,
+  g.archived_at, g.archived_at IS NOT NULL AS archived`;
+
+export const COUNTED_GROUP_COLUMNS = `${GROUP_COLUMNS},
   (SELECT count(*) FROM membership_groups mg JOIN memberships m ON m.id = mg.membership_id
    WHERE mg.group_id = g.id AND m.status = 'active') AS member_count`;
 
 export const readGroup = (db, communityId, groupId) =>
-  db.one(`SELECT ${GROUP_COLUMNS} FROM groups g WHERE g.community_id = $1 AND g.id = $2`, [
+  db.one(`SELECT ${COUNTED_GROUP_COLUMNS} FROM groups g WHERE g.community_id = $1 AND g.id = $2`, [
     communityId,
     groupId,
   ]);
@@ -54,7 +56,7 @@ export async function createGroups(tx, communityId, groups) {
          place + (SELECT coalesce(max(position), 0) FROM groups WHERE community_id = $1)
        FROM unnest($2::text[], $3::text[], $4::boolean[]) WITH ORDINALITY AS given (name, name_key, self_join, place)
        RETURNING *)
-     SELECT ${GROUP_COLUMNS} FROM g ORDER BY g.position`,
+     SELECT ${COUNTED_GROUP_COLUMNS} FROM g ORDER BY g.position`,
     [communityId, names, names.map(comparisonKey), groups.map(({ selfJoin = true }) => selfJoin)],
   );
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { LOG_KINDS } from '../../../domain/actionLog.js';
 import { pageQuery } from '../../../domain/fields.js';
-import { LOG_KINDS, searchText } from '../../../domain/members.js';
-import { comparisonKey } from '../../../domain/text.js';
+import { searchText } from '../../../domain/members.js';
+import { namePattern } from '../../../domain/nameSearch.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
 
 const GROUP_CHANGES = `('groups_changed', 'groups_chosen', 'groups_given')`;
@@ -15,7 +16,7 @@ const KIND_CONDITIONS = {
   roll: `l.action IN ${ARRIVALS_AND_DEPARTURES}`,
 };
 
-const NAMED = '(SELECT id FROM memberships WHERE community_id = $1 AND strpos(name_key, $3) > 0)';
+const NAMED = '(SELECT id FROM memberships WHERE community_id = $1 AND name_key ~ $3)';
 
 async function listActions({ db, member, query }) {
   const rows = await db.rows(
@@ -26,7 +27,7 @@ async function listActions({ db, member, query }) {
      WHERE l.community_id = $1 AND ($2::bigint IS NULL OR l.id < $2) AND ${KIND_CONDITIONS[query.kind]}
        AND ($3 = '' OR l.actor_id IN ${NAMED} OR l.subject_id IN ${NAMED})
      ORDER BY l.id DESC LIMIT $4`,
-    [member.communityId, readCursor(query.cursor, z.int()), comparisonKey(query.search), query.limit + 1],
+    [member.communityId, readCursor(query.cursor, z.int()), namePattern(query.search), query.limit + 1],
   );
   return pageOf(rows, query.limit, (entry) => Number(entry.id));
 }
