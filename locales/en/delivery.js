@@ -64,6 +64,7 @@ export default {
     print: 'Print the unread list',
     export: 'Export the read list',
     anonymous: 'An anonymous vote does not show who has read it',
+    notSentYet: 'This post has not gone out yet',
     sheet: {
       title: 'Unread list',
       asOf: '{{people}} unread as of {{time}}',

@@ -62,6 +62,7 @@ export default {
     print: '未読者リストを印刷',
     export: '既読一覧を書き出す',
     anonymous: '匿名の投票では、誰が読んだかは表示されません',
+    notSentYet: 'この投稿はまだ配信されていません',
     sheet: {
       title: '未読者リスト',
       asOf: '{{time}} 時点の未読：{{people}}',
