@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
 import { useIsOffline } from '../../store/connection';
+import { SetupChecklist } from '../communities/SetupChecklist';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/states';
 
@@ -10,21 +11,20 @@ export function EmptyFeed() {
   const navigation = useNavigation();
   const { isAdmin } = useCommunity();
   const isOffline = useIsOffline();
+  const look = { icon: 'megaphone', title: t('posts.empty.title') };
+  if (!isAdmin) return <EmptyState {...look} body={t('posts.empty.member')} />;
   return (
-    <EmptyState
-      icon="megaphone"
-      title={t('posts.empty.title')}
-      body={t(isAdmin ? 'posts.empty.admin' : 'posts.empty.member')}
-    >
-      {isAdmin && (
+    <>
+      <EmptyState {...look} body={t('posts.empty.admin')}>
         <Button
           icon="add"
           label={t('posts.empty.create')}
           disabled={isOffline}
           onPress={() => navigation.navigate('Compose')}
         />
-      )}
-    </EmptyState>
+      </EmptyState>
+      <SetupChecklist />
+    </>
   );
 }
 
