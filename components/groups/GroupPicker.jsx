@@ -8,7 +8,10 @@ import { Text } from '../ui/Text';
 import { Field, TextField } from '../ui/TextField';
 
 const SEARCH_FROM = 13;
-const LONGEST_HALF_WIDTH_NAME = 8;
+const LETTERS_IN_HALF_A_ROW = 12;
+
+/** A Japanese character is as wide as two letters. */
+const fitsHalfARow = (name) => name.replace(/[^ -~]/gu, 'xx').length <= LETTERS_IN_HALF_A_ROW;
 
 /**
  * Chooses any number of `groups`; `value` holds their ids. `showKind` marks those that anyone can join,
@@ -57,10 +60,7 @@ export function GroupPicker({ label, hint, groups, value, onChange, error, showK
       )}
       <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
         {shown.map((group) => (
-          <View
-            key={group.id}
-            className={group.name.length > LONGEST_HALF_WIDTH_NAME ? 'w-full' : 'min-w-[45%] max-w-full grow'}
-          >
+          <View key={group.id} className={fitsHalfARow(group.name) ? 'grow basis-[45%]' : 'w-full'}>
             <ChoiceRow
               multiple
               label={group.name}

@@ -37,10 +37,38 @@ function KindChoice({ value, onChange, error, wasAssigned }) {
   );
 }
 
+function GroupActions({ group, onClose, onArchive }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+
+  function showMembers() {
+    onClose();
+    navigation.navigate('Members', { groupId: group.id });
+  }
+
+  return (
+    <View className="gap-2">
+      <MenuRow
+        icon="people"
+        label={t('groups.showMembers', { number: group.memberCount })}
+        onPress={showMembers}
+      />
+      <MenuRow
+        icon="archive"
+        tone="attention"
+        label={t('groups.archive')}
+        detail={t('groups.archiveDetail')}
+        disabled={isOffline}
+        onPress={onArchive}
+      />
+    </View>
+  );
+}
+
 /** Edits `group`, or creates one without it. */
 export function GroupSheet({ group, onClose }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { communityId } = useCommunity();
   const isOffline = useIsOffline();
   const [createGroup] = useCreateGroupMutation();
@@ -61,11 +89,6 @@ export function GroupSheet({ group, onClose }) {
     onSubmit: (values) => save(values, group ? 'common.saved' : 'groups.created'),
   });
 
-  function showMembers() {
-    onClose();
-    navigation.navigate('Members', { groupId: group.id });
-  }
-
   return (
     <Sheet
       title={t(group ? 'groups.edit' : 'groups.create')}
@@ -85,21 +108,11 @@ export function GroupSheet({ group, onClose }) {
         wasAssigned={group?.selfJoin === false}
       />
       {group && (
-        <View className="gap-2">
-          <MenuRow
-            icon="people"
-            label={t('groups.showMembers', { number: group.memberCount })}
-            onPress={showMembers}
-          />
-          <MenuRow
-            icon="archive"
-            tone="attention"
-            label={t('groups.archive')}
-            detail={t('groups.archiveDetail')}
-            disabled={isOffline}
-            onPress={() => save({ archived: true }, 'groups.wasArchived')}
-          />
-        </View>
+        <GroupActions
+          group={group}
+          onClose={onClose}
+          onArchive={() => save({ archived: true }, 'groups.wasArchived')}
+        />
       )}
     </Sheet>
   );

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
 import { useMemberWording } from '../members/useMemberWording';
 import { Button } from '../ui/Button';
@@ -13,16 +14,20 @@ const NAMES_SHOWN = 8;
 
 function Outcome({ tone, title, names, most = Infinity, children }) {
   const { t } = useTranslation();
-  const shown = names.slice(0, most).join(t('groups.separator'));
   return (
     <Card strip={tone} role="group" aria-label={t(title, { number: names.length })}>
       <Text variant="strong" colour={`${tone}-ink`}>
         {t(title, { number: names.length })}
       </Text>
       {names.length > 0 && (
-        <Text>
-          {names.length > most ? t('newYear.andOthers', { names: shown, count: names.length - most }) : shown}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-1.5">
+          {names.slice(0, most).map((name, place) => (
+            <View key={place} className="max-w-full rounded-xl border border-line bg-page px-2.5 py-0.5">
+              <Text>{name}</Text>
+            </View>
+          ))}
+          {names.length > most && <Text>{t('newYear.andOthers', { count: names.length - most })}</Text>}
+        </View>
       )}
       {children}
     </Card>

@@ -81,8 +81,8 @@ export default {
     scheduledPosts_other:
       '{{count, number}} scheduled posts are aimed at these groups and will not reach the fresh ones. Please check their audience.',
     leaversTitle: 'People who leave: {{number, number}}',
-    andOthers_one: '{{names}} and one other',
-    andOthers_other: '{{names}} and {{count, number}} others',
+    andOthers_one: 'and one other',
+    andOthers_other: 'and {{count, number}} others',
     spared_one: 'One person in the leaving groups stays.',
     spared_other: '{{count, number}} people in the leaving groups stay.',
     review: 'Check person by person',

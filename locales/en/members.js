@@ -7,6 +7,7 @@ export default {
     nameHint: 'Shown within this community.',
     groups: 'Your groups',
     groupsHint: 'You get the posts sent to the groups you choose. Tick all that apply.',
+    noGroupChosen: 'With no group, you get only posts to everyone.',
     assigned: 'Assigned by administrators',
     assignedHint: 'An administrator can change these under Members.',
     leave: 'Leave this community',

@@ -80,7 +80,7 @@ export default {
     scheduledPosts_other:
       'これらのグループ宛ての予約投稿が{{count, number}}件あります。新しいグループには届かないため、配信先を確認してください。',
     leaversTitle: '退会する人：{{number, number}}人',
-    andOthers_other: '{{names}} ほか{{count, number}}人',
+    andOthers_other: 'ほか{{count, number}}人',
     spared_other: '卒業するグループのうち、{{count, number}}人は残ります。',
     review: '一人ずつ確認する',
     reviewHint: 'チェックの付いた人が退会します。',

@@ -3,6 +3,7 @@ import { NewYearPreview } from '../../../components/newYear/NewYearPreview';
 import { AdminsStep, GroupsStep, LeaversStep, RegroupStep } from '../../../components/newYear/steps';
 import { useNewYearDraft } from '../../../components/newYear/useNewYearDraft';
 import { Button } from '../../../components/ui/Button';
+import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Screen } from '../../../components/ui/Screen';
 import { QueryState } from '../../../components/ui/states';
 import { Text } from '../../../components/ui/Text';
@@ -20,6 +21,19 @@ const STEPS = Object.entries({
   admins: AdminsStep,
   preview: NewYearPreview,
 });
+
+function StepHeading({ number, stepName }) {
+  const { t } = useTranslation();
+  const heading = t('newYear.step', { number, total: STEPS.length, name: t(`newYear.steps.${stepName}`) });
+  return (
+    <>
+      <Text role="heading" aria-level={2} variant="strong" colour="accent-ink">
+        {heading}
+      </Text>
+      <ProgressBar label={heading} fraction={number / STEPS.length} />
+    </>
+  );
+}
 
 export function NewYear({ navigation }) {
   const { t } = useTranslation();
@@ -69,15 +83,7 @@ export function NewYear({ navigation }) {
           <Button small variant="tinted" tone="neutral" label={t('newYear.reset')} onPress={beginAfresh} />
         )
       }
-      toolbar={
-        <Text role="heading" aria-level={2} variant="strong" colour="accent-ink">
-          {t('newYear.step', {
-            number: draft.step + 1,
-            total: STEPS.length,
-            name: t(`newYear.steps.${stepName}`),
-          })}
-        </Text>
-      }
+      toolbar={<StepHeading number={draft.step + 1} stepName={stepName} />}
       footer={
         isPreview ? (
           <Button

@@ -5,6 +5,7 @@ import { useProfileForm } from '../../../components/members/useProfileForm';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { Screen } from '../../../components/ui/Screen';
+import { Text } from '../../../components/ui/Text';
 import { useCommunity } from '../../../context/CommunityContext';
 import { useIsOffline } from '../../../store/connection';
 
@@ -15,17 +16,26 @@ export function ProfileSetup() {
   const { profile } = useCommunity();
   const isOffline = useIsOffline();
   const editor = useProfileForm();
+  const { choices, assigned, edits } = editor;
+  const isInNoGroup = choices.length > 0 && assigned.length + edits.groupIds.length === 0;
   return (
     <Screen
       title={t('profile.title')}
       onBack={() => navigation.popTo('Communities')}
       footer={
-        <Button
-          label={t('profile.start')}
-          busy={editor.form.busy}
-          disabled={isOffline}
-          onPress={editor.form.submit}
-        />
+        <>
+          {isInNoGroup && (
+            <Text variant="label" colour="attention-ink" className="text-center">
+              {t('profile.noGroupChosen')}
+            </Text>
+          )}
+          <Button
+            label={t('profile.start')}
+            busy={editor.form.busy}
+            disabled={isOffline}
+            onPress={editor.form.submit}
+          />
+        </>
       }
     >
       <Callout text={t(profile.askedToRegroup ? 'profile.newYear' : 'profile.welcome')} />
