@@ -1,0 +1,39 @@
+import { z } from 'zod';
+import { calendarDate, problem, requiredText, text } from './fields.js';
+import { plainDigits } from './text.js';
+import { fiscalPeriod, fiscalYearOf } from './time.js';
+
+const LARGEST_AMOUNT = 999_999_999;
+
+// A Japanese keyboard types 、 for the comma and may type \ for ¥; receipts are written ¥1,200-.
+const WRITTEN_YEN = /^[¥\\]?(\d+|\d{1,3}(?:[,、]\d{3})+)(?:円|yen|-)?$/;
+
+const readYen = (written) => Number(plainDigits(written).match(WRITTEN_YEN)?.[1].replace(/\D/g, ''));
+
+const amount = z
+  .union([z.number(), z.string()])
+  .transform((given) => (typeof given === 'string' ? readYen(given) : given))
+  .refine((yen) => Number.isInteger(yen) && yen > 0, problem('accounts.amountRule'))
+  .refine((yen) => !(yen > LARGEST_AMOUNT), problem('validation.tooBig', { max: LARGEST_AMOUNT }));
+
+const expense = z.object({
+  date: calendarDate,
+  amount,
+  category: requiredText(30),
+  memo: text(500).nullish(),
+});
+
+/** Sending the same `clientId` again corrects the entry that it made, so a retry never adds a second. */
+export const expenseInput = expense.extend({ clientId: requiredText(64).optional() });
+
+export const expenseChanges = expense.extend({ removeReceipt: z.boolean() }).partial();
+
+export const accountingPeriod = z
+  .object({ from: calendarDate, to: calendarDate })
+  .refine(({ from, to }) => from <= to, problem('accounts.periodRule', {}, ['to']));
+
+export const inYen = (yen) => `¥${String(yen).replace(/\B(?=(\d{3})+$)/g, ',')}`;
+
+/** The first and last day of the fiscal year that holds `date`, or of the one `yearsLater`. */
+export const fiscalPeriodAround = (date, startMonth, yearsLater = 0) =>
+  fiscalPeriod(fiscalYearOf(date, startMonth) + yearsLater, startMonth);

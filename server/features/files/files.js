@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { id, instant } from '../../../domain/fields.js';
+import { pageOf, readCursor } from '../../platform/paging.js';
+import { found } from '../../platform/refusal.js';
+import { fileColumns, lockSpace } from '../../platform/storage/index.js';
+import { requireOpenFolder } from './access.js';
+
+const newestFirst = z.tuple([instant, id]);
+
+export async function listFiles(context) {
+  const { db, params, query } = context;
+  const [createdAt, fileId] = readCursor(query.cursor, newestFirst) ?? [];
+  await requireOpenFolder(db, context, params.folderId);
+  const files = await db.rows(
+    `SELECT ${fileColumns('f')}, folder_id FROM folder_files JOIN stored_files f ON f.id = file_id
+     WHERE folder_id = $1 AND ($2::timestamptz IS NULL OR (f.created_at, f.id) < ($2, $3))
+     ORDER BY f.created_at DESC, f.id DESC LIMIT $4`,
+    [params.folderId, createdAt, fileId, query.limit + 1],
+  );
+  return pageOf(files, query.limit, (file) => [file.createdAt, file.id]);
+}
+
+export function addFile(context) {
+  const { db, storage, member, params, req } = context;
+  return db.transaction(async (tx) => {
+    // Deleting a folder takes the same lock, so a file never lands in one that is going.
+    await lockSpace(tx, member.communityId);
+    await requireOpenFolder(tx, context, params.folderId);
+    const file = await storage.keep(tx, member, 'file', req.upload);
+    await tx.run('INSERT INTO folder_files (community_id, folder_id, file_id) VALUES ($1, $2, $3)', [
+      member.communityId,
+      params.folderId,
+      file.id,
+    ]);
+    return { ...file, folderId: params.folderId };
+  });
+}
+
+export async function downloadFile(context) {
+  const { db, storage, member, params, res } = context;
+  const folderId = await db.value('SELECT folder_id FROM folder_files WHERE file_id = $1', [params.fileId]);
+  await requireOpenFolder(db, context, folderId);
+  await storage.send(res, member.communityId, params.fileId);
+}
+
+export async function deleteFile({ db, storage, member, params }) {
+  const [removed] = await db.transaction((tx) => storage.remove(tx, member.communityId, [params.fileId]));
+  found(removed);
+}
