@@ -10,6 +10,14 @@ const DialogContext = createContext(null);
 /** Gives `confirm({title, body, confirmLabel, cancelLabel, tone, icon})`, which resolves to true or false. */
 export const useConfirm = () => useContext(DialogContext);
 
+/** Gives `confirmDeletion(title, body)`. */
+export function useConfirmDeletion() {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return (title, body) =>
+    confirm({ title, body, icon: 'trash', tone: 'danger', confirmLabel: t('common.delete') });
+}
+
 function Dialog({ title, body, confirmLabel, cancelLabel, tone = 'accent', icon = 'help-circle', onAnswer }) {
   const { t } = useTranslation();
   return (

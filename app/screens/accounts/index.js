@@ -1,1 +1,9 @@
-export default [];
+import { ExpenseForm } from '../../../components/accounts/ExpenseForm';
+import { Accounts } from './Accounts';
+import { Expense } from './Expense';
+
+export default [
+  { name: 'Accounts', path: 'accounts', component: Accounts, adminOnly: true },
+  { name: 'NewExpense', path: 'accounts/new', component: ExpenseForm, adminOnly: true },
+  { name: 'Expense', path: 'accounts/:expenseId', component: Expense, adminOnly: true },
+];

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useCommunity } from '../../context/CommunityContext';
+import { useConfirmDeletion } from '../../context/DialogContext';
+import { useUpload } from '../../context/UploadProgressContext';
+import { expenseInput, fiscalPeriodAround, inYen } from '../../domain/accounts';
+import { todayIn } from '../../domain/time';
+import { expenseRoute, useDeleteExpenseMutation, useSaveExpenseMutation } from '../../store/accounts';
+import { useIsOffline } from '../../store/connection';
+import { newClientId } from '../../utils/clientId';
+import { showSuccess } from '../../utils/toast';
+import { Button, IconButton } from '../ui/Button';
+import { DateField } from '../ui/DateField';
+import { FormControl, FormText, useSchemaForm } from '../ui/form';
+import { Pills } from '../ui/Pills';
+import { Screen } from '../ui/Screen';
+import { useLeaveGuard } from '../ui/useLeaveGuard';
+import { ReceiptField } from './ReceiptField';
+
+/** Corrects `expense`, or without one records a new entry. */
+export function ExpenseForm({ expense }) {
+  const { t } = useTranslation();
+  const { communityId, community } = useCommunity();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const confirmDeletion = useConfirmDeletion();
+  const upload = useUpload();
+  const [saveExpense] = useSaveExpenseMutation();
+  const [deleteExpense] = useDeleteExpenseMutation();
+  const [clientId] = useState(newClientId);
+  // Undefined leaves the receipt as it is, and null removes it.
+  const [newReceipt, setNewReceipt] = useState();
+  const {
+    id: expenseId,
+    date = todayIn(community.timeZone),
+    amount = '',
+    category = '',
+    memo = '',
+  } = expense ?? {};
+
+  function finish(message, day) {
+    showSuccess(message);
+    navigation.popTo('Accounts', fiscalPeriodAround(day, community.fiscalStartMonth));
+  }
+
+  const { control, submit, busy } = useSchemaForm({
+    schema: expenseInput,
+    defaultValues: { date, amount: String(amount), category, memo, clientId },
+    async onSubmit(fields) {
+      if (newReceipt)
+        await upload({ ...expenseRoute(expenseId), field: 'receipt', file: newReceipt, fields });
+      else
+        await saveExpense({ communityId, expenseId, ...fields, removeReceipt: newReceipt === null }).unwrap();
+      finish(t('common.saved'), fields.date);
+    },
+  });
+  const { isDirty } = useFormState({ control });
+  useLeaveGuard(isDirty || newReceipt !== undefined);
+
+  async function remove() {
+    const body = t('accounts.deleteBody', { category, amount: inYen(amount) });
+    if (!(await confirmDeletion(t('accounts.deleteTitle'), body))) return;
+    await deleteExpense({ communityId, expenseId }).unwrap();
+    finish(t('accounts.deleted'), date);
+  }
+
+  const usualCategories = t('accounts.usualCategories', { returnObjects: true });
+  return (
+    <Screen
+      title={t(expense ? 'accounts.correct' : 'accounts.add')}
+      actions={
+        expense && (
+          <IconButton
+            icon="trash-outline"
+            colour="danger-ink"
+            label={t('accounts.delete')}
+            disabled={isOffline}
+            onPress={remove}
+          />
+        )
+      }
+      footer={<Button label={t('common.save')} busy={busy} disabled={isOffline} onPress={submit} />}
+    >
+      <FormText control={control} name="amount" label={t('fields.amount')} inputMode="numeric" />
+      <View className="gap-2">
+        <FormText control={control} name="category" label={t('fields.category')} />
+        <FormControl
+          as={Pills}
+          control={control}
+          name="category"
+          label={t('accounts.usualCategoriesLabel')}
+          options={usualCategories.map((label) => ({ value: label, label }))}
+        />
+      </View>
+      <FormControl as={DateField} control={control} name="date" label={t('fields.date')} />
+      <FormText control={control} name="memo" label={t('common.optional', { label: t('fields.memo') })} />
+      <ReceiptField
+        expense={expense}
+        value={newReceipt === undefined ? expense?.receipt : newReceipt}
+        onChange={setNewReceipt}
+      />
+    </Screen>
+  );
+}
