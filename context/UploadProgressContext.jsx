@@ -49,7 +49,7 @@ function useTransfer(direction, move) {
 export const useUpload = () => useTransfer('uploading', sendFile);
 
 /** Gives `download({url, params, headers})`, which saves the reply under the name that the server gives it. */
-export function useDownload() {
-  const receive = useTransfer('downloading', fetchFile);
+export function useDownload(fetchWith = fetchFile) {
+  const receive = useTransfer('downloading', fetchWith);
   return (options) => receive(options).then(saveFile);
 }

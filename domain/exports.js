@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, flag, idList, problem } from './fields.js';
+import { calendarDate, flag, id, idList, problem } from './fields.js';
 import { LIMITS } from './limits.js';
 
 export const EXPORT_FORMATS = ['csv', 'xlsx'];
@@ -23,8 +23,14 @@ export const exportQuery = z.object({
   optionColumns: flag.optional(),
 });
 
+/** With a `transferId`, the caller's sockets hear `export:progress` while the zip is made. */
 export const archiveQuery = z
-  .object({ from: calendarDate, to: calendarDate, format: z.enum(EXPORT_FORMATS).default('csv') })
+  .object({
+    from: calendarDate,
+    to: calendarDate,
+    format: z.enum(EXPORT_FORMATS).default('csv'),
+    transferId: id.optional(),
+  })
   .refine(({ from, to }) => from <= to, problem('exports.period.backwards', {}, ['to']));
 
 const widthOf = (cell) => String(cell ?? '').replace(/[^ -~]/gu, '..').length;

@@ -1,8 +1,11 @@
+import { newClientId } from '../utils/clientId';
 import { addEndpoints, api, paged } from './api';
 import { patchPost } from './posts';
-import { onSocketEvent } from './socket';
+import { onSocketEvent, socket } from './socket';
+import { fetchFile } from './transfers';
 
 const LIST_REFRESH_MS = 1000;
+const SHARE_OF_MAKING = 0.9;
 
 const underPost = (path, { communityId, postId, ...params }) => ({
   communityId,
@@ -60,6 +63,21 @@ export const {
     query: ({ communityId, ...params }) => ({ communityId, url: '/results/preview', params }),
   }),
 }));
+
+/** `fetchFile` for a period's zip, where most of the wait is for the server to make it. */
+export function fetchArchive(store, { params, ...options }, { signal, onProgress }) {
+  const transferId = newClientId();
+  const onMaking = (news) =>
+    news.transferId === transferId && onProgress({ progress: news.progress * SHARE_OF_MAKING });
+  const onArriving = ({ progress = 0 }) =>
+    onProgress({ progress: SHARE_OF_MAKING + progress * (1 - SHARE_OF_MAKING) });
+  socket.on('export:progress', onMaking);
+  return fetchFile(
+    store,
+    { ...options, params: { ...params, transferId } },
+    { signal, onProgress: onArriving },
+  ).finally(() => socket.off('export:progress', onMaking));
+}
 
 const latestTallies = new Map();
 const awaitingRefresh = new Set();

@@ -15,7 +15,7 @@ import { archiveQuery } from '../../../domain/exports';
 import { issueWording } from '../../../domain/issues';
 import { fiscalPeriod, fiscalYearOf, todayIn } from '../../../domain/time';
 import { useIsOffline } from '../../../store/connection';
-import { usePeriodPreviewQuery } from '../../../store/results';
+import { fetchArchive, usePeriodPreviewQuery } from '../../../store/results';
 
 function presetsOf({ timeZone, fiscalStartMonth }) {
   const year = fiscalYearOf(todayIn(timeZone), fiscalStartMonth);
@@ -28,7 +28,7 @@ function presetsOf({ timeZone, fiscalStartMonth }) {
 export function ExportPeriod() {
   const { t } = useTranslation();
   const { communityId, community } = useCommunity();
-  const download = useDownload();
+  const download = useDownload(fetchArchive);
   const isOffline = useIsOffline();
   const presets = presetsOf(community);
   const [period, setPeriod] = useState(presets.thisYear);

@@ -6,8 +6,14 @@ import { isTargeted } from '../posts/audience.js';
 const showsIn = (post, group) => `(${group}.archived_at IS NULL
   OR ${group}.id IN (SELECT group_id FROM post_groups WHERE post_id = ${post}.id))`;
 
-const groupsOfPerson = (post, column) => `ARRAY(
-  SELECT shown.${column} FROM membership_groups link JOIN groups shown ON shown.id = link.group_id
+// `NOT IN` is hashed once for the whole roll, where a join would run again for each person.
+const groupIdsOfPerson = (post) => `ARRAY(
+  SELECT group_id FROM membership_groups WHERE membership_id = person.id AND NOT ${post}.anonymous
+    AND group_id NOT IN (
+      SELECT id FROM groups hidden WHERE community_id = ${post}.community_id AND NOT ${showsIn(post, 'hidden')}))`;
+
+const groupNamesOfPerson = (post) => `ARRAY(
+  SELECT shown.name FROM membership_groups link JOIN groups shown ON shown.id = link.group_id
   WHERE link.membership_id = person.id AND NOT ${post}.anonymous AND ${showsIn(post, 'shown')}
   ORDER BY shown.position, shown.id)`;
 
@@ -15,7 +21,7 @@ export const liveRoll = (post) => `
   SELECT person.id AS membership_id,
     CASE WHEN ${post}.anonymous THEN '' ELSE person.display_name END AS display_name,
     CASE WHEN ${post}.anonymous THEN '' ELSE person.name_key END AS name_key,
-    ${groupsOfPerson(post, 'id')} AS group_ids, ${groupsOfPerson(post, 'name')} AS group_names
+    ${groupIdsOfPerson(post)} AS group_ids, ${groupNamesOfPerson(post)} AS group_names
   FROM memberships person
   WHERE person.community_id = ${post}.community_id AND (${isTargeted(post, 'person')}
     OR person.id IN (SELECT membership_id FROM responses WHERE post_id = ${post}.id)
@@ -24,6 +30,7 @@ export const liveRoll = (post) => `
 /**
  * For `FROM posts p, LATERAL ${rollOf('p')} roll`: rows of `membership_id, display_name, name_key, group_ids,
  * group_names`, as they are now or as they stood at the close. An anonymous vote's have no names or groups.
+ * The names are in the community's order, and the ids in none.
  */
 export const rollOf = (post) => `(${liveRoll(post)} AND ${post}.status = 'open'
   UNION ALL

@@ -3,9 +3,11 @@ import { after, test } from 'node:test';
 import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
 import Papa from 'papaparse';
+import { wallClock } from '../../../../domain/time.js';
 import { startTestServer } from '../../../testing/index.js';
 import { labelled } from '../../posts/testing.js';
 import { addSchool, cellsOf, choose, recordsOf } from '../testing.js';
+import { bulkClock } from './clock.js';
 import { writeTable } from './file.js';
 
 const server = await startTestServer();
@@ -57,6 +59,14 @@ test('any text comes back whole from a workbook', () =>
 test('a workbook keeps text as text and counts as numbers, over many batches', async () => {
   const rows = Array.from({ length: 5000 }, (_, index) => ['1-2', index % 2 ? '=1+1' : '007', index]);
   assert.deepEqual((await cellsOf(await written(rows, 'xlsx'))).slice(1), rows);
+});
+
+test('timestamps are right in every hour of a year, also where the clocks change', () => {
+  for (const zone of ['Asia/Tokyo', 'America/New_York', 'Australia/Lord_Howe']) {
+    const [quick, plain] = [bulkClock(zone), wallClock(zone)];
+    for (let instant = Date.UTC(2027, 0); instant < Date.UTC(2028, 0); instant += 3_599_999)
+      assert.equal(quick(instant), plain(instant));
+  }
 });
 
 const LABELS = ['月', '火', '水'];

@@ -4,6 +4,7 @@ import { isOut } from '../../posts/audience.js';
 import { isOpen } from '../../posts/read.js';
 import { findCountedPost } from '../countedPost.js';
 import { readAnswers } from '../wholeRoll.js';
+import { midnightOf } from './clock.js';
 import { fileName, writeTable } from './file.js';
 import { headings, TABLES } from './tables.js';
 
@@ -12,9 +13,9 @@ export async function postsOfPeriod(db, { communityId, timeZone }, { from, to })
   const posts = await db.rows(
     `SELECT p.id, p.type, p.title, p.body, p.published_at, ${isOpen('p')} AS is_open FROM posts p
      WHERE p.community_id = $1 AND p.type <> 'announcement' AND ${isOut('p')}
-       AND (p.published_at AT TIME ZONE $2)::date BETWEEN $3 AND $4
-     ORDER BY p.published_at, p.feed_position LIMIT $5`,
-    [communityId, timeZone, from, to, MOST_POSTS_IN_ARCHIVE + 1],
+       AND p.published_at >= $2 AND p.published_at < $3
+     ORDER BY p.published_at, p.feed_position LIMIT $4`,
+    [communityId, midnightOf(from, timeZone), midnightOf(to, timeZone, 1), MOST_POSTS_IN_ARCHIVE + 1],
   );
   if (posts.length > MOST_POSTS_IN_ARCHIVE)
     throw new Refusal(413, 'period_too_long', { max: MOST_POSTS_IN_ARCHIVE });
@@ -47,7 +48,7 @@ const indexTable = (items, { t, clock }) => ({
 });
 
 /** The files of a period's zip. Only one post's people are in memory at a time. */
-export async function* filesOfPeriod(posts, { db, member, format, t, clock }) {
+export async function* filesOfPeriod(posts, { db, member, format, t, clock, onProgress }) {
   const index = [];
   for (const listed of posts) {
     const { post, people } = await db.snapshot(async (tx) => ({
@@ -64,6 +65,7 @@ export async function* filesOfPeriod(posts, { db, member, format, t, clock }) {
     }
     const responders = people.filter((person) => person.optionIds).length;
     index.push({ ...listed, number, audienceSize: people.length, responders });
+    onProgress(number / posts.length);
   }
   yield [
     fileName(['000', t('exports.period.index')], format),

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { unzipSync } from 'fflate';
 import { assertRefused, startTestServer } from '../../../testing/index.js';
@@ -9,7 +10,7 @@ const server = await startTestServer();
 after(server.close);
 
 const YEAR = 'from=2020-04-01&to=2021-03-31';
-const EVER = 'from=2000-01-01&to=2999-01-01';
+const EVER = 'from=1900-01-01&to=9999-12-31';
 
 test('the zip holds every result of the period, by the community’s calendar', async () => {
   const { admin, inA, publish, close, csv } = await addSchool(server);
@@ -64,6 +65,21 @@ test('announcements, and scheduled, retracted and other communities’ posts sta
   assert.deepEqual(Object.keys(unzipSync((await admin.get(`C/results.zip?${EVER}`)).bytes)), [
     '000_Posts.csv',
   ]);
+});
+
+test('only the administrator who asked hears how far the zip has come', async () => {
+  const { admin, addMember, publish } = await addSchool(server);
+  const [asker, other] = [await admin.connect(), await (await addMember({ role: 'admin' })).connect()];
+  for (const type of ['vote', 'safety']) await publish({ type });
+  const transferId = randomUUID();
+  await admin.ok.get(`C/results.zip?${EVER}&transferId=${transferId}`);
+  await asker.waitFor('export:progress', ({ progress }) => progress === 1);
+  await other.settle();
+  assert.deepEqual(
+    asker.payloads('export:progress'),
+    [0.5, 1].map((progress) => ({ transferId, progress })),
+  );
+  assert.deepEqual(other.payloads('export:progress'), []);
 });
 
 test('a member, a bad period and too many posts are refused, and nothing is logged', async () => {

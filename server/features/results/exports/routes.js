@@ -1,10 +1,13 @@
 import { archiveQuery, EXPORT_FORMATS, exportQuery } from '../../../../domain/exports.js';
-import { todayIn, wallClock } from '../../../../domain/time.js';
+import { todayIn } from '../../../../domain/time.js';
+import { rooms } from '../../../platform/realtime/rooms.js';
 import { logAction } from '../../members/actionLog.js';
 import { splitGroupsOf } from '../breakdown.js';
 import { findCountedPost } from '../countedPost.js';
-import { fileName, MIME_TYPES, sendWhole, writeTable } from './file.js';
+import { bulkClock } from './clock.js';
+import { fileName, MIME_TYPES, writeTable } from './file.js';
 import { filesOfPeriod, postsOfPeriod } from './period.js';
+import { sendWhole } from './sendWhole.js';
 import { gather, TABLES } from './tables.js';
 
 const PREVIEW_ROWS = 5;
@@ -17,7 +20,7 @@ async function askedTable({ db, member, params, query, t }) {
   return {
     post,
     kind,
-    table: TABLES[kind](people, { ...query, post, t, clock: wallClock(member.timeZone) }),
+    table: TABLES[kind](people, { ...query, post, t, clock: bulkClock(member.timeZone) }),
   };
 }
 
@@ -61,12 +64,16 @@ export const exportRoutes = [
     summary: 'Export every result published in a period',
     query: archiveQuery,
     produces: MIME_TYPES.zip,
-    async handle({ db, member, query: { from, to, format }, res, t }) {
+    async handle({ db, realtime, session, member, query: { from, to, format, transferId }, res, t }) {
       const posts = await postsOfPeriod(db, member, { from, to });
+      const clock = bulkClock(member.timeZone);
+      const onProgress = (progress) =>
+        transferId &&
+        realtime.emit([rooms.user(session.userId)], 'export:progress', { transferId, progress });
       const { zipped } = await import('./zip.js');
       await sendWhole(res, {
         name: fileName([t('exports.period.fileName'), from, to], 'zip'),
-        chunks: zipped(filesOfPeriod(posts, { db, member, format, t, clock: wallClock(member.timeZone) })),
+        chunks: zipped(filesOfPeriod(posts, { db, member, format, t, clock, onProgress })),
         beforeSending: () => logAction(db, member, 'period_exported', { from, to }),
       });
     },

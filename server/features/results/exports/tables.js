@@ -3,6 +3,7 @@ import { labelsOf, percentOf } from '../../../../domain/responses.js';
 import { Refusal } from '../../../platform/refusal.js';
 import { breakDown, splitGroupsOf } from '../breakdown.js';
 import { requireNamed } from '../countedPost.js';
+import { memoize } from '../memoize.js';
 import { readAnswers, readReaders } from '../wholeRoll.js';
 
 // A table is `{header, items, rowOf}`. Rows are worded only as they are written, which keeps memory flat.
@@ -10,14 +11,20 @@ import { readAnswers, readReaders } from '../wholeRoll.js';
 
 const SEPARATOR = '; ';
 
-const compareText = (one, other) => (one < other ? -1 : Number(one > other));
-const byName = (one, other) =>
-  compareText(one.nameKey, other.nameKey) || compareText(one.membershipId, other.membershipId);
+const byName = (one, other) => (one.sortKey < other.sortKey ? -1 : 1);
 export const headings = (t, ...columns) => columns.map((column) => t(`exports.columns.${column}`));
 
+/** Gives a function that names a person's groups, in the community's order. */
 function groupNamer({ groups }) {
-  const names = new Map(groups.map(({ id, name }) => [id, name]));
-  return ({ groupIds }) => groupIds.map((id) => names.get(id)).join(SEPARATOR);
+  const places = new Map(groups.map(({ id }, place) => [id, place]));
+  return memoize((groupIds) =>
+    groupIds
+      .map((id) => places.get(id))
+      .filter((place) => place !== undefined)
+      .sort((one, other) => one - other)
+      .map((place) => groups[place].name)
+      .join(SEPARATOR),
+  );
 }
 
 /** An anonymous vote's rows are made from its counts, so that nothing of the voters can reach the file. */
@@ -34,7 +41,7 @@ function answerTable(items, { post, optionColumns, t, clock }) {
   const groupsOf = groupNamer(post);
   const extra = optionColumns ? post.options : [];
   const [applied, unanswered] = [t('exports.cells.applied'), t('exports.cells.unanswered')];
-  const wordAnswer = (optionIds) => labelsOf(post.options, optionIds).join(SEPARATOR) || applied;
+  const wordAnswer = memoize((optionIds) => labelsOf(post.options, optionIds).join(SEPARATOR) || applied);
   return {
     header: [
       ...headings(t, 'name', 'groups', 'answer', 'comment', 'answeredAt'),
@@ -43,7 +50,7 @@ function answerTable(items, { post, optionColumns, t, clock }) {
     items,
     rowOf: (person) => [
       person.displayName || null,
-      groupsOf(person) || null,
+      groupsOf(person.groupIds) || null,
       person.optionIds ? wordAnswer(person.optionIds) : unanswered,
       person.comment ?? null,
       person.updatedAt ? clock(person.updatedAt) : null,
@@ -90,7 +97,7 @@ function readTable(people, { post, t, clock }) {
     items: people.sort((one, other) => !one.readAt - !other.readAt || byName(one, other)),
     rowOf: (person) => [
       person.displayName || null,
-      groupsOf(person) || null,
+      groupsOf(person.groupIds) || null,
       person.readAt ? read : unread,
       person.readAt && clock(person.readAt),
     ],

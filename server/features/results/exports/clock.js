@@ -1,0 +1,29 @@
+import { wallClock } from '../../../../domain/time.js';
+import { memoize } from '../memoize.js';
+
+// Zones are applied here, as the database may not know every one that a community can choose.
+
+const DAY_MS = 86_400_000;
+// A day later, some zones reach a year of five digits.
+const LAST_SAFE_DAY = Date.parse('9999-12-31');
+
+const offsetAt = (timeZone, instant) =>
+  Date.parse(`${wallClock(timeZone)(instant).replace(' ', 'T')}Z`) - instant;
+
+/** The instant at which a `YYYY-MM-DD` date begins in the zone. */
+export function midnightOf(date, timeZone, daysLater = 0) {
+  const inUtc = Math.min(Date.parse(date) + daysLater * DAY_MS, LAST_SAFE_DAY);
+  return new Date(inUtc - offsetAt(timeZone, inUtc - offsetAt(timeZone, inUtc)));
+}
+
+/** `wallClock` for thousands of instants: it looks the offset up once a day, unless the clocks change that day. */
+export function bulkClock(timeZone) {
+  const offsetOn = memoize((day) => offsetAt(timeZone, day * DAY_MS));
+  return (instant) => {
+    const day = Math.floor(instant / DAY_MS);
+    const offset = offsetOn(day);
+    if (offset !== offsetOn(day + 1)) return wallClock(timeZone)(instant);
+    const shifted = new Date(Number(instant) + offset).toISOString();
+    return `${shifted.slice(0, 10)} ${shifted.slice(11, 19)}`;
+  };
+}
