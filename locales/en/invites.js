@@ -123,7 +123,7 @@ export default {
     hint: 'Anyone can scan a QR code. Check the name and address before you approve.',
     selectAll_one: 'Select 1 person',
     selectAll_other: 'Select all {{count, number}}',
-    alreadyMember: 'Member adding a group',
+    membership: { active: 'Member adding a group', removed: 'Left or was removed before' },
     approve: 'Approve',
     decline: 'Decline',
     approveChosen_one: 'Approve 1 person',

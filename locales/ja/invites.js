@@ -115,7 +115,7 @@ export default {
     waiting_other: '{{count, number}}人が承認を待っています',
     hint: 'QRコードは誰でも読み取れます。名前と宛先を確かめてから承認してください。',
     selectAll_other: '{{count, number}}人をすべて選ぶ',
-    alreadyMember: 'メンバー（グループの追加）',
+    membership: { active: 'メンバー（グループの追加）', removed: '以前に退会した方' },
     approve: '承認',
     decline: '却下',
     approveChosen_other: '{{count, number}}人を承認',

@@ -1,1 +1,79 @@
-export default {};
+export default {
+  roster: {
+    title: 'まとめて招待',
+    intro: 'お手元の名簿をそのまま使えます。次の画面で内容を確かめるまで、招待は送られません。',
+    pick: '名簿ファイルを選ぶ',
+    pickDetail: 'Excel（.xlsx）かCSV、{{rows, number}}行まで',
+    paste: 'または、一覧を貼り付ける',
+    pasteHint: 'メールアドレスや携帯電話番号を1行に1人ずつ。表計算ソフトのセルも貼り付けられます。',
+    pasteExample: '髙橋 花子 hanako@example.jp\n佐藤 一郎 090-1234-5678',
+    pasted: '貼り付けた一覧',
+    check: '内容を確認する',
+    previewTitle: '招待する人の確認',
+    notSent: 'まだ何も送っていません。',
+    standing: { new: '新規', invited: '招待済み', member: '参加済み', former: '退会済み', problem: '要修正' },
+    show: '表示する行',
+    problems_other:
+      '{{count, number}}行は読み取れないため、招待しません。直してから取り込み直しても、二重には招待されません。',
+    lines_other: '{{lines}}行目',
+    unusedEmails: '{{addresses}} には送りません。別の方の宛先なら、行を分けてください。',
+    columns: '列の割り当て',
+    changeColumns: '列の割り当てを変える',
+    columnsHint: 'それぞれの列の内容を選んでください。「学年」と「組」は合わせて1つのグループになります。',
+    column: '{{number}}列目',
+    sample: '例：{{sample}}',
+    sheet: 'シート',
+    apply: '反映する',
+    role: {
+      name: '名前',
+      contact: 'メール・携帯',
+      groups: 'グループ',
+      grade: '学年',
+      class: '組',
+      ignore: '使わない',
+    },
+    newGroups_other: '新しいグループ {{count, number}}件',
+    newGroupsHint:
+      '新しいグループのメンバーは管理者が決めます。誰でも自分で入って投稿を読めるようにするグループにだけ、チェックを入れてください。',
+    selfJoin: '誰でも入れるグループ',
+    selfJoinCount: '{{count, number}}件は誰でも参加可',
+    addGroups_other: '参加・招待済みの{{count, number}}人にグループを追加',
+    addGroupsDetail: '今のグループはそのままです。招待は送り直しません。',
+    inviteFormer_other: '退会した{{count, number}}人も招待する',
+    inviteFormerDetail: '自分で退会した方と、管理者が外した方です。',
+    send_other: '{{count, number}}人に招待を送る',
+    onlyGroups: 'グループを追加する',
+    nothingToDo: '新しく招待する人はいません',
+    sent_other: '{{count, number}}人に招待を送信します。',
+    imported: '名簿を取り込みました。',
+  },
+  rosterProblems: {
+    noContact: 'メールアドレスも携帯電話番号もありません。',
+    nameTooLong: '名前が{{max}}文字を超えています。',
+    groupTooLong: 'グループ名が{{max}}文字を超えています。',
+    cellTooLong: '{{max}}文字を超えるセルがあります。',
+    tooManyGroups: '1行に書けるグループは{{max}}件までです。',
+    groupIsDate:
+      '表計算ソフトがクラス名を日付「{{name}}」に変えたようです。列の書式を「文字列」にして入力し直してください。',
+    formulaError: 'セルが数式のエラー（{{value}}）になっています。',
+    garbled: '文字化けしています。.xlsx か「CSV UTF-8」で保存し直してください。',
+  },
+  fields: { columns: '列の割り当て', sheet: 'シート' },
+  errors: {
+    roster_empty: 'この名簿には、招待する人が見つかりませんでした。',
+    roster_unreadable: 'このファイルは読み取れません。Excel（.xlsx）かCSVで保存してください。',
+    roster_old_or_locked:
+      'パスワード付き、または古い形式（.xls）のファイルです。パスワードなしの .xlsx で保存し直してください。',
+    roster_bad_quote: '{{line}}行目の引用符（"）が閉じていないか、位置が正しくありません。',
+    roster_too_many_rows: '名簿は{{max, number}}行までです。分けて取り込んでください。',
+    roster_too_many_columns: '使える列は{{max}}列までです。',
+    roster_too_spread:
+      '{{line, number}}行目に、読み取れる範囲（{{lastLine, number}}行・{{lastColumn}}列）の外のセルがあります。削除してください。',
+    roster_unpacked_too_large:
+      'このブックは展開すると{{max}} MBを超えます。名簿だけを新しいファイルにコピーしてください。',
+  },
+  actions: {
+    roster_imported:
+      '名簿を取り込みました（招待{{invited, number}}人、グループ追加{{regrouped, number}}人、新しいグループ{{groupsCreated, number}}件）',
+  },
+};

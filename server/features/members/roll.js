@@ -16,6 +16,16 @@ export async function activeAmong(db, communityId, membershipIds) {
   return known.filter(({ status }) => status === 'active').map(({ id }) => id);
 }
 
+/** Refuses unless the active members and `newcomers` more fit in one community. */
+export async function requireRoomOnRoll(db, communityId, newcomers = 0) {
+  const size = await db.value(
+    `SELECT count(*) FROM memberships WHERE community_id = $1 AND status = 'active'`,
+    [communityId],
+  );
+  if (size + newcomers > LIMITS.membersPerCommunity)
+    throw new Refusal(409, 'too_many_members', { max: LIMITS.membersPerCommunity });
+}
+
 /** A deleted community needs none, so that its last administrator can go on to delete their account. */
 async function requireAnAdmin(tx, communityId) {
   const isInOrder = await tx.value(
@@ -74,12 +84,7 @@ export async function admitMembers(services, tx, communityId, people) {
       names,
       names.map(comparisonKey),
     ]);
-    const size = await tx.value(
-      `SELECT count(*) FROM memberships WHERE community_id = $1 AND status = 'active'`,
-      [communityId],
-    );
-    if (size > LIMITS.membersPerCommunity)
-      throw new Refusal(409, 'too_many_members', { max: LIMITS.membersPerCommunity });
+    await requireRoomOnRoll(tx, communityId);
 
     const idsByUser = new Map(admitted.map(({ id, userId }) => [userId, id]));
     const add = people.flatMap(({ userId, groupIds = [] }) =>

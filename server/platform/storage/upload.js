@@ -10,13 +10,7 @@ import { Refusal } from '../refusal.js';
 import { photoTypeOf, removeLocation } from './photos.js';
 
 const LONGEST_NAME = 255;
-const FORM_LIMITS = {
-  fileSize: LIMITS.fileBytes,
-  files: 1,
-  fields: 20,
-  fieldSize: 65_536,
-  fieldNestingDepth: 0,
-};
+const FORM_LIMITS = { files: 1, fields: 20, fieldSize: 65_536, fieldNestingDepth: 0 };
 
 function checkedName(given) {
   const name = String(given)
@@ -31,18 +25,23 @@ function checkedName(given) {
 const claimedType = (mimeType) =>
   /^[\w.+-]{1,60}\/[\w.+-]{1,120}$/.test(mimeType) && !isShownInline(mimeType) ? mimeType : UNKNOWN_TYPE;
 
-function refuseForm(error) {
-  if (error.syscall) throw error;
-  if (error.code === 'LIMIT_FILE_SIZE')
-    throw new Refusal(413, 'file_too_large', { max: LIMITS.fileBytes / MB });
-  throw new Refusal(400, 'upload_broken');
+/** Gives `read(req, res)`, which takes in a form of one file and refuses one that is broken or too large. */
+export function formReader(storage, field, fileSize) {
+  const limits = { ...FORM_LIMITS, fileSize };
+  const read = promisify(multer({ storage, limits, defParamCharset: 'utf8' }).single(field));
+  return (req, res) =>
+    read(req, res).catch((error) => {
+      if (error.syscall) throw error;
+      if (error.code === 'LIMIT_FILE_SIZE') throw new Refusal(413, 'file_too_large', { max: fileSize / MB });
+      throw new Refusal(400, 'upload_broken');
+    });
 }
 
 export function uploadMiddleware({ disk, looseFiles, log }, field, { optional, prepare } = {}) {
   const storage = multer.diskStorage({
     destination: (req, file, done) => disk.openIncoming().then((directory) => done(null, directory), done),
   });
-  const readForm = promisify(multer({ storage, limits: FORM_LIMITS, defParamCharset: 'utf8' }).single(field));
+  const readForm = formReader(storage, field, LIMITS.fileBytes);
 
   async function take({ file, body, caller }, id) {
     // React Native percent-encodes the name inside the part, so the app sends it in a field as well.
@@ -66,7 +65,7 @@ export function uploadMiddleware({ disk, looseFiles, log }, field, { optional, p
   return async (req, res, next) => {
     const id = randomUUID();
     try {
-      await readForm(req, res).catch(refuseForm);
+      await readForm(req, res);
       if (req.file) req.upload = await take(req, id);
       else if (!optional) throw new Refusal(400, 'file_missing');
     } catch (err) {

@@ -10,7 +10,7 @@ export const listRequests = ({ db, member, query }) =>
   pageByCreation(query, (page) =>
     db.rows(
       `SELECT ${REQUEST_COLUMNS}, coalesce(u.email, u.phone) AS destination,
-         EXISTS (SELECT 1 FROM memberships WHERE user_id = u.id AND community_id = $4 AND status = 'active') AS already_member
+         (SELECT status FROM memberships WHERE user_id = u.id AND community_id = $4) AS membership_status
        FROM join_requests r JOIN users u ON u.id = r.user_id
        WHERE r.community_id = $4 AND r.status = 'waiting' AND ($1::timestamptz IS NULL OR (r.created_at, r.id) > ($1, $2))
        ORDER BY r.created_at, r.id LIMIT $3`,

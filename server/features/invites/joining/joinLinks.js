@@ -14,8 +14,8 @@ const SELECT_LINKS = `SELECT l.id, l.community_id, l.group_id, g.name AS group_n
 
 const withUrl = (config, { token, ...link }) => ({ ...link, url: linkTo(config, `join/${token}`) });
 
-async function readLink({ config, member }, tx, linkId) {
-  const link = await tx.one(`${SELECT_LINKS} AND l.community_id = $1 AND l.id = $2`, [
+export async function readLink({ config, member }, db, linkId) {
+  const link = await db.one(`${SELECT_LINKS} AND l.community_id = $1 AND l.id = $2`, [
     member.communityId,
     linkId,
   ]);

@@ -2,7 +2,7 @@ import { pageQuery } from '../../../../domain/fields.js';
 import { decisionInput, joinLinkInput, joinRequestInput, tokenInput } from '../../../../domain/invites.js';
 import { askToJoin, listMyRequests, lookUpLink, withdrawRequest } from './applying.js';
 import { approveRequests, declineRequests, listRequests } from './deciding.js';
-import { createLink, extendLink, listLinks, revokeLink } from './joinLinks.js';
+import { createLink, extendLink, listLinks, readLink, revokeLink } from './joinLinks.js';
 import { countWaiting } from './messages.js';
 
 export const joiningRoutes = [
@@ -22,6 +22,13 @@ export const joiningRoutes = [
     body: joinLinkInput,
     status: 201,
     handle: createLink,
+  },
+  {
+    method: 'get',
+    path: '/join-links/:joinLinkId',
+    access: 'admin',
+    summary: 'Read a join link',
+    handle: (context) => readLink(context, context.db, context.params.joinLinkId),
   },
   {
     method: 'post',

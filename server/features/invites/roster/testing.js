@@ -1,0 +1,28 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { strToU8, zipSync } from 'fflate';
+
+export const fixturePath = (name) => fileURLToPath(new URL(`fixtures/${name}`, import.meta.url));
+
+export const fixture = (name) => readFileSync(fixturePath(name));
+
+/** A sheet's XML, from rows of text. */
+export const sheetData = (...rows) =>
+  `<sheetData>${rows.map((cells) => `<row>${cells.map((cell) => `<c t="inlineStr"><is><t>${cell}</t></is></c>`).join('')}</row>`).join('')}</sheetData>`;
+
+/** An .xlsx file of `sheets`, each `{name, state, xml}`, with `strings` as the XML of its shared strings. */
+export function workbookOf(sheets, strings = '') {
+  const each = (write) => sheets.map(write).join('');
+  const parts = {
+    'xl/workbook.xml': `<workbook><sheets>${each(({ name = 'Sheet', state = 'visible' }, index) => `<sheet name="${name}" state="${state}" r:id="s${index}"/>`)}</sheets></workbook>`,
+    'xl/_rels/workbook.xml.rels': `<Relationships>${each((_, index) => `<Relationship Id="s${index}" Target="worksheets/${index}.xml"/>`)}
+      <Relationship Type="relationships/sharedStrings" Target="/xl/sharedStrings.xml"/></Relationships>`,
+    'xl/sharedStrings.xml': `<sst>${strings}</sst>`,
+    ...Object.fromEntries(
+      sheets.map(({ xml }, index) => [`xl/worksheets/${index}.xml`, `<worksheet>${xml}</worksheet>`]),
+    ),
+  };
+  return zipSync(Object.fromEntries(Object.entries(parts).map(([name, xml]) => [name, strToU8(xml)])), {
+    level: 1,
+  });
+}
