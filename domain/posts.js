@@ -105,8 +105,16 @@ export const differences = (before, after) =>
     Object.entries(after).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name])),
   );
 
+const KATAKANA_OFFSET = 0x60;
+
+/** Reads katakana as hiragana, so that a word is found before the keyboard has converted it. */
+const searchForm = (words) =>
+  comparisonKey(words).replace(/[ァ-ヶ]/g, (kana) =>
+    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET),
+  );
+
 /** Keys hold no white space, so no word matches across two parts. */
 export const searchKeyOf = ({ title, body, options }) =>
-  [title, body, ...options.map(({ label }) => label)].map(comparisonKey).join(' ');
+  [title, body, ...options.map(({ label }) => label)].map(searchForm).join(' ');
 
-export const searchWords = (search = '') => search.split(/\s+/).map(comparisonKey).filter(Boolean);
+export const searchWords = (search = '') => search.split(/\s+/).map(searchForm).filter(Boolean);

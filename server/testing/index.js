@@ -1,5 +1,6 @@
 import { readConfig } from '../platform/config.js';
 import { startServer } from '../server.js';
+import { withDatabase } from '../services.js';
 import { createClient } from './client.js';
 import { startGateways } from './gateways.js';
 import { createSeeder } from './seed.js';
@@ -13,19 +14,29 @@ export async function startTestServer(settings = {}) {
   const [site, gateways] = await Promise.all([createSite(), startGateways()]);
   const PORT = await freePort();
   const url = `http://127.0.0.1:${PORT}`;
-  const { services, close } = await startServer(
-    readConfig({ ...site.env, ...gateways.env, PORT, PUBLIC_URL: url, ...settings }),
-  );
-  return {
+  const config = readConfig({ ...site.env, ...gateways.env, PORT, PUBLIC_URL: url, ...settings });
+  let running;
+
+  async function start() {
+    running = await startServer(config);
+    const { services } = running;
+    return Object.assign(server, { services, db: services.db }, createSeeder(services.db, url));
+  }
+
+  const server = {
     url,
-    services,
-    db: services.db,
     gateways,
     stranger: createClient(url),
-    ...createSeeder(services.db, url),
+    /** `whileDown` receives `{db}` between the stop and the start. */
+    async restart(whileDown) {
+      await running.close();
+      if (whileDown) await withDatabase(config, whileDown);
+      await start();
+    },
     async close() {
-      await close();
+      await running.close();
       await Promise.all([gateways.close(), site.remove()]);
     },
   };
+  return start();
 }

@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { addSchool, labelled, titlesFor } from '../server/features/posts/testing.js';
+import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
+import { card, control } from './support/posts.js';
+
+const app = await startApp();
+
+/** Waits until these are the cards, from the top down. */
+const shows = (page, ...titles) =>
+  eventually(async () => {
+    const shown = await page
+      .getByRole('article')
+      .evaluateAll((cards) =>
+        cards
+          .sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top)
+          .map((each) => each.ariaLabel),
+      );
+    return shown.join() === titles.join();
+  });
+
+async function addBusySchool() {
+  const school = await addSchool(app);
+  await school.publish({ title: '年間行事予定', body: '4月 入学式\n'.repeat(12), pinned: true });
+  await school.publish({ type: 'survey', title: '総会の出欠', options: labelled('出席', '欠席') });
+  await school.publish({
+    title: '本日は休校です',
+    body: '台風10号の接近により、本日は臨時休校とします。\n外出は控えてください。',
+    urgent: true,
+    audienceGroupIds: [school.A],
+  });
+  return school;
+}
+
+test('the feed narrows by type, by "unanswered" and by words', async () => {
+  const page = await app.open((await addBusySchool()).inA, 'C');
+  await shows(page, '本日は休校です', '総会の出欠', '年間行事予定');
+  await button(control(page, 'group', '固定された投稿'), '年間行事予定').waitFor();
+  await checkScreen(page, 'home');
+
+  await control(page, 'radio', 'お知らせ').click();
+  await shows(page, '本日は休校です', '年間行事予定');
+  await control(page, 'checkbox', '未回答のみ').click();
+  await button(page, 'すべての投稿を表示').click();
+  await control(page, 'checkbox', '未回答のみ').click();
+  await shows(page, '総会の出欠');
+  await control(page, 'checkbox', '未回答のみ').click();
+
+  await button(page, '投稿を検索').click();
+  await field(page, 'キーワード').fill('風１０');
+  await shows(page, '本日は休校です');
+  await checkScreen(page, 'home-search');
+  await button(page, '検索を閉じる').click();
+  await shows(page, '本日は休校です', '総会の出欠', '年間行事予定');
+});
+
+test('a post is read by opening it, or from its card when all of it shows', async () => {
+  const { inA } = await addBusySchool();
+  const page = await app.open(inA, 'C', { locale: 'en-US' });
+  const unreadMark = (title) => card(page, title).getByText('Unread');
+  await unreadMark('年間行事予定').waitFor();
+  await checkScreen(page, 'home-english');
+  await button(page, 'Mark as read').click();
+  await unreadMark('本日は休校です').waitFor({ state: 'detached' });
+
+  await button(card(page, '年間行事予定'), 'Open').click();
+  await eventually(async () => (await titlesFor(inA, { unread: true })).length === 1);
+  await page.goBack();
+  await control(page, 'checkbox', 'Unread only').click();
+  await shows(page, '総会の出欠');
+});
+
+test('a new post waits behind a button while the reader is further down, and older pages load', async () => {
+  const { inA, publish } = await addSchool(app);
+  for (let number = 1; number <= 25; number++) await publish({ title: `第${number}報` });
+  const page = await app.open(inA, 'C');
+  await card(page, '第25報').hover();
+  await eventually(async () => {
+    await page.mouse.wheel(0, 800);
+    return card(page, '第1報').isVisible();
+  });
+  await card(page, '第1報').hover();
+  const before = await card(page, '第1報').boundingBox();
+
+  await publish({ title: '続報' });
+  await button(page, '新しい投稿が1件あります').waitFor();
+  assert.deepEqual(await card(page, '第1報').boundingBox(), before);
+  await checkScreen(page, 'home-arrived');
+  await button(page, '新しい投稿が1件あります').click();
+  await eventually(async () => (await card(page, '続報').boundingBox())?.y > 0);
+});
+
+test('composing is off while offline, and a reconnect catches up on what was missed', async () => {
+  const { admin, publish } = await addSchool(app);
+  const [edited, retracted] = [await publish({ title: '訂正前' }), await publish({ title: '誤配信' })];
+  const page = await app.open(admin, 'C');
+  await shows(page, '誤配信', '訂正前');
+  await page.context().setOffline(true);
+  await text(page, 'オフライン').waitFor();
+  assert.ok(await button(page, '投稿する').isDisabled());
+
+  await admin.ok.patch(`C/posts/${edited.id}`, { title: '訂正後' });
+  await admin.ok.delete(`C/posts/${retracted.id}`);
+  await publish({ title: '新着' });
+  await shows(page, '誤配信', '訂正前');
+  await page.context().setOffline(false);
+  await shows(page, '新着', '訂正後');
+});
