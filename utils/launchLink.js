@@ -9,3 +9,9 @@ export function launchLink() {
   latest = null;
   return url;
 }
+
+/** Starts the app afresh at `path`. `remount` draws the screens anew. */
+export function relaunchAt(path, remount) {
+  latest = `ccn:/${path}`;
+  remount();
+}

@@ -1,1 +1,3 @@
 export const launchLink = () => window.location.href;
+
+export const relaunchAt = (path) => window.location.assign(path);

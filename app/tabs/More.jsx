@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ExitRow } from '../../components/auth/ExitRow';
 import { AdminMenu } from '../../components/communities/AdminMenu';
-import { STAY_ON_PICKER } from '../../components/communities/useLanding';
 import { Section } from '../../components/ui/Card';
 import { MenuRow } from '../../components/ui/MenuRow';
 import { Screen } from '../../components/ui/Screen';
 import { useCommunity } from '../../context/CommunityContext';
+import { STAY_ON_PICKER } from '../../domain/picker';
 
 export function More({ navigation }) {
   const { t } = useTranslation();

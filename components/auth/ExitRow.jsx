@@ -7,7 +7,7 @@ import { MenuRow } from '../ui/MenuRow';
 
 const EXITS = {
   signOut: { action: signOut, icon: 'log-out', tone: 'neutral', worksOffline: true },
-  everywhere: { action: signOutEverywhere, icon: 'phone-portrait', tone: 'attention' },
+  everywhere: { action: signOutEverywhere, icon: 'power', tone: 'attention' },
   delete: { action: deleteAccount, icon: 'trash', tone: 'danger' },
 };
 

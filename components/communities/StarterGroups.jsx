@@ -13,8 +13,8 @@ import { Stepper } from './Stepper';
 export function StarterGroups({ plan: { wanted, counts, edits, groups, change } }) {
   const { t } = useTranslation();
   const [editing, setEditing] = useState(null);
-  function saveEdit(group) {
-    change({ edits: { ...edits, [editing.key]: group } });
+  function saveEdit(key, group) {
+    change({ edits: { ...edits, [key]: group } });
     setEditing(null);
   }
   return (
@@ -63,7 +63,7 @@ export function StarterGroups({ plan: { wanted, counts, edits, groups, change } 
         <StarterGroupSheet
           group={editing}
           others={groups.filter(({ key }) => key !== editing.key)}
-          onSave={saveEdit}
+          onSave={(group) => saveEdit(editing.key, group)}
           onClose={() => setEditing(null)}
         />
       )}

@@ -60,6 +60,11 @@ export default {
       },
     },
   },
+  crash: {
+    title: 'Something went wrong',
+    body: 'Sorry, this screen could not be shown. What you have already sent or saved is safe.',
+    leave: 'Back to the start',
+  },
   validation: { code: 'Please enter the six digits.' },
   fields: { destination: 'E-mail address or mobile number', code: 'Code', language: 'Language' },
   errors: {

@@ -11,7 +11,8 @@ export default {
   picker: {
     title: 'Communities',
     emptyTitle: 'Welcome',
-    emptyBody:
+    join: 'To join a community, open the invite link or QR code from its administrator.',
+    joinOrRegister:
       'To join a community, open the invite link or QR code from its administrator. To start a new one, register it.',
     unread: '{{number}} unread',
     deleted: 'Deleted communities',

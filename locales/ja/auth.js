@@ -61,6 +61,11 @@ export default {
       },
     },
   },
+  crash: {
+    title: '問題が発生しました',
+    body: '申し訳ありません。この画面を表示できませんでした。送信・保存済みの内容は失われていません。',
+    leave: '最初の画面に戻る',
+  },
   validation: { code: '6桁の数字を入力してください。' },
   fields: { destination: 'メールアドレスまたは携帯電話番号', code: '確認コード', language: '言語' },
   errors: {

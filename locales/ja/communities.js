@@ -11,7 +11,8 @@ export default {
   picker: {
     title: 'コミュニティ',
     emptyTitle: 'ようこそ',
-    emptyBody:
+    join: '参加するには、管理者から届いた招待リンクかQRコードを開いてください。',
+    joinOrRegister:
       '参加するには、管理者から届いた招待リンクかQRコードを開いてください。新しく連絡網を作る方は、コミュニティの登録から始めます。',
     unread: '未読 {{number}}',
     deleted: '削除したコミュニティ',

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CommunityRow } from '../../../components/communities/CommunityRow';
@@ -12,17 +13,27 @@ import { itemsOf } from '../../../store/api';
 import { useCommunitiesInfiniteQuery, useRegistrationQuery } from '../../../store/communities';
 import { useMyInvitesQuery } from '../../../store/invites';
 import { useMyJoinRequestsQuery } from '../../../store/joining';
+import { socket } from '../../../store/socket';
+
+/** The picker lies under every other screen, and fetches nothing for a new post while it is hidden. */
+function useFreshUnreadCounts({ refetch }) {
+  useFocusEffect(
+    useCallback(() => {
+      refetch();
+      socket.on('notification:show', refetch);
+      return () => socket.off('notification:show', refetch);
+    }, [refetch]),
+  );
+}
 
 export function Communities({ navigation }) {
   const { t } = useTranslation();
   const query = useCommunitiesInfiniteQuery();
   const mayRegister = useRegistrationQuery().data?.allowed !== false;
-  const isAwaited = [useMyInvitesQuery(), useMyJoinRequestsQuery()].some(
-    ({ data }) => data?.items.length > 0,
-  );
-  useLanding(query);
-  // Unread counts change while this screen lies under a community's.
-  useEffect(() => navigation.addListener('focus', () => query.refetch()), [navigation, query]);
+  const invites = useMyInvitesQuery();
+  const isAwaited = [invites, useMyJoinRequestsQuery()].some(({ data }) => data?.items.length > 0);
+  useLanding(query, invites);
+  useFreshUnreadCounts(query);
 
   const communities = itemsOf(query.currentData);
   const isNewcomer = communities.length === 0 && !isAwaited;
@@ -43,7 +54,11 @@ export function Communities({ navigation }) {
         {() => (
           <View className="gap-2">
             {isNewcomer && (
-              <EmptyState icon="people" title={t('picker.emptyTitle')} body={t('picker.emptyBody')} />
+              <EmptyState
+                icon="people"
+                title={t('picker.emptyTitle')}
+                body={t(mayRegister ? 'picker.joinOrRegister' : 'picker.join')}
+              />
             )}
             {communities.map((community) => (
               <CommunityRow key={community.id} community={community} />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CommunityFields } from '../../../components/communities/CommunityFields';
 import { DeleteCommunitySheet } from '../../../components/communities/DeleteCommunitySheet';
@@ -7,6 +8,7 @@ import { Button } from '../../../components/ui/Button';
 import { FormControl, useSchemaForm } from '../../../components/ui/form';
 import { MenuRow } from '../../../components/ui/MenuRow';
 import { Screen } from '../../../components/ui/Screen';
+import { useLeaveGuard } from '../../../components/ui/useLeaveGuard';
 import { useCommunity } from '../../../context/CommunityContext';
 import { communitySettings, RESTORE_DAYS } from '../../../domain/communities';
 import { useChangeCommunityMutation } from '../../../store/communities';
@@ -27,17 +29,18 @@ export function CommunitySettings() {
   const [changeCommunity] = useChangeCommunityMutation();
   const [saved, setSaved] = useState(settingsOf(community));
   const [isDeleting, setIsDeleting] = useState(false);
+  const changesIn = (values) => Object.entries(values).filter(([field, value]) => value !== saved[field]);
   const { control, submit, busy } = useSchemaForm({
     schema: communitySettings,
     defaultValues: saved,
     async onSubmit(values) {
       // Sending only what was changed here keeps what another administrator has changed meanwhile.
-      const changes = Object.entries(values).filter(([field, value]) => value !== saved[field]);
-      await changeCommunity({ communityId, ...Object.fromEntries(changes) }).unwrap();
+      await changeCommunity({ communityId, ...Object.fromEntries(changesIn(values)) }).unwrap();
       setSaved(values);
       showSuccess(t('common.saved'));
     },
   });
+  useLeaveGuard(changesIn(useWatch({ control })).length > 0);
   return (
     <Screen
       title={t('settings.title')}

@@ -9,6 +9,7 @@ import { Callout } from '../../../components/ui/Callout';
 import { useSchemaForm } from '../../../components/ui/form';
 import { Screen } from '../../../components/ui/Screen';
 import { Text } from '../../../components/ui/Text';
+import { useLeaveGuard } from '../../../components/ui/useLeaveGuard';
 import { registration } from '../../../domain/communities';
 import { useRegisterCommunityMutation, useRegistrationQuery } from '../../../store/communities';
 import { useIsOffline } from '../../../store/connection';
@@ -29,7 +30,8 @@ export function Register({ navigation }) {
       navigation.replace('Community', { communityId: id });
     },
   });
-  const type = useWatch({ control, name: 'type' });
+  const { name, type } = useWatch({ control });
+  useLeaveGuard(name !== '');
 
   return (
     <Screen

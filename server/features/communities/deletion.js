@@ -1,4 +1,5 @@
 import { RESTORE_DAYS } from '../../../domain/communities.js';
+import { PICKER_PATH } from '../../../domain/picker.js';
 import { isSameText } from '../../../domain/text.js';
 import { laneFor } from '../../platform/jobs.js';
 import { tryToSend } from '../../platform/messenger.js';
@@ -60,7 +61,7 @@ export async function sendDeletionNotice({ config, db, messenger }, { membership
     translator(language)(`deletionNotice.${part}`, {
       name,
       days: RESTORE_DAYS,
-      url: `${config.PUBLIC_URL}/?list=1`,
+      url: config.PUBLIC_URL + PICKER_PATH,
     });
   await tryToSend(messenger, { to, communityId, subject: word('subject'), text: word('text') }, attempt);
 }

@@ -1,0 +1,119 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { assertRefused, startTestServer } from '../../testing/index.js';
+import { tablesHolding } from '../../testing/tables.js';
+import { filesOnDisk, formWith } from '../../testing/uploads.js';
+import { addSchool, answer, titlesFor } from '../posts/testing.js';
+import { purgeDeletedCommunities } from './deletion.js';
+
+const server = await startTestServer();
+after(server.close);
+
+const NAME = 'さくら小学校PTA';
+const restore = (person, { id }) => person.post(`/api/deleted-communities/${id}/restore`);
+const idsAt = async (person, path) => (await person.ok.get(path)).items.map(({ id }) => id);
+const letPass = (days, { id }) =>
+  server.db.run('UPDATE communities SET deleted_at = deleted_at - make_interval(days => $2) WHERE id = $1', [
+    id,
+    days,
+  ]);
+const storedFiles = ({ id }) => filesOnDisk(server.services.config.DATA_DIR, id);
+
+async function addUsedSchool() {
+  const school = await addSchool(server);
+  const attachment = await school.admin.ok.post('C/attachments', formWith('%PDF-1.4'));
+  const survey = await school.publish({ type: 'survey', title: '出欠', attachmentIds: [attachment.id] });
+  await answer(school.inA, survey);
+  await school.admin.ok.post(`C/posts/${survey.id}/close`);
+  return school;
+}
+
+test('settings change one by one, reach open screens and are logged', async (t) => {
+  const { admin, inA } = await addSchool(server);
+  const socket = await inA.connect();
+  t.after(() => socket.close());
+  await admin.ok.patch('C', { name: 'みどり町内会', type: 'neighbourhood' });
+  await admin.ok.patch('C', { name: 'みどり町内会', timeZone: ' ｅｕｒｏｐｅ/london', fiscalStartMonth: 9 });
+  await socket.waitFor('community:update');
+  const { name, type, timeZone, fiscalStartMonth } = await inA.ok.get('C');
+  assert.deepEqual(
+    [name, type, timeZone, fiscalStartMonth],
+    ['みどり町内会', 'neighbourhood', 'Europe/London', 9],
+  );
+  assert.deepEqual(
+    (await admin.ok.get('C/log')).items.map(({ action }) => action),
+    ['fiscal_start_changed', 'time_zone_changed', 'community_type_changed', 'community_renamed'],
+  );
+});
+
+test('a bad setting changes nothing, and the storage limit is not a setting', async () => {
+  const { admin, inA } = await addSchool(server);
+  const before = await admin.ok.get('C');
+  for (const bad of [
+    { timeZone: 'Asia/Edo' },
+    { timeZone: '+09:00' },
+    { timeZone: 'JST' },
+    { fiscalStartMonth: 13 },
+  ]) {
+    assertRefused(await admin.patch('C', { name: '別名', ...bad }), 400, 'bad_input');
+  }
+  assertRefused(await inA.patch('C', { name: '別名' }), 403, 'admin_only');
+  await admin.ok.patch('C', { storageLimitBytes: 1e12 });
+  assert.deepEqual(await admin.ok.get('C'), before);
+});
+
+test('deleting needs the name, shuts everyone out at once and tells the other administrators', async (t) => {
+  const school = await addSchool(server);
+  const { admin, inA } = school;
+  const deputy = await school.addMember({ role: 'admin', phone: '+819055556666' });
+  const socket = await inA.connect();
+  t.after(() => socket.close());
+  assertRefused(await inA.delete('C', { name: NAME }), 403, 'admin_only');
+  assertRefused(await admin.delete('C'), 400, 'bad_input');
+  assertRefused(await admin.delete('C', { name: 'さくら' }), 400, 'wrong_community_name');
+
+  await admin.ok.delete('C', { name: 'さくら小学校　ｐｔａ' });
+
+  await socket.waitFor('membership:update');
+  assert.equal((await socket.settle()).error.code, 'not_member');
+  for (const person of [admin, inA]) {
+    assertRefused(await person.get('C/posts'), 403, 'not_member');
+    assert.deepEqual(await idsAt(person, '/api/communities'), []);
+  }
+  assert.match((await server.gateways.next(deputy.phone)).text, /さくら小学校PTA.*30日.*\/\?list=1/s);
+});
+
+test('within 30 days any of its administrators, and nobody else, brings it back whole', async () => {
+  const school = await addUsedSchool();
+  const deputy = await school.addMember({ role: 'admin' });
+  const formerAdmin = await school.addMember({ role: 'admin' });
+  await school.admin.ok.delete(`C/members/${formerAdmin.id}`);
+  await school.admin.ok.delete('C', { name: NAME });
+  await letPass(29, school);
+  await purgeDeletedCommunities(server.services);
+
+  for (const person of [school.inA, formerAdmin, (await server.addCommunity()).admin]) {
+    assert.deepEqual(await idsAt(person, '/api/deleted-communities'), []);
+    assertRefused(await restore(person, school), 404, 'not_found');
+  }
+  assert.deepEqual(await idsAt(deputy, '/api/deleted-communities'), [school.id]);
+  assert.equal((await restore(deputy, school)).body.name, NAME);
+  assert.deepEqual(await titlesFor(school.inA), ['出欠']);
+  assert.equal((await storedFiles(school)).length, 1);
+  assert.deepEqual(await idsAt(deputy, '/api/deleted-communities'), []);
+});
+
+test("after 30 days its rows and files are gone, and its neighbour's and its people's accounts stay", async () => {
+  const [school, neighbour] = [await addUsedSchool(), await addUsedSchool()];
+  await school.admin.ok.delete('C', { name: NAME });
+  await letPass(31, school);
+  assertRefused(await restore(school.admin, school), 404, 'not_found');
+
+  await Promise.all([purgeDeletedCommunities(server.services), purgeDeletedCommunities(server.services)]);
+
+  assert.deepEqual(await tablesHolding(server.db, school.id), []);
+  assert.deepEqual(await storedFiles(school), []);
+  await school.inA.ok.get('/api/me');
+  assert.deepEqual(await titlesFor(neighbour.inA), ['出欠']);
+  assert.equal((await storedFiles(neighbour)).length, 1);
+});
