@@ -17,11 +17,18 @@ export const laneFor = ({ urgent, channel }) =>
 
 const bossConnection = ({ connection }) => ({ executeSql: (sql, values) => connection.query(sql, values) });
 
+async function createLanes(tx) {
+  // Processes that create them at the same time deadlock.
+  await tx.run(`SELECT pg_advisory_xact_lock(hashtext('job lanes'))`);
+  const boss = new PgBoss({ db: bossConnection(tx) });
+  for (const lane of Object.keys(LANES)) await boss.createQueue(lane);
+}
+
 export async function openJobs(db, log) {
   const boss = new PgBoss({ db: bossConnection(db), schedule: false, maintenanceIntervalSeconds: 10 });
   boss.on('error', (err) => log.warn({ err }, 'job queue upkeep failed'));
   await boss.start();
-  for (const lane of Object.keys(LANES)) await boss.createQueue(lane);
+  await db.transaction(createLanes);
 
   const alarms = new Map();
   const wake = (lane) => alarms.get(lane)?.();

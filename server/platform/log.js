@@ -8,9 +8,11 @@ const withoutMessage = (error) => ({
   frames: error.stack?.replace(error.message, '').match(/(?<=^ +at ).+/gm),
 });
 
+const withMessage = (error) => ({ message: error.message, ...withoutMessage(error) });
+
 export const createLog = (level) =>
   pino({
     level,
     base: null,
-    serializers: { err: level === 'debug' ? pino.stdSerializers.err : withoutMessage },
+    serializers: { err: level === 'debug' ? withMessage : withoutMessage },
   });

@@ -42,7 +42,7 @@ export async function createRealtime(services) {
     /** Call after a commit that changes these people's sessions, memberships, roles or groups. */
     recheck: (userIds) => Promise.all([recheckHere(userIds), cluster?.ask('recheck', userIds)]),
     async close() {
-      await io.close();
+      await namespace.adapter.close();
       await cluster?.close();
     },
   };
