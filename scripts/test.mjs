@@ -7,17 +7,26 @@ import { findOnPath, installFromDebian } from './lib/programs.mjs';
 import { run, runExpo, runNode, step } from './lib/run.mjs';
 import { ensureWebBuild } from './lib/webBuild.mjs';
 
-const nodeTests = (...folders) =>
+const testsIn = (...folders) => filesIn(...folders).filter((file) => file.endsWith('.test.js'));
+const needsPostgres = (file) => file.endsWith('.postgres.test.js');
+
+const nodeTests = (files) =>
   runNode([
     '--test',
     '--test-reporter=spec',
+    '--test-force-exit',
+    '--test-timeout=900000',
     `--test-concurrency=${Math.max(2, availableParallelism() - 1)}`,
-    ...filesIn(...folders).filter((file) => file.endsWith('.test.js')),
+    ...files,
   ]);
 
 const SUITES = {
   lint: () => run('npm', ['run', '--silent', 'lint']),
-  api: () => nodeTests('domain', 'locales', 'server'),
+  api: () =>
+    nodeTests([
+      ...testsIn('domain', 'locales', 'server').filter((file) => !needsPostgres(file)),
+      'scripts/checks/openapi.test.mjs',
+    ]),
   phone: () => runNode(['node_modules/jest/bin/jest.js']),
   async browser() {
     ensureChromium();
@@ -25,16 +34,18 @@ const SUITES = {
       throw new Error('The statement test needs pdftotext, from Poppler, on PATH.');
     }
     await ensureWebBuild();
-    nodeTests('e2e');
+    nodeTests(testsIn('e2e'));
   },
   async postgres() {
     const { freePort } = await import('../server/testing/site.js');
     const postgres = startPostgres(await freePort());
     process.once('exit', postgres.remove);
     process.env.TEST_DATABASE_URL = postgres.url;
-    nodeTests('server');
+    nodeTests(testsIn('server'));
     delete process.env.TEST_DATABASE_URL;
   },
+  tarball: () => nodeTests(['scripts/checks/tarball.test.mjs']),
+  git: () => nodeTests(['scripts/checks/gitUrl.test.mjs']),
   bundles: () =>
     runExpo(['export', '-p', 'ios', '-p', 'android', '--no-bytecode', '--output-dir', 'dist-phone']),
 };

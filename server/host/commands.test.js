@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { readdir, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { after, test } from 'node:test';
+import { startGateways } from '../testing/gateways.js';
+import { ccn, signInFromTerminal } from '../testing/host.js';
+import { spawnServer } from '../testing/process.js';
+import { createSite, freePort } from '../testing/site.js';
+
+const site = await createSite();
+const demoOutput = await ccn(['demo'], site.env);
+const refusedDemo = await ccn(['demo'], site.env, 1);
+await ccn(['appoint', 'さくら小学校PTA', 'parent7@example.jp'], site.env);
+const server = await spawnServer(site.env);
+after(async () => {
+  await server.stop();
+  await site.remove();
+});
+
+test('an unknown command or a missing argument prints the usage', async () => {
+  for (const args of [['constructor'], ['backup']])
+    assert.match(await ccn(args, site.env, 1), /ccn backup FILE/);
+});
+
+test('bad settings stop the start, each by name', async () => {
+  const bad = {
+    PORT: 'eighty',
+    PUBLIC_URL: 'renraku.example.jp',
+    TRUST_PROXY: 'yes',
+    DATABASE_URL: 'mysql://secret@localhost',
+  };
+  const output = await ccn(['serve'], { ...site.env, ...bad }, 1);
+  for (const name in bad) assert.match(output, new RegExp(`^  ${name} must`, 'm'));
+  assert.doesNotMatch(output, /secret|\n +at /);
+});
+
+test('settings are read from .env, and the environment wins', async (t) => {
+  const file = path.join(site.env.DATA_DIR, '.env');
+  await writeFile(file, 'PORT=eighty\nTRUST_PROXY=yes\n');
+  t.after(() => rm(file));
+  const output = await ccn(['doctor'], { ...site.env, TRUST_PROXY: '1' }, 1);
+  assert.equal(output, 'Bad settings:\n  PORT must be a number\n');
+});
+
+test('the demo names two people who can sign in and look around, and mails nobody', async () => {
+  const [administrator, member] = demoOutput.match(/\S+@example\.jp/g);
+  const chair = await signInFromTerminal(server, administrator);
+  const parent = await signInFromTerminal(server, member);
+  assert.equal((await chair.ok.get('C/members?limit=200')).items.length, 72);
+  assert.equal((await chair.ok.get('C/posts')).items.length, 7);
+  const { items } = await parent.ok.get('C/posts?unanswered=true');
+  assert.deepEqual(
+    items.map(({ title }) => title),
+    ['授業参観後の懇談会の出欠', '第2号議案 予算案の承認'],
+  );
+  assert.doesNotMatch(server.output, /To parent/);
+  assert.match(refusedDemo, /needs an empty database/);
+});
+
+test('the host appoints administrators, with the server stopped or running, and the log says so', async () => {
+  await ccn(['appoint', 'さくら小学校PTA', 'Successor@Example.jp'], site.env);
+  const successor = await signInFromTerminal(server, 'successor@example.jp');
+  assert.equal((await successor.ok.get('C/members?role=admin')).items.length, 3);
+  const { items } = await successor.ok.get('C/log');
+  assert.equal(items.filter(({ action }) => action === 'host_appointed').length, 2);
+  assert.match(
+    await ccn(['appoint', 'さくら', 'a@example.jp'], site.env, 1),
+    /Use an id:\n +[-\da-f]{36} +"さくら小学校PTA"/,
+  );
+  assert.match(await ccn(['appoint', 'さくら小学校PTA', '03-1234-5678'], site.env, 1), /landline.+mobile/is);
+});
+
+test('the doctor passes a sound installation', async (t) => {
+  const gateways = await startGateways();
+  t.after(gateways.close);
+  const output = await ccn(['doctor'], { ...site.env, ...gateways.env });
+  assert.match(
+    output,
+    /^ok +Database: .+communities: 1, stored files: 2\nok +Storage: .+\nok +Mail: .+ accepts/,
+  );
+});
+
+test('the doctor names a lost file and a mail server that is down', async () => {
+  const files = path.join(site.env.DATA_DIR, 'files');
+  const [, stored] = await readdir(files, { recursive: true });
+  await rename(path.join(files, stored), path.join(site.env.DATA_DIR, 'elsewhere'));
+  const output = await ccn(['doctor'], { ...site.env, SMTP_URL: `smtp://127.0.0.1:${await freePort()}` }, 1);
+  assert.match(output, /FAILED +Database: 1 of its 2 stored files/);
+  assert.match(output, /FAILED +Mail: .*ECONNREFUSED/);
+});

@@ -1,0 +1,35 @@
+import { fullPath } from '../../platform/http/routes.js';
+import { formWith } from '../uploads.js';
+import { ROWS } from './rows.js';
+import { createScene } from './scene.js';
+
+export const keyOf = (route) =>
+  route.name ??
+  `${route.method.toUpperCase()} ${fullPath(route)
+    .replace('/api', '')
+    .replace(/^\/communities\/:communityId/, 'C')}`;
+
+/** A sound request to a route or socket event, as `{params, query, body, file}`. */
+export async function requestFor(route, scene, caller) {
+  const [, build] = ROWS[keyOf(route)];
+  const request = { params: {}, query: {}, ...(await build?.(scene, caller)) };
+  for (const [, name] of route.name ? [] : fullPath(route).matchAll(/:(\w+)/g))
+    request.params[name] ??= await scene[name];
+  return request;
+}
+
+export function send(route, caller, { params, query, body, file, headers }) {
+  const path = fullPath(route).replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]));
+  const content = file === undefined ? body : formWith(file, { field: route.upload, fields: body });
+  return caller[route.method](`${path}?${new URLSearchParams(query)}`, content, headers);
+}
+
+/** The most trusted role that may use a route. */
+export const allowedRole = (route) =>
+  Object.entries(ROWS[keyOf(route)][0]).findLast(([, status]) => status < 300)[0];
+
+/** A scene in a new community of a test server. */
+export async function freshScene(server) {
+  const mailFrom = (cause, address) => cause().then(async () => (await server.gateways.next(address)).text);
+  return createScene({ ...server, mailFrom }, await server.addCommunity({ groups: ['1年1組'] }));
+}
