@@ -7,3 +7,6 @@ export const comparisonKey = (text) => text.normalize('NFKC').toLowerCase().repl
 export const plainDigits = (text) => comparisonKey(text).replace(/[\p{Pd}ー−]/gu, '-');
 
 export const isSameText = (one, other) => comparisonKey(one) === comparisonKey(other);
+
+/** Writes a Japanese mobile number as it is dialled at home, and leaves anything else as it is. */
+export const asDialled = (destination) => destination?.replace(/^\+81(\d0)(\d{4})(\d{4})$/, '0$1-$2-$3');

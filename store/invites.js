@@ -10,56 +10,60 @@ export const {
   useInviteSummaryQuery,
   useInviteMutation,
   useResendInviteMutation,
-  useResendInvitesMutation,
   useRevokeInviteMutation,
-  useRevokeInvitesMutation,
+  useChangeInvitesMutation,
+  useSendPastedRosterMutation,
   useMyInvitesQuery,
   useInviteByTokenQuery,
   useAcceptInviteMutation,
   useDeclineInviteMutation,
-} = addEndpoints((build) => {
-  const post = (url) =>
-    build.mutation({
-      query: ({ communityId, ...data }) => ({ communityId, url, method: 'post', data }),
-      invalidatesTags,
-    });
-  return {
-    invites: build.infiniteQuery({
-      ...paged(({ communityId, ...params }) => ({ communityId, url: '/invites', params })),
-      providesTags,
+} = addEndpoints((build) => ({
+  invites: build.infiniteQuery({
+    ...paged(({ communityId, ...params }) => ({ communityId, url: '/invites', params })),
+    providesTags,
+  }),
+  inviteSummary: build.query({
+    query: ({ communityId }) => ({ communityId, url: '/invites/summary' }),
+    providesTags,
+  }),
+  invite: build.mutation({
+    query: ({ communityId, ...data }) => ({ communityId, url: '/invites', method: 'post', data }),
+    invalidatesTags,
+  }),
+  changeInvites: build.mutation({
+    query: ({ communityId, change, ...data }) => ({
+      communityId,
+      url: `/invites/${change}`,
+      method: 'post',
+      data,
     }),
-    inviteSummary: build.query({
-      query: ({ communityId }) => ({ communityId, url: '/invites/summary' }),
-      providesTags,
-    }),
-    invite: post('/invites'),
-    resendInvites: post('/invites/resend'),
-    revokeInvites: post('/invites/revoke'),
-    resendInvite: build.mutation({
-      query: ({ communityId, id }) => ({ communityId, url: `/invites/${id}/resend`, method: 'post' }),
-      invalidatesTags,
-    }),
-    revokeInvite: build.mutation({
-      query: ({ communityId, id }) => ({ communityId, url: `/invites/${id}`, method: 'delete' }),
-      invalidatesTags,
-    }),
-    myInvites: build.query({
-      query: () => ({ url: '/invites', params: { limit: LIMITS.maxPageSize } }),
-      providesTags: [...providesTags, 'Me'],
-    }),
-    inviteByToken: build.query({
-      query: (token) => ({ url: '/invites/look-up', method: 'post', data: { token } }),
-      providesTags: ['Me'],
-    }),
-    acceptInvite: build.mutation({
-      query: (data) => ({ url: '/invites/accept', method: 'post', data }),
-      invalidatesTags: ['Invites', 'Communities'],
-    }),
-    declineInvite: build.mutation({
-      query: (id) => ({ url: `/invites/${id}`, method: 'delete' }),
-      invalidatesTags,
-    }),
-  };
-});
+    invalidatesTags,
+  }),
+  sendPastedRoster: build.mutation({ query: (options) => ({ ...options, method: 'post' }) }),
+  resendInvite: build.mutation({
+    query: ({ communityId, id }) => ({ communityId, url: `/invites/${id}/resend`, method: 'post' }),
+    invalidatesTags,
+  }),
+  revokeInvite: build.mutation({
+    query: ({ communityId, id }) => ({ communityId, url: `/invites/${id}`, method: 'delete' }),
+    invalidatesTags,
+  }),
+  myInvites: build.query({
+    query: () => ({ url: '/invites', params: { limit: LIMITS.maxPageSize } }),
+    providesTags: [...providesTags, 'Me'],
+  }),
+  inviteByToken: build.query({
+    query: (token) => ({ url: '/invites/look-up', method: 'post', data: { token } }),
+    providesTags: ['Invites', 'Me'],
+  }),
+  acceptInvite: build.mutation({
+    query: (data) => ({ url: '/invites/accept', method: 'post', data }),
+    invalidatesTags: ['Invites', 'Communities'],
+  }),
+  declineInvite: build.mutation({
+    query: (id) => ({ url: `/invites/${id}`, method: 'delete' }),
+    invalidatesTags,
+  }),
+}));
 
 onSocketEvent('invites:update', (_, { dispatch }) => dispatch(api.util.invalidateTags(invalidatesTags)));

@@ -6,6 +6,7 @@ const params = { limit: LIMITS.maxPageSize };
 
 export const {
   useJoinLinksInfiniteQuery,
+  useJoinLinkQuery,
   useCreateJoinLinkMutation,
   useExtendJoinLinkMutation,
   useRevokeJoinLinkMutation,
@@ -24,6 +25,10 @@ export const {
     return {
       joinLinks: build.infiniteQuery({
         ...paged(({ communityId }) => ({ communityId, url: '/join-links', params })),
+        providesTags: ['JoinLinks', 'Groups'],
+      }),
+      joinLink: build.query({
+        query: ({ communityId, id }) => ({ communityId, url: `/join-links/${encodeURIComponent(id)}` }),
         providesTags: ['JoinLinks', 'Groups'],
       }),
       createJoinLink: changeLinks(({ communityId, ...data }) => ({

@@ -12,6 +12,11 @@ export function launchLink() {
 
 /** Starts the app afresh at `path`. `remount` draws the screens anew. */
 export function relaunchAt(path, remount) {
-  latest = `ccn:/${path}`;
+  keepLink(path);
   remount();
 }
+
+export const waitingLink = () => latest ?? '';
+
+/** Has the next sign-in lead to this path. */
+export const keepLink = (path) => (latest = `ccn:/${path}`);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMyInvitesQuery } from '../../store/invites';
 import { useMyJoinRequestsQuery } from '../../store/joining';
 import { Section } from '../ui/Card';
-import { ApplicationCard } from './ApplicationCard';
+import { ApplicationCard } from '../joining/ApplicationCard';
 import { InvitationCard } from './InvitationCard';
 
 export function MyInvitations() {

@@ -7,13 +7,12 @@ import { Section } from '../../../components/ui/Card';
 import { MenuRow } from '../../../components/ui/MenuRow';
 import { Screen } from '../../../components/ui/Screen';
 import { QueryState } from '../../../components/ui/states';
+import { asDialled } from '../../../domain/text';
 import { useHostQuery } from '../../../store/api';
 import { useMeQuery } from '../../../store/auth';
 import { useIsOffline } from '../../../store/connection';
 
 const LOOKS = { email: { icon: 'mail', tone: 'accent' }, phone: { icon: 'call', tone: 'success' } };
-
-const asDialled = (destination) => destination?.replace(/^\+81(\d{2})(\d{4})(\d{4})$/, '0$1-$2-$3');
 
 function Destinations({ me }) {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { comparisonKey } from '../../../domain/text.js';
-import { requireDestination } from '../../platform/destination.js';
+import { readDestination } from '../../platform/destination.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { logAction } from '../members/actionLog.js';
 import { requireLiveGroups } from '../members/groups.js';
@@ -51,8 +51,10 @@ export async function invitePeople(context, tx, role, people) {
 }
 
 export async function inviteOne(context, tx) {
-  const { member, body } = context;
-  const { destination } = requireDestination(body.destination, context);
+  const { member, body, t } = context;
+  const { destination, problem } = readDestination(body.destination, context);
+  if (problem)
+    throw Object.assign(new Refusal(400, problem), { fields: { destination: t(`errors.${problem}`) } });
   await requireLiveGroups(tx, member.communityId, body.groupIds);
   const [{ id }] = await invitePeople(context, tx, body.role, [{ ...body, destination }]);
   await logAction(tx, member, `${body.role}_invited`);

@@ -6,7 +6,7 @@ import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
-import { GroupBadges } from './GroupBadges';
+import { GroupBadges } from '../invites/GroupBadges';
 
 /** A request to join as its applicant sees it. */
 export function ApplicationCard({ request }) {

@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BulkInviteActions } from '../../../components/invites/BulkInviteActions';
+import { InviteRow } from '../../../components/invites/InviteRow';
+import { InviteSheet } from '../../../components/invites/InviteSheet';
+import { SendingProgress } from '../../../components/invites/SendingProgress';
+import { useInvites } from '../../../components/invites/useInvites';
+import { WaitingApplicants } from '../../../components/invites/WaitingApplicants';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { PagedList } from '../../../components/ui/List';
+import { Pills } from '../../../components/ui/Pills';
+import { Screen } from '../../../components/ui/Screen';
+import { SearchField } from '../../../components/ui/SearchField';
+import { EmptyState } from '../../../components/ui/states';
+import { INVITE_STATUSES } from '../../../domain/invites';
+import { useHostQuery } from '../../../store/api';
+
+export function Invites({ navigation }) {
+  const { t } = useTranslation();
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState();
+  const [isInviting, setIsInviting] = useState(false);
+  const { query, summary } = useInvites({ search, status });
+  const host = useHostQuery().data;
+  const statuses = INVITE_STATUSES.filter((each) => summary?.counts[each] > 0 || each === status);
+  const hasInvites = statuses.length > 0;
+  const options = [
+    { label: t('common.all') },
+    ...statuses.map((value) => ({
+      value,
+      label: t('invites.counted', { label: t(`invites.status.${value}`), number: summary?.counts[value] }),
+    })),
+  ];
+  const emptiness = hasInvites ? 'noMatch' : 'empty';
+
+  return (
+    <Screen
+      title={t('invites.title')}
+      scroll={false}
+      floatingAction={{ icon: 'person-add', label: t('invites.one'), onPress: () => setIsInviting(true) }}
+    >
+      <PagedList
+        query={query}
+        estimatedItemSize={160}
+        header={
+          <>
+            <View className="flex-row flex-wrap gap-2">
+              <Button
+                className="grow"
+                variant="tinted"
+                icon="people"
+                label={t('roster.title')}
+                onPress={() => navigation.navigate('RosterImport')}
+              />
+              <Button
+                className="grow"
+                variant="tinted"
+                tone="purple"
+                icon="qr-code"
+                label={t('invites.byQr')}
+                onPress={() => navigation.navigate('JoinLinks')}
+              />
+            </View>
+            <WaitingApplicants />
+            {host?.printsMail && <Callout tone="amber" icon="terminal" text={t('invites.printed')} />}
+            {summary?.sending > 0 && <SendingProgress {...summary} />}
+            {hasInvites && <SearchField label={t('invites.search')} onSearch={setSearch} />}
+            {hasInvites && (
+              <Pills wrap label={t('invites.filter')} options={options} value={status} onChange={setStatus} />
+            )}
+            {summary && !search && <BulkInviteActions summary={summary} status={status} />}
+          </>
+        }
+        renderItem={(invite) => <InviteRow invite={invite} />}
+        empty={
+          <EmptyState
+            icon="mail"
+            title={t(`invites.${emptiness}Title`)}
+            body={t(`invites.${emptiness}Body`)}
+          />
+        }
+      />
+      {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { lazy, Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
+import { WaitingApplicants } from '../../../components/invites/WaitingApplicants';
+import { LinkLifetime } from '../../../components/joining/LinkLifetime';
+import { Screen } from '../../../components/ui/Screen';
+import { EmptyState, LoadingState, QueryState } from '../../../components/ui/states';
+import { useCommunity } from '../../../context/CommunityContext';
+import { useJoinLinkQuery } from '../../../store/joining';
+
+const Handout = lazy(() => import('../../../components/joining/Handout'));
+
+export function JoinLink({ route, navigation }) {
+  const { t } = useTranslation();
+  const { communityId } = useCommunity();
+  const query = useJoinLinkQuery({ communityId, id: route.params.linkId });
+  return (
+    <Screen title={t('joinLinks.title')}>
+      <QueryState query={query}>
+        {(link) => (
+          <Suspense fallback={<LoadingState />}>
+            <WaitingApplicants />
+            {link.expired ? (
+              <EmptyState
+                icon="hourglass"
+                tone="attention"
+                title={link.groupName ?? t('joinLinks.whole')}
+                body={t('joinLinks.expiredHint')}
+              />
+            ) : (
+              <Handout link={link} />
+            )}
+            <LinkLifetime link={link} onRevoked={() => navigation.popTo('JoinLinks')} />
+          </Suspense>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

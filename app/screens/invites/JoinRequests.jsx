@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ApplicantRow } from '../../../components/joining/ApplicantRow';
+import { Decision } from '../../../components/joining/Decision';
+import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
+import { ChoiceRow } from '../../../components/ui/ChoiceRow';
+import { PagedList } from '../../../components/ui/List';
+import { Screen } from '../../../components/ui/Screen';
+import { EmptyState } from '../../../components/ui/states';
+import { useCommunity } from '../../../context/CommunityContext';
+import { itemsOf } from '../../../store/api';
+import { useJoinRequestsInfiniteQuery } from '../../../store/joining';
+import { toggled } from '../../../utils/toggled';
+
+export function JoinRequests({ navigation }) {
+  const { t } = useTranslation();
+  const { communityId } = useCommunity();
+  // Ids rather than "all", so that someone who applies after the ticking is never approved unseen.
+  const [tickedIds, setTickedIds] = useState([]);
+  const query = useJoinRequestsInfiniteQuery({ communityId });
+  const ids = itemsOf(query.currentData).map(({ id }) => id);
+  const chosenIds = ids.filter((id) => tickedIds.includes(id));
+  const areAllChosen = chosenIds.length === ids.length;
+
+  return (
+    <Screen
+      title={t('joinRequests.title')}
+      scroll={false}
+      footer={chosenIds.length > 0 && <Decision requestIds={chosenIds} />}
+    >
+      <PagedList
+        query={query}
+        estimatedItemSize={150}
+        header={
+          ids.length > 0 && (
+            <>
+              <Callout tone="amber" icon="shield-checkmark" text={t('joinRequests.hint')} />
+              {ids.length > 1 && (
+                <ChoiceRow
+                  multiple
+                  label={t('joinRequests.selectAll', { count: ids.length })}
+                  checked={areAllChosen}
+                  onPress={() => setTickedIds(areAllChosen ? [] : ids)}
+                />
+              )}
+            </>
+          )
+        }
+        renderItem={(request) => (
+          <ApplicantRow
+            request={request}
+            checked={chosenIds.includes(request.id)}
+            onToggle={() => setTickedIds(toggled(chosenIds, request.id))}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="checkmark-done"
+            tone="success"
+            title={t('joinRequests.emptyTitle')}
+            body={t('joinRequests.emptyBody')}
+          >
+            <Button
+              small
+              variant="tinted"
+              icon="qr-code"
+              label={t('joinLinks.title')}
+              onPress={() => navigation.popTo('JoinLinks')}
+            />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

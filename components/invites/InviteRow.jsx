@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useConfirm } from '../../context/DialogContext';
+import { asDialled } from '../../domain/text';
+import { useIsOffline } from '../../store/connection';
+import { useResendInviteMutation, useRevokeInviteMutation } from '../../store/invites';
+import { showSuccess } from '../../utils/toast';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { useDates } from '../ui/useDates';
+import { PersonCard } from './PersonCard';
+
+const TONES = {
+  sending: 'accent',
+  pending: 'amber',
+  accepted: 'success',
+  expired: 'neutral',
+  undeliverable: 'danger',
+};
+
+export function InviteRow({ invite }) {
+  const { id, communityId, displayName, destination } = invite;
+  const { t } = useTranslation();
+  const { dateTime } = useDates();
+  const confirm = useConfirm();
+  const isOffline = useIsOffline();
+  const [resendInvite] = useResendInviteMutation();
+  const [revokeInvite] = useRevokeInviteMutation();
+  const state = invite.sending ? 'sending' : invite.status;
+
+  async function resend() {
+    await resendInvite({ communityId, id }).unwrap();
+    showSuccess(t('invites.resend.done', { count: 1 }));
+  }
+
+  async function revoke() {
+    const title = t('invites.revokeTitle', { name: displayName || asDialled(destination) });
+    if (
+      !(await confirm({
+        title,
+        body: t('invites.revoke.body'),
+        confirmLabel: t('invites.revoke.label'),
+        tone: 'danger',
+      }))
+    )
+      return;
+    await revokeInvite({ communityId, id }).unwrap();
+    showSuccess(t('invites.revoke.done', { count: 1 }));
+  }
+
+  return (
+    <PersonCard
+      name={displayName}
+      destination={destination}
+      groupNames={invite.groupNames}
+      badge={{ tone: TONES[state], label: t(`invites.status.${state}`) }}
+    >
+      {invite.role === 'admin' && (
+        <Text variant="label" colour="purple-ink">
+          {t('invitation.as.admin')}
+        </Text>
+      )}
+      {state === 'undeliverable' && (
+        <Text variant="caption" colour="danger-ink">
+          {t(`undeliverable.${invite.undeliverableReason}`)}
+        </Text>
+      )}
+      {state !== 'accepted' && (
+        <View className="-mb-2 -mr-3 -mt-1 flex-row flex-wrap items-center justify-end">
+          <Text variant="caption" className="min-w-[140px] flex-1">
+            {state === 'pending' && t('invites.until', { time: dateTime(invite.expiresAt) })}
+          </Text>
+          <Button
+            small
+            variant="plain"
+            label={t('invites.resend.label')}
+            disabled={isOffline || invite.sending}
+            onPress={resend}
+          />
+          <Button
+            small
+            variant="plain"
+            tone="danger"
+            label={t('invites.revoke.label')}
+            disabled={isOffline}
+            onPress={revoke}
+          />
+        </View>
+      )}
+    </PersonCard>
+  );
+}

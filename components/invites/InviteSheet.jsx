@@ -1,0 +1,81 @@
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCommunity } from '../../context/CommunityContext';
+import { inviteInput } from '../../domain/invites';
+import { useHostQuery } from '../../store/api';
+import { useIsOffline } from '../../store/connection';
+import { useGroups } from '../../store/groups';
+import { useInviteMutation } from '../../store/invites';
+import { showSuccess } from '../../utils/toast';
+import { GroupPicker } from '../groups/GroupPicker';
+import { Button } from '../ui/Button';
+import { FormControl, FormText, useSchemaForm } from '../ui/form';
+import { Pills } from '../ui/Pills';
+import { Sheet } from '../ui/Sheet';
+import { Field } from '../ui/TextField';
+
+export function InviteSheet({ onClose }) {
+  const { t } = useTranslation();
+  const { communityId } = useCommunity();
+  const { groups } = useGroups(communityId);
+  const host = useHostQuery().data;
+  const isOffline = useIsOffline();
+  const [invite] = useInviteMutation();
+  const { control, submit, busy } = useSchemaForm({
+    schema: inviteInput,
+    defaultValues: { destination: '', role: 'member', displayName: '', groupIds: [] },
+    async onSubmit(values) {
+      const { alreadyMember } = await invite({ communityId, ...values }).unwrap();
+      onClose();
+      showSuccess(t(alreadyMember ? 'invites.sentToMember' : 'invites.sent'));
+    },
+  });
+  const role = useWatch({ control, name: 'role' });
+  const optional = (key) => t('common.optional', { label: t(key) });
+
+  return (
+    <Sheet
+      title={t('invites.one')}
+      onClose={onClose}
+      footer={
+        <Button
+          icon="paper-plane"
+          label={t('invites.send')}
+          busy={busy}
+          disabled={isOffline}
+          onPress={submit}
+        />
+      }
+    >
+      <FormText
+        control={control}
+        name="destination"
+        label={t(`signIn.kinds.${host?.offersPhone === false ? 'email' : 'destination'}`)}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <Field label={t('fields.role')} hint={role === 'admin' && t('invites.adminHint')}>
+        <FormControl
+          as={Pills}
+          wrap
+          control={control}
+          name="role"
+          label={t('fields.role')}
+          options={['member', 'admin'].map((value) => ({ value, label: t(`roles.${value}`) }))}
+        />
+      </Field>
+      <FormText control={control} name="displayName" label={optional('fields.name')} autoComplete="off" />
+      {groups.length > 0 && (
+        <FormControl
+          as={GroupPicker}
+          control={control}
+          name="groupIds"
+          label={optional('fields.groupIds')}
+          groups={groups}
+        />
+      )}
+    </Sheet>
+  );
+}

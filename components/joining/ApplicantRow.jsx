@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { asDialled } from '../../domain/text';
+import { GroupBadges } from '../invites/GroupBadges';
+import { Badge } from '../ui/Badge';
+import { Checkable } from '../ui/Checkable';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { useDates } from '../ui/useDates';
+import { Decision } from './Decision';
+
+export function ApplicantRow({ request, checked, onToggle }) {
+  const { displayName, groupNames, membershipStatus } = request;
+  const { t } = useTranslation();
+  const { dateTime } = useDates();
+  return (
+    <View
+      role="group"
+      aria-label={displayName}
+      className={`gap-2 rounded-2xl border-2 bg-card px-4 py-3 ${checked ? 'border-accent' : 'border-line'}`}
+    >
+      <Checkable
+        role="checkbox"
+        checked={checked}
+        onPress={onToggle}
+        className="min-h-target flex-row items-center gap-3 active:opacity-70"
+      >
+        <Icon name={checked ? 'checkbox' : 'square-outline'} colour={checked ? 'accent-ink' : 'quiet'} />
+        <View className="flex-1">
+          <Text variant="strong">{displayName}</Text>
+          <Text variant="caption">{asDialled(request.destination)}</Text>
+        </View>
+      </Checkable>
+      {(groupNames.length > 0 || membershipStatus) && (
+        <GroupBadges names={groupNames}>
+          {membershipStatus && (
+            <Badge
+              tone={membershipStatus === 'removed' ? 'danger' : 'accent'}
+              label={t(`joinRequests.membership.${membershipStatus}`)}
+            />
+          )}
+        </GroupBadges>
+      )}
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <Text variant="caption" className="grow">
+          {dateTime(request.createdAt)}
+        </Text>
+        <Decision small requestIds={[request.id]} />
+      </View>
+    </View>
+  );
+}

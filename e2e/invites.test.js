@@ -1,0 +1,237 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { fixturePath } from '../server/features/invites/roster/testing.js';
+import { letDaysPass, sendInvite, tokenIn } from '../server/features/invites/testing.js';
+import { queueEmptied } from '../server/testing/queue.js';
+import { button, checkScreen, field, startApp, text } from './support/index.js';
+import { signInWithCode } from './support/signIn.js';
+
+const app = await startApp();
+
+const row = (page, name) => page.getByRole('group', { name });
+const dialog = (page) => page.getByRole('dialog');
+
+async function chooseFile(page, file) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, /名簿ファイルを選ぶ/).click(),
+  ]);
+  await chooser.setFiles(file);
+}
+
+async function finishProfile(page, name) {
+  await button(page, '保存してはじめる').waitFor();
+  assert.equal(await page.getByRole('textbox').inputValue(), name);
+  await button(page, '保存してはじめる').click();
+  await page.getByRole('tab', { name: 'ホーム', selected: true }).waitFor();
+}
+
+test('an invited person joins through the link in their mail', async () => {
+  const { admin } = await app.addCommunity({ groups: ['1年1組', '役員'] });
+  const page = await app.open(admin, 'C/invites');
+  await text(page, 'まだ招待していません').waitFor();
+  await checkScreen(page, 'invites-empty');
+  await button(page, '1人を招待').click();
+  await field(page, /^メールアドレス/).fill('03-1234-5678');
+  await page.getByRole('radio', { name: '管理者' }).click();
+  await field(page, /^名前/).fill('鈴木 愛');
+  await page.getByRole('checkbox', { name: '役員' }).click();
+  await button(page, '招待を送る').click();
+  await text(dialog(page), /固定電話/).waitFor();
+  await checkScreen(page, 'invites-sheet');
+  await field(page, /^メールアドレス/).fill('Suzuki@Example.jp');
+  await button(page, '招待を送る').click();
+  await text(row(page, '鈴木 愛'), '参加待ち').waitFor();
+
+  const [link] = (await app.gateways.next('suzuki@example.jp')).text.match(/http\S+/);
+  const guest = await app.open(null, link);
+  await text(guest, '招待が届いたメールアドレス').waitFor();
+  await checkScreen(guest, 'invites-sign-in');
+  await signInWithCode(app, guest, 'suzuki@example.jp');
+  await text(guest, 'コミュニティへの招待').waitFor();
+  await text(guest, '管理者として招待').waitFor();
+  await checkScreen(guest, 'invites-invitation');
+  await button(guest, '参加する').click();
+  await finishProfile(guest, '鈴木 愛');
+  await text(row(page, '鈴木 愛'), '参加済み').waitFor();
+
+  await guest.goto(link);
+  await guest.waitForURL(`**/c/${admin.communityId}`);
+});
+
+test("a link opened under someone else's account survives changing accounts, and says when it has expired", async () => {
+  const community = await app.addCommunity();
+  const { token } = await sendInvite(app, community.admin, { destination: 'partner@example.jp' });
+  const page = await app.open(await app.addUser(), `/invite/${token}`, { locale: 'en-US' });
+  await text(page, 'p***@example.jp').waitFor();
+  await checkScreen(page, 'invites-other-account');
+  await button(page, 'Sign in with that address').click();
+  await signInWithCode(app, page, 'partner@example.jp');
+  await page.getByRole('heading', { name: 'Your invitation', exact: true }).waitFor();
+  await page.route('**/invites/accept', (route) =>
+    letDaysPass(app, community, 7).then(() => route.continue()),
+  );
+  await button(page, 'Join').click();
+  await text(page, 'This link cannot be used').waitFor();
+  await text(page, 'ask an administrator for a new one').waitFor();
+  await checkScreen(page, 'invites-expired');
+});
+
+test('invites are filtered, resent and revoked from the list', async () => {
+  const community = await app.addCommunity({ groups: ['1年1組'] });
+  const { admin, groups } = community;
+  await sendInvite(app, admin, { destination: 'late@example.jp' });
+  await letDaysPass(app, community, 7);
+  await sendInvite(app, admin, {
+    destination: '080-1111-2222',
+    displayName: '田中 誠',
+    groupIds: Object.values(groups),
+  });
+  app.gateways.intercept = ({ to }) => to === 'gone@example.jp' && 550;
+  await admin.ok.post('C/invites', { destination: 'gone@example.jp', displayName: '伊藤 薫' });
+  await queueEmptied(app.db);
+
+  const page = await app.open(admin, 'C/invites');
+  await text(row(page, '田中 誠'), '080-1111-2222').waitFor();
+  await checkScreen(page, 'invites-list');
+  await page.getByRole('radio', { name: '不達 1' }).click();
+  await button(row(page, '伊藤 薫'), '取り消す').click();
+  await button(dialog(page), '取り消す').click();
+  await text(page, '該当する招待はありません').waitFor();
+  await page.getByRole('radio', { name: '期限切れ 1' }).click();
+  await button(page, 'まとめて再送').click();
+  await button(dialog(page), '再送').click();
+  await page.getByRole('radio', { name: '参加待ち 2' }).click();
+  await field(page, '名前や宛先で検索').fill('田中');
+  await button(page, 'まとめて再送').waitFor({ state: 'detached' });
+  await button(row(page, '田中 誠'), '再送').click();
+  assert.match((await app.gateways.next('+818011112222')).text, /\/invite\//);
+});
+
+test('a roster is previewed, imported with progress, and invites nobody the second time', async () => {
+  const { admin } = await app.addCommunity({ groups: ['1年1組'] });
+  const page = await app.open(admin, 'C/invites');
+  await button(page, 'まとめて招待').click();
+  await chooseFile(page, { name: '名簿.csv', mimeType: 'text/csv', buffer: Buffer.from('氏名,メール') });
+  await text(page, '招待する人が見つかりませんでした').waitFor();
+  await checkScreen(page, 'roster-source');
+
+  await chooseFile(page, fixturePath('with-problems.csv'));
+  await text(row(page, '伊藤 薫'), /4行目：.*固定電話/).waitFor();
+  await checkScreen(page, 'roster-problems');
+  await button(page, '戻る').click();
+
+  await chooseFile(page, fixturePath('as-kept.xlsx'));
+  await text(row(page, '髙橋 花子'), '4、7行目').waitFor();
+  await checkScreen(page, 'roster-preview');
+  await button(page, /新しいグループ 2件/).click();
+  await page.getByRole('checkbox', { name: '3年2組' }).click();
+  await checkScreen(page, 'roster-groups');
+  await button(page, '完了').click();
+  assert.deepEqual((await admin.ok.get('C/invites')).items, []);
+
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  app.gateways.intercept = ({ to }) => to === 'maria@example.com' && held;
+  await button(page, '3人に招待を送る').click();
+  await text(page, '招待を送信中（2 / 3件）').waitFor();
+  await checkScreen(page, 'roster-progress');
+  release();
+  await text(page, '招待を送信中').waitFor({ state: 'detached' });
+  assert.deepEqual(
+    (await admin.ok.get('C/groups')).items.map(({ selfJoin }) => selfJoin),
+    [true, true, false],
+  );
+
+  await button(page, 'まとめて招待').click();
+  await chooseFile(page, fixturePath('excel-shift-jis.csv'));
+  assert.ok(await button(page, '新しく招待する人はいません').isDisabled());
+});
+
+test('pasted cells can have their columns reassigned', async () => {
+  const { admin, addMember } = await app.addCommunity();
+  const member = await addMember();
+  const page = await app.open(admin, 'C/invites/import', { locale: 'en-US' });
+  await field(page, 'Or paste a list').fill(
+    `Duty\tName\tMail\nLibrary\tAna Lima\tana@example.com\nLibrary\tIchiro\t${member.email}`,
+  );
+  await button(page, 'Show preview').click();
+  await button(page, /Not used: Duty/).click();
+  await page.getByRole('radiogroup', { name: 'Duty' }).getByRole('radio', { name: 'Groups' }).click();
+  await checkScreen(page, 'roster-columns');
+  await button(page, 'Apply').click();
+  await dialog(page).waitFor({ state: 'detached' });
+  await checkScreen(page, 'roster-english');
+  await button(page, 'Invite 1 person').click();
+  await page.waitForURL('**/invites');
+  await text(row(page, 'Ana Lima'), 'Library').waitFor();
+  assert.equal((await member.ok.get('C/profile')).groupIds.length, 1);
+});
+
+test('someone who scans a QR code signs in, asks, and gets in once approved', async () => {
+  const { admin } = await app.addCommunity({ name: 'さくら小学校 <b>PTA</b>', groups: ['1年1組', '役員'] });
+  const page = await app.open(admin, 'C/join-links', { permissions: ['clipboard-read', 'clipboard-write'] });
+  await button(page, 'QRコードを作る').click();
+  await page.getByRole('radio', { name: '1年1組' }).click();
+  await checkScreen(page, 'join-new');
+  await button(page, '作成する').click();
+  await page.getByRole('img', { name: '1年1組の参加用QRコード' }).waitFor();
+  await checkScreen(page, 'join-link');
+  await button(page, 'リンクをコピー').click();
+  await text(page, 'リンクをコピーしました').waitFor();
+  const link = await page.evaluate(() => navigator.clipboard.readText());
+  assert.match(link, /\/join\/[\w-]+\?openExternalBrowser=1$/);
+  await button(page, 'A4で印刷').click();
+  const sheet = page.frameLocator('#print-frame');
+  assert.equal(await sheet.locator('h1').textContent(), 'さくら小学校 <b>PTA</b>');
+  assert.equal(
+    await sheet.locator('path').getAttribute('d'),
+    await page.getByRole('img').locator('path').getAttribute('d'),
+  );
+
+  const guest = await app.open(null, link);
+  await signInWithCode(app, guest, '070-3333-4444');
+  await field(guest, 'お名前').fill('渡辺 優');
+  await checkScreen(guest, 'join-form');
+  await button(guest, '参加を申請する').click();
+  await text(guest, '承認待ち').waitFor();
+  await checkScreen(guest, 'join-waiting');
+
+  await button(page, '1人が承認を待っています').click();
+  await button(row(page, '渡辺 優'), '承認').click();
+  await text(page, '承認待ちの申請はありません').waitFor();
+  await finishProfile(guest, '渡辺 優');
+});
+
+test('approving in bulk leaves out whoever applied after the ticking; a link is extended and revoked', async () => {
+  const community = await app.addCommunity();
+  const { admin } = community;
+  const { url } = await admin.ok.post('C/join-links', {});
+  const ask = async (displayName) =>
+    (await app.addUser()).ok.post('/api/join-requests', { token: tokenIn(url), displayName });
+  for (const name of ['小林 翼', 'Maria Santos']) await ask(name);
+  const page = await app.open(admin, 'C/join-requests');
+  await page.getByRole('checkbox', { name: '2人をすべて選ぶ' }).click();
+  await ask('知らない人');
+  await row(page, '知らない人').waitFor();
+  await checkScreen(page, 'join-requests');
+  await button(page, '2人を承認').click();
+  await row(page, '小林 翼').waitFor({ state: 'hidden' });
+  await button(row(page, '知らない人'), '却下').click();
+  await button(dialog(page), '却下').click();
+  await text(page, '承認待ちの申請はありません').waitFor();
+  assert.equal((await admin.ok.get('C/members')).items.length, 3);
+
+  await letDaysPass(app, community, 7);
+  await button(page, 'QRコードで招待').click();
+  await text(page, '期限切れ').waitFor();
+  await checkScreen(page, 'join-links');
+  await button(page, /コミュニティ全体/).click();
+  await button(page, '今日から7日間に延長').click();
+  await text(page, url).waitFor();
+  await button(page, '無効にする').click();
+  await button(dialog(page), '無効にする').click();
+  await text(page, 'QRコードはまだありません').waitFor();
+  await page.goto(url);
+  await text(page, 'このリンクは使えません').waitFor();
+});
