@@ -25,7 +25,8 @@ export function ExportSheet({ post, initialTable, onClose }) {
   // Null stands for every group.
   const [groupIds, setGroupIds] = useState(null);
 
-  const params = { table, optionColumns, groupIds: groupIds?.join() };
+  const offersColumns = post.options.length > 0 && ['answers', 'everyone'].includes(table);
+  const params = { table, optionColumns: offersColumns && optionColumns, groupIds: groupIds?.join() };
   const preview = useExportPreviewQuery({ communityId: post.communityId, postId: post.id, ...params });
   const groups = preview.data?.groups ?? [];
   const lacksGroups = groupIds?.length === 0;
@@ -55,7 +56,7 @@ export function ExportSheet({ post, initialTable, onClose }) {
           onChange={setTable}
         />
       </Field>
-      {post.options.length > 0 && ['answers', 'everyone'].includes(table) && (
+      {offersColumns && (
         <Toggle label={t('fields.optionColumns')} value={optionColumns} onChange={setOptionColumns} />
       )}
       {groups.length > 0 && (

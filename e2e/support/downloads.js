@@ -1,0 +1,7 @@
+import { readFile } from 'node:fs/promises';
+
+/** Presses `control`, and gives the name and the bytes of the file that the browser saves. */
+export async function savedBy(control) {
+  const [download] = await Promise.all([control.page().waitForEvent('download'), control.click()]);
+  return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
+}
