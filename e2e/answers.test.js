@@ -3,12 +3,12 @@ import { test } from 'node:test';
 import { labelled } from '../server/features/posts/testing.js';
 import { addSchool, choose } from '../server/features/results/testing.js';
 import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
+import { card, control } from './support/posts.js';
 
 const app = await startApp();
 
-const radio = (scope, name) => scope.getByRole('radio', { name, exact: true });
-const figure = (scope, name) => scope.getByRole('group', { name, exact: true });
-const card = (page, post) => page.getByRole('article', { name: post.title });
+const radio = (scope, name) => control(scope, 'radio', name);
+const figure = (scope, name) => control(scope, 'group', name);
 
 /** Waits until the list's rows, from top to bottom, match these patterns. */
 const showsRows = (page, kind, ...patterns) =>
@@ -27,7 +27,7 @@ test('acceptance 3: a single-choice survey keeps one option, and its badge goes 
   const { inA, publish, figures } = await addSchool(app);
   const post = await publish({ type: 'survey', options: labelled('参加', '不参加') });
   const page = await app.open(inA, 'C');
-  const badge = card(page, post).getByText('未回答', { exact: true });
+  const badge = card(page, post.title).getByText('未回答', { exact: true });
   await badge.waitFor();
   await button(page, '回答する').click();
   await text(page, '選択肢を1つ選んでください。').waitFor();

@@ -5,13 +5,14 @@ import { labelled, postOf } from '../server/features/posts/testing.js';
 import { addSchool, cellsOf, choose, recordsOf } from '../server/features/results/testing.js';
 import { savedBy } from './support/downloads.js';
 import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
+import { control } from './support/posts.js';
 
 process.env.TZ = 'America/Los_Angeles';
 const app = await startApp();
 
 const HEADER = '\ufeff"名前","グループ","回答","コメント","回答日時"\r\n';
 
-const pick = (scope, name, role = 'radio') => scope.getByRole(role, { name, exact: true }).click();
+const pick = (scope, name, role = 'radio') => control(scope, role, name).click();
 const linesOf = (rows) => rows.slice(1).map((row) => row.join('|').replace(/\d{4}-[-\d: ]+/, 'TIME'));
 
 async function sendCsv(admin, post) {

@@ -14,7 +14,7 @@ export function PersonResult({ post, person, place }) {
   const isApplicant = post.type === 'recruitment' && optionIds !== undefined;
   const time = isApplicant ? person.createdAt : person.updatedAt;
   return (
-    <View testID="person-result" className="gap-2 rounded-2xl border-2 border-line bg-card px-4 py-3">
+    <View testID="person-result" className="gap-1 rounded-2xl border-2 border-line bg-card px-4 py-3">
       <View className="flex-row items-center gap-3">
         {isApplicant && <Badge filled tone="accent" label={String(place)} />}
         <View className="flex-1">
@@ -28,11 +28,9 @@ export function PersonResult({ post, person, place }) {
         </View>
       </View>
       {optionIds?.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
-          {labelsOf(post.options, optionIds).map((label) => (
-            <Badge key={label} tone="accent" label={label} />
-          ))}
-        </View>
+        <Text variant="strong" colour="accent-ink">
+          {labelsOf(post.options, optionIds).join(t('results.separator'))}
+        </Text>
       )}
       {comment ? <Text selectable>{comment}</Text> : null}
     </View>

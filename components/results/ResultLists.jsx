@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBreakdownQuery, useResultPeopleInfiniteQuery } from '../../store/results';
 import { RemindButton } from '../delivery/RemindButton';
-import { Callout } from '../ui/Callout';
 import { PagedList } from '../ui/List';
 import { Pills } from '../ui/Pills';
 import { EmptyState } from '../ui/states';
+import { Text } from '../ui/Text';
+import { Field } from '../ui/TextField';
 import { GroupResult } from './GroupResult';
 import { PersonResult } from './PersonResult';
 import { TallyCard } from './TallyCard';
@@ -71,19 +72,25 @@ export function ResultLists({ post }) {
             onChange={setList}
           />
           {list === 'responses' && post.options.length > 0 && (
-            <Pills
-              label={t('results.filter')}
-              options={[
-                { value: undefined, label: t('common.all') },
-                ...post.options.map(({ id, label }) => ({ value: id, label })),
-                { value: COMMENTED, label: t('results.commented') },
-              ]}
-              value={filter}
-              onChange={setFilter}
-            />
+            <Field label={t('results.filter')}>
+              <Pills
+                label={t('results.filter')}
+                options={[
+                  { value: undefined, label: t('common.all') },
+                  ...post.options.map(({ id, label }) => ({ value: id, label })),
+                  { value: COMMENTED, label: t('results.commented') },
+                ]}
+                value={filter}
+                onChange={setFilter}
+              />
+            </Field>
           )}
           {isAwaiting && <RemindButton small post={post} who="unanswered" />}
-          {groupsOverlap && <Callout tone="amber" icon="copy" text={t('results.overlap')} />}
+          {groupsOverlap && (
+            <Text variant="caption" className="px-1">
+              {t('results.overlap')}
+            </Text>
+          )}
         </>
       }
     />

@@ -96,7 +96,7 @@ export default {
     Invites: '招待',
     JoinLinks: '参加用QRコード',
     JoinRequests: '参加申請',
-    ExportPeriod: '結果をまとめて書き出す',
+    ExportPeriod: '結果の一括出力',
     Accounts: '会計',
     Storage: '保存容量',
     CommunitySettings: 'コミュニティの設定',

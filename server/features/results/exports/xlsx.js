@@ -9,7 +9,7 @@ const MAIN = `xmlns="${SCHEMAS}/spreadsheetml/2006/main"`;
 const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
 const TYPES = 'application/vnd.openxmlformats';
 const PROLOGUE = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
-const [TEXT_STYLE, HEADER_STYLE] = [1, 2];
+const [TEXT_STYLE, TEXT_HEADER_STYLE, NUMBER_HEADER_STYLE] = [1, 2, 3];
 const [NARROWEST, WIDEST, ROWS_MEASURED] = [10, 60, 100];
 
 const relationships = (targets) =>
@@ -21,6 +21,10 @@ const relationships = (targets) =>
     .join('')}</Relationships>`;
 
 // Number format 49 is "Text", which keeps `1-2` as written even after the cell is edited.
+const cellStyle = (numberFormat, font, side) => `<xf numFmtId="${numberFormat}" fontId="${font}" fillId="0"
+  borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyAlignment="1">
+  <alignment horizontal="${side}" vertical="center" wrapText="1"/></xf>`;
+
 const FIXED_PARTS = {
   '[Content_Types].xml': `<Types xmlns="${SCHEMAS}/package/2006/content-types">
     <Default Extension="rels" ContentType="${TYPES}-package.relationships+xml"/>
@@ -43,16 +47,9 @@ const FIXED_PARTS = {
     </fills>
     <borders count="1"><border><left/><right/><top/><bottom/><diagonal/></border></borders>
     <cellStyleXfs count="1"><xf numFmtId="0" fontId="0" fillId="0" borderId="0"/></cellStyleXfs>
-    <cellXfs count="3">${[
-      [0, 0],
-      [49, 0],
-      [49, 1],
-    ]
-      .map(
-        ([format, font]) => `<xf numFmtId="${format}" fontId="${font}" fillId="0" borderId="0" xfId="0"
-        applyNumberFormat="1" applyFont="1" applyAlignment="1"><alignment vertical="top" wrapText="1"/></xf>`,
-      )
-      .join('')}</cellXfs>
+    <cellXfs count="4">
+      ${cellStyle(0, 0, 'right')}${cellStyle(49, 0, 'left')}${cellStyle(49, 1, 'left')}${cellStyle(49, 1, 'right')}
+    </cellXfs>
   </styleSheet>`,
 };
 
@@ -68,20 +65,19 @@ const escapeText = (text) =>
 const columnName = (index) =>
   (index < 26 ? '' : columnName(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
 
-function rowMarkup(row, number) {
-  const style = number === 1 ? HEADER_STYLE : TEXT_STYLE;
+function rowMarkup(row, number, headerStyles) {
   const cells = row.map((cell, column) => {
     if (cell === null) return '';
     const start = `<c r="${columnName(column)}${number}"`;
     if (typeof cell === 'number') return `${start}><v>${cell}</v></c>`;
+    const style = number === 1 ? headerStyles[column] : TEXT_STYLE;
     return `${start} s="${style}" t="inlineStr"><is><t xml:space="preserve">${escapeText(cell)}</t></is></c>`;
   });
   return `<row r="${number}">${cells.join('')}</row>`;
 }
 
-function columnsMarkup({ header, items, rowOf }) {
-  const widths = columnWidths([header, ...items.slice(0, ROWS_MEASURED).map(rowOf)]);
-  const columns = widths.map((width, index) => {
+function columnsMarkup(rows) {
+  const columns = columnWidths(rows).map((width, index) => {
     const fitted = Math.min(WIDEST, Math.max(NARROWEST, width + 3));
     return `<col min="${index + 1}" max="${index + 1}" width="${fitted}" customWidth="1"/>`;
   });
@@ -89,12 +85,19 @@ function columnsMarkup({ header, items, rowOf }) {
 }
 
 function* sheet(table) {
-  yield `${PROLOGUE}<worksheet ${MAIN}><sheetViews><sheetView workbookViewId="0">
+  const sample = [table.header, ...table.items.slice(0, ROWS_MEASURED).map(table.rowOf)];
+  const headerStyles = table.header.map((_, column) =>
+    typeof sample[1]?.[column] === 'number' ? NUMBER_HEADER_STYLE : TEXT_HEADER_STYLE,
+  );
+  yield `${PROLOGUE}<worksheet ${MAIN}><sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>
+  <sheetViews><sheetView workbookViewId="0">
     <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>
-  </sheetView></sheetViews>${columnsMarkup(table)}<sheetData>`;
+  </sheetView></sheetViews>${columnsMarkup(sample)}<sheetData>`;
   let number = 0;
-  for (const rows of batchesOf(table)) yield rows.map((row) => rowMarkup(row, ++number)).join('');
-  yield '</sheetData></worksheet>';
+  for (const rows of batchesOf(table))
+    yield rows.map((row) => rowMarkup(row, ++number, headerStyles)).join('');
+  // It prints one A4 page wide.
+  yield '</sheetData><pageSetup paperSize="9" orientation="landscape" fitToHeight="0"/></worksheet>';
 }
 
 export const write = (table) =>

@@ -2,6 +2,8 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Zip, ZipDeflate } from 'fflate';
 
 const BYTES_PER_TURN = 64 * 1024;
+// Unless an entry says that it comes from Unix, `unzip` garbles its Japanese name.
+const UNIX_FILE = { os: 3, attrs: 0o644 << 16 };
 
 /** Gives the bytes of a zip, piece by piece. `entries` yields `[name, chunks]`. */
 export async function* zipped(entries) {
@@ -11,7 +13,7 @@ export async function* zipped(entries) {
     ready.push(bytes);
   });
   for await (const [name, chunks] of entries) {
-    const entry = new ZipDeflate(name);
+    const entry = Object.assign(new ZipDeflate(name), UNIX_FILE);
     zip.add(entry);
     for await (const chunk of chunks) {
       const bytes = Buffer.from(chunk);
