@@ -1,6 +1,7 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { deviceStorage, storageOf } from '../utils/cacheStorage';
+import { readToken } from '../utils/token';
 import { api } from './api';
 import { communityMemory } from './communityMemory';
 import { connection } from './connection';
@@ -33,7 +34,6 @@ export function createAppStore() {
   const listeners = createListenerMiddleware();
   for (const listener of LISTENERS) listeners.startListening(listener);
 
-  const ownStorage = () => storageOf(selectToken(store.getState()));
   const store = configureStore({
     reducer: combineSlices(
       api,
@@ -44,8 +44,9 @@ export function createAppStore() {
       persisted(preferences, { storage: deviceStorage }),
       persisted(savedQueries, {
         storage: {
-          getItem: async (key) => ownStorage()?.getItem(key),
-          setItem: async (key, value) => ownStorage()?.setItem(key, value),
+          // redux-persist reads from inside a reducer, where the store cannot be asked for its token.
+          getItem: async (key) => storageOf(readToken())?.getItem(key),
+          setItem: async (key, value) => storageOf(selectToken(store.getState()))?.setItem(key, value),
         },
         version: CACHE_VERSION,
         migrate: async (saved) => (saved?._persist.version === CACHE_VERSION ? saved : undefined),

@@ -1,5 +1,6 @@
 import { isUnanswered, searchKeyOf, searchWords } from '../domain/posts';
 import { api, itemsOf } from './api';
+import { savedItemDropped } from './offline/savedQueries';
 
 // A post may be cached in several feeds, in the pin strip and by itself. These keep the copies alike.
 
@@ -42,7 +43,10 @@ function changeCopies(postId, change) {
 export const patchPost = (postId, fields) =>
   changeCopies(postId, (post) => ({ ...post, ...fields, unanswered: isUnanswered({ ...post, ...fields }) }));
 
-export const dropPost = (postId) => changeCopies(postId, () => null);
+export const dropPost = (postId) => (dispatch) => {
+  dispatch(changeCopies(postId, () => null));
+  dispatch(savedItemDropped(postId));
+};
 
 const belongsIn = ({ communityId, type, unread, unanswered, search }, post) =>
   communityId === post.communityId &&

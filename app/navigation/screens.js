@@ -10,7 +10,7 @@ import notices from '../screens/notices';
 import posts from '../screens/posts';
 import results from '../screens/results';
 
-// Each is {name, path, component, adminOnly, personal}. A personal screen stands outside any community.
+// Each is {name, path, component, tab, adminOnly, personal}. A personal screen stands outside any community.
 const screens = [
   accounts,
   auth,

@@ -2,13 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '../ui/Badge';
 import { MenuRow } from '../ui/MenuRow';
 
-const PREVIEW_LENGTH = 24;
-
-function shortened(text) {
-  const characters = [...text.replace(/\s+/g, ' ').trim()];
-  return characters.slice(0, PREVIEW_LENGTH).join('') + (characters.length > PREVIEW_LENGTH ? '…' : '');
-}
-
 export const roomTitle = (room, t) => (room.groupId ? room.name : t('chat.everyone'));
 
 export function RoomRow({ room, onPress }) {
@@ -18,7 +11,7 @@ export function RoomRow({ room, onPress }) {
     lastMessage &&
     t('chat.preview', {
       name: lastMessage.senderName || t('common.formerMember'),
-      text: shortened(lastMessage.text) || t('chat.attachment'),
+      text: lastMessage.text.replace(/\s+/g, ' ').trim() || t('chat.attachment'),
     });
   return (
     <MenuRow
@@ -26,6 +19,7 @@ export function RoomRow({ room, onPress }) {
       tone={archived ? 'neutral' : 'purple'}
       label={roomTitle(room, t)}
       detail={preview ?? t('chat.empty')}
+      detailLines={1}
       onPress={onPress}
     >
       {archived ? (

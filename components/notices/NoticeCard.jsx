@@ -37,11 +37,8 @@ export function NoticeCard({ notice }) {
     <Card role="article" strip={REASON_TONES[reason]}>
       <View className="flex-row flex-wrap justify-between gap-2">
         <Badge tone={REASON_TONES[reason]} label={t(`notices.reasons.${reason}`)} />
-        {checked ? (
-          <Badge tone="success" icon="checkmark" label={t('notices.checked')} />
-        ) : (
-          <Badge label={t('notices.unchecked')} />
-        )}
+        {!checked && <Badge label={t('notices.unchecked')} />}
+        {checked && !isAdmin && <Badge tone="success" icon="checkmark" label={t('notices.checked')} />}
       </View>
       <View>
         {targetName.trim() !== '' && <Text variant="heading">{targetName}</Text>}

@@ -4,7 +4,7 @@ import { Text } from './Text';
 import { useAction } from './useAction';
 
 /** A row that leads somewhere. `children` sit before the chevron. */
-export function MenuRow({ icon, tone, label, detail, onPress, disabled, children, ...props }) {
+export function MenuRow({ icon, tone, label, detail, detailLines, onPress, disabled, children, ...props }) {
   const [run, running] = useAction(onPress);
   return (
     <Pressable
@@ -17,7 +17,11 @@ export function MenuRow({ icon, tone, label, detail, onPress, disabled, children
       {icon && <IconTile name={icon} tone={tone} />}
       <View className="flex-1">
         <Text variant="strong">{label}</Text>
-        {detail ? <Text variant="caption">{detail}</Text> : null}
+        {detail ? (
+          <Text variant="caption" numberOfLines={detailLines}>
+            {detail}
+          </Text>
+        ) : null}
       </View>
       {children}
       <Icon name="chevron-forward" size={18} colour="quiet" />

@@ -49,12 +49,18 @@ export const savedQueries = createSlice({
     queriesForgotten(state, { payload: keys }) {
       for (const key of keys) delete state.entries[key];
     },
+    /** Takes an item out of every saved list, also those that no screen has open. */
+    savedItemDropped(state, { payload: itemId }) {
+      const pages = Object.values(state.entries).flatMap(({ data }) => data.pages ?? [data]);
+      for (const page of pages.filter(({ items }) => items?.some(({ id }) => id === itemId)))
+        page.items = page.items.filter(({ id }) => id !== itemId);
+    },
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => ({ entries: {} })),
 });
 
 const { querySaved } = savedQueries.actions;
-export const { queriesForgotten } = savedQueries.actions;
+export const { queriesForgotten, savedItemDropped } = savedQueries.actions;
 
 const firstPageOnly = (data) =>
   data.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;

@@ -1,3 +1,3 @@
 import { ChatRoom } from './ChatRoom';
 
-export default [{ name: 'ChatRoom', path: 'chat/:roomId', component: ChatRoom }];
+export default [{ name: 'ChatRoom', path: 'chat/:roomId', component: ChatRoom, tab: 'Chat' }];
