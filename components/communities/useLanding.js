@@ -2,7 +2,8 @@ import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native'
 import { useEffect, useRef } from 'react';
 import { itemsOf } from '../../store/api';
 
-const isSettled = ({ isFetching, isUninitialized }) => !isFetching && !isUninitialized;
+// A saved copy counts, so a return visit does not wait for the network.
+const isSettled = ({ data, isError }) => data !== undefined || isError;
 
 /** When the app starts on the picker with one community and no invite to show, goes on to that community. */
 export function useLanding(communities, invites) {

@@ -6,6 +6,7 @@ import { signedOut } from '../session';
 const RANKS = {
   me: 0,
   communities: 0,
+  myInvites: 0,
   community: 0,
   profile: 0,
   groups: 0,
