@@ -24,7 +24,7 @@ export function PermissionAdvice({ permission, onDismiss }) {
   return (
     <Callout tone={tone} icon={icon} text={t(`notifications.${wording}`)}>
       {(turnOn || onDismiss) && (
-        <View className="flex-row flex-wrap justify-end gap-2">
+        <View className={`flex-row flex-wrap justify-end gap-2 ${turnOn ? '' : '-my-2'}`}>
           {onDismiss && (
             <Button small variant="plain" tone={tone} label={t('notifications.later')} onPress={onDismiss} />
           )}

@@ -22,6 +22,11 @@ async function createLanes(tx) {
   await tx.run(`SELECT pg_advisory_xact_lock(hashtext('job lanes'))`);
   const boss = new PgBoss({ db: bossConnection(tx) });
   for (const lane of Object.keys(LANES)) await boss.createQueue(lane);
+  // Without it, every fetch sorts the whole backlog.
+  await tx.run(
+    `CREATE INDEX IF NOT EXISTS job_turns ON pgboss.job (name, priority DESC, created_on, id)
+     WHERE state < 'active'`,
+  );
 }
 
 export async function openJobs(db, log) {

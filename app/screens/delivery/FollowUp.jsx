@@ -15,8 +15,10 @@ function Readers({ post, reachQuery }) {
   const { t } = useTranslation();
   const [isExporting, setIsExporting] = useState(false);
   if (!showsReaders(post)) {
-    const reason = post.anonymous ? 'followUp.anonymous' : 'followUp.notSentYet';
-    return <EmptyState icon="eye-off" tone="neutral" title={t(reason)} />;
+    const reason = post.anonymous ? 'followUp.anonymous' : 'followUp.scheduled';
+    return (
+      <EmptyState icon="eye-off" tone="neutral" title={t(`${reason}.title`)} body={t(`${reason}.body`)} />
+    );
   }
   return (
     <>

@@ -6,9 +6,12 @@ import { countInvitees } from '../invites/pending.js';
 import { findCountedPost, requireNamed } from '../results/countedPost.js';
 import { rollOf } from '../results/roll.js';
 
+// The planner expects one row for a new post, and with a plain join would scan them all for each person.
+const ownRowIn = (table) =>
+  `LATERAL (SELECT * FROM ${table} WHERE post_id = $1 AND membership_id = roll.membership_id LIMIT 1)`;
+
 const ROLL = `posts p JOIN LATERAL ${rollOf('p')} roll ON p.id = $1
-  LEFT JOIN post_reads r ON r.post_id = $1 AND r.membership_id = roll.membership_id
-  LEFT JOIN deliveries d ON d.post_id = $1 AND d.membership_id = roll.membership_id`;
+  LEFT JOIN ${ownRowIn('post_reads')} r ON true LEFT JOIN ${ownRowIn('deliveries')} d ON true`;
 
 // Until the first round has been worked out, everyone counts as queued.
 const STATE = `CASE WHEN d.queued_round_id IS NOT NULL THEN 'queued'
