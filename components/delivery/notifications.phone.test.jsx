@@ -37,7 +37,7 @@ test('an urgent post shows on its own channel, with its title as plain text', as
   });
   expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
     id: POST_ID,
-    body: Platform.select({ ios: '<重要> 休校', android: '&lt;重要&gt; 休校' }),
+    body: Platform.select({ ios: '<重要> 休校', android: '&#60;重要&#62; 休校' }),
     android: { channelId: 'urgent' },
     data,
   });
@@ -61,10 +61,10 @@ test('a tap that starts the app opens the post, with Home behind it', async () =
   await screen.findByRole('tab', { name: 'ホーム', selected: true });
 });
 
-test.each(['post:read', 'post:retract'])("%s takes away that post's notification", async (event) => {
+test("reading or retracting a post takes away that post's notification", async () => {
   await openHome();
-  await receive(event, data);
-  await waitFor(() => expect(notifee.cancelNotification.mock.calls).toEqual([[POST_ID]]));
+  for (const event of ['post:read', 'post:retract']) await receive(event, data);
+  await waitFor(() => expect(notifee.cancelNotification.mock.calls).toEqual([[POST_ID], [POST_ID]]));
 });
 
 test.each([

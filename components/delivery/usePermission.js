@@ -18,6 +18,7 @@ function subscribe(listener) {
   return () => {
     returning.remove();
     listeners.delete(listener);
+    if (listeners.size === 0) permission = null;
   };
 }
 
