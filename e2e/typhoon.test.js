@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { watchDeliveries } from '../server/features/delivery/testing.js';
 import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
+import { sendDraft } from './support/posts.js';
 import { signInWithCode } from './support/signIn.js';
 
 const app = await startApp();
@@ -31,8 +32,7 @@ async function tellThreeClasses(page) {
   for (const name of CLASSES) await page.getByRole('checkbox', { name }).click();
   await page.getByRole('switch', { name: '緊急として配信' }).click();
   await text(page, '4人に届きます').waitFor();
-  await button(page, '内容を確認').click();
-  await button(page, '配信する').click();
+  await sendDraft(page);
 }
 
 test('an administrator tells three classes of a typhoon, and learns whom to telephone', async () => {

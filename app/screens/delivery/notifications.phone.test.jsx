@@ -1,7 +1,7 @@
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { COMMUNITY_ID, linking, openApp, refusal, socket } from '../../app/testing';
+import { COMMUNITY_ID, linking, openApp, refusal, socket } from '../../testing';
 
 const { AUTHORIZED, DENIED, NOT_DETERMINED } = AuthorizationStatus;
 const POST_ID = '44444444-4444-4444-8444-444444444444';
