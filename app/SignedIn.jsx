@@ -9,6 +9,7 @@ import { useColours } from '../components/ui/useColours';
 import { DialogProvider } from '../context/DialogContext';
 import { UploadProgressProvider } from '../context/UploadProgressContext';
 import { openSocket } from '../store/socket';
+import { forgetLink } from '../utils/launchLink';
 import { CommunityGate } from './navigation/CommunityGate';
 import { linking } from './navigation/linking';
 import { personalScreens } from './navigation/screens';
@@ -27,6 +28,7 @@ export default function SignedIn() {
       <UploadProgressProvider>
         <NavigationContainer
           linking={linking}
+          onReady={forgetLink}
           theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }}
           documentTitle={{
             formatter: (options) => [options?.title, t('app.name')].filter(Boolean).join(' | '),

@@ -73,7 +73,7 @@ test('registering and publishing a first announcement takes at most 12 taps afte
   assert.ok(taps <= 12);
 });
 
-test('starter groups can be resized, renamed, removed and added to, and trying another type loses no edit', async () => {
+test('starter groups can be resized, renamed, removed and added to, and neither Back nor another type loses an edit', async () => {
   const person = await app.addUser();
   const page = await app.open(person, '/register');
   await button(page, '登録する').click();
@@ -81,6 +81,8 @@ test('starter groups can be resized, renamed, removed and added to, and trying a
   await field(page, 'コミュニティ名').fill('さくら小学校PTA');
   await radio(page, 'PTA').click();
   await checkScreen(page, 'register');
+  await button(page, '戻る').click();
+  await button(page, /続ける/).click();
 
   await button(page, '1年2組').click();
   await field(page, 'グループ名').fill('１年１組');

@@ -46,6 +46,20 @@ test('the code step survives reload, back and forward, and ends at the address t
   await tab(page, 'その他').waitFor();
 });
 
+test('a code composed in an IME signs in without being confirmed', async () => {
+  const page = await app.open(null);
+  const code = fullWidth(await askForCode(app, page, 'ime@example.jp'));
+  const ime = await page.context().newCDPSession(page);
+  for (let end = 1; end <= code.length; end++) {
+    await ime.send('Input.imeSetComposition', {
+      text: code.slice(0, end),
+      selectionStart: end,
+      selectionEnd: end,
+    });
+  }
+  await text(page, 'ようこそ').waitFor();
+});
+
 test('the language chosen before sign-in words the code and the app', async () => {
   const page = await app.open(null);
   await page.getByRole('radio', { name: 'English' }).click();

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { keepLink } from '../utils/launchLink';
 import { signInHistory } from '../utils/signInHistory';
 import { forgetToken, readToken, saveToken } from '../utils/token';
 
@@ -28,6 +29,6 @@ export const endSession =
   ({ expired }) =>
   async (dispatch, getState) => {
     await forgetToken(selectToken(getState()));
-    if (!expired) signInHistory.resetAddress();
+    if (!expired) keepLink('/');
     dispatch(signedOut({ expired }));
   };

@@ -1,7 +1,8 @@
 export const launchLink = () => window.location.href;
 
-export const relaunchAt = (path) => window.location.assign(path);
-
-export const waitingLink = launchLink;
+// The address bar follows the screens by itself.
+export const forgetLink = () => {};
 
 export const keepLink = (path) => history.replaceState(null, '', path);
+
+export const relaunchAt = (path) => window.location.assign(path);

@@ -5,7 +5,6 @@ export const signInHistory = {
   savedStep: () => null,
   saveStep() {},
   async leaveStep() {},
-  resetAddress() {},
   watch(step, onChange) {
     const listener = BackHandler.addEventListener('hardwareBackPress', () => {
       onChange(null);

@@ -13,7 +13,6 @@ export const signInHistory = {
       history.back();
     });
   },
-  resetAddress: () => history.replaceState(null, '', '/'),
   watch(_step, onChange) {
     const follow = () => onChange(savedStep());
     window.addEventListener('popstate', follow);

@@ -49,11 +49,12 @@ export function SetupChecklist() {
   const { communityId, isAdmin } = useCommunity();
   const setup = useSetupQuery({ communityId }, { skip: !isAdmin }).currentData;
   if (!setup) return null;
+  // What is left comes first, since a phone shows only the top of this card.
   const steps = [
     { name: 'register', isDone: true },
     { name: 'groups', isDone: setup.hasGroups, screens: ['Groups'] },
     { name: 'invite', isDone: setup.hasInvited, screens: ['JoinLinks', 'RosterImport', 'Invites'] },
-  ];
+  ].sort((a, b) => a.isDone - b.isDone);
   return (
     <Card strip="success">
       <Text role="heading" aria-level={2} variant="heading">

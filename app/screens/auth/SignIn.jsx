@@ -15,13 +15,13 @@ import { Page } from '../../../components/ui/Page';
 import { useIsWide } from '../../../components/ui/useIsWide';
 import { useHostQuery } from '../../../store/api';
 import { selectExpired } from '../../../store/session';
-import { waitingLink } from '../../../utils/launchLink';
+import { launchLink } from '../../../utils/launchLink';
 
 function FirstStep({ flow: { draft, change, requestCode, openCodeStep } }) {
   const { t } = useTranslation();
   const host = useHostQuery().data;
   const expired = useSelector(selectExpired);
-  const arrival = waitingLink().match(/\/(invite|join)\//)?.[1];
+  const arrival = launchLink().match(/\/(invite|join)\//)?.[1];
   return (
     <>
       {expired && <Callout tone="attention" text={t('errors.not_signed_in')} />}
