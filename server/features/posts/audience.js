@@ -7,13 +7,15 @@ export const isOut = (post) => `(${post}.published_at IS NOT NULL AND ${post}.re
 const isActiveIn = (post, member) =>
   `${member}.community_id = ${post}.community_id AND ${member}.status = 'active'`;
 
+// Without OFFSET 0 the planner may first collect every post that the member's groups have ever had.
+const groupsOverlap = (post, member) => `EXISTS (
+  SELECT FROM post_groups aimed WHERE aimed.post_id = ${post}.id AND aimed.group_id = ANY(ARRAY(
+    SELECT joined.group_id FROM membership_groups joined WHERE joined.membership_id = ${member}.id))
+  OFFSET 0)`;
+
 /** The post is addressed to this member, who is therefore notified, may answer and is counted. */
-export const isTargeted = (
-  post,
-  member,
-) => `(${isActiveIn(post, member)} AND (${post}.audience_all OR EXISTS (
-  SELECT 1 FROM post_groups aimed JOIN membership_groups joined USING (group_id)
-  WHERE aimed.post_id = ${post}.id AND joined.membership_id = ${member}.id)))`;
+export const isTargeted = (post, member) =>
+  `(${isActiveIn(post, member)} AND (${post}.audience_all OR ${groupsOverlap(post, member)}))`;
 
 /** Administrators also see posts addressed to others, and scheduled ones. */
 export const canSee = (post, member) => `(CASE WHEN ${member}.role = 'admin'
