@@ -125,5 +125,5 @@ test('the preview counts and pages distinct active recipients, with invitees apa
   assert.equal((await admin.ok.post('C/audience/preview', { audienceAll: true })).recipients, 4);
 
   const other = await addSchool(server);
-  assert.deepEqual((await other.admin.ok.post('C/audience/preview', audience)).items, []);
+  assertRefused(await other.admin.post('C/audience/preview', audience), 400, 'unknown_group');
 });

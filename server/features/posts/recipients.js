@@ -14,10 +14,20 @@ const valuesOf = (audience) => [audience.communityId, audience.audienceAll, audi
 
 const countRecipients = (db, audience) => db.value(`SELECT count(*) FROM ${RECIPIENTS}`, valuesOf(audience));
 
+// Archived groups pass, since a post that is being corrected may have gone to one.
+async function requireOwnGroups(db, { communityId, audienceGroupIds }) {
+  const own = await db.value('SELECT count(*) FROM groups WHERE community_id = $1 AND id = ANY($2)', [
+    communityId,
+    audienceGroupIds,
+  ]);
+  if (own < audienceGroupIds.length) throw new Refusal(400, 'unknown_group');
+}
+
 const sortKey = z.tuple([text(1000), id]);
 
 export async function previewRecipients(db, audience, { cursor, limit }) {
   const [afterName, afterId] = readCursor(cursor, sortKey) ?? [];
+  await requireOwnGroups(db, audience);
   const [rows, recipients, invitees] = await Promise.all([
     db.rows(
       `SELECT m.id, m.name_key, m.display_name, ${liveGroups('m', 'id')} AS group_ids FROM ${RECIPIENTS}
