@@ -28,10 +28,6 @@ export const expenseInput = expense.extend({ clientId: requiredText(64).optional
 
 export const expenseChanges = expense.extend({ removeReceipt: z.boolean() }).partial();
 
-export const accountingPeriod = z
-  .object({ from: calendarDate, to: calendarDate })
-  .refine(({ from, to }) => from <= to, problem('accounts.periodRule', {}, ['to']));
-
 export const inYen = (yen) => `¥${String(yen).replace(/\B(?=(\d{3})+$)/g, ',')}`;
 
 /** The first and last day of the fiscal year that holds `date`, or of the one `yearsLater`. */

@@ -39,6 +39,11 @@ export const calendarDate = z
   .refine((value) => isoDate.safeParse(value).success && value >= '1900', problem('validation.date'))
   .meta({ format: 'date' });
 
+/** Both days are included. */
+export const dateRange = z
+  .object({ from: calendarDate, to: calendarDate })
+  .refine(({ from, to }) => from <= to, problem('validation.dateRange', {}, ['to']));
+
 /** `09:05`, also when typed as `9:05` or `９時５分`. */
 export const clockTime = z
   .string()

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
-import { accountingPeriod, fiscalPeriodAround } from '../../domain/accounts';
+import { fiscalPeriodAround } from '../../domain/accounts';
+import { dateRange } from '../../domain/fields';
 import { Button, IconButton } from '../ui/Button';
 import { DateField } from '../ui/DateField';
 import { FormControl, useSchemaForm } from '../ui/form';
@@ -14,7 +15,7 @@ import { wordDays, wordFiscalYear } from './periodWording';
 function DaysSheet({ period, onChange, onClose }) {
   const { t } = useTranslation();
   const { control, submit } = useSchemaForm({
-    schema: accountingPeriod,
+    schema: dateRange,
     defaultValues: period,
     onSubmit(days) {
       onChange(days);

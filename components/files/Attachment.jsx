@@ -43,7 +43,6 @@ export function Attachment({ url, file: { name, mimeType, sizeBytes } }) {
   return (
     <Pressable
       role="button"
-      aria-label={t('transfers.download', { name })}
       onPress={() => save()}
       className={`min-w-[200px] overflow-hidden rounded-2xl border-2 border-line bg-card active:opacity-70 ${saving ? 'opacity-50' : ''}`}
     >
@@ -53,7 +52,9 @@ export function Attachment({ url, file: { name, mimeType, sizeBytes } }) {
           <Text variant="label">{name}</Text>
           <Text variant="caption">{sizeInWords(sizeBytes)}</Text>
         </View>
-        <Icon name="download-outline" colour="accent-ink" />
+        <View role="img" aria-label={t('transfers.download')}>
+          <Icon name="download-outline" colour="accent-ink" />
+        </View>
       </View>
     </Pressable>
   );

@@ -46,7 +46,9 @@ export function FileRow({ file, icon, tone, origin, onDownload }) {
   const [download, downloading] = useAction(onDownload);
   const face = (
     <>
-      <IconTile name={icon} tone={tone} />
+      <View {...(onDownload && { role: 'img', 'aria-label': t('transfers.download') })}>
+        <IconTile name={icon} tone={tone} />
+      </View>
       <View className="flex-1">
         <Text variant="strong">{file.name}</Text>
         <Text variant="caption">{`${sizeInWords(file.sizeBytes)} · ${dateTime(file.createdAt)}`}</Text>
@@ -59,7 +61,6 @@ export function FileRow({ file, icon, tone, origin, onDownload }) {
       {onDownload ? (
         <Pressable
           role="button"
-          aria-label={t('transfers.download', { name: file.name })}
           onPress={() => download()}
           className={`${FACE} active:opacity-70 ${downloading ? 'opacity-50' : ''}`}
         >

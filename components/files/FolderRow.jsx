@@ -5,7 +5,7 @@ import { MenuRow } from '../ui/MenuRow';
 
 export const ACCESS_LOOKS = {
   all: { icon: 'folder', tone: 'accent' },
-  password: { icon: 'lock-open', tone: 'amber' },
+  password: { icon: 'key', tone: 'amber' },
   admin_only: { icon: 'shield-checkmark', tone: 'purple' },
 };
 

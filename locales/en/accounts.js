@@ -12,7 +12,6 @@ export default {
     choosePeriod: 'Choose a period',
     chosenPeriod: 'Chosen period',
     showPeriod: 'Show this period',
-    periodRule: 'Please choose the start date or a later one.',
     amount: 'Amount',
     amountRule: 'Please enter a whole number of yen, 1 or more.',
     usualCategoriesLabel: 'Usual categories',
@@ -37,6 +36,12 @@ export default {
       subtotal: 'Subtotal',
       madeOn: 'Prepared on {{date}}',
     },
+  },
+  actions: {
+    expense_added: 'Recorded an expense: {{date}}, {{category}}, ¥{{amount, number}}',
+    expense_corrected:
+      'Corrected an expense: {{date}}, {{category}}, ¥{{amount, number}} (was ¥{{earlier, number}})',
+    expense_deleted: 'Deleted an expense: {{date}}, {{category}}, ¥{{amount, number}}',
   },
   fields: { amount: 'Amount in yen', category: 'Category', memo: 'Memo' },
 };

@@ -55,6 +55,7 @@ export default {
     tooSmall: 'Please enter {{min, number}} or more.',
     tooBig: 'Please enter {{max, number}} or less.',
     date: 'Please enter a real date, such as 2027-04-01.',
+    dateRange: 'Please choose the start date or a later one.',
     time: 'Please enter a time, such as 09:30.',
   },
   errors: {

@@ -12,7 +12,6 @@ export default {
     choosePeriod: '期間を指定',
     chosenPeriod: '指定した期間',
     showPeriod: 'この期間を表示',
-    periodRule: '開始日以降の日付を選んでください。',
     amount: '金額',
     amountRule: '1円以上の整数で入力してください。',
     usualCategoriesLabel: 'よく使う費目',
@@ -37,6 +36,12 @@ export default {
       subtotal: '小計',
       madeOn: '作成日：{{date}}',
     },
+  },
+  actions: {
+    expense_added: '支出を記録しました：{{date}} {{category}} ¥{{amount, number}}',
+    expense_corrected:
+      '支出を修正しました：{{date}} {{category}} ¥{{amount, number}}（修正前 ¥{{earlier, number}}）',
+    expense_deleted: '支出を削除しました：{{date}} {{category}} ¥{{amount, number}}',
   },
   fields: { amount: '金額（円）', category: '費目', memo: 'メモ' },
 };

@@ -61,6 +61,7 @@ export default {
     tooSmall: '{{min, number}}以上で入力してください。',
     tooBig: '{{max, number}}以下で入力してください。',
     date: '2027-04-01 のように、正しい日付を入力してください。',
+    dateRange: '開始日以降の日付を選んでください。',
     time: '09:30 のように時刻を入力してください。',
   },
   errors: {

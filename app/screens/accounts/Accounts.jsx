@@ -6,7 +6,8 @@ import { List } from '../../../components/ui/List';
 import { Screen } from '../../../components/ui/Screen';
 import { EmptyState, QueryState, usableData } from '../../../components/ui/states';
 import { useCommunity } from '../../../context/CommunityContext';
-import { accountingPeriod, fiscalPeriodAround } from '../../../domain/accounts';
+import { fiscalPeriodAround } from '../../../domain/accounts';
+import { dateRange } from '../../../domain/fields';
 import { todayIn } from '../../../domain/time';
 import { useStatementQuery } from '../../../store/accounts';
 import { useIsOffline } from '../../../store/connection';
@@ -18,7 +19,7 @@ export function Accounts({ route, navigation }) {
   const { communityId, community } = useCommunity();
   const isOffline = useIsOffline();
   const period =
-    accountingPeriod.safeParse(route.params).data ??
+    dateRange.safeParse(route.params).data ??
     fiscalPeriodAround(todayIn(community.timeZone), community.fiscalStartMonth);
   // The rows come from the statement, so they always add up to its total.
   const query = useStatementQuery({ communityId, ...period });

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 import { assertRefused, startTestServer } from '../../testing/index.js';
 import { blankPhoto, photoWithLocation, PLACE } from '../../testing/photos.js';
 import { formWith } from '../../testing/uploads.js';
-import { setStorageLimit, usedBytes } from '../files/testing.js';
+import { loggedBy, setStorageLimit, usedBytes } from '../files/testing.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -108,11 +108,21 @@ test('a correction changes only what it names, and removing a receipt or entry f
   assertRefused(await admin.get(`${path}/receipt`), 404, 'not_found');
   assert.equal(await usedBytes(admin), 0);
 
-  await admin.ok.patch(path, withReceipt(photo));
+  await admin.ok.patch(path, withReceipt(photo, { amount: 1500 }));
   assert.equal(await usedBytes(admin), photo.length);
   await admin.ok.delete(path);
   assertRefused(await admin.get(path), 404, 'not_found');
   assert.equal(await usedBytes(admin), 0);
+  const log = await loggedBy(admin);
+  const { date, category } = ENTRY;
+  assert.deepEqual(
+    [log[0], log[1], log.at(-1)],
+    [
+      ['expense_added', { date, category, amount: 1200 }],
+      ['expense_corrected', { date, category, amount: 1500, earlier: 1200 }],
+      ['expense_deleted', { date, category, amount: 1500 }],
+    ],
+  );
 });
 
 test("a new receipt may use the old one's space, and when it does not fit nothing changes", async () => {

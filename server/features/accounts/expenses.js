@@ -4,6 +4,7 @@ import { comparisonKey } from '../../../domain/text.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
 import { found } from '../../platform/refusal.js';
 import { lockSpace } from '../../platform/storage/index.js';
+import { logAction } from '../members/actionLog.js';
 
 const latestFirst = z.tuple([calendarDate, instant, id]);
 
@@ -66,6 +67,7 @@ async function correct(tx, { storage, member, body, req: { upload } }, expense) 
   if (expense.receiptKey && (upload || body.removeReceipt))
     await storage.remove(tx, member.communityId, [expense.receiptKey]);
   const receipt = upload && (await storage.keep(tx, member, 'receipt', upload));
+  await logAction(tx, member, 'expense_corrected', { date, category, amount, earlier: expense.amount });
   return tx.one(
     `UPDATE expenses SET date = $2, amount = $3, category = $4, memo = $5, receipt_key = coalesce($6, receipt_key)
      WHERE id = $1 RETURNING ${EXPENSE_COLUMNS}`,
@@ -74,14 +76,21 @@ async function correct(tx, { storage, member, body, req: { upload } }, expense) 
 }
 
 export const addExpense = changingAccounts(async (tx, context) => {
-  const { member, body } = context;
-  const expense = await tx.one(
-    `INSERT INTO expenses (community_id, created_by, client_id, date, amount, category)
-     VALUES ($1, $2, $3, $4, $5, $6)
-     ON CONFLICT (created_by, client_id) DO UPDATE SET memo = '' RETURNING id, receipt_key`,
-    [member.communityId, member.id, body.clientId, body.date, body.amount, body.category],
+  const { storage, member, body, req } = context;
+  const { clientId, date, amount, category, memo } = body;
+  const sentBefore = await tx.one(
+    'SELECT id, amount, receipt_key FROM expenses WHERE created_by = $1 AND client_id = $2',
+    [member.id, clientId],
   );
-  return correct(tx, { ...context, body: { ...body, removeReceipt: true } }, expense);
+  if (sentBefore) return correct(tx, { ...context, body: { ...body, removeReceipt: true } }, sentBefore);
+
+  const receipt = req.upload && (await storage.keep(tx, member, 'receipt', req.upload));
+  await logAction(tx, member, 'expense_added', { date, category, amount });
+  return tx.one(
+    `INSERT INTO expenses (community_id, created_by, client_id, date, amount, category, memo, receipt_key)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING ${EXPENSE_COLUMNS}`,
+    [member.communityId, member.id, clientId, date, amount, category, memo ?? '', receipt?.id],
+  );
 });
 
 export const correctExpense = changingAccounts(async (tx, context) =>
@@ -89,9 +98,11 @@ export const correctExpense = changingAccounts(async (tx, context) =>
 );
 
 export const deleteExpense = changingAccounts(async (tx, context) => {
-  const expense = await findExpense(tx, context);
+  const { storage, member } = context;
+  const { date, category, amount, ...expense } = await findExpense(tx, context);
   await tx.run('DELETE FROM expenses WHERE id = $1', [expense.id]);
-  if (expense.receiptKey) await context.storage.remove(tx, expense.communityId, [expense.receiptKey]);
+  if (expense.receiptKey) await storage.remove(tx, member.communityId, [expense.receiptKey]);
+  await logAction(tx, member, 'expense_deleted', { date, category, amount });
 });
 
 export async function downloadReceipt(context) {

@@ -1,5 +1,5 @@
-import { accountingPeriod, expenseChanges, expenseInput } from '../../../domain/accounts.js';
-import { calendarDate, pageQuery } from '../../../domain/fields.js';
+import { expenseChanges, expenseInput } from '../../../domain/accounts.js';
+import { calendarDate, dateRange, pageQuery } from '../../../domain/fields.js';
 import {
   addExpense,
   correctExpense,
@@ -69,7 +69,7 @@ export default {
       path: '/statement',
       access: 'admin',
       summary: "Read a period's expenses by category, with subtotals and the total",
-      query: accountingPeriod,
+      query: dateRange,
       handle: readStatement,
     },
   ],

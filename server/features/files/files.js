@@ -3,6 +3,7 @@ import { id, instant } from '../../../domain/fields.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
 import { found } from '../../platform/refusal.js';
 import { fileColumns, lockSpace } from '../../platform/storage/index.js';
+import { logAction } from '../members/actionLog.js';
 import { requireOpenFolder } from './access.js';
 
 const newestFirst = z.tuple([instant, id]);
@@ -43,7 +44,11 @@ export async function downloadFile(context) {
   await storage.send(res, member.communityId, params.fileId);
 }
 
-export async function deleteFile({ db, storage, member, params }) {
-  const [removed] = await db.transaction((tx) => storage.remove(tx, member.communityId, [params.fileId]));
-  found(removed);
-}
+export const deleteFile = ({ db, storage, member, params }) =>
+  db.transaction(async (tx) => {
+    const [removed] = await storage.remove(tx, member.communityId, [params.fileId]);
+    const { kind, name } = found(removed);
+    // Every administrator reads the log, but not every chat room.
+    if (kind === 'chat') await logAction(tx, member, 'chat_file_deleted');
+    else await logAction(tx, member, 'file_deleted', { name });
+  });

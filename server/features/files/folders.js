@@ -6,10 +6,13 @@ import { pageOf, readCursor } from '../../platform/paging.js';
 import { Refusal } from '../../platform/refusal.js';
 import { lockSpace } from '../../platform/storage/index.js';
 import { validate } from '../../platform/validate.js';
+import { logAction } from '../members/actionLog.js';
 import { findFolder, folderRules, readLineage } from './access.js';
 import { grantFor, hashPassword, isPasswordOf } from './passwords.js';
 
 const GUESSES = { code: 'too_many_folder_guesses', points: 5, seconds: 15 * 60, fixed: true };
+
+const ACCESS_ACTIONS = { all: 'folder_opened', password: 'folder_password_set', admin_only: 'folder_hidden' };
 
 const FOLDER_COLUMNS = `id, community_id, parent_id, name, access, false AS locked,
   (SELECT count(*) FROM folder_files WHERE folder_id = folders.id) AS file_count`;
@@ -41,11 +44,8 @@ export async function listFolders(context) {
   return pageOf(listed, query.limit, (folder) => folder.id);
 }
 
-export async function createFolder({
-  db,
-  member: { communityId },
-  body: { name, parentId, access, password },
-}) {
+export async function createFolder({ db, member, body: { name, parentId, access, password } }) {
+  const { communityId } = member;
   const passwordHash = access === 'password' ? await hashPassword(password) : null;
   return db.transaction(async (tx) => {
     await lockSpace(tx, communityId);
@@ -56,6 +56,7 @@ export async function createFolder({
     const count = await tx.value('SELECT count(*) FROM folders WHERE community_id = $1', [communityId]);
     if (count >= FOLDERS_PER_COMMUNITY)
       throw new Refusal(409, 'too_many_folders', { max: FOLDERS_PER_COMMUNITY });
+    await logAction(tx, member, 'folder_created', { name });
     return tx
       .one(
         `INSERT INTO folders (community_id, parent_id, name, name_key, access, password_hash)
@@ -76,17 +77,15 @@ export async function changeFolder(context) {
     if (password && !body.access && !folder.passwordHash) throw new Refusal(409, 'folder_has_no_password');
     // With no password to keep, the rules for a new folder apply.
     if (!folder.passwordHash) validate(folderInput, { name, access, password }, t);
+    const passwordHash = access === 'password' ? newHash || folder.passwordHash : null;
+    if (name !== folder.name) await logAction(tx, member, 'folder_renamed', { name, earlier: folder.name });
+    if (access !== folder.access || passwordHash !== folder.passwordHash)
+      await logAction(tx, member, ACCESS_ACTIONS[access], { name });
     return tx
       .one(
         `UPDATE folders SET name = $2, name_key = $3, access = $4, password_hash = $5
          WHERE id = $1 RETURNING ${FOLDER_COLUMNS}`,
-        [
-          folder.id,
-          name,
-          comparisonKey(name),
-          access,
-          access === 'password' ? newHash || folder.passwordHash : null,
-        ],
+        [folder.id, name, comparisonKey(name), access, passwordHash],
       )
       .catch(refuseTakenName);
   });
@@ -103,6 +102,7 @@ export function deleteFolder(context) {
     ]);
     await storage.remove(tx, member.communityId, fileIds);
     await tx.run('DELETE FROM folders WHERE id = $1', [folder.id]);
+    await logAction(tx, member, 'folder_deleted', { name: folder.name, files: fileIds.length });
   });
 }
 

@@ -5,7 +5,7 @@ import { openSession } from '../../platform/access.js';
 import { assertRefused, createClient, startTestServer } from '../../testing/index.js';
 import { blankPhoto } from '../../testing/photos.js';
 import { filesOnDisk, formWith } from '../../testing/uploads.js';
-import { addFolder, usedBytes } from './testing.js';
+import { addFolder, loggedBy, usedBytes } from './testing.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -236,4 +236,22 @@ test("administrators see what uses the space and free it, without seeing into an
   assert.deepEqual((await admin.ok.get(`C/posts/${post.id}`)).attachments, []);
   assert.equal((await admin.ok.get(`C/expenses/${expense.id}`)).receipt, null);
   assert.equal((await parent.ok.get(`C/rooms/${id}/messages`)).items.length, 1);
+  assert.doesNotMatch(JSON.stringify(await loggedBy(admin)), /内緒/);
+});
+
+test('the log records who changed or deleted what', async () => {
+  const { admin } = await setUp();
+  const folder = await addFolder(admin);
+  const path = `C/folders/${folder.id}`;
+  await admin.ok.patch(path, LOCKED);
+  await admin.ok.patch(path, { name: '名簿' });
+  await admin.ok.delete(`C/files/${(await folder.upload('x')).body.id}`);
+  await admin.ok.delete(path);
+  assert.deepEqual(await loggedBy(admin), [
+    ['folder_created', { name: '総会資料' }],
+    ['folder_password_set', { name: '総会資料' }],
+    ['folder_renamed', { name: '名簿', earlier: '総会資料' }],
+    ['file_deleted', { name: '資料.pdf' }],
+    ['folder_deleted', { name: '名簿', files: 0 }],
+  ]);
 });

@@ -11,3 +11,7 @@ export const usedBytes = async (member) => (await member.ok.get('C')).storageUse
 
 export const setStorageLimit = (db, communityId, bytes) =>
   db.run('UPDATE communities SET storage_limit_bytes = $2 WHERE id = $1', [communityId, bytes]);
+
+/** The administrators' log as `[action, details]`, oldest first. */
+export const loggedBy = async (admin) =>
+  (await admin.ok.get('C/log')).items.map(({ action, details }) => [action, details]).reverse();
