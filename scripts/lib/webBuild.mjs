@@ -28,9 +28,11 @@ async function precompress(file) {
   await writeFile(inRoot(`${file}.gz`), await promisify(gzip)(bytes));
 }
 
+const USELESS_OFFLINE = /^dist\/(sw.*\.js|metadata\.json)$|\/crashReports-/;
+
 /** Tells the service worker which files make up this release. Its changed bytes make browsers update. */
 async function describeRelease() {
-  const files = filesIn('dist').filter((file) => !/^dist\/(sw.*\.js|metadata\.json)$/.test(file));
+  const files = filesIn('dist').filter((file) => !USELESS_OFFLINE.test(file));
   const release = { id: fingerprint(files), files: files.map((file) => file.slice('dist'.length)) };
   const worker = await readFile(inRoot('public/sw.js'), 'utf8');
   await writeFile(inRoot('dist/sw.js'), `const RELEASE = ${JSON.stringify(release)};\n${worker}`);
