@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { assertRefused, startTestServer } from '../../testing/index.js';
 import { formWith } from '../../testing/uploads.js';
+import { inHours } from '../posts/testing.js';
 import { say, textsIn } from './testing.js';
 
 const server = await startTestServer();
@@ -189,4 +190,14 @@ test('an attachment past the storage limit makes no message', async () => {
   await server.db.run('UPDATE communities SET storage_limit_bytes = 4 WHERE id = $1', [id]);
   assertRefused(await attach(hanako, id), 413, 'storage_full');
   assert.deepEqual(await textsIn(hanako, id), []);
+});
+
+test('a message resent days later, after a restart, is stored once and acknowledged the same', async () => {
+  const { id, hanako, socket } = await addClub();
+  const sent = await say(socket, id, '届きましたか');
+  sent.createdAt = inHours(-9 * 24);
+  await server.db.run('UPDATE messages SET created_at = $2 WHERE id = $1', [sent.id, sent.createdAt]);
+  await server.restart();
+  assert.deepEqual(await say(await hanako.connect(), id, sent.text, sent.clientId), sent);
+  assert.deepEqual(await textsIn(hanako, id), [sent.text]);
 });

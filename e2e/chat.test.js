@@ -1,0 +1,162 @@
+import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
+import { test } from 'node:test';
+import { say, textsIn } from '../server/features/chat/testing.js';
+import { bubble, goOffline, messageField, untilErased, untilStored, write } from './support/chat.js';
+import { button, checkScreen, eventually, startApp, text } from './support/index.js';
+
+const app = await startApp();
+
+async function addClub() {
+  const club = await app.addCommunity({ groups: ['1年1組', '役員'] });
+  const hanako = await club.addMember({ name: '髙橋 花子', groups: ['1年1組'] });
+  return { ...club, hanako, classId: club.groups['1年1組'] };
+}
+
+const untilInView = (page, words) =>
+  eventually(async () => {
+    const [{ y, height }, composer] = await Promise.all(
+      [bubble(page, words), messageField(page)].map((part) => part.boundingBox()),
+    );
+    return y > 0 && y + height < composer.y;
+  });
+
+test('two people chat live, and "read by" moves when the room is opened', async () => {
+  const { id, admin, hanako } = await addClub();
+  const sender = await app.open(admin, `C/chat/${id}`);
+  const reader = await app.open(hanako, 'C/chat');
+  await button(reader, /1年1組/).waitFor();
+  assert.equal(await button(reader, /役員/).count(), 0);
+  await checkScreen(sender, 'chat-empty');
+
+  await write(sender, '明日の準備は9時からです。軍手と飲み物を持って、体育館の前に集まってください。');
+  await button(reader, /明日の準備.*未読/).waitFor();
+  await checkScreen(reader, 'chat-rooms');
+  assert.equal(await sender.getByText('既読').count(), 0);
+  await button(reader, /全員/).click();
+  await text(sender, '既読 1').waitFor();
+  await write(reader, '承知しました');
+  await bubble(sender, /髙橋 花子.*承知しました/).waitFor();
+  await checkScreen(sender, 'chat-room');
+  assert.equal(await bubble(reader, /承知しました.*既読/).count(), 0);
+});
+
+test('acceptance 12: a message sent offline shows as pending, then sends on reconnect', async () => {
+  const { id, hanako } = await addClub();
+  const page = await app.open(hanako, `C/chat/${id}`);
+  await text(page, 'まだメッセージはありません').waitFor();
+  await goOffline(page);
+  for (const words of ['一つ目', '二つ目', '三つ目']) await write(page, words);
+  assert.equal(await bubble(page, '送信待ち').count(), 3);
+  assert.equal(await button(page, '添付する').isDisabled(), true);
+  assert.deepEqual(await textsIn(hanako, id), []);
+  await checkScreen(page, 'chat-offline');
+
+  await page.context().setOffline(false);
+  await text(page, '送信待ち').waitFor({ state: 'hidden' });
+  assert.deepEqual(await textsIn(hanako, id), ['一つ目', '二つ目', '三つ目']);
+  await eventually(async () => (await bubble(page, 'つ目').count()) === 3);
+});
+
+test('a refused message says why and keeps its text, and those behind it are still sent', async () => {
+  const { id, classId, admin, hanako } = await addClub();
+  await say(await hanako.connect(), classId, 'クラスの内緒話');
+  const page = await app.open(hanako, `C/chat/${classId}`);
+  await untilStored(page, 'クラスの内緒話');
+  await bubble(page, 'クラスの内緒話').waitFor();
+  await goOffline(page);
+  await write(page, '間に合わなかった言葉');
+  await button(page, '戻る').click();
+  await button(page, /全員/).click();
+  await write(page, 'こちらは届く');
+  await admin.ok.patch(`C/members/${hanako.id}`, { groupIds: [] });
+
+  await page.context().setOffline(false);
+  await eventually(async () => (await textsIn(hanako, id)).includes('こちらは届く'));
+  await button(page, '戻る').click();
+  await bubble(page, /間に合わなかった言葉.*このグループのメンバーではありません/).waitFor();
+  await untilErased(page, 'クラスの内緒話');
+  await checkScreen(page, 'chat-refused');
+
+  await admin.ok.patch(`C/members/${hanako.id}`, { groupIds: [classId] });
+  await button(page, '再送').click();
+  await eventually(async () => (await textsIn(hanako, classId)).includes('間に合わなかった言葉'));
+});
+
+test('Enter sends, unless it confirms an IME conversion or the text is too long', async () => {
+  const { id, hanako } = await addClub();
+  const page = await app.open(hanako, `C/chat/${id}`, { width: 1280 });
+  const input = messageField(page);
+  await input.fill('あ'.repeat(2001));
+  await input.press('Enter');
+  await text(page, '2,000文字以内で入力してください。').waitFor();
+
+  await input.fill('変換');
+  await input.dispatchEvent('keydown', { key: 'Enter', isComposing: true });
+  await input.dispatchEvent('keydown', { key: 'Enter', keyCode: 229 });
+  await input.press('Shift+Enter');
+  await input.pressSequentially('ok');
+  await input.press('Enter');
+  await eventually(async () => (await textsIn(hanako, id)).length > 0);
+  assert.deepEqual(await textsIn(hanako, id), ['変換\nok']);
+  assert.equal(await input.inputValue(), '');
+});
+
+test('a long room opens at its end, follows new messages and pages back', async () => {
+  const { id, admin, hanako } = await addClub();
+  const socket = await admin.connect();
+  await Promise.all(Array.from({ length: 50 }, (_, index) => say(socket, id, `第${index + 1}便`)));
+  const page = await app.open(hanako, `C/chat/${id}`);
+  await untilInView(page, '第50便');
+  await say(socket, id, '第51便');
+  await untilInView(page, '第51便');
+  await checkScreen(page, 'chat-long');
+
+  await page.mouse.move(200, 400);
+  const scrollUpTo = (words) =>
+    eventually(() => page.mouse.wheel(0, -2000).then(() => bubble(page, words).count()));
+  await scrollUpTo('第22便');
+  await button(page, '以前のメッセージを表示').click();
+  await button(page, '以前のメッセージを表示').waitFor({ state: 'detached' });
+  await untilInView(page, '第22便');
+  await scrollUpTo('第1便');
+  await write(page, '最後の一言');
+  await untilInView(page, '最後の一言');
+});
+
+test('an attachment is sent with its words, and downloads under its name', async () => {
+  const { id, admin, hanako } = await addClub();
+  const name = '令和8年度 総会資料①.pdf';
+  const sender = await app.open(hanako, `C/chat/${id}`);
+  await button(sender, '添付する').click();
+  await checkScreen(sender, 'chat-attach');
+  const [chooser] = await Promise.all([
+    sender.waitForEvent('filechooser'),
+    button(sender, 'ファイルを選ぶ').click(),
+  ]);
+  await chooser.setFiles({ name, mimeType: 'application/pdf', buffer: Buffer.from('%PDF') });
+  await text(sender, name).waitFor();
+  await write(sender, '資料です');
+
+  const reader = await app.open(admin, `C/chat/${id}`);
+  const [download] = await Promise.all([
+    reader.waitForEvent('download'),
+    button(bubble(reader, '資料です'), /総会資料/).click(),
+  ]);
+  assert.deepEqual(
+    [download.suggestedFilename(), await readFile(await download.path(), 'utf8')],
+    [name, '%PDF'],
+  );
+  await checkScreen(reader, 'chat-attachment');
+});
+
+test("an archived group's room can be read but not written in", async () => {
+  const { classId, hanako } = await addClub();
+  await say(await hanako.connect(), classId, 'Thank you for this year');
+  await app.db.run('UPDATE groups SET archived_at = now() WHERE id = $1', [classId]);
+  const page = await app.open(hanako, `C/chat/${classId}`, { locale: 'en-GB' });
+  await bubble(page, 'Thank you').waitFor();
+  await text(page, 'its chat is read-only').waitFor();
+  assert.equal(await page.getByRole('textbox').count(), 0);
+  await checkScreen(page, 'chat-archived');
+});

@@ -1,0 +1,26 @@
+import { button, eventually, field, text } from './index.js';
+
+export const messageField = (page) => field(page, 'メッセージ');
+
+export const bubble = (page, words) => page.getByRole('article').filter({ hasText: words });
+
+export async function write(page, words) {
+  await messageField(page).fill(words);
+  await button(page, '送信').click();
+  await bubble(page, words).waitFor();
+}
+
+export async function goOffline(page) {
+  await page.context().setOffline(true);
+  await text(page, 'オフライン').waitFor();
+}
+
+/** All that a storage area holds, as one string. */
+export const stored = (page, area = 'localStorage') =>
+  page.evaluate((name) => JSON.stringify(window[name]), area);
+
+export const untilStored = (page, words, area) =>
+  eventually(async () => (await stored(page, area)).includes(words));
+
+export const untilErased = (page, words, area) =>
+  eventually(async () => !(await stored(page, area)).includes(words));
