@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { postOf } from '../server/features/posts/testing.js';
-import { button, checkScreen, field, startApp, text } from './support/index.js';
+import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
 import { signInWithCode } from './support/signIn.js';
 
 const app = await startApp({ REGISTRATION_ALLOWLIST: '@example.jp' });
@@ -159,7 +159,7 @@ test('several communities are listed, with unread counts that keep up', async ()
   const page = await app.open(member);
   await button(page, /^さくら.*未読 1/).click();
   await text(page, '運動会について').click();
-  await page.waitForURL('**/posts/*');
+  await eventually(async () => (await communitiesOf(member)).every(({ unreadCount }) => unreadCount === 0));
   await button(page, '戻る').click();
   await page.getByRole('tab', { name: 'その他' }).click();
   await button(page, 'コミュニティの切り替え').click();

@@ -105,6 +105,7 @@ test('a deleted account leaves its counts in open and closed results, and its na
     });
   }
   await admin.ok.post(`C/posts/${closed.id}/close`);
+  await leaver.ok.post('C/notices', { reason: 'late', targetName: '去田 太郎', date: '2027-04-01' });
   const socket = await leaver.connect();
   assert.notDeepEqual(await tablesHolding(server.db, '去田'), []);
 
