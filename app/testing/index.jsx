@@ -14,6 +14,13 @@ export const USER_ID = '33333333-3333-4333-8333-333333333333';
 
 export const listOf = (...items) => ({ items, nextCursor: null });
 export const refusal = (status, code, message = code) => ({ status, error: { code, message } });
+export const fileReply = (name, mimeType, content) => ({
+  bytes: new TextEncoder().encode(content).buffer,
+  headers: {
+    'content-type': mimeType,
+    'content-disposition': `attachment; filename*=UTF-8''${encodeURIComponent(name)}`,
+  },
+});
 
 const usualRoutes = (role) => ({
   'GET /host': { printsMail: false, offersPhone: true, sentryDsn: null },
@@ -57,9 +64,9 @@ export async function openApp(path, { routes, role = 'admin', signedIn = true } 
     const reply = typeof known === 'function' ? await known(request) : known;
     const response = {
       config,
-      data: reply,
+      data: reply?.bytes ?? reply,
       status: reply?.error ? reply.status : 200,
-      headers: { 'content-type': 'application/json' },
+      headers: reply?.headers ?? { 'content-type': 'application/json' },
     };
     if (reply?.error) throw Object.assign(new Error(route), { response });
     return response;

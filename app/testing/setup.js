@@ -29,5 +29,9 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-linking', () => require('./standIns').linking);
 jest.mock('socket.io-client', () => ({ io: () => require('./standIns').socket }));
 
+// A phone's FormData takes a file by its address. axios notes the class when it is first imported.
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
+require('expo/src/winter/FormData').installFormDataPatch(FormData);
+
 configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => AsyncStorage.clear());

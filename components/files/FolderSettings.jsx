@@ -24,7 +24,7 @@ export function FolderSettings({ folder, subfolders }) {
     const body = t('folders.deleteBody', { files, folders: subfolders.length });
     if (!(await confirmDeletion(t('storage.deleteTitle', { name: folder.name }), body))) return;
     await deleteFolder({ communityId, folderId: folder.id }).unwrap();
-    navigation.goBack();
+    navigation.popTo('Tabs', { screen: 'Files' });
     showSuccess(t('folders.deleted'));
   }
 
