@@ -79,6 +79,11 @@ export async function startApp(settings) {
     });
     context.setDefaultTimeout(20_000);
     context.on('weberror', (failure) => consoleErrors.push(failure.error().stack));
+    context.on('request', (request) => {
+      const { hostname } = new URL(request.url());
+      if (hostname && hostname !== '127.0.0.1')
+        consoleErrors.push(`The app asked ${hostname} for something.`);
+    });
     context.on('console', (message) => {
       if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
         consoleErrors.push(message.text());

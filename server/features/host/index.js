@@ -2,6 +2,7 @@ import { forgetOldRateLimits } from '../../platform/rateLimits.js';
 import { joinCommunity } from '../../platform/realtime/events.js';
 
 const maintainDatabase = ({ db }) => db.engine.maintain?.(db);
+const refreshStatistics = ({ db }) => db.engine.refreshStatistics?.(db);
 
 export default {
   routes: [
@@ -26,6 +27,7 @@ export default {
   ],
   socketEvents: [joinCommunity],
   periodicTasks: [
+    { everyMs: 5000, run: refreshStatistics },
     { everyMs: 10 * 60_000, run: maintainDatabase },
     { everyMs: 60 * 60_000, run: forgetOldRateLimits },
   ],

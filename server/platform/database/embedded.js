@@ -109,6 +109,13 @@ export async function openEmbeddedEngine(dataDirectory) {
       await db.run('VACUUM ANALYZE');
       await db.run('CHECKPOINT');
     },
+    /** A plan made for a table's old size can take minutes once a roster has filled it. */
+    async refreshStatistics(db) {
+      const grown = await db.column(`SELECT oid::regclass::text FROM pg_class
+        WHERE relkind = 'r' AND relnamespace IN ('public'::regnamespace, to_regnamespace('pgboss'))
+          AND pg_relation_size(oid) / 8192 > 2 * relpages + 2`);
+      for (const table of grown) await db.run(`ANALYZE ${table}`);
+    },
     async close() {
       await engine.close();
       lock.close();

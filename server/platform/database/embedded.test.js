@@ -70,6 +70,12 @@ test('upkeep stops a rewritten table from growing', async () => {
   assert.ok((await size()) < before * 3);
 });
 
+test('the planner learns that a table has grown', async () => {
+  await db.run('CREATE TABLE grown AS SELECT generate_series(1, 5000)');
+  await db.engine.refreshStatistics(db);
+  assert.equal(await db.value(`SELECT reltuples FROM pg_class WHERE relname = 'grown'`), 5000);
+});
+
 test('dates are not shifted, and sums are numbers', async () => {
   assert.deepEqual(await db.one(`SELECT '2027-04-01'::date AS first_day, sum(5::bigint) AS total`), {
     firstDay: '2027-04-01',
