@@ -16,7 +16,7 @@ CREATE TABLE responses (
 CREATE INDEX ON responses (membership_id);
 
 -- Everyone whom an open anonymous vote has ever targeted. Were people to drop out of its audience unless
--- they had voted, moving someone would reveal whether they had.
+-- they had voted, moving someone would reveal whether they had. A vote has no rows until the roll first changes.
 CREATE TABLE anonymous_audiences (
   community_id uuid NOT NULL,
   post_id uuid NOT NULL,

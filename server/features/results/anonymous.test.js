@@ -74,8 +74,8 @@ test('the audience counts everyone ever targeted, so moving someone reveals noth
   const [silent] = await addMembers(2, { groups: ['A'] });
   const post = await publish({ ...SECRET, audienceGroupIds: [A] });
   await choose(inA, post, '賛成');
-  await move(inA, []);
   await remove(silent);
+  await move(inA, []);
   assert.equal(await figures(post), '1/3: 1 0');
 
   await move(admin, [A]);

@@ -24,8 +24,14 @@ const freePlaces = (tx, postIds, membershipIds) =>
 const idsOf = (posts) => posts.map(({ id }) => id);
 
 export const hooks = {
-  async postPublished(services, tx, { post }) {
-    if (post.anonymous) await growAnonymousAudiences(tx, [post.id]);
+  // An audience is first recorded just before it can change, which keeps publishing quick.
+  async membershipsWillChange(services, tx, { communityId }) {
+    const unrecorded = await tx.column(
+      `SELECT id FROM posts p WHERE community_id = $1 AND status = 'open' AND anonymous
+         AND NOT EXISTS (SELECT 1 FROM anonymous_audiences WHERE post_id = p.id)`,
+      [communityId],
+    );
+    if (unrecorded.length > 0) await growAnonymousAudiences(tx, unrecorded);
   },
 
   async postEdited({ realtime }, tx, { post }) {
