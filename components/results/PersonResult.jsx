@@ -19,7 +19,7 @@ export function PersonResult({ post, person, place }) {
         {isApplicant && <Badge filled tone="accent" label={String(place)} />}
         <View className="flex-1">
           <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-            <Text variant="strong" className="shrink">
+            <Text variant="strong" className="max-w-full shrink">
               {wordName(t, person)}
             </Text>
             {time && <Text variant="caption">{dateTime(time)}</Text>}

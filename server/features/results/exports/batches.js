@@ -1,4 +1,4 @@
-const BATCH_WEIGHT = 200_000;
+const BATCH_WEIGHT = 120_000;
 const CELL_WEIGHT = 30;
 
 /** A table's rows, header first, in batches that each take only a moment to write, however long the cells. */

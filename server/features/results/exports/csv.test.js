@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { tmpdir } from 'node:os';
 import { after, test } from 'node:test';
 import { assertRefused, startTestServer } from '../../../testing/index.js';
 import { labelled } from '../../posts/testing.js';
@@ -168,7 +169,7 @@ test('the preview is the start of the file, and only real exports are logged', a
   );
 });
 
-test('a roll of several fetches and batches comes out whole, in order, under one byte-order mark', async () => {
+async function longRoll() {
   const { id, admin, publish } = await addSchool(server);
   const post = await publish({ type: 'recruitment' });
   await server.db.run(
@@ -177,7 +178,23 @@ test('a roll of several fetches and batches comes out whole, in order, under one
      SELECT $1, $2, id, repeat('あ', 200) FROM added ORDER BY display_name::int`,
     [id, post.id],
   );
-  const { bytes } = await admin.get(`C/posts/${post.id}/results.csv`);
+  return { admin, path: `C/posts/${post.id}/results.csv` };
+}
+
+test('an export that fails half-way sends no part of the file, and is not logged', async (t) => {
+  const { admin, path } = await longRoll();
+  const usual = tmpdir();
+  process.env.TMPDIR = `${server.services.config.DATA_DIR}/missing`;
+  t.after(() => (process.env.TMPDIR = usual));
+  const reply = await admin.get(path);
+  assertRefused(reply, 500, 'server_error');
+  assert.equal(reply.headers.get('Content-Disposition'), null);
+  assert.doesNotMatch(JSON.stringify(await admin.ok.get('C/log')), /_exported/);
+});
+
+test('a roll of several fetches and batches comes out whole, in order, under one byte-order mark', async () => {
+  const { admin, path } = await longRoll();
+  const { bytes } = await admin.get(path);
   assert.equal(bytes.lastIndexOf('\ufeff'), 0);
   assert.deepEqual(
     recordsOf(bytes)

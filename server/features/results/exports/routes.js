@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { archiveQuery, EXPORT_FORMATS, exportQuery } from '../../../../domain/exports.js';
 import { todayIn } from '../../../../domain/time.js';
 import { rooms } from '../../../platform/realtime/rooms.js';
@@ -17,11 +18,10 @@ async function askedTable({ db, member, params, query, t }) {
     const found = await findCountedPost(tx, member, params.postId);
     return { post: found, ...(await gather(tx, found, query)) };
   });
-  return {
-    post,
-    kind,
-    table: TABLES[kind](people, { ...query, post, t, clock: bulkClock(member.timeZone) }),
-  };
+  const table = TABLES[kind](people, { ...query, post, t, clock: bulkClock(member.timeZone) });
+  // Sorting a long roll is enough work for one turn.
+  await nextTurn();
+  return { post, kind, table };
 }
 
 const fileRoute = (format) => ({
