@@ -3,21 +3,15 @@ import { test } from 'node:test';
 import { fixturePath } from '../server/features/invites/roster/testing.js';
 import { letDaysPass, sendInvite, tokenIn } from '../server/features/invites/testing.js';
 import { queueEmptied } from '../server/testing/queue.js';
+import { chooseFile } from './support/chooseFile.js';
 import { button, checkScreen, field, startApp, text } from './support/index.js';
+import { dialog } from './support/posts.js';
 import { signInWithCode } from './support/signIn.js';
 
 const app = await startApp();
 
 const row = (page, name) => page.getByRole('group', { name });
-const dialog = (page) => page.getByRole('dialog');
-
-async function chooseFile(page, file) {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, /名簿ファイルを選ぶ/).click(),
-  ]);
-  await chooser.setFiles(file);
-}
+const chooseRoster = (page, file) => chooseFile(button(page, /名簿ファイルを選ぶ/), file);
 
 async function finishProfile(page, name) {
   await button(page, '保存してはじめる').waitFor();
@@ -112,16 +106,16 @@ test('a roster is previewed, imported with progress, and invites nobody the seco
   const { admin } = await app.addCommunity({ groups: ['1年1組'] });
   const page = await app.open(admin, 'C/invites');
   await button(page, 'まとめて招待').click();
-  await chooseFile(page, { name: '名簿.csv', mimeType: 'text/csv', buffer: Buffer.from('氏名,メール') });
+  await chooseRoster(page, { name: '名簿.csv', mimeType: 'text/csv', buffer: Buffer.from('氏名,メール') });
   await text(page, '招待する人が見つかりませんでした').waitFor();
   await checkScreen(page, 'roster-source');
 
-  await chooseFile(page, fixturePath('with-problems.csv'));
+  await chooseRoster(page, fixturePath('with-problems.csv'));
   await text(row(page, '伊藤 薫'), /4行目：.*固定電話/).waitFor();
   await checkScreen(page, 'roster-problems');
   await button(page, '戻る').click();
 
-  await chooseFile(page, fixturePath('as-kept.xlsx'));
+  await chooseRoster(page, fixturePath('as-kept.xlsx'));
   await text(row(page, '髙橋 花子'), '4、7行目').waitFor();
   await checkScreen(page, 'roster-preview');
   await button(page, /新しいグループ 2件/).click();
@@ -144,7 +138,7 @@ test('a roster is previewed, imported with progress, and invites nobody the seco
   );
 
   await button(page, 'まとめて招待').click();
-  await chooseFile(page, fixturePath('excel-shift-jis.csv'));
+  await chooseRoster(page, fixturePath('excel-shift-jis.csv'));
   assert.ok(await button(page, '新しく招待する人はいません').isDisabled());
 });
 

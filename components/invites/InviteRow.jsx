@@ -67,24 +67,28 @@ export function InviteRow({ invite }) {
       )}
       {state !== 'accepted' && (
         <View className="-mb-2 -mr-3 -mt-1 flex-row flex-wrap items-center justify-end">
-          <Text variant="caption" className="min-w-[140px] flex-1">
-            {state === 'pending' && t('invites.until', { time: dateTime(invite.expiresAt) })}
-          </Text>
-          <Button
-            small
-            variant="plain"
-            label={t('invites.resend.label')}
-            disabled={isOffline || invite.sending}
-            onPress={resend}
-          />
-          <Button
-            small
-            variant="plain"
-            tone="danger"
-            label={t('invites.revoke.label')}
-            disabled={isOffline}
-            onPress={revoke}
-          />
+          {state === 'pending' && (
+            <Text variant="caption" className="grow">
+              {t('invites.until', { time: dateTime(invite.expiresAt) })}
+            </Text>
+          )}
+          <View className="flex-row">
+            <Button
+              small
+              variant="plain"
+              label={t('invites.resend.label')}
+              disabled={isOffline || invite.sending}
+              onPress={resend}
+            />
+            <Button
+              small
+              variant="plain"
+              tone="danger"
+              label={t('invites.revoke.label')}
+              disabled={isOffline}
+              onPress={revoke}
+            />
+          </View>
         </View>
       )}
     </PersonCard>

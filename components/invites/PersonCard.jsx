@@ -11,7 +11,7 @@ export function PersonCard({ name, destination, groupNames, badge, children }) {
     <View role="group" aria-label={title} className="gap-2 rounded-2xl border border-line bg-card px-4 py-3">
       <View>
         <View className="flex-row items-start gap-2">
-          <Text variant="strong" className="flex-1">
+          <Text variant="strong" className="min-w-0 flex-1">
             {title}
           </Text>
           <Badge {...badge} />

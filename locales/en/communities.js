@@ -98,7 +98,7 @@ export default {
     accountDetail: 'E-mail, phone, language (言語)',
     Members: 'Members',
     Groups: 'Groups',
-    Invites: 'Invites',
+    Invites: 'Invitations',
     JoinLinks: 'Join by QR code',
     JoinRequests: 'Requests to join',
     ExportPeriod: 'Export results',

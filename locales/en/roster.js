@@ -8,7 +8,7 @@ export default {
     pasteHint: 'Addresses or mobile numbers, one on each line, or cells copied from a spreadsheet.',
     pasteExample: 'Maria Santos maria@example.com\nIchiro Sato 090-1234-5678',
     check: 'Show preview',
-    previewTitle: 'Check and send',
+    previewTitle: 'Preview',
     kind: {
       new: 'New',
       invited: 'Already invited',

@@ -17,11 +17,10 @@ import { useHostQuery } from '../../../store/api';
 import { selectExpired } from '../../../store/session';
 import { launchLink } from '../../../utils/launchLink';
 
-function FirstStep({ flow: { draft, change, requestCode, openCodeStep } }) {
+function FirstStep({ arrival, flow: { draft, change, requestCode, openCodeStep } }) {
   const { t } = useTranslation();
   const host = useHostQuery().data;
   const expired = useSelector(selectExpired);
-  const arrival = launchLink().match(/\/(invite|join)\//)?.[1];
   return (
     <>
       {expired && <Callout tone="attention" text={t('errors.not_signed_in')} />}
@@ -51,6 +50,7 @@ export function SignIn() {
   const { bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
   const flow = useSignIn();
+  const arrival = launchLink().match(/\/(invite|join)\//)?.[1];
   return (
     <Page>
       <ScrollView
@@ -62,7 +62,7 @@ export function SignIn() {
         </View>
         <View className={`items-center ${isWide ? 'grow flex-row justify-center gap-12 pb-16' : 'gap-6'}`}>
           {/* On a phone the code's boxes must stay above the keyboard. */}
-          {(isWide || !flow.sent) && <Welcome />}
+          {(isWide || !(flow.sent || arrival)) && <Welcome />}
           <Card strip="accent" className="w-full max-w-[420px]">
             <View className="gap-4">
               <Heading label={t('app.name')} title={t(flow.sent ? 'signIn.codeTitle' : 'signIn.title')} />
@@ -75,7 +75,7 @@ export function SignIn() {
                   onBack={flow.leaveCodeStep}
                 />
               ) : (
-                <FirstStep flow={flow} />
+                <FirstStep arrival={arrival} flow={flow} />
               )}
             </View>
           </Card>

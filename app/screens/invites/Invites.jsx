@@ -70,7 +70,9 @@ export function Invites({ navigation }) {
             {hasInvites && (
               <Pills wrap label={t('invites.filter')} options={options} value={status} onChange={setStatus} />
             )}
-            {summary && !search && <BulkInviteActions summary={summary} status={status} />}
+            {summary && !search && (status || summary.sending === 0) && (
+              <BulkInviteActions summary={summary} status={status} />
+            )}
           </>
         }
         renderItem={(invite) => <InviteRow invite={invite} />}

@@ -144,6 +144,7 @@ export const ROWS = {
   'DELETE /invites/:inviteId': [only('removed')],
   'GET C/join-links': [ADMINS],
   'POST C/join-links': [ADMINS, (scene) => ({ body: { groupId: scene.audienceId } })],
+  'GET C/join-links/:joinLinkId': [ADMINS],
   'POST C/join-links/:joinLinkId/extend': [ADMINS],
   'DELETE C/join-links/:joinLinkId': [ADMINS],
   'GET C/join-requests': [ADMINS],
