@@ -2,6 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { addSchool, answer, titlesFor } from '../server/features/posts/testing.js';
+import { untilErased, untilStored } from './support/chat.js';
+import { chooseFile } from './support/chooseFile.js';
+import { savedBy } from './support/downloads.js';
 import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
 import { card, control, dialog, manage, manageAndConfirm, sendDraft } from './support/posts.js';
 
@@ -9,11 +12,6 @@ const app = await startApp();
 
 const newestFor = async (person) => (await person.ok.get('C/posts')).items[0];
 const labelsOf = (post) => post.options.map(({ label }) => label);
-
-async function attach(page, label, file) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(page, label).click()]);
-  await chooser.setFiles(file);
-}
 
 test('acceptance 2: an announcement to group B does not reach a member of A', async () => {
   const { admin, inA, inB, B, addMember, publish } = await addSchool(app);
@@ -34,6 +32,7 @@ test('acceptance 2: an announcement to group B does not reach a member of A', as
   await checkScreen(page, 'compose-audience');
   await button(page, '内容を確認').click();
   await text(dialog(page), '配信先：B').waitFor();
+  await button(page, '配信する').click({ trial: true });
   await checkScreen(page, 'compose-preview');
   await button(page, '配信する').dblclick();
 
@@ -95,7 +94,7 @@ test('a draft outlives its faults, a reload and a lost reply, and is published o
 
   await control(page, 'checkbox', /^A/).click();
   await field(page, 'Title').fill('Sports day');
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('Sports day'));
+  await untilStored(page, 'Sports day');
   await page.reload();
   await text(page, 'This is the draft you left.').waitFor();
   await checkScreen(page, 'compose-resumed');
@@ -123,9 +122,9 @@ test('line breaks, links, a photo and a PDF reach the reader', async () => {
   const body = `<b>持ち物</b>\n\n詳しくは${link}をご覧ください。`;
   await field(page, 'タイトル').fill('総会のご案内');
   await field(page, '本文').fill(body);
-  await attach(page, '写真を添付', fileURLToPath(new URL('../assets/icon.png', import.meta.url)));
+  await chooseFile(button(page, '写真を添付'), fileURLToPath(new URL('../assets/icon.png', import.meta.url)));
   await button(page, 'icon.jpg を外す').waitFor();
-  await attach(page, 'PDFを添付', {
+  await chooseFile(button(page, 'PDFを添付'), {
     name: '総会資料①.pdf',
     mimeType: 'application/pdf',
     buffer: Buffer.from('%PDF-1.4'),
@@ -138,8 +137,7 @@ test('line breaks, links, a photo and a PDF reach the reader', async () => {
   assert.equal(await text(reader, '持ち物').innerText(), body);
   await eventually(() => reader.getByRole('img', { name: /icon\.jpg/ }).evaluate((img) => img.naturalWidth));
   await checkScreen(reader, 'post-attachments');
-  const [download] = await Promise.all([reader.waitForEvent('download'), button(reader, /総会資料/).click()]);
-  assert.equal(download.suggestedFilename(), '総会資料①.pdf');
+  assert.equal((await savedBy(button(reader, /総会資料/))).name, '総会資料①.pdf');
   const [opened] = await Promise.all([
     reader.context().waitForEvent('page'),
     reader.getByRole('link').click(),
@@ -203,12 +201,33 @@ test('an edit, an added group, a pin, closing and retracting all reach open feed
   await seenByBoth((reader) => control(reader, 'group', '固定された投稿'));
   await manageAndConfirm(page, '締め切る');
   await seenByBoth((reader) => text(reader, '締切済み'));
+  await untilStored(readers[0], '総会の出欠');
   await manageAndConfirm(page, '投稿を取り消す');
   await seenByBoth((reader) => text(reader, 'まだ投稿がありません'));
   for (const reader of readers) {
     assert.equal(await reader.getByText('総会の出欠').count(), 0);
-    await reader.waitForFunction(() => !JSON.stringify(localStorage).includes('総会の出欠'));
+    await untilErased(reader, '総会の出欠');
   }
+});
+
+test('a correction still saves after an answer and an added group overtake it', async () => {
+  const { admin, inA, A, B, publish } = await addSchool(app);
+  const third = await admin.ok.post('C/groups', { name: '役員' });
+  const post = await publish({ type: 'survey', audienceGroupIds: [A] });
+  const page = await app.open(admin, `C/posts/${post.id}/edit`);
+  await field(page, '本文').fill('追記');
+  await field(page, '選択肢 1').fill('');
+  await control(page, 'checkbox', /^役員/).click();
+  await admin.ok.patch(`C/posts/${post.id}`, { title: '別の訂正', audienceGroupIds: [A, B] });
+  await answer(inA, post);
+  await text(page, '配信済み：A、B').waitFor();
+  await text(page, 'すでに回答があるため').waitFor();
+  await sendDraft(page, '保存');
+  const { title, body, options, audienceGroupIds } = await newestFor(inA);
+  assert.deepEqual(
+    [title, body, options, audienceGroupIds],
+    ['別の訂正', '追記', post.options, [A, B, third.id].sort()],
+  );
 });
 
 test("a copy keeps the words, and one of an archived group's post is not for everyone", async () => {

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { addSchool, labelled, titlesFor } from '../server/features/posts/testing.js';
-import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
+import { goOffline } from './support/chat.js';
+import { button, checkScreen, eventually, field, startApp } from './support/index.js';
 import { card, control } from './support/posts.js';
 
 const app = await startApp();
@@ -82,7 +83,8 @@ test('a new post waits behind a button while the reader is further down, and old
   await card(page, '第1報').hover();
   const before = await card(page, '第1報').boundingBox();
 
-  await publish({ title: '続報' });
+  await publish({ title: '続報', pinned: true });
+  await control(page, 'group', '固定された投稿').waitFor();
   await button(page, '新しい投稿が1件あります').waitFor();
   assert.deepEqual(await card(page, '第1報').boundingBox(), before);
   await checkScreen(page, 'home-arrived');
@@ -95,8 +97,7 @@ test('composing is off while offline, and a reconnect catches up on what was mis
   const [edited, retracted] = [await publish({ title: '訂正前' }), await publish({ title: '誤配信' })];
   const page = await app.open(admin, 'C');
   await shows(page, '誤配信', '訂正前');
-  await page.context().setOffline(true);
-  await text(page, 'オフライン').waitFor();
+  await goOffline(page);
   assert.ok(await button(page, '投稿する').isDisabled());
 
   await admin.ok.patch(`C/posts/${edited.id}`, { title: '訂正後' });

@@ -11,6 +11,7 @@ import { IconButton } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
 import { useCommunity } from '../../context/CommunityContext';
+import { LIMITS } from '../../domain/limits';
 import { useIsOffline } from '../../store/connection';
 
 export function Home({ navigation }) {
@@ -41,6 +42,7 @@ export function Home({ navigation }) {
       {isSearching && (
         <SearchField
           autoFocus
+          maxLength={LIMITS.title}
           label={t('posts.filter.words')}
           onSearch={(words) => setFilter('search', words)}
         />

@@ -15,6 +15,7 @@ import { PreviewSheet } from './PreviewSheet';
 import { SendingFields } from './SendingFields';
 import { TypeField } from './TypeField';
 import { useDraft } from './useDraft';
+import { useFixedFields } from './useFixedFields';
 
 /** The field at fault may be scrolled out of view. */
 function FaultNotice({ control }) {
@@ -28,17 +29,19 @@ export function Composer({ post, isAnswered, onSent }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isOut = Boolean(post?.publishedAt);
+  const sent = isOut ? post : undefined;
   const [previewed, setPreviewed] = useState(null);
   const [isUploading, setIsUploading] = useState(false);
   const { form, send, discard, isResumed } = useDraft(post, setPreviewed);
   const { control } = form;
   const [type, attachments] = useWatch({ control, name: ['type', 'attachments'] });
+  useFixedFields(form, sent, isAnswered);
 
   async function finish(choices) {
     const saved = await send({ ...previewed, ...choices });
     setPreviewed(null);
-    const sent = saved.scheduledFor ? 'composer.scheduled' : 'composer.sent';
-    showSuccess(t(isOut ? 'common.saved' : sent));
+    const outcome = saved.scheduledFor ? 'composer.scheduled' : 'composer.sent';
+    showSuccess(t(isOut ? 'common.saved' : outcome));
     onSent(saved);
   }
 
@@ -67,7 +70,7 @@ export function Composer({ post, isAnswered, onSent }) {
       <FormText multiline control={control} name="body" label={t('fields.body')} />
       <AttachmentsField form={form} isUploading={isUploading} onUploading={setIsUploading} />
       <AnswerFields control={control} type={type} isOut={isOut} isAnswered={isAnswered} />
-      <AudienceFields form={form} sent={isOut ? post : undefined} />
+      <AudienceFields form={form} sent={sent} />
       <SendingFields control={control} type={type} isOut={isOut} />
       {previewed && (
         <PreviewSheet

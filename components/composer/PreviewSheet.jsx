@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
 import { useIsOffline } from '../../store/connection';
@@ -9,22 +9,32 @@ import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Recipients } from './Recipients';
 
+const DOUBLE_TAP_MS = 500;
+
 export function PreviewSheet({ post, onSend, onClose }) {
   const { t } = useTranslation();
   const { profile } = useCommunity();
-  const isOffline = useIsOffline();
   const [notifyAgain, setNotifyAgain] = useState(false);
+
+  // "Send" appears where "Preview" was, so the second half of a double tap would send the post unseen.
+  const [hasSettled, setHasSettled] = useState(false);
+  useEffect(() => {
+    const pause = setTimeout(() => setHasSettled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(pause);
+  }, []);
+  const disabled = useIsOffline() || !hasSettled;
+
   const send = post.publishedAt ? (
     <>
       <Toggle label={t('fields.notifyAgain')} value={notifyAgain} onChange={setNotifyAgain} />
-      <Button label={t('common.save')} disabled={isOffline} onPress={() => onSend({ notifyAgain })} />
+      <Button label={t('common.save')} disabled={disabled} onPress={() => onSend({ notifyAgain })} />
     </>
   ) : (
     <Button
       icon={post.scheduledFor ? 'alarm' : 'send'}
       tone={post.urgent ? 'danger' : 'accent'}
       label={t(post.scheduledFor ? 'composer.schedule' : 'composer.send')}
-      disabled={isOffline}
+      disabled={disabled}
       onPress={onSend}
     />
   );

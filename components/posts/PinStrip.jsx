@@ -16,9 +16,10 @@ function Pin({ post, className }) {
       className={`min-h-[54px] flex-row items-center gap-2 rounded-2xl bg-amber-tint px-4 py-2 active:opacity-70 ${className}`}
     >
       <Icon name="bookmark" size={18} colour="amber-ink" />
-      <Text variant="label" colour="amber-ink" numberOfLines={2} className="shrink">
+      <Text variant="label" colour="amber-ink" numberOfLines={2} className="shrink grow">
         {post.title}
       </Text>
+      <Icon name="chevron-forward" size={16} colour="amber-ink" />
     </Pressable>
   );
 }

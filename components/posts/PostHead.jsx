@@ -40,7 +40,7 @@ export function PostHead({ post, brief }) {
   const byline = [
     post.authorName || t('common.formerMember'),
     post.publishedAt && dateTime(post.publishedAt),
-    post.editedAt && t(brief ? 'posts.edited' : 'posts.editedAt', { when: dateTime(post.editedAt) }),
+    brief && post.editedAt && t('posts.edited'),
   ];
   return (
     <View className="gap-3">
@@ -50,6 +50,9 @@ export function PostHead({ post, brief }) {
           {post.title}
         </Text>
         <Text variant="caption">{byline.filter(Boolean).join(' · ')}</Text>
+        {!brief && post.editedAt && (
+          <Text variant="caption">{t('posts.editedAt', { when: dateTime(post.editedAt) })}</Text>
+        )}
       </View>
     </View>
   );

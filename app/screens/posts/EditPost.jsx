@@ -17,7 +17,12 @@ export function EditPost({ route, navigation }) {
   const isAnswered = tally.currentData?.responders > 0;
   if (post)
     return (
-      <Composer post={post} isAnswered={isAnswered} onSent={() => navigation.popTo('Post', { postId })} />
+      <Composer
+        key={post.id}
+        post={post}
+        isAnswered={isAnswered}
+        onSent={() => navigation.popTo('Post', { postId })}
+      />
     );
   return (
     <Screen title={t('composer.editTitle')}>

@@ -1,0 +1,82 @@
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { contentOf } from '../../../domain/posts';
+import { COMMUNITY_ID, layOutLists, listOf, openApp, socket } from '../../testing';
+
+const POST_ID = '44444444-4444-4444-8444-444444444444';
+
+const published = (input) => ({
+  ...contentOf({ type: 'announcement', audienceAll: true, ...input }),
+  id: POST_ID,
+  communityId: COMMUNITY_ID,
+  authorName: '山田 会長',
+  status: 'open',
+  publishedAt: '2027-04-01T00:00:00.000Z',
+  attachments: [],
+  targeted: true,
+  unread: true,
+});
+
+const button = (name) => screen.findByRole('button', { name });
+
+test("the phone's pickers set a deadline on the community's clocks, and a double tap sends once", async () => {
+  const requests = await openApp('C/compose', {
+    routes: {
+      'POST C/posts': ({ body }) => published(body),
+      [`GET C/posts/${POST_ID}`]: published({ title: '集金のお願い' }),
+    },
+  });
+  fireEvent.changeText(await screen.findByLabelText('タイトル'), '集金のお願い');
+  fireEvent.press(screen.getByRole('switch', { name: '締切を設定' }));
+  for (const name of ['締切日', '締切時刻']) {
+    fireEvent.press(await button(name));
+    const picker = screen.UNSAFE_getAllByType('DateTimePicker').at(-1);
+    await act(async () => picker.props.onValueChange({}, new Date(2099, 3, 1, 8, 30)));
+  }
+  fireEvent.press(await button('内容を確認'));
+  const send = await screen.findByRole('button', { name: '配信する', disabled: false });
+  fireEvent.press(send);
+  fireEvent.press(send);
+  await button('管理');
+  expect(requests.filter(({ route }) => route === 'POST C/posts')).toMatchObject([
+    { body: { title: '集金のお願い', deadline: '2099-03-31T23:30:00.000Z', clientId: expect.any(String) } },
+  ]);
+});
+
+test('a double tap on "Preview" cannot send the post unseen', async () => {
+  await openApp('C/compose');
+  fireEvent.changeText(await screen.findByLabelText('タイトル'), '書きかけ');
+  const preview = await button('内容を確認');
+  jest.useFakeTimers();
+  await act(async () => fireEvent.press(preview));
+  expect(screen.getByRole('button', { name: '配信する' })).toBeDisabled();
+  await act(async () => jest.runOnlyPendingTimers());
+  jest.useRealTimers();
+  expect(await button('配信する')).toBeEnabled();
+});
+
+test('a card opens its post and marks it read, a link goes to the browser, and a retraction clears it', async () => {
+  const post = published({ title: '休校', body: '詳しくはhttps://example.jp/newsへ' });
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const markRead = jest.fn();
+  await openApp('C', {
+    role: 'member',
+    routes: {
+      'GET C/posts': listOf(post),
+      [`GET C/posts/${POST_ID}`]: post,
+      [`POST C/posts/${POST_ID}/read`]: markRead,
+    },
+  });
+  const open = await waitFor(() => {
+    layOutLists();
+    return screen.getByRole('button', { name: '詳しく見る' });
+  });
+  await fireEventAsync(open, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 300 } } });
+  fireEvent.press(open);
+  await waitFor(() => expect(markRead).toHaveBeenCalled());
+  fireEvent.press(await screen.findByRole('link'), { preventDefault() {} });
+  expect(openURL).toHaveBeenCalledWith('https://example.jp/news');
+
+  act(() => void socket.receive('post:retract', { communityId: COMMUNITY_ID, postId: POST_ID }));
+  expect(screen.getByText('この投稿は表示できません')).toBeOnTheScreen();
+});
