@@ -89,6 +89,6 @@ test('an anonymous vote takes a reminder, and shows no readers', async () => {
   assert.equal(await button(page, '未読の人を確認する').count(), 0);
 
   await page.goto(`${page.url()}/follow-up`);
-  await text(page, '誰が読んだか、誰に届いたかは表示されません').waitFor();
+  await text(page, '既読や配信の状況は表示されません').waitFor();
   await checkScreen(page, 'follow-up-anonymous');
 });

@@ -60,7 +60,7 @@ export default {
     write: '{{name}}さんにメールする（{{address}}）',
     print: '未読者を印刷',
     export: '一覧を書き出す',
-    anonymous: { title: '匿名の投票です', body: '誰が読んだか、誰に届いたかは表示されません。' },
+    anonymous: { title: '匿名の投票です', body: '既読や配信の状況は表示されません。' },
     scheduled: { title: 'まだ配信されていません', body: '配信されると、ここで既読状況を確認できます。' },
     sheet: {
       title: '未読者リスト',

@@ -9,6 +9,7 @@ import { startPeriodicTasks } from './periodic.js';
  */
 const LANES = { codes: 50, fan_out: 2, urgent: 10, urgent_sms: 10, bulk: 10, bulk_sms: 10 };
 const POLL_MS = 1000;
+const LARGE_BATCH = 500;
 const CLOSING_GRACE_MS = 5000;
 
 /** The lane for a community's message by `email` or `sms`. */
@@ -86,6 +87,9 @@ export async function openJobs(db, log) {
         ...options,
       }));
       await boss.insert(jobs, { db: bossConnection(tx) });
+      // While the planner takes the queue for empty, it reads the whole backlog to find each job.
+      if (jobs.length >= LARGE_BATCH)
+        tx.afterCommit(() => db.run('ANALYZE (SKIP_LOCKED) pgboss.job (name, state)'));
       tx.afterCommit(() => wake(lane));
     },
     work(perform) {
