@@ -123,7 +123,7 @@ test('line breaks, links, a photo and a PDF reach the reader', async () => {
   await field(page, 'タイトル').fill('総会のご案内');
   await field(page, '本文').fill(body);
   await chooseFile(button(page, '写真を添付'), fileURLToPath(new URL('../assets/icon.png', import.meta.url)));
-  await button(page, 'icon.jpg を外す').waitFor();
+  await button(page, 'icon.png を外す').waitFor();
   await chooseFile(button(page, 'PDFを添付'), {
     name: '総会資料①.pdf',
     mimeType: 'application/pdf',
@@ -135,7 +135,7 @@ test('line breaks, links, a photo and a PDF reach the reader', async () => {
 
   const reader = await app.open(inA, page.url());
   assert.equal(await text(reader, '持ち物').innerText(), body);
-  await eventually(() => reader.getByRole('img', { name: /icon\.jpg/ }).evaluate((img) => img.naturalWidth));
+  await eventually(() => reader.getByRole('img', { name: /icon\.png/ }).evaluate((img) => img.naturalWidth));
   await checkScreen(reader, 'post-attachments');
   assert.equal((await savedBy(button(reader, /総会資料/))).name, '総会資料①.pdf');
   const [opened] = await Promise.all([

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
+import sharp from 'sharp';
 import { MB } from '../domain/limits.js';
 import { addFolder, usedBytes } from '../server/features/files/testing.js';
 import { blankPhoto } from '../server/testing/photos.js';
@@ -84,16 +85,20 @@ test('acceptance 10: a member is not shown an administrators-only folder', async
 
 test('an administrator fills, locks and deletes a folder', async () => {
   const { admin } = await app.addCommunity();
-  const page = await app.open(admin, `C/files/${(await addFolder(admin)).id}`);
+  const folder = await addFolder(admin);
+  const page = await app.open(admin, `C/files/${folder.id}`);
   await text(page, 'ファイルはまだありません').waitFor();
   await chooseFile(button(page, 'アップロード'), pdf(PAPERS, Buffer.alloc(2 * MB)));
   await button(page, `${PAPERS}を削除`).waitFor();
   await chooseFile(button(page, '写真を追加'), {
     name: '会場.png',
     mimeType: 'image/png',
-    buffer: await blankPhoto().png().toBuffer(),
+    buffer: await blankPhoto(2000, 100).ensureAlpha(0).png().toBuffer(),
   });
-  await button(page, '会場.jpgを削除').waitFor();
+  await button(page, '会場.pngを削除').waitFor();
+  const [picture] = (await admin.ok.get(folder.files)).items;
+  const stored = sharp((await admin.get(`C/files/${picture.id}`)).bytes);
+  assert.deepEqual([(await stored.metadata()).width, (await stored.stats()).isOpaque], [1600, false]);
   await button(page, 'フォルダーを作成').click();
   await field(page, 'フォルダー名').fill('過去の資料');
   await button(page, '保存').click();

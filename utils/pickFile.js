@@ -14,12 +14,12 @@ export async function pickDocument() {
   return { uri, name, mimeType: mimeType || UNKNOWN_TYPE, sizeBytes: size };
 }
 
-async function shrink(uri) {
+async function shrink(uri, format) {
   const context = ImageManipulator.manipulate(uri);
   const original = await context.renderAsync();
   const fitted =
     original.width > PHOTO_WIDTH ? await context.resize({ width: PHOTO_WIDTH }).renderAsync() : original;
-  const saved = await fitted.saveAsync({ format: SaveFormat.JPEG, compress: 0.8 });
+  const saved = await fitted.saveAsync({ format, compress: 0.8 });
   for (const bitmap of new Set([context, original, fitted])) bitmap.release();
   return saved.uri;
 }
@@ -27,13 +27,15 @@ async function shrink(uri) {
 async function choosePhoto(launch) {
   const { assets } = await launch({ mediaTypes: ['images'] });
   if (!assets?.length) return null;
-  const [{ uri, fileName }] = assets;
-  const name = `${fileName?.replace(/\.\w+$/, '') || 'photo'}.jpg`;
-  return { uri: await shrink(uri), name, mimeType: 'image/jpeg' };
+  const [{ uri, fileName, mimeType }] = assets;
+  // As a JPEG, a transparent background would turn black.
+  const [format, extension] = /png|gif/.test(mimeType) ? [SaveFormat.PNG, 'png'] : [SaveFormat.JPEG, 'jpg'];
+  const name = `${fileName?.replace(/\.\w+$/, '') || 'photo'}.${extension}`;
+  return { uri: await shrink(uri, format), name, mimeType: `image/${format}` };
 }
 
 /**
- * Gives a JPEG of at most `PHOTO_WIDTH` from the `library` or the `camera`, as `{uri, name, mimeType}`,
+ * Gives a picture of at most `PHOTO_WIDTH` from the `library` or the `camera`, as `{uri, name, mimeType}`,
  * or null when the user backs out. Rejects with the code `permission_denied` when access is refused.
  */
 export async function pickPhoto(source = 'library') {
