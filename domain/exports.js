@@ -33,7 +33,7 @@ export const archiveQuery = z
   })
   .refine(({ from, to }) => from <= to, problem('exports.period.backwards', {}, ['to']));
 
-const widthOf = (cell) => String(cell ?? '').replace(/[^ -~]/gu, '..').length;
+export const widthOf = (cell) => String(cell ?? '').replace(/[^ -~]/gu, '..').length;
 
 /** How many Latin letters each column needs. A Japanese character is as wide as two. */
 export const columnWidths = (rows) =>

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
+import { unzipSync } from 'fflate';
 import Papa from 'papaparse';
 import { wallClock } from '../../../../domain/time.js';
 import { startTestServer } from '../../../testing/index.js';
@@ -59,6 +60,12 @@ test('any text comes back whole from a workbook', () =>
 test('a workbook keeps text as text and counts as numbers, over many batches', async () => {
   const rows = Array.from({ length: 5000 }, (_, index) => ['1-2', index % 2 ? '=1+1' : '007', index]);
   assert.deepEqual((await cellsOf(await written(rows, 'xlsx'))).slice(1), rows);
+});
+
+test('a workbook’s rows are tall enough for their text', async () => {
+  const rows = ['一行', '遅れます\n10時頃', 'あ'.repeat(80)].map((comment) => ['青木', 1, comment]);
+  const sheet = Buffer.from(unzipSync(await written(rows, 'xlsx'))['xl/worksheets/sheet1.xml']);
+  assert.deepEqual(String(sheet).match(/(?<= ht=")\d+/g), ['18', '18', '36', '54']);
 });
 
 test('timestamps are right in every hour of a year, also where the clocks change', () => {

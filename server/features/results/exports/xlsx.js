@@ -1,4 +1,4 @@
-import { columnWidths } from '../../../../domain/exports.js';
+import { columnWidths, widthOf } from '../../../../domain/exports.js';
 import { batchesOf } from './batches.js';
 import { zipped } from './zip.js';
 
@@ -11,6 +11,7 @@ const TYPES = 'application/vnd.openxmlformats';
 const PROLOGUE = '<?xml version="1.0" encoding="UTF-8" standalone="yes"?>\n';
 const [TEXT_STYLE, TEXT_HEADER_STYLE, NUMBER_HEADER_STYLE] = [1, 2, 3];
 const [NARROWEST, WIDEST, ROWS_MEASURED] = [10, 60, 100];
+const [LINE_POINTS, MOST_LINES] = [18, 22];
 
 const relationships = (targets) =>
   `<Relationships xmlns="${SCHEMAS}/package/2006/relationships">${Object.entries(targets)
@@ -65,37 +66,43 @@ const escapeText = (text) =>
 const columnName = (index) =>
   (index < 26 ? '' : columnName(Math.floor(index / 26) - 1)) + String.fromCharCode(65 + (index % 26));
 
-function rowMarkup(row, number, headerStyles) {
+// LibreOffice does not grow a row to fit its text, so each row states its height.
+function linesIn(text, columnWidth) {
+  let lines = 0;
+  for (const line of text.split('\n'))
+    lines += line.length * 2 < columnWidth ? 1 : Math.ceil(widthOf(line) / (columnWidth - 1));
+  return Math.min(MOST_LINES, lines);
+}
+
+function rowMarkup(row, number, { widths, headerStyles }) {
+  let lines = 1;
   const cells = row.map((cell, column) => {
     if (cell === null) return '';
     const start = `<c r="${columnName(column)}${number}"`;
     if (typeof cell === 'number') return `${start}><v>${cell}</v></c>`;
+    lines = Math.max(lines, linesIn(cell, widths[column]));
     const style = number === 1 ? headerStyles[column] : TEXT_STYLE;
     return `${start} s="${style}" t="inlineStr"><is><t xml:space="preserve">${escapeText(cell)}</t></is></c>`;
   });
-  return `<row r="${number}">${cells.join('')}</row>`;
+  return `<row r="${number}" ht="${lines * LINE_POINTS}">${cells.join('')}</row>`;
 }
 
-function columnsMarkup(rows) {
-  const columns = columnWidths(rows).map((width, index) => {
-    const fitted = Math.min(WIDEST, Math.max(NARROWEST, width + 3));
-    return `<col min="${index + 1}" max="${index + 1}" width="${fitted}" customWidth="1"/>`;
-  });
-  return `<cols>${columns.join('')}</cols>`;
-}
+const columnMarkup = (width, index) =>
+  `<col min="${index + 1}" max="${index + 1}" width="${width}" customWidth="1"/>`;
 
 function* sheet(table) {
   const sample = [table.header, ...table.items.slice(0, ROWS_MEASURED).map(table.rowOf)];
+  const widths = columnWidths(sample).map((width) => Math.min(WIDEST, Math.max(NARROWEST, width + 3)));
   const headerStyles = table.header.map((_, column) =>
     typeof sample[1]?.[column] === 'number' ? NUMBER_HEADER_STYLE : TEXT_HEADER_STYLE,
   );
   yield `${PROLOGUE}<worksheet ${MAIN}><sheetPr><pageSetUpPr fitToPage="1"/></sheetPr>
   <sheetViews><sheetView workbookViewId="0">
     <pane ySplit="1" topLeftCell="A2" activePane="bottomLeft" state="frozen"/>
-  </sheetView></sheetViews>${columnsMarkup(sample)}<sheetData>`;
+  </sheetView></sheetViews><cols>${widths.map(columnMarkup).join('')}</cols><sheetData>`;
   let number = 0;
   for (const rows of batchesOf(table))
-    yield rows.map((row) => rowMarkup(row, ++number, headerStyles)).join('');
+    yield rows.map((row) => rowMarkup(row, ++number, { widths, headerStyles })).join('');
   // It prints one A4 page wide.
   yield '</sheetData><pageSetup paperSize="9" orientation="landscape" fitToHeight="0"/></worksheet>';
 }
