@@ -4,12 +4,15 @@ import { NO_GROUP } from '../../../domain/members.js';
 import { namePattern } from '../../../domain/nameSearch.js';
 import { comparisonKey, plainDigits } from '../../../domain/text.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
-import { MEMBERSHIP_COLUMNS } from './membership.js';
+import { isNotAmong, MEMBERSHIP_COLUMNS } from './membership.js';
 
 // What is read here holds addresses and numbers, so it is for administrators' routes only.
 
 const withContact = (memberships) =>
   `SELECT ${MEMBERSHIP_COLUMNS}, u.email, u.phone FROM ${memberships} m JOIN users u ON u.id = m.user_id`;
+
+const IN_A_LIVE_GROUP = `SELECT DISTINCT membership_id FROM membership_groups
+  WHERE group_id = ANY(ARRAY(SELECT id FROM groups WHERE community_id = $1 AND archived_at IS NULL))`;
 
 /** Numbers are stored as `+8190…` and searched for as `090-…`. */
 const numberPart = (search) =>
@@ -24,8 +27,7 @@ function matching(communityId, { search, role, groupId }) {
   const conditions = [`m.community_id = ${bind(communityId)}`, `m.status = 'active'`];
   if (role) conditions.push(`m.role = ${bind(role)}`);
   if (groupId === NO_GROUP) {
-    conditions.push(`NOT EXISTS (SELECT 1 FROM membership_groups mg JOIN groups g ON g.id = mg.group_id
-      WHERE mg.membership_id = m.id AND g.community_id = $1 AND g.archived_at IS NULL)`);
+    conditions.push(isNotAmong('m.id', IN_A_LIVE_GROUP));
   } else if (groupId) {
     conditions.push(
       `m.id IN (SELECT membership_id FROM membership_groups WHERE group_id = ${bind(groupId)})`,

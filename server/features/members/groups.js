@@ -3,13 +3,17 @@ import { comparisonKey } from '../../../domain/text.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { Refusal } from '../../platform/refusal.js';
 import { lockRoll } from './changes.js';
+import { isNotAmong } from './membership.js';
 
 export const GROUP_COLUMNS = `g.id, g.community_id, g.name, g.self_join, g.position,
   g.archived_at, g.archived_at IS NOT NULL AS archived`;
 
+const REMOVED = `SELECT id FROM memberships WHERE community_id = $1 AND status = 'removed'`;
+
+/** For a query whose `$1` is the community. Leaving out the few who have gone is far quicker than joining the rest. */
 export const COUNTED_GROUP_COLUMNS = `${GROUP_COLUMNS},
-  (SELECT count(*) FROM membership_groups mg JOIN memberships m ON m.id = mg.membership_id
-   WHERE mg.group_id = g.id AND m.status = 'active') AS member_count`;
+  (SELECT count(*) FROM membership_groups
+   WHERE group_id = g.id AND ${isNotAmong('membership_id', REMOVED)}) AS member_count`;
 
 export const readGroup = (db, communityId, groupId) =>
   db.one(`SELECT ${COUNTED_GROUP_COLUMNS} FROM groups g WHERE g.community_id = $1 AND g.id = $2`, [

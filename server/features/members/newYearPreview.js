@@ -2,8 +2,22 @@ import { foreseeNewYear } from '../../../domain/newYear.js';
 import { Refusal } from '../../platform/refusal.js';
 import { digest } from '../../platform/secrets.js';
 import { readLiveGroups, requireLiveGroups } from './groups.js';
-import { liveGroups } from './membership.js';
 import { activeAmong } from './roll.js';
+
+/** Joined here, not in SQL: with statistics from before a large import, the planner's join took minutes. */
+async function readRoll(tx, communityId, groups) {
+  const members = await tx.rows(
+    `SELECT id, display_name, role FROM memberships WHERE community_id = $1 AND status = 'active' ORDER BY name_key, id`,
+    [communityId],
+  );
+  const placements = await tx.rows(
+    `SELECT membership_id, group_id FROM membership_groups WHERE group_id = ANY($1) ORDER BY array_position($1, group_id)`,
+    [groups.map(({ id }) => id)],
+  );
+  const roll = new Map(members.map((member) => [member.id, { ...member, groupIds: [] }]));
+  for (const { membershipId, groupId } of placements) roll.get(membershipId)?.groupIds.push(groupId);
+  return [...roll.values()];
+}
 
 async function checkPlan(tx, { id, communityId }, plan) {
   if (plan.leaverIds.includes(id)) throw new Refusal(400, 'new_year_removes_self');
@@ -27,15 +41,11 @@ async function checkPlan(tx, { id, communityId }, plan) {
 export async function previewNewYear(tx, actor, plan) {
   const { communityId } = actor;
   await checkPlan(tx, actor, plan);
-  const members = await tx.rows(
-    `SELECT m.id, m.display_name, m.role, ${liveGroups('m', 'id')} AS group_ids FROM memberships m
-     WHERE m.community_id = $1 AND m.status = 'active' ORDER BY m.name_key, m.id`,
-    [communityId],
-  );
-  const { staying, ...people } = foreseeNewYear(plan, members, actor.id);
+  const groups = await readLiveGroups(tx, communityId);
+  const members = await readRoll(tx, communityId, groups);
+  const { staying, ungrouped, ...people } = foreseeNewYear(plan, members, actor.id);
   if (people.admins.length === 0) throw new Refusal(409, 'last_admin');
 
-  const groups = await readLiveGroups(tx, communityId);
   const { yearsBegun, scheduledPosts } = await tx.one(
     `SELECT (SELECT count(*) FROM new_years WHERE community_id = $1) AS years_begun,
        (SELECT count(*) FROM posts WHERE community_id = $1 AND published_at IS NULL AND retracted_at IS NULL
@@ -45,6 +55,7 @@ export async function previewNewYear(tx, actor, plan) {
   const idsOf = (some) => some.map(({ id }) => id).sort();
   return {
     ...people,
+    ungrouped: ungrouped.map(({ id, displayName }) => ({ id, displayName })),
     stayingCount: staying.length,
     archivedGroups: groups
       .filter(({ id }) => plan.archiveGroupIds.includes(id))
