@@ -1,6 +1,7 @@
 import { readConfig } from '../platform/config.js';
 import { startServer } from '../server.js';
 import { withDatabase } from '../services.js';
+import { assertLogIsWorded } from './actionLog.js';
 import { createClient } from './client.js';
 import { startGateways } from './gateways.js';
 import { createSeeder } from './seed.js';
@@ -34,8 +35,12 @@ export async function startTestServer(settings = {}) {
       await start();
     },
     async close() {
-      await running.close();
-      await Promise.all([gateways.close(), site.remove()]);
+      try {
+        await assertLogIsWorded(server.db);
+      } finally {
+        await running.close();
+        await Promise.all([gateways.close(), site.remove()]);
+      }
     },
   };
   return start();
