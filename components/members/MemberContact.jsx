@@ -1,6 +1,6 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { addressOf } from '../delivery/recipientWording';
+import { addressOf, linkTo } from '../../utils/contact';
 import { Section } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
 
@@ -14,7 +14,7 @@ export function MemberContact({ member: { email, phone } }) {
           tone="success"
           label={addressOf({ phone })}
           detail={t('members.call')}
-          onPress={() => openURL(`tel:${phone}`)}
+          onPress={() => openURL(linkTo({ phone }))}
         />
       )}
       {email && (
@@ -22,7 +22,7 @@ export function MemberContact({ member: { email, phone } }) {
           icon="mail"
           label={email}
           detail={t('members.mail')}
-          onPress={() => openURL(`mailto:${email.split('@').map(encodeURIComponent).join('@')}`)}
+          onPress={() => openURL(linkTo({ email }))}
         />
       )}
     </Section>

@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useCommunity } from '../../context/CommunityContext';
 import { profileInput } from '../../domain/members';
 import { useGroups } from '../../store/groups';
@@ -23,5 +24,7 @@ export function useProfileForm(onSaved) {
       onSaved?.();
     },
   });
-  return { form, edits, assigned, choices, query };
+  const typedName = useWatch({ control: form.control, name: 'displayName' });
+  const isChanged = edits.isChanged || typedName !== profile.displayName;
+  return { form, edits, assigned, choices, query, isChanged };
 }

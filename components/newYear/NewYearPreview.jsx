@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
-import { useMemberWording } from '../members/useMemberWording';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
@@ -38,9 +37,8 @@ export function NewYearPreview({ preview, draft, change }) {
   const { archivedGroups, leavers, spared, ungrouped, admins, stayingCount, scheduledPosts } = preview;
   const { t } = useTranslation();
   const { profile } = useCommunity();
-  const wordingOf = useMemberWording();
   const [sheet, setSheet] = useState(null);
-  const nameOf = (person) => wordingOf(person).label;
+  const nameOf = (person) => person.displayName || t('members.unnamed');
   const toAssign = archivedGroups.filter((group) => draft.renewGroups && !group.selfJoin);
   const asking = draft.announces ? 'newYear.willAskAndAnnounce' : 'newYear.willAsk';
   return (

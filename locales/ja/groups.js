@@ -40,7 +40,7 @@ export default {
     moveDown: '{{name}}を下へ',
   },
   newYear: {
-    title: '新年度の準備',
+    title: '年度更新',
     step: '{{number}}/{{total}}　{{name}}',
     steps: {
       groups: 'グループの入れ替え',

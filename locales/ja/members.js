@@ -70,7 +70,7 @@ export default {
     removed_other: '{{count, number}}人を退会させました。',
   },
   log: {
-    title: '操作の記録',
+    title: '操作履歴',
     kinds: {
       all: 'すべて',
       admin: '管理者の操作',

@@ -5,6 +5,7 @@ import { Button, IconButton } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
 import { QueryState } from '../../../components/ui/states';
 import { Text } from '../../../components/ui/Text';
+import { useLeaveGuard } from '../../../components/ui/useLeaveGuard';
 import { useCommunity } from '../../../context/CommunityContext';
 import { useIsOffline } from '../../../store/connection';
 import { useGroups, useOrderGroupsMutation } from '../../../store/groups';
@@ -48,6 +49,8 @@ export function GroupOrder({ navigation }) {
   const [arranged, setArranged] = useState([]);
   const liveIds = groups.map((group) => group.id);
   const groupIds = [...new Set([...arranged, ...liveIds])].filter((id) => liveIds.includes(id));
+  const isChanged = groupIds.some((id, place) => id !== liveIds[place]);
+  useLeaveGuard(isChanged);
 
   function move(groupId, place) {
     const others = groupIds.filter((id) => id !== groupId);
@@ -63,9 +66,7 @@ export function GroupOrder({ navigation }) {
   return (
     <Screen
       title={t('groups.reorder')}
-      footer={
-        <Button label={t('common.save')} disabled={isOffline || arranged.length === 0} onPress={save} />
-      }
+      footer={<Button label={t('common.save')} disabled={isOffline || !isChanged} onPress={save} />}
     >
       <QueryState query={query}>
         {() => (

@@ -10,6 +10,7 @@ import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { Screen } from '../../../components/ui/Screen';
 import { QueryState, usableData } from '../../../components/ui/states';
+import { useLeaveGuard } from '../../../components/ui/useLeaveGuard';
 import { useCommunity } from '../../../context/CommunityContext';
 import { useIsOffline } from '../../../store/connection';
 import { useGroups } from '../../../store/groups';
@@ -29,6 +30,7 @@ export function Member({ route, navigation }) {
   const member = usableData(query);
   const edits = useGroupEdits(groups, member?.groupIds ?? []);
   const name = member ? wordingOf(member).label : t('roles.member');
+  useLeaveGuard(edits.isChanged);
 
   async function saveGroups() {
     await regroupMembers({ communityId, membershipIds: [membershipId], ...edits.change }).unwrap();

@@ -5,6 +5,7 @@ import { ProfileFields } from '../../../components/members/ProfileFields';
 import { useProfileForm } from '../../../components/members/useProfileForm';
 import { Button } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
+import { useLeaveGuard } from '../../../components/ui/useLeaveGuard';
 import { useIsOffline } from '../../../store/connection';
 import { showSuccess } from '../../../utils/toast';
 
@@ -12,6 +13,7 @@ export function Profile() {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const editor = useProfileForm(() => showSuccess(t('common.saved')));
+  useLeaveGuard(editor.isChanged);
   return (
     <Screen
       title={t('profile.title')}

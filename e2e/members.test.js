@@ -1,0 +1,199 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { groupIdsOf, groupsOf, listedNames } from '../server/features/members/testing.js';
+import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
+
+const app = await startApp();
+const checkbox = (scope, name) => scope.getByRole('checkbox', { name });
+const radio = (scope, name) => scope.getByRole('radio', { name });
+const dialog = (page) => page.getByRole('dialog');
+
+async function addSchool() {
+  const school = await app.addCommunity({ groups: ['1年1組', '1年2組', '3年2組', '役員'] });
+  await school.admin.ok.patch(`C/groups/${school.groups.役員}`, { selfJoin: false });
+  return {
+    ...school,
+    hanako: await school.addMember({ name: '髙橋 花子', groups: ['1年1組', '役員'] }),
+    maria: await school.addMember({ name: 'Maria Fernanda dos Santos Lima', groups: ['1年1組'] }),
+  };
+}
+
+test('a group is created once its kind is chosen, and a taken name loses nothing', async () => {
+  const { admin } = await app.addCommunity();
+  const page = await app.open(admin, 'C/groups');
+  await text(page, 'グループはまだありません').waitFor();
+  await checkScreen(page, 'groups-empty');
+  await admin.ok.post('C/groups', { name: '会計' });
+
+  await button(page, 'グループを作成').click();
+  await field(page, 'グループ名').fill('会 計');
+  await button(page, '保存').click();
+  await text(page, 'どちらかを選んでください').waitFor();
+  await checkScreen(page, 'group-new');
+  await radio(page, '管理者が割り当てる').click();
+  await button(page, '保存').click();
+  await text(page, 'という名前のグループはすでにあります').waitFor();
+  assert.equal(await field(page, 'グループ名').inputValue(), '会 計');
+  await field(page, 'グループ名').fill('会計監査');
+  await button(page, '保存').click();
+  await button(page, /会計監査.*管理者が割り当てる.*0人/).waitFor();
+});
+
+test('groups are renamed, reordered, archived and restored', async () => {
+  const { admin } = await addSchool();
+  const page = await app.open(admin, 'C/groups');
+  await button(page, /1年1組.*2人/).waitFor();
+  await checkScreen(page, 'groups');
+  await button(page, /役員/).click();
+  await field(page, 'グループ名').fill('本部役員');
+  await checkScreen(page, 'group-edit');
+  await button(page, '保存').click();
+
+  await button(page, '並べ替え').click();
+  await button(page, '本部役員を先頭へ').click();
+  await button(page, '3年2組を上へ').click();
+  await checkScreen(page, 'group-order');
+  await button(page, '保存').click();
+
+  await button(page, /1年1組.*2人/).click();
+  await button(page, /アーカイブする/).click();
+  await radio(page, 'アーカイブ済み 1').click();
+  await button(page, /1年1組/).click();
+  await text(page, '当時のメンバー2人').waitFor();
+  await checkScreen(page, 'group-archived');
+  await button(page, '使用中に戻す').click();
+  await text(page, '使用中に戻しました').waitFor();
+  assert.deepEqual(
+    (await groupsOf(admin)).map(({ name }) => name),
+    ['本部役員', '3年2組', '1年2組', '1年1組'],
+  );
+});
+
+test('a member changes name and groups, keeps the assigned one, and leaves', async () => {
+  const { admin, hanako, groups } = await addSchool();
+  const page = await app.open(hanako, 'C/profile');
+  await field(page, '表示名').fill('髙橋 花子（太郎の母）');
+  await checkbox(page, '3年2組').click();
+  assert.equal(await checkbox(page, '役員').count(), 0);
+  await checkScreen(page, 'profile');
+  await button(page, '戻る').click();
+  await button(page, '入力を続ける').click();
+  // An administrator's change made meanwhile is not undone by the save.
+  await admin.ok.patch(`C/members/${hanako.id}`, { groupIds: [groups['1年2組'], groups.役員] });
+  await page.getByRole('checkbox', { name: '1年2組', checked: true }).waitFor();
+  await button(page, '保存').click();
+  await text(page, '保存しました').waitFor();
+  assert.deepEqual(await groupIdsOf(hanako), [groups['1年2組'], groups['3年2組'], groups.役員]);
+  assert.deepEqual(await listedNames(admin, { search: '母' }), ['髙橋 花子（太郎の母）']);
+
+  await button(page, 'このコミュニティを退会する').click();
+  await button(page, '退会する').click();
+  await text(page, '「さくら小学校PTA」を退会しました').waitFor();
+  await page.waitForURL((url) => url.pathname === '/');
+});
+
+test('members are found, filtered and moved in bulk, and the log tells of it', async () => {
+  const { admin, hanako, maria, groups } = await addSchool();
+  const page = await app.open(admin, 'C/members');
+  await text(page, '3人').waitFor();
+  await checkScreen(page, 'members');
+  await field(page, '名前・連絡先で検索').fill('高橋');
+  await text(page, '1人').waitFor();
+  await field(page, '名前・連絡先で検索').fill('鈴木');
+  await text(page, '該当するメンバーはいません').waitFor();
+  await field(page, '名前・連絡先で検索').fill('');
+
+  await button(page, '絞り込み').click();
+  await checkScreen(page, 'members-filter');
+  await radio(page, '1年1組').click();
+  await text(page, '2人').waitFor();
+  await button(page, '選択').click();
+  await button(page, '該当する全員を選ぶ').click();
+  await text(page, '2人を選択中').waitFor();
+  await checkScreen(page, 'members-selected');
+  await button(page, 'グループを変更').click();
+  await checkbox(dialog(page), '1年2組').click();
+  await radio(page, '外すグループ').click();
+  await checkbox(dialog(page), '1年1組').click();
+  await checkScreen(page, 'members-regroup');
+  await button(page, '保存').click();
+  await text(page, '2人のグループを変更しました').waitFor();
+  assert.deepEqual(await groupIdsOf(hanako), [groups['1年2組'], groups.役員]);
+  assert.deepEqual(await groupIdsOf(maria), [groups['1年2組']]);
+
+  const log = await app.open(admin, 'C/log');
+  await text(log, '髙橋 花子さんのグループを変更しました').waitFor();
+  await text(log, '解除：1年1組').waitFor();
+  await checkScreen(log, 'action-log');
+  await radio(log, '参加・退会').click();
+  await text(log, '該当する記録はありません').waitFor();
+});
+
+test('removing everyone spares the administrator, and closes the screens of the rest', async () => {
+  const { admin, hanako } = await addSchool();
+  const hers = await app.open(hanako, 'C/profile');
+  await field(hers, '表示名').fill('書きかけ');
+
+  const page = await app.open(admin, 'C/members');
+  await button(page, '選択').click();
+  await button(page, '該当する全員を選ぶ').click();
+  await button(page, '退会させる').click();
+  await text(page, 'あなたを除く2人を退会させますか').waitFor();
+  await checkScreen(page, 'members-remove');
+  await button(dialog(page), '退会させる').click();
+
+  await hers.waitForURL((url) => url.pathname === '/');
+  await text(hers, 'さくら小学校PTA').waitFor({ state: 'detached' });
+  assert.deepEqual(await listedNames(admin), ['山田 会長']);
+});
+
+test('the only administrator steps down once there is another, in English', async () => {
+  const { admin, groups, addMember } = await addSchool();
+  const ichiro = await addMember({ name: '佐藤 一郎', phone: '+819012345678' });
+  const page = await app.open(admin, 'C/members', { locale: 'en-US' });
+  async function stepDown() {
+    await button(page, /山田 会長/).click();
+    await page.getByRole('switch', { name: 'Administrator' }).click();
+    await button(page, 'Step down').click();
+  }
+  await stepDown();
+  await text(page, 'A community needs an administrator').waitFor();
+  await page.goBack();
+
+  await button(page, /佐藤 一郎/).click();
+  await button(page, /090-1234-5678/).waitFor();
+  await checkbox(page, '役員').click();
+  await checkScreen(page, 'member-english');
+  await button(page, 'Save groups').click();
+  await button(page, 'Save groups').waitFor({ state: 'detached' });
+  await page.getByRole('switch', { name: 'Administrator' }).click();
+  await button(page, 'Make administrator').click();
+  await page.getByRole('switch', { checked: true }).waitFor();
+  await page.goBack();
+  await checkScreen(page, 'members-english');
+
+  await stepDown();
+  await page.getByRole('tab', { name: 'Home', selected: true }).waitFor();
+  assert.deepEqual(await listedNames(ichiro, { role: 'admin' }), ['佐藤 一郎']);
+  assert.deepEqual(await groupIdsOf(ichiro), [groups.役員]);
+});
+
+test('with 10,000 members only the rows in view are drawn, and the last can be found', async () => {
+  const { id, admin } = await app.addCommunity();
+  await app.db.run(
+    `WITH people AS (
+       INSERT INTO users (email) SELECT 'p' || lpad(n::text, 4, '0') || '@example.jp' FROM generate_series(1, 9999) n
+       RETURNING id, left(email, 5) AS name)
+     INSERT INTO memberships (community_id, user_id, display_name, name_key) SELECT $1, id, name, name FROM people`,
+    [id],
+  );
+  const page = await app.open(admin, 'C/members');
+  await text(page, '10,000人').hover();
+  await eventually(async () => {
+    await page.mouse.wheel(0, 2000);
+    return button(page, /^p0[3-9]/).count();
+  }, 60_000);
+  assert.ok((await button(page, /^p\d/).count()) < 60);
+  await field(page, '名前・連絡先で検索').fill('ｐ９９９９');
+  await button(page, /^p9999/).waitFor();
+});
