@@ -1,12 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { groupIdsOf, groupsOf, listedNames } from '../server/features/members/testing.js';
-import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
+import { button, checkbox, checkScreen, eventually, field, radio, startApp, text } from './support/index.js';
+import { dialog } from './support/posts.js';
 
 const app = await startApp();
-const checkbox = (scope, name) => scope.getByRole('checkbox', { name });
-const radio = (scope, name) => scope.getByRole('radio', { name });
-const dialog = (page) => page.getByRole('dialog');
 
 async function addSchool() {
   const school = await app.addCommunity({ groups: ['1年1組', '1年2組', '3年2組', '役員'] });

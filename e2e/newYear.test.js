@@ -1,11 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { groupIdsOf, groupsOf, listedNames } from '../server/features/members/testing.js';
-import { button, checkScreen, field, startApp, text } from './support/index.js';
+import { button, checkbox, checkScreen, field, startApp, text } from './support/index.js';
+import { dialog } from './support/posts.js';
 
 const app = await startApp();
-const checkbox = (scope, name) => scope.getByRole('checkbox', { name });
-const dialog = (page) => page.getByRole('dialog');
 const CLASSES = [1, 2, 3, 4, 5, 6].flatMap((year) => [`${year}年1組`, `${year}年2組`]);
 
 async function goOn(page, nextStep) {

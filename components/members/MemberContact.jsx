@@ -1,6 +1,7 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { addressOf, linkTo } from '../../utils/contact';
+import { asDialled } from '../../domain/text';
+import { linkTo } from '../../utils/contact';
 import { Section } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
 
@@ -12,7 +13,7 @@ export function MemberContact({ member: { email, phone } }) {
         <MenuRow
           icon="call"
           tone="success"
-          label={addressOf({ phone })}
+          label={asDialled(phone)}
           detail={t('members.call')}
           onPress={() => openURL(linkTo({ phone }))}
         />

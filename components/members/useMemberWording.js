@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
 import { useGroups } from '../../store/groups';
-import { addressOf } from '../../utils/contact';
+import { addressOf } from '../delivery/recipientWording';
 
 /** Gives a function that words a member as a row's `label` (their name) and `detail` (their groups). */
 export function useMemberWording() {

@@ -27,7 +27,7 @@ test('chosen members are added to a group', async () => {
   await press('button', '選択');
   await press('checkbox', /佐藤 一郎/);
   await press('button', 'グループを変更');
-  await press('checkbox', '1年1組');
+  await press('checkbox', /1年1組/);
   await press('button', '保存');
   await screen.findByText('1人のグループを変更しました。');
   expect(requests.find(({ route }) => route === 'POST C/members/regroup').body).toEqual({
@@ -49,7 +49,7 @@ test("a member's number and address open the phone's own apps", async () => {
 test('removal closes the open screen', async () => {
   const listGroups = jest.fn(() => listOf(group));
   await openApp('C/profile', { role: 'member', routes: { 'GET C/groups': listGroups } });
-  await screen.findByRole('checkbox', { name: '1年1組' });
+  await screen.findByRole('checkbox', { name: /1年1組/ });
   listGroups.mockReturnValue(refusal(403, 'not_member'));
   await act(async () => void socket.receive('membership:update', { communityId: COMMUNITY_ID }));
   await waitFor(() => expect(screen.queryByLabelText('表示名')).not.toBeOnTheScreen());
