@@ -78,10 +78,13 @@ export async function openApp(path, { routes, role = 'admin', signedIn = true } 
   return requests;
 }
 
-/** Lists draw no rows until they learn their size. */
+const layOut = (view, height) =>
+  fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
+
+/** Lists draw no rows until they learn their size, and the rows take no presses until they learn theirs. */
 export function layOutLists() {
-  for (const list of screen.UNSAFE_queryAllByType(ScrollView)) {
-    if (list.props.onLayout)
-      fireEvent(list, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 800 } } });
+  for (const list of screen.UNSAFE_queryAllByType(ScrollView).filter(({ props }) => props.onLayout)) {
+    layOut(list, 800);
+    for (const row of list.findAll(({ type, props }) => type === 'View' && props.onLayout)) layOut(row, 80);
   }
 }

@@ -12,6 +12,8 @@ const SCREENSHOTS = fileURLToPath(new URL('../screenshots', import.meta.url));
 const NETWORK_NOISE = /Failed to load resource|WebSocket connection to/;
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
+export const checkbox = (scope, name) => scope.getByRole('checkbox', { name });
+export const radio = (scope, name) => scope.getByRole('radio', { name });
 export const field = (scope, label) =>
   scope.getByLabel(label, { exact: typeof label === 'string' }).filter({ visible: true });
 /** Screens lower in the stack stay in the page, hidden. */
