@@ -5,7 +5,19 @@ import { i18n } from './i18n';
 export const messageOf = (error) =>
   error?.status === undefined ? i18n.t('errors.unexpected') : error.message;
 
-export const showSuccess = (text1) => Toast.show({ type: 'success', text1 });
+let latest = { endsAt: 0 };
 
-export const showError = (error) =>
-  Toast.show({ type: 'error', text1: messageOf(error), visibilityTime: 7000 });
+function show(toast, visibilityTime) {
+  latest = { toast, endsAt: Date.now() + visibilityTime };
+  Toast.show({ ...toast, visibilityTime });
+}
+
+export const showSuccess = (text1) => show({ type: 'success', text1 }, 4000);
+
+export const showError = (error) => show({ type: 'error', text1: messageOf(error) }, 7000);
+
+/** Shows the latest toast again for the rest of its time. */
+export function resumeToast() {
+  const timeLeft = latest.endsAt - Date.now();
+  if (timeLeft > 0) show(latest.toast, timeLeft);
+}

@@ -1,7 +1,15 @@
+import { useEffect } from 'react';
 import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { resumeToast } from '../../utils/toast';
 import { Appear } from './Appear';
 import { Toasts } from './Toasts';
+
+/** A phone's modal covers the root's toasts, so it shows its own, and hands the last one back as it closes. */
+function ModalToasts() {
+  useEffect(() => resumeToast, []);
+  return <Toasts />;
+}
 
 /** A rounded panel over the dimmed page. */
 export function Overlay({ label, onClose, atFoot, maxWidth, children }) {
@@ -26,8 +34,7 @@ export function Overlay({ label, onClose, atFoot, maxWidth, children }) {
           <View className="shrink overflow-hidden rounded-dialog border border-line bg-page">{children}</View>
         </Appear>
       </KeyboardAvoidingView>
-      {/* A phone's modal covers the root's toasts. */}
-      {Platform.OS !== 'web' && <Toasts />}
+      {Platform.OS !== 'web' && <ModalToasts />}
     </Modal>
   );
 }
