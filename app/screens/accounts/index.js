@@ -3,7 +3,7 @@ import { Accounts } from './Accounts';
 import { Expense } from './Expense';
 
 export default [
-  { name: 'Accounts', path: 'accounts', component: Accounts, adminOnly: true },
-  { name: 'NewExpense', path: 'accounts/new', component: ExpenseForm, adminOnly: true },
-  { name: 'Expense', path: 'accounts/:expenseId', component: Expense, adminOnly: true },
+  { name: 'Accounts', path: 'accounts', component: Accounts, tab: 'More', adminOnly: true },
+  { name: 'NewExpense', path: 'accounts/new', component: ExpenseForm, tab: 'More', adminOnly: true },
+  { name: 'Expense', path: 'accounts/:expenseId', component: Expense, tab: 'More', adminOnly: true },
 ];
