@@ -19,7 +19,3 @@ export const noticeInput = z
     ({ reason, targetName }) => !needsTargetName(reason) || targetName.trim() !== '',
     problem('validation.required', {}, ['targetName']),
   );
-
-export const noticeRange = z
-  .object({ from: calendarDate, to: calendarDate })
-  .refine(({ from, to }) => from <= to, problem('notices.endsBeforeStart', {}, ['to']));

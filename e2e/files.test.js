@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { MB } from '../domain/limits.js';
@@ -7,6 +6,7 @@ import { addFolder, usedBytes } from '../server/features/files/testing.js';
 import { blankPhoto } from '../server/testing/photos.js';
 import { formWith } from '../server/testing/uploads.js';
 import { chooseFile } from './support/chooseFile.js';
+import { savedBy } from './support/downloads.js';
 import { button, checkScreen, field, startApp, text } from './support/index.js';
 
 const app = await startApp();
@@ -45,9 +45,7 @@ test('acceptance 9: a password folder denies a wrong password, then lists its fi
   await page.keyboard.press('Enter');
   await file.waitFor();
   await page.reload();
-  const [download] = await Promise.all([page.waitForEvent('download'), file.click()]);
-  assert.equal(download.suggestedFilename(), PAPERS);
-  assert.equal(await readFile(await download.path(), 'utf8'), '議案');
+  assert.deepEqual(await savedBy(file), { name: PAPERS, bytes: Buffer.from('議案') });
   await checkScreen(page, 'files-unlocked');
 
   await admin.ok.patch(`C/folders/${folder.id}`, { password: 'momiji' });

@@ -1,7 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { showsReaders } from '../domain/delivery';
-import { LIMITS } from '../domain/limits';
-import { addEndpoints, api, paged } from './api';
+import { addEndpoints, api, everyPage, paged } from './api';
 import { onSocketEvent } from './socket';
 
 const GATHER_MS = 700;
@@ -22,19 +21,8 @@ export const deliveryApi = addEndpoints(
     }),
     postRecipients: build.infiniteQuery({ ...paged(recipientsRequest), providesTags: reachTags }),
     fetchAllUnread: build.mutation({
-      async queryFn(scope, _api, _options, request) {
-        const people = [];
-        let cursor;
-        do {
-          const { data, error } = await request(
-            recipientsRequest({ ...scope, show: 'unread', limit: LIMITS.maxPageSize, cursor }),
-          );
-          if (error) return { error };
-          people.push(...data.items);
-          cursor = data.nextCursor;
-        } while (cursor);
-        return { data: people };
-      },
+      queryFn: (scope, _api, _options, request) =>
+        everyPage(request, recipientsRequest({ ...scope, show: 'unread' })),
     }),
     remind: build.mutation({
       query: ({ communityId, postId, who }) => ({

@@ -34,7 +34,6 @@ export default {
     byReason: 'By reason',
     byPerson: 'By person',
     nobody: 'Nobody is named in this period.',
-    endsBeforeStart: 'Please choose the start date or a later one.',
   },
   leaveGuard: { title: 'Discard what you have typed?', discard: 'Discard', stay: 'Keep editing' },
   fields: { reason: 'Reason', targetName: 'Person’s name', time: 'Time', note: 'Note', checked: 'Checked' },

@@ -34,7 +34,6 @@ export default {
     byReason: '理由別',
     byPerson: '対象者別',
     nobody: 'この期間に該当する方はいません。',
-    endsBeforeStart: '開始日以降の日付を選んでください。',
   },
   leaveGuard: { title: '入力した内容を破棄しますか？', discard: '破棄する', stay: '入力を続ける' },
   fields: { reason: '理由', targetName: '対象者の名前', time: '時刻', note: '連絡事項', checked: '確認済み' },

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { flag, pageQuery } from '../../../domain/fields.js';
-import { noticeInput, noticeRange } from '../../../domain/notices.js';
+import { dateRange, flag, pageQuery } from '../../../domain/fields.js';
+import { noticeInput } from '../../../domain/notices.js';
 import { blankNotices, checkNotice, listNotices, sendNotice } from './notices.js';
 import { totalNotices } from './totals.js';
 
@@ -28,7 +28,7 @@ export default {
       path: '/notices/totals',
       access: 'admin',
       summary: 'Total the notices dated in an inclusive range, by reason and by person',
-      query: noticeRange,
+      query: dateRange,
       handle: totalNotices,
     },
     {
