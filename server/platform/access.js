@@ -1,3 +1,4 @@
+import DataLoader from 'dataloader';
 import { id } from '../../domain/fields.js';
 import { LIMITS } from '../../domain/limits.js';
 import { prepared } from './database/queries.js';
@@ -11,12 +12,29 @@ export const sessionIsLive = (session) =>
 export const ACTIVE_MEMBERSHIPS = `(memberships m JOIN communities c
   ON c.id = m.community_id AND m.status = 'active' AND c.deleted_at IS NULL)`;
 
-const FIND_CALLER = prepared(`
-  SELECT s.id AS session_id, s.user_id, s.last_used_at < now() - interval '10 minutes' AS needs_renewal,
-    m.id AS membership_id, m.community_id, m.role, c.time_zone
-  FROM sessions s
-  LEFT JOIN ${ACTIVE_MEMBERSHIPS} ON m.user_id = s.user_id AND m.community_id = $2
-  WHERE s.token_hash = $1 AND ${sessionIsLive('s')}`);
+const FIND_CALLERS = prepared(`
+  SELECT caller.* FROM json_array_elements($1) WITH ORDINALITY AS asked (claim, place)
+  LEFT JOIN LATERAL (
+    SELECT s.id AS session_id, s.user_id, s.last_used_at < now() - interval '10 minutes' AS needs_renewal,
+      m.id AS membership_id, m.community_id, m.role, c.time_zone
+    FROM sessions s
+    LEFT JOIN ${ACTIVE_MEMBERSHIPS} ON m.user_id = s.user_id AND m.community_id = (claim->>1)::uuid
+    WHERE s.token_hash = claim->>0 AND ${sessionIsLive('s')} LIMIT 1
+  ) caller ON true ORDER BY place`);
+
+const loaders = new WeakMap();
+
+/** Requests that arrive together share one query. Nothing is cached, so a removal holds at once. */
+function findCaller(db, tokenHash, communityId) {
+  if (!loaders.has(db)) {
+    const findAll = (claims) => db.rows(FIND_CALLERS, [JSON.stringify(claims)]);
+    loaders.set(
+      db,
+      new DataLoader(findAll, { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100 }),
+    );
+  }
+  return loaders.get(db).load([tokenHash, communityId]);
+}
 
 /** Gives the new session's token; only its hash is stored. */
 export async function openSession(db, userId) {
@@ -29,8 +47,8 @@ export async function openSession(db, userId) {
 export async function authorize(db, { token, access, communityId }) {
   const caller =
     typeof token === 'string' &&
-    (await db.one(FIND_CALLER, [digest(token), communityId && id.safeParse(communityId).data]));
-  if (!caller) throw new Refusal(401, 'not_signed_in');
+    (await findCaller(db, digest(token), communityId ? id.safeParse(communityId).data : null));
+  if (!caller.sessionId) throw new Refusal(401, 'not_signed_in');
   if (caller.needsRenewal)
     await db.run('UPDATE sessions SET last_used_at = now() WHERE id = $1', [caller.sessionId]);
 

@@ -33,3 +33,10 @@ test('links come from PUBLIC_URL, whatever host a request names', async () => {
   const { text } = await server.gateways.next('hanako@example.jp');
   assert.deepEqual([...new Set(text.match(/https?:\/\/[^/\s]+/g))], ['https://renraku.example.jp']);
 });
+
+test('a long reply is compressed', async () => {
+  const { admin } = await server.addCommunity();
+  const text = Array.from({ length: 2000 }, (_, row) => `parent${row}@example.jp`).join('\n');
+  const { headers, body } = await admin.post('C/roster/preview', { text }, { 'Accept-Encoding': 'gzip' });
+  assert.deepEqual([headers.get('Content-Encoding'), body.rows.length], ['gzip', 2000]);
+});

@@ -59,7 +59,7 @@ export function mountRoute(app, route, services) {
       req,
       res,
     });
-    if (res.headersSent) return;
+    if (res.headersSent || res.destroyed) return;
     if (result === undefined) res.status(204).end();
     else res.status(route.status ?? 200).json(result);
   }
