@@ -58,7 +58,7 @@ test('a double tap on "Preview" cannot send the post unseen', async () => {
 test('a card opens its post and marks it read, a link goes to the browser, and a retraction clears it', async () => {
   const post = published({ title: '休校', body: '詳しくはhttps://example.jp/newsへ' });
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
-  const markRead = jest.fn();
+  const markRead = jest.fn(() => '');
   await openApp('C', {
     role: 'member',
     routes: {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { POST_TYPES } from '../../../domain/posts.js';
 import { assertRefused, startTestServer } from '../../testing/index.js';
-import { addSchool, answer, labelled, postEventsOf, titlesFor } from './testing.js';
+import { addSchool, answer, inHours, labelled, postEventsOf, titlesFor } from './testing.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -123,8 +123,15 @@ test('search finds parts of words in any width, case or kana, and takes wildcard
 });
 
 test('a read mark is personal, made once, and told to the reader and administrators only', async () => {
-  const { admin, inA, inB, publish } = await addSchool(server);
-  const [first, second] = [await publish({ title: '1' }), await publish({ title: '2' })];
+  const { admin, inA, inB, A, B, publish } = await addSchool(server);
+  // Put out directly, since mailing it would send reach:update too.
+  const first = await publish({ title: '1', audienceGroupIds: [A, B], scheduledFor: inHours(1) });
+  await server.db.run(
+    `UPDATE posts SET scheduled_for = NULL, published_at = now(), feed_position = nextval('feed_positions')
+     WHERE id = $1`,
+    [first.id],
+  );
+  const second = await publish({ title: '2' });
   const sockets = await Promise.all([inA, inB, admin].map((person) => person.connect()));
   await inA.ok.get(`C/posts/${second.id}`);
   await Promise.all([1, 2, 3].map(() => inA.ok.post(`C/posts/${first.id}/read`)));
@@ -133,7 +140,9 @@ test('a read mark is personal, made once, and told to the reader and administrat
   assert.deepEqual(await Promise.all([inA, inB, admin].map(unreadInPicker)), [1, 2, 0]);
   assert.deepEqual(await Promise.all(sockets.map(postEventsOf)), [['post:read'], [], []]);
   assert.deepEqual(
-    sockets.map((socket) => socket.payloads('reach:update').length),
+    sockets.map(
+      (socket) => socket.payloads('reach:update').filter(({ postId }) => postId === first.id).length,
+    ),
     [0, 0, 1],
   );
 });
