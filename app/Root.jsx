@@ -1,6 +1,6 @@
 import './global.css';
 import { StatusBar } from 'expo-status-bar';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
@@ -11,15 +11,21 @@ import { ReleaseKeeper } from '../components/shell/ReleaseKeeper';
 import { Toasts } from '../components/ui/Toasts';
 import { createAppStore } from '../store';
 import { selectToken } from '../store/session';
+import { readToken } from '../utils/token';
 import { Appearance } from './Appearance';
+import { lazyModule } from './navigation/lazyModule';
 import { SignIn } from './screens/auth/SignIn';
 
-const SignedIn = lazy(() => import('./SignedIn'));
+const signedInApp = lazyModule(() => import('./SignedIn'));
+const SignedIn = signedInApp.component('SignedIn', LoadingPage);
+
+// It comes while the saved data is read, or else while the person waits for their code.
+if (readToken()) signedInApp.load();
 
 // Sign-in shows in place of whatever address was opened, so a link survives it.
 function SessionGate() {
   const token = useSelector(selectToken);
-  return <Suspense fallback={<LoadingPage />}>{token ? <SignedIn key={token} /> : <SignIn />}</Suspense>;
+  return token ? <SignedIn key={token} /> : <SignIn onCodeSent={signedInApp.load} />;
 }
 
 export function Root() {

@@ -8,16 +8,19 @@ import { NotificationRouter } from '../components/delivery/NotificationRouter';
 import { useColours } from '../components/ui/useColours';
 import { DialogProvider } from '../context/DialogContext';
 import { UploadProgressProvider } from '../context/UploadProgressContext';
+// Waiting messages are sent, and saved chats kept current, before any chat screen has loaded.
+import '../store/outboxSender';
 import { openSocket } from '../store/socket';
 import { forgetLink } from '../utils/launchLink';
 import { CommunityGate } from './navigation/CommunityGate';
+import { ScreenPrefetch } from './navigation/laterScreen';
 import { linking } from './navigation/linking';
 import { personalScreens } from './navigation/screens';
 import { NotFound } from './screens/NotFound';
 
 const Stack = createNativeStackNavigator();
 
-export default function SignedIn() {
+export function SignedIn() {
   const { t } = useTranslation();
   const store = useStore();
   const { page } = useColours();
@@ -46,6 +49,7 @@ export default function SignedIn() {
             <Stack.Screen name="NotFound" component={NotFound} />
           </Stack.Navigator>
           <AccountSync />
+          <ScreenPrefetch />
           <NotificationRouter />
         </NavigationContainer>
       </UploadProgressProvider>

@@ -1,6 +1,7 @@
 import { TZDateMini } from '@date-fns/tz/date/mini';
 import { z } from 'zod';
-import { checkTiming, contentOf, postInput } from './posts.js';
+import { checkTiming, postInput } from './postInputs.js';
+import { contentOf } from './posts.js';
 import { plainDigits } from './text.js';
 import { wallClock } from './time.js';
 

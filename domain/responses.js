@@ -1,13 +1,3 @@
-import { z } from 'zod';
-import { idList, text } from './fields.js';
-import { LIMITS } from './limits.js';
-
-/** How many options a post takes, and which, is checked as the answer is saved. */
-export const responseInput = z.object({
-  optionIds: idList(LIMITS.maxOptions).default([]),
-  comment: text(LIMITS.comment).nullish(),
-});
-
 /** A whole percentage that says 0 only for nobody and 100 only for everybody. */
 export function percentOf(part, whole) {
   if (part === 0) return 0;

@@ -1,7 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import en from '../locales/en';
 import ja from '../locales/ja';
 import { LANGUAGES, TRANSLATION_OPTIONS } from '../locales/options';
 
@@ -15,6 +14,12 @@ i18n.on('languageChanged', (language) => globalThis.document?.documentElement.se
 
 i18n.init({
   ...TRANSLATION_OPTIONS,
-  lng: deviceLanguage(),
-  resources: { ja: { translation: ja }, en: { translation: en } },
+  lng: 'ja',
+  resources: { ja: { translation: ja } },
 });
+
+/** Japanese comes with the app. On the web, English is a download of its own. */
+export async function loadCatalogue(language) {
+  if (i18n.hasResourceBundle(language, 'translation')) return;
+  i18n.addResourceBundle('en', 'translation', (await import('./english')).default);
+}

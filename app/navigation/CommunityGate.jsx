@@ -9,8 +9,10 @@ import { useCommunityQuery, useProfileQuery } from '../../store/api';
 import { whenMembershipLost } from '../../store/communityMemory';
 import { listenToCommunity } from '../../store/socket';
 import { showError } from '../../utils/toast';
-import { ProfileSetup } from '../screens/members/ProfileSetup';
 import { CommunityNavigator } from './CommunityNavigator';
+import { laterScreen } from './laterScreen';
+
+const ProfileSetup = laterScreen('ProfileSetup');
 
 /** Lets a member with a finished profile into a community's screens. */
 export function CommunityGate({ route, navigation }) {

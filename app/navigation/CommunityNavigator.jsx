@@ -6,15 +6,17 @@ import { SideRail, TabBar } from '../../components/shell/TabBar';
 import { useIsWide } from '../../components/ui/useIsWide';
 import { useCommunity } from '../../context/CommunityContext';
 import { NotFound } from '../screens/NotFound';
-import { Chat } from '../tabs/Chat';
-import { Contact } from '../tabs/Contact';
-import { Files } from '../tabs/Files';
 import { Home } from '../tabs/Home';
-import { More } from '../tabs/More';
+import { laterScreen } from './laterScreen';
 import { communityScreens } from './screens';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
+
+const TABS = [
+  ['Home', Home],
+  ...['Chat', 'Contact', 'Files', 'More'].map((name) => [name, laterScreen(name)]),
+];
 
 function Tabs() {
   const isWide = useIsWide();
@@ -24,7 +26,7 @@ function Tabs() {
       screenOptions={{ headerShown: false }}
       tabBar={(props) => !isWide && <TabBar {...props} />}
     >
-      {Object.entries({ Home, Chat, Contact, Files, More }).map(([name, component]) => (
+      {TABS.map(([name, component]) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}
     </Tab.Navigator>

@@ -3,6 +3,7 @@ import axios from 'axios';
 import { ScrollView } from 'react-native';
 import { forgetToken, saveToken } from '../../utils/token';
 import { Root } from '../Root';
+import '../screens/later';
 import '../SignedIn';
 import { linking, socket } from './standIns';
 

@@ -15,7 +15,7 @@ import { joinSheet } from './joinSheet';
 import { qrDrawing } from './qrDrawing';
 
 /** A live join link, to scan from the screen, print or send. */
-export default function Handout({ link: { url, groupName, expiresAt } }) {
+export function Handout({ link: { url, groupName, expiresAt } }) {
   const { t } = useTranslation();
   const { community } = useCommunity();
   const time = useDates().dateTime(expiresAt);

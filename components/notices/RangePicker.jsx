@@ -25,7 +25,7 @@ function periodsAround(today, fiscalStartMonth) {
 }
 
 /** Chooses an inclusive `{from, to}`: one of the usual periods, or any two days on the calendar. */
-export default function RangePicker({ today, range, onChange }) {
+export function RangePicker({ today, range, onChange }) {
   const { t } = useTranslation();
   const { community } = useCommunity();
   const [firstDay, setFirstDay] = useState(null);

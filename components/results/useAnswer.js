@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRemembered } from '../../context/CommunityContext';
-import { issueWording } from '../../domain/issues';
-import { responseInput } from '../../domain/responses';
+import { LIMITS } from '../../domain/limits';
+import { codePointLength } from '../../domain/text';
 import { useAnswerMutation, useWithdrawAnswerMutation } from '../../store/results';
 
 const isSame = (one, other) =>
@@ -25,7 +25,10 @@ export function useAnswer(post) {
   const optionIds = post.options.map(({ id }) => id).filter((id) => shown.optionIds.includes(id));
   const answer = { optionIds, comment: shown.comment };
   const lacksChoice = post.options.length > 0 && optionIds.length === 0;
-  const commentError = responseInput.safeParse(answer, { error: issueWording(t) }).error?.issues[0].message;
+  const commentError =
+    codePointLength(answer.comment) > LIMITS.comment
+      ? t('validation.tooLong', { max: LIMITS.comment })
+      : undefined;
   const discard = () => setDraft(undefined);
 
   function change(changes) {

@@ -3,6 +3,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { filesIn, fingerprint, holds, inRoot } from './files.mjs';
 import { runExpo, step } from './run.mjs';
+import { deferSharedCode, renameForRelease, trimFonts } from './webDownloads.mjs';
 
 const SOURCES = [
   ...[
@@ -43,6 +44,9 @@ export async function ensureWebBuild() {
   if (holds(STAMP, sources)) return;
   step('Building the web app (a minute or two, the first time)');
   runExpo(['export', '--platform', 'web']);
+  await deferSharedCode();
+  await trimFonts();
+  await renameForRelease(sources);
   await describeRelease();
   await Promise.all(
     filesIn('dist')

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -45,12 +46,15 @@ function FirstStep({ arrival, flow: { draft, change, requestCode, openCodeStep }
   );
 }
 
-export function SignIn() {
+export function SignIn({ onCodeSent }) {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const isWide = useIsWide();
   const flow = useSignIn();
   const arrival = launchLink().match(/\/(invite|join)\//)?.[1];
+  useEffect(() => {
+    if (flow.sent) onCodeSent();
+  }, [flow.sent, onCodeSent]);
   return (
     <Page>
       <ScrollView

@@ -1,13 +1,13 @@
-import { lazy, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WaitingApplicants } from '../../../components/invites/WaitingApplicants';
 import { LinkLifetime } from '../../../components/joining/LinkLifetime';
 import { Screen } from '../../../components/ui/Screen';
-import { EmptyState, LoadingState, QueryState } from '../../../components/ui/states';
+import { EmptyState, QueryState } from '../../../components/ui/states';
 import { useCommunity } from '../../../context/CommunityContext';
 import { useJoinLinkQuery } from '../../../store/joining';
+import { lazyModule } from '../../navigation/lazyModule';
 
-const Handout = lazy(() => import('../../../components/joining/Handout'));
+const Handout = lazyModule(() => import('../../../components/joining/Handout')).component('Handout');
 
 export function JoinLink({ route, navigation }) {
   const { t } = useTranslation();
@@ -17,7 +17,8 @@ export function JoinLink({ route, navigation }) {
     <Screen title={t('joinLinks.title')}>
       <QueryState query={query}>
         {(link) => (
-          <Suspense fallback={<LoadingState />}>
+          <>
+            {' '}
             <WaitingApplicants />
             {link.expired ? (
               <EmptyState
@@ -30,7 +31,7 @@ export function JoinLink({ route, navigation }) {
               <Handout link={link} />
             )}
             <LinkLifetime link={link} onRevoked={() => navigation.popTo('JoinLinks')} />
-          </Suspense>
+          </>
         )}
       </QueryState>
     </Screen>

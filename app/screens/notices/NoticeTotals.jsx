@@ -1,14 +1,17 @@
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonTotals, ReasonTotals } from '../../../components/notices/Totals';
 import { List } from '../../../components/ui/List';
 import { Screen } from '../../../components/ui/Screen';
-import { LoadingState, QueryState, usableData } from '../../../components/ui/states';
+import { QueryState, usableData } from '../../../components/ui/states';
 import { useCommunity } from '../../../context/CommunityContext';
 import { todayIn } from '../../../domain/time';
 import { useNoticeTotalsQuery } from '../../../store/notices';
+import { lazyModule } from '../../navigation/lazyModule';
 
-const RangePicker = lazy(() => import('../../../components/notices/RangePicker'));
+const RangePicker = lazyModule(() => import('../../../components/notices/RangePicker')).component(
+  'RangePicker',
+);
 
 const nameOf = (person) => person.targetName;
 
@@ -27,9 +30,7 @@ export function NoticeTotals() {
         renderItem={(person) => <PersonTotals person={person} />}
         header={
           <>
-            <Suspense fallback={<LoadingState />}>
-              <RangePicker today={today} range={range} onChange={setRange} />
-            </Suspense>
+            <RangePicker today={today} range={range} onChange={setRange} />
             <QueryState query={totals}>{(data) => <ReasonTotals range={range} totals={data} />}</QueryState>
           </>
         }

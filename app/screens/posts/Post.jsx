@@ -1,18 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReachSummary } from '../../../components/delivery/ReachSummary';
-import { ManageSheet } from '../../../components/posts/ManageSheet';
 import { PostArticle } from '../../../components/posts/PostArticle';
 import { PostState } from '../../../components/posts/PostState';
 import { useReadMark } from '../../../components/posts/useReadMark';
 import { AnswerForm } from '../../../components/results/AnswerForm';
-import { ResultsSummary } from '../../../components/results/ResultsSummary';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { Screen } from '../../../components/ui/Screen';
 import { useCommunity } from '../../../context/CommunityContext';
 import { useIsOffline } from '../../../store/connection';
 import { usePost } from '../../../store/posts';
+import { laterPart } from '../../navigation/laterScreen';
+
+// A member who follows a link in a mail does not wait for what only administrators see.
+const ManageSheet = laterPart('ManageSheet');
+const ReachSummary = laterPart('ReachSummary');
+const ResultsSummary = laterPart('ResultsSummary');
 
 function Sections({ post, isAdmin }) {
   const { t } = useTranslation();

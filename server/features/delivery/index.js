@@ -1,4 +1,4 @@
-import { recipientsQuery, reminderInput } from '../../../domain/delivery.js';
+import { recipientsQuery, reminderInput } from '../../../domain/deliveryInputs.js';
 import { deliverPost } from './deliver.js';
 import { fanOutPost, startRound } from './fanOut.js';
 import { listRecipients, readReach } from './reach.js';

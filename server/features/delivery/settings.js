@@ -1,4 +1,4 @@
-import { notificationSettingsInput, pushTokenInput } from '../../../domain/delivery.js';
+import { notificationSettingsInput, pushTokenInput } from '../../../domain/deliveryInputs.js';
 
 export const settingsRoutes = [
   {

@@ -1,5 +1,5 @@
 import { confirmedNewYear, newYearPlan } from '../../../domain/newYear.js';
-import { postInput } from '../../../domain/posts.js';
+import { postInput } from '../../../domain/postInputs.js';
 import { Refusal } from '../../platform/refusal.js';
 import { createPost } from '../posts/publish.js';
 import { logAction } from './actionLog.js';

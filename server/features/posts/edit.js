@@ -1,4 +1,5 @@
-import { contentOf, differences, postInput, postTiming } from '../../../domain/posts.js';
+import { postInput, postTiming } from '../../../domain/postInputs.js';
+import { contentOf, differences } from '../../../domain/posts.js';
 import { Refusal } from '../../platform/refusal.js';
 import { validate } from '../../platform/validate.js';
 import { logAction } from '../members/actionLog.js';

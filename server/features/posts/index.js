@@ -1,5 +1,5 @@
 import { pageQuery } from '../../../domain/fields.js';
-import { audienceInput, feedQuery, postChanges, postInput } from '../../../domain/posts.js';
+import { audienceInput, feedQuery, postChanges, postInput } from '../../../domain/postInputs.js';
 import { attachmentRoutes, sweepUnusedUploads } from './attachments.js';
 import { closeOverdueIn, closeOverduePosts, closePost } from './close.js';
 import { editPost } from './edit.js';

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { contentOf, isQuestion, postTiming, searchKeyOf } from '../../../domain/posts.js';
+import { postTiming } from '../../../domain/postInputs.js';
+import { contentOf, isQuestion, searchKeyOf } from '../../../domain/posts.js';
 import { prepared } from '../../platform/database/queries.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { Refusal } from '../../platform/refusal.js';

@@ -1,4 +1,4 @@
-import { responseInput } from '../../../domain/responses.js';
+import { responseInput } from '../../../domain/responseInput.js';
 import { prepared } from '../../platform/database/queries.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { lockRoll } from '../members/changes.js';

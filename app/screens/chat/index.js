@@ -1,3 +1,0 @@
-import { ChatRoom } from './ChatRoom';
-
-export default [{ name: 'ChatRoom', path: 'chat/:roomId', component: ChatRoom, tab: 'Chat' }];

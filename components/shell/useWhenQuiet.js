@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+
+const selectIsQuiet = ({ api, connection }) =>
+  connection === 'online' && Object.values(api.queries).every(({ status }) => status !== 'pending');
+
+/** Calls `work` once, when the app has been online with nothing to fetch for `quietMs`. */
+export function useWhenQuiet(quietMs, work) {
+  const [isDone, setIsDone] = useState(false);
+  const isQuiet = useSelector((state) => !isDone && selectIsQuiet(state));
+  useEffect(() => {
+    if (!isQuiet) return;
+    const timer = setTimeout(() => {
+      setIsDone(true);
+      work();
+    }, quietMs);
+    return () => clearTimeout(timer);
+  }, [isQuiet, quietMs, work]);
+}

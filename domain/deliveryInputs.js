@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { id, pageQuery } from './fields.js';
+import { NO_GROUP, RECIPIENT_FILTERS } from './delivery.js';
+
+export const pushTokenInput = z.object({
+  token: z
+    .string()
+    .max(1024)
+    .regex(/^[ -~]+$/),
+  platform: z.enum(['ios', 'android', 'web']),
+});
+
+/** `messages` covers e-mail, and SMS for members with only a number. */
+export const notificationSettingsInput = z.object({ push: z.boolean(), messages: z.boolean() }).partial();
+
+export const reminderInput = z.object({ who: z.enum(['unread', 'unanswered']) });
+
+export const recipientsQuery = pageQuery.extend({
+  show: z.enum(RECIPIENT_FILTERS).default('all'),
+  groupId: id.or(z.literal(NO_GROUP)).optional(),
+});

@@ -1,0 +1,2 @@
+// This file gives the download its name.
+export { default } from '../locales/en';
