@@ -171,7 +171,7 @@ test('the only administrator steps down once there is another, in English', asyn
   await checkScreen(page, 'members-english');
 
   await stepDown();
-  await page.getByRole('tab', { name: 'Home', selected: true }).waitFor();
+  await page.getByRole('tab', { name: 'More', selected: true }).waitFor();
   assert.deepEqual(await listedNames(ichiro, { role: 'admin' }), ['佐藤 一郎']);
   assert.deepEqual(await groupIdsOf(ichiro), [groups.役員]);
 });

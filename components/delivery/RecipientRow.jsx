@@ -1,15 +1,13 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { linkTo } from '../../utils/contact';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
 import { DeliveryBadge } from './DeliveryBadge';
 import { addressOf, nameOf } from './recipientWording';
-
-const linkTo = ({ email, phone }) =>
-  phone ? `tel:${phone}` : `mailto:${email.split('@').map(encodeURIComponent).join('@')}`;
 
 export function RecipientRow({ person }) {
   const { t } = useTranslation();
