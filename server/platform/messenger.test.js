@@ -4,11 +4,10 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { after, afterEach, test } from 'node:test';
 import { SMTPServer } from 'smtp-server';
-import { startTestServer } from '../testing/index.js';
+import { assertRefused, startTestServer } from '../testing/index.js';
 import { createMail } from './mail.js';
 import { createMessenger, tryToSend } from './messenger.js';
 import { createSms } from './sms.js';
-import { requireSmsLeftForCodes } from './smsCaps.js';
 
 const server = await startTestServer({
   SMS_CODES_PER_DAY: '1',
@@ -37,10 +36,13 @@ test('SMS caps are kept apart for codes and for each community, with a reserve f
   assert.equal(await outcomeOf({ communityId: randomUUID() }), 'sent');
   assert.equal(await outcomeOf({ communityId, to: 'hanako@example.jp' }), 'sent');
 
-  const checkCodes = () => server.db.transaction((tx) => requireSmsLeftForCodes(services, tx));
-  await checkCodes();
-  for (const expected of ['sent', 'sms_cap']) assert.equal(await outcomeOf({ lane: 'codes' }), expected);
-  await assert.rejects(checkCodes, { status: 429, code: 'sms_codes' });
+  const askForCode = (destination) => server.stranger.post('/api/auth/code', { destination });
+  assert.equal((await askForCode('080-1111-2222')).status, 204);
+  await gateways.next('+818011112222');
+  assert.equal(await outcomeOf({ lane: 'codes' }), 'sms_cap');
+  assertRefused(await askForCode(NUMBER), 429, 'sms_codes');
+  assert.equal((await askForCode('taro@example.jp')).status, 204);
+  await gateways.next('taro@example.jp');
 });
 
 test('tries that the gateway did not take use none of the cap', async () => {

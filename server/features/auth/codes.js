@@ -4,6 +4,7 @@ import { requireDestination } from '../../platform/destination.js';
 import { tryToSend } from '../../platform/messenger.js';
 import { Refusal } from '../../platform/refusal.js';
 import { digest } from '../../platform/secrets.js';
+import { requireSmsLeftForCodes } from '../../platform/smsCaps.js';
 import { translator } from '../../platform/translate.js';
 import {
   FROM_NETWORK,
@@ -22,7 +23,7 @@ const askerOf = ({ req, body: { clientId } }) =>
 /** Queues a code, leaving earlier ones good. With `userId` it adds an address to that account, and cannot sign in. */
 export async function requestCode(context, userId = null) {
   const { db, jobs, rateLimits, req, body, language } = context;
-  const { destination } = requireDestination(body.destination, context);
+  const { channel, destination } = requireDestination(body.destination, context);
   const network = networkOf(req);
   // A refusal rolls every count back, so asking on past one's own limit costs nobody else anything.
   await db.transaction(async (tx) => {
@@ -34,8 +35,9 @@ export async function requestCode(context, userId = null) {
       [destination, userId, askerOf(context), CODE.minutes],
     );
     await jobs.enqueue(tx, 'codes', 'sendCode', [{ codeId, language }]);
-    // Last, because everyone on the network waits for this row.
+    // Last, because many people wait for these rows.
     await rateLimits.spend(tx, FROM_NETWORK, network);
+    if (channel === 'sms') await requireSmsLeftForCodes(context, tx);
   });
 }
 
