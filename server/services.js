@@ -18,7 +18,7 @@ export async function openServices(config) {
   services.realtime = await createRealtime(services);
   services.messenger = createMessenger(services);
   services.push = createPushService(services);
-  services.storage = await createStorage(services);
+  services.storage = createStorage(services);
   /** Lets other features act on a change, inside its transaction. */
   services.announce = async (tx, name, details) => {
     for (const hook of hooks) await hook[name]?.(services, tx, details);
@@ -26,8 +26,8 @@ export async function openServices(config) {
   return services;
 }
 
-export async function closeServices({ db, jobs, messenger, realtime }) {
-  await Promise.all([realtime.close(), jobs.close()]);
+export async function closeServices({ db, jobs, messenger, realtime, storage }) {
+  await Promise.all([realtime.close(), jobs.close(), storage.close()]);
   messenger.close();
   await db.close();
 }

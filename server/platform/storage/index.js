@@ -28,6 +28,7 @@ export const receiveUpload = (field, options) => (services) => services.storage.
 export function createStorage({ config, db, log }) {
   const disk = createDisk(config.DATA_DIR);
   const looseFiles = createLooseFiles(db, disk);
+  const tidying = new Set();
 
   async function removeWhere(tx, communityId, condition, values) {
     await lockSpace(tx, communityId);
@@ -40,7 +41,7 @@ export function createStorage({ config, db, log }) {
   }
 
   return {
-    receive: (field, options) => uploadMiddleware({ disk, looseFiles, log }, field, options),
+    receive: (field, options) => uploadMiddleware({ disk, looseFiles, tidying, log }, field, options),
 
     /** Counts the upload against the member's community, and gives its `stored_files` row. */
     async keep(tx, member, kind, { id, name, mimeType, sizeBytes }) {
@@ -79,5 +80,8 @@ export function createStorage({ config, db, log }) {
       await looseFiles.eraseDue();
       await disk.eraseAbandoned();
     },
+
+    /** Uploads are tidied up after their reply, which still needs the database. */
+    close: () => Promise.all(tidying),
   };
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { rm, stat } from 'node:fs/promises';
-import { finished } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { promisify } from 'node:util';
 import multer from 'multer';
 import { LIMITS, MB } from '../../../domain/limits.js';
@@ -37,7 +37,7 @@ export function formReader(storage, field, fileSize) {
     });
 }
 
-export function uploadMiddleware({ disk, looseFiles, log }, field, { optional, prepare } = {}) {
+export function uploadMiddleware({ disk, looseFiles, tidying, log }, field, { optional, prepare } = {}) {
   const storage = multer.diskStorage({
     destination: (req, file, done) => disk.openIncoming().then((directory) => done(null, directory), done),
   });
@@ -57,10 +57,14 @@ export function uploadMiddleware({ disk, looseFiles, log }, field, { optional, p
     return upload;
   }
 
-  const tidy = (file, id) =>
-    Promise.all([rm(file.path, { force: true }), looseFiles.erase([id])]).catch((err) =>
-      log.warn({ err }, 'an upload is left for the next sweep'),
-    );
+  function tidyAfter(res, file, id) {
+    const tidy = () => Promise.all([rm(file.path, { force: true }), looseFiles.erase([id])]);
+    const work = finished(res)
+      .then(tidy, tidy)
+      .catch((err) => log.warn({ err }, 'an upload is left for the next sweep'))
+      .finally(() => tidying.delete(work));
+    tidying.add(work);
+  }
 
   return async (req, res, next) => {
     const id = randomUUID();
@@ -73,7 +77,7 @@ export function uploadMiddleware({ disk, looseFiles, log }, field, { optional, p
       log.error({ err }, 'the file directory cannot be written');
       throw new Refusal(503, 'storage_unavailable');
     } finally {
-      if (req.file?.path) finished(res, () => tidy(req.file, id));
+      if (req.file?.path) tidyAfter(res, req.file, id);
     }
     next();
   };
