@@ -45,6 +45,8 @@ CREATE TABLE frozen_rolls (
   name_key text NOT NULL,
   group_ids uuid[] NOT NULL,
   group_names text[] NOT NULL,
+  role text NOT NULL,
+  joined_at timestamptz(3) NOT NULL,
   PRIMARY KEY (post_id, membership_id),
   FOREIGN KEY (community_id, post_id) REFERENCES posts (community_id, id) ON DELETE CASCADE,
   FOREIGN KEY (community_id, membership_id) REFERENCES memberships (community_id, id) ON DELETE CASCADE

@@ -13,7 +13,8 @@ export async function listFiles(context) {
   const [createdAt, fileId] = readCursor(query.cursor, newestFirst) ?? [];
   await requireOpenFolder(db, context, params.folderId);
   const files = await db.rows(
-    `SELECT ${fileColumns('f')}, folder_id FROM folder_files JOIN stored_files f ON f.id = file_id
+    `SELECT ${fileColumns('f')}, folder_id, f.id AS storage_key
+     FROM folder_files JOIN stored_files f ON f.id = file_id
      WHERE folder_id = $1 AND ($2::timestamptz IS NULL OR (f.created_at, f.id) < ($2, $3))
      ORDER BY f.created_at DESC, f.id DESC LIMIT $4`,
     [params.folderId, createdAt, fileId, query.limit + 1],
@@ -33,7 +34,7 @@ export function addFile(context) {
       params.folderId,
       file.id,
     ]);
-    return { ...file, folderId: params.folderId };
+    return { ...file, folderId: params.folderId, storageKey: file.id };
   });
 }
 

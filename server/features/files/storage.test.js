@@ -176,8 +176,10 @@ test('the sweep erases what a killed server left, and spares uploads under way',
 test('a file lists and downloads under its own name, byte for byte', async () => {
   const { admin, folder } = await setUp();
   const [name, bytes] = ['令和8年度 総会資料①.pdf', randomBytes(200_000)];
-  await folder.upload(bytes, { name });
+  const { body: uploaded } = await folder.upload(bytes, { name });
   const [file] = (await admin.ok.get(folder.files)).items;
+  assert.deepEqual(uploaded, file);
+  assert.deepEqual([file.folderId, file.storageKey, file.uploaderId], [folder.id, file.id, admin.id]);
   assert.deepEqual([file.name, file.sizeBytes, file.mimeType], [name, 200_000, 'application/pdf']);
   const download = await admin.get(`C/files/${file.id}`);
   assert.ok(download.bytes.equals(bytes));

@@ -33,6 +33,8 @@ const verdict = (furtherChecks = '') => `verdict AS (
   WHERE p.community_id = $1 AND p.id = $2 AND m.id = $3
   FOR SHARE OF p, m)`;
 
+const RESPONSE_COLUMNS = 'id, post_id, membership_id, option_ids, comment, created_at, updated_at';
+
 const SAVE = prepared(`
   WITH ${verdict(`
     WHEN NOT ${isTargeted('p', 'm')} THEN 'outside_audience'
@@ -48,7 +50,7 @@ const SAVE = prepared(`
     SELECT $1, $2, $3, $4, CASE WHEN NOT anonymous THEN $5 END FROM verdict WHERE obstacle IS NULL
     ON CONFLICT (post_id, membership_id) DO UPDATE
     SET option_ids = excluded.option_ids, comment = excluded.comment, updated_at = excluded.updated_at
-    RETURNING id, post_id, membership_id, option_ids, comment, created_at, updated_at),
+    RETURNING ${RESPONSE_COLUMNS}),
   marked_read AS (
     INSERT INTO post_reads (community_id, post_id, membership_id) SELECT $1, $2, $3 FROM saved
     ON CONFLICT DO NOTHING)
@@ -57,8 +59,9 @@ const SAVE = prepared(`
 const WITHDRAW = prepared(`
   WITH ${verdict()},
   withdrawn AS (
-    DELETE FROM responses USING verdict WHERE obstacle IS NULL AND post_id = $2 AND membership_id = $3)
-  SELECT obstacle FROM verdict`);
+    DELETE FROM responses USING verdict WHERE obstacle IS NULL AND post_id = $2 AND membership_id = $3
+    RETURNING ${RESPONSE_COLUMNS})
+  SELECT obstacle, withdrawn.* FROM verdict LEFT JOIN withdrawn ON true`);
 
 function accepted(outcome) {
   const { obstacle, ...response } = found(outcome);
@@ -94,10 +97,12 @@ export const answerRoutes = [
     method: 'delete',
     path: '/posts/:postId/response',
     access: 'member',
-    summary: "Withdraw the caller's answer",
+    summary: "Withdraw the caller's answer, and give it back; 204 if there was none",
     async handle({ db, realtime, member, params: { postId } }) {
-      accepted(await db.one(WITHDRAW, [member.communityId, postId, member.id]));
+      const response = accepted(await db.one(WITHDRAW, [member.communityId, postId, member.id]));
+      if (!response.id) return undefined;
       answersChanged(realtime, [postId]);
+      return response;
     },
   },
 ];

@@ -57,7 +57,8 @@ export const hooks = {
 
   async postsClosed(services, tx, { postIds }) {
     await tx.run(
-      `INSERT INTO frozen_rolls (community_id, post_id, membership_id, display_name, name_key, group_ids, group_names)
+      `INSERT INTO frozen_rolls (
+         community_id, post_id, membership_id, display_name, name_key, group_ids, group_names, role, joined_at)
        SELECT p.community_id, p.id, roll.* FROM posts p, LATERAL (${liveRoll('p')}) roll WHERE p.id = ANY($1)`,
       [postIds],
     );

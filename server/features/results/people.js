@@ -8,8 +8,8 @@ export const ROLL_WITH_ANSWERS = `posts p JOIN LATERAL ${rollOf('p')} roll ON p.
   LEFT JOIN responses r ON r.post_id = $1 AND r.membership_id = roll.membership_id`;
 
 // Groups are looked up after paging, for the people on the page alone.
-const withPeople = (page, order) => `
-  SELECT page.*, who.display_name, who.group_ids, who.group_names
+const withPeople = (page, order, columns = []) => `
+  SELECT ${['page.*', 'who.display_name', 'who.group_ids', 'who.group_names', ...columns]}
   FROM (${page} ORDER BY ${order} LIMIT $2) page JOIN posts p ON p.id = $1,
     LATERAL (SELECT * FROM ${rollOf('p')} roll WHERE roll.membership_id = page.membership_id LIMIT 1) who
   ORDER BY ${order}`;
@@ -21,10 +21,18 @@ const RESPONSES = withPeople(
   'arrival',
 );
 
+// Whoever is counted without having answered is active, or was when the post closed.
 const NON_RESPONDERS = withPeople(
   `SELECT roll.membership_id, roll.name_key FROM ${ROLL_WITH_ANSWERS}
    WHERE r.membership_id IS NULL AND ($3::text IS NULL OR (roll.name_key, roll.membership_id) > ($3, $4::uuid))`,
   'name_key, membership_id',
+  [
+    'p.community_id',
+    'who.role',
+    'who.joined_at',
+    `'active' AS status`,
+    '(SELECT user_id FROM memberships WHERE id = page.membership_id)',
+  ],
 );
 
 // Normalising can make a name's key many times longer than the name.

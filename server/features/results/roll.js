@@ -21,7 +21,8 @@ export const liveRoll = (post) => `
   SELECT person.id AS membership_id,
     CASE WHEN ${post}.anonymous THEN '' ELSE person.display_name END AS display_name,
     CASE WHEN ${post}.anonymous THEN '' ELSE person.name_key END AS name_key,
-    ${groupIdsOfPerson(post)} AS group_ids, ${groupNamesOfPerson(post)} AS group_names
+    ${groupIdsOfPerson(post)} AS group_ids, ${groupNamesOfPerson(post)} AS group_names,
+    person.role, person.joined_at
   FROM memberships person
   WHERE person.community_id = ${post}.community_id AND (${isTargeted(post, 'person')}
     OR person.id IN (SELECT membership_id FROM responses WHERE post_id = ${post}.id)
@@ -29,12 +30,12 @@ export const liveRoll = (post) => `
 
 /**
  * For `FROM posts p, LATERAL ${rollOf('p')} roll`: rows of `membership_id, display_name, name_key, group_ids,
- * group_names`, as they are now or as they stood at the close. An anonymous vote's have no names or groups.
- * The names are in the community's order, and the ids in none.
+ * group_names, role, joined_at`, as they are now or as they stood at the close. An anonymous vote's have
+ * no names or groups. The names are in the community's order, and the ids in none.
  */
 export const rollOf = (post) => `(${liveRoll(post)} AND ${post}.status = 'open'
   UNION ALL
-  SELECT membership_id, display_name, name_key, group_ids, group_names
+  SELECT membership_id, display_name, name_key, group_ids, group_names, role, joined_at
   FROM frozen_rolls WHERE post_id = ${post}.id AND ${post}.status = 'closed')`;
 
 /** The `[{id, name}]` of every group that an open post's roll may mention. */
