@@ -6,8 +6,12 @@ export const awaitsReading = (post, member) => `(
     SELECT true FROM post_reads seen WHERE seen.post_id = ${post}.id AND seen.membership_id = ${member}.id
   ) IS NULL)`;
 
-/** SQL for how many posts a row of `memberships` has not read. It stops at 100, which shows as "99+". */
+/**
+ * SQL for how many of the latest thousand posts to a row of `memberships` it has not read.
+ * It stops at 100, which shows as "99+".
+ */
 export const unreadCount = (member) => `(SELECT count(*) FROM (
-  SELECT FROM posts unseen
-  WHERE ${isOut('unseen')} AND ${isTargeted('unseen', member)} AND ${awaitsReading('unseen', member)}
-  LIMIT 100) unread_posts)`;
+  SELECT FROM (
+    SELECT id, published_at FROM posts sent WHERE ${isOut('sent')} AND ${isTargeted('sent', member)}
+    ORDER BY feed_position DESC LIMIT 1000
+  ) latest WHERE ${awaitsReading('latest', member)} LIMIT 100) unread_posts)`;
