@@ -13,6 +13,13 @@ export const text = (max) =>
     .refine((value) => !/[\0\p{Cs}]/u.test(value), problem('validation.badCharacters'))
     .meta({ maxLength: max });
 
+/** Empty when it is null or left out. */
+export const optionalText = (max) =>
+  text(max)
+    .nullable()
+    .default('')
+    .overwrite((value) => value ?? '');
+
 export const requiredText = (max) =>
   text(max).refine((value) => value.trim() !== '', problem('validation.required'));
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, clockTime, id, problem, text } from './fields.js';
+import { calendarDate, clockTime, id, optionalText, problem } from './fields.js';
 import { LIMITS } from './limits.js';
 
 export const REASONS = ['absent', 'late', 'early_leave', 'other'];
@@ -9,10 +9,10 @@ export const needsTargetName = (reason) => reason !== 'other';
 export const noticeInput = z
   .object({
     reason: z.enum(REASONS),
-    targetName: text(LIMITS.displayName).default(''),
+    targetName: optionalText(LIMITS.displayName),
     date: calendarDate,
     time: z.preprocess((time) => (time === '' ? null : time), clockTime.nullable()).optional(),
-    note: text(LIMITS.note).default(''),
+    note: optionalText(LIMITS.note),
     clientId: id.optional(),
   })
   .refine(

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import en from './en/index.js';
 import ja from './ja/index.js';
@@ -30,6 +30,23 @@ test('no two parts define the same key', async () => {
   const keys = parts.flatMap((part) => keysOf(part.default));
   assert.deepEqual(
     keys.filter((key, index) => keys.indexOf(key) !== index),
+    [],
+  );
+});
+
+test('every refusal that the server names is worded', () => {
+  const server = new URL('../server/', import.meta.url);
+  const codes = readdirSync(server, { recursive: true })
+    .filter((file) => file.endsWith('.js'))
+    .flatMap((file) => [
+      ...readFileSync(new URL(file, server), 'utf8').matchAll(
+        /Refusal\(\d+, '(\w+)'|code: '(\w+)',\s+points/g,
+      ),
+    ])
+    .map(([, refusal, rateLimit]) => refusal ?? rateLimit);
+  assert.ok(codes.includes('not_found') && codes.includes('too_many_codes'));
+  assert.deepEqual(
+    codes.filter((code) => !(code in ja.errors || `${code}_other` in ja.errors)),
     [],
   );
 });

@@ -29,5 +29,9 @@ export default {
     deviceFull: 'What you typed could not be saved on this device. Please check its free space.',
   },
   fields: { text: 'Message', roomId: 'Chat room', clientId: 'Client id' },
-  errors: { room_archived: 'This group has been archived, so its chat is read-only.' },
+  errors: {
+    too_many_messages:
+      'One account can send at most {{max, number}} messages an hour. Please try again in {{minutes}} min.',
+    room_archived: 'This group has been archived, so its chat is read-only.',
+  },
 };

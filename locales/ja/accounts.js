@@ -43,5 +43,6 @@ export default {
       '支出を修正しました：{{date}} {{category}} ¥{{amount, number}}（修正前 ¥{{earlier, number}}）',
     expense_deleted: '支出を削除しました：{{date}} {{category}} ¥{{amount, number}}',
   },
+  errors: { receipt_too_large: '領収書の写真は{{max}}メガピクセルまでです。' },
   fields: { amount: '金額（円）', category: '費目', memo: 'メモ' },
 };

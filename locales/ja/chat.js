@@ -29,5 +29,9 @@ export default {
     deviceFull: '入力内容をこの端末に保存できませんでした。空き容量をご確認ください。',
   },
   fields: { text: 'メッセージ', roomId: 'チャットルーム', clientId: '送信ID' },
-  errors: { room_archived: 'このグループはアーカイブされたため、チャットは閲覧のみできます。' },
+  errors: {
+    too_many_messages:
+      'メッセージは1時間に{{max, number}}件までです。{{minutes}}分後にもう一度お試しください。',
+    room_archived: 'このグループはアーカイブされたため、チャットは閲覧のみできます。',
+  },
 };

@@ -2,6 +2,8 @@ import RateLimiterPostgres from 'rate-limiter-flexible/lib/RateLimiterPostgres.j
 import { Refusal } from './refusal.js';
 import { digest } from './secrets.js';
 
+export const [MINUTE, HOUR, DAY] = [60, 3600, 86_400];
+
 /**
  * A rule is `{code, points, seconds, fixed}`: `code` names its refusal, and a `fixed` rule ignores
  * RATE_LIMIT_SCALE. Counts live in the database, so they hold across processes and restarts.

@@ -1,10 +1,11 @@
 import { laneFor } from './jobs.js';
+import { DAY } from './rateLimits.js';
 import { Refusal } from './refusal.js';
 import { Undeliverable } from './undeliverable.js';
 
 const HOST = 'host';
 
-const daily = (code, points) => ({ code, points, seconds: 24 * 60 * 60 });
+const daily = (code, points) => ({ code, points, seconds: DAY });
 
 /** The caps that a message may draw on, in order. */
 function capsFor(config, { communityId, lane }) {

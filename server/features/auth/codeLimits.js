@@ -1,6 +1,6 @@
 import ipaddr from 'ipaddr.js';
+import { HOUR } from '../../platform/rateLimits.js';
 
-const HOUR = 3600;
 const IPV6_SITE_BYTES = 7;
 
 export const TO_DESTINATION_FROM_NETWORK = { code: 'too_many_codes', points: 5, seconds: HOUR };

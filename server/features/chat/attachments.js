@@ -1,10 +1,14 @@
 import { found } from '../../platform/refusal.js';
 import { lockSpace } from '../../platform/storage/index.js';
+import { MESSAGES_AN_HOUR } from './limit.js';
 import { findRoom } from './rooms.js';
 import { broadcastMessage, findSentMessage, insertMessage, requireOpenRoom } from './send.js';
 
-export const sendAttachment = ({ db, realtime, storage, session, member, params: { roomId }, body, req }) =>
-  db.transaction(async (tx) => {
+export async function sendAttachment(context) {
+  const { db, rateLimits, realtime, storage, session, member, body, req } = context;
+  const { roomId } = context.params;
+  await rateLimits.spend(db, MESSAGES_AN_HOUR, session.userId);
+  return db.transaction(async (tx) => {
     // A retry waits here for the first try, and then finds its message.
     await lockSpace(tx, member.communityId);
     const sent = await findSentMessage(tx, member, body.clientId);
@@ -15,6 +19,7 @@ export const sendAttachment = ({ db, realtime, storage, session, member, params:
     tx.afterCommit(() => broadcastMessage(realtime, message));
     return message;
   });
+}
 
 export async function downloadAttachment({ db, storage, member, params: { roomId, messageId }, res }) {
   await findRoom(db, member, roomId);

@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { assertRefused, startTestServer } from '../../testing/index.js';
 import { formWith } from '../../testing/uploads.js';
+import { setStorageLimit } from '../files/testing.js';
 import { inHours } from '../posts/testing.js';
+import { MESSAGES_AN_HOUR } from './limit.js';
 import { say, textsIn } from './testing.js';
 
 const server = await startTestServer();
@@ -187,9 +189,23 @@ test('an attachment is stored once, reaches the room only, and leaves its messag
 
 test('an attachment past the storage limit makes no message', async () => {
   const { id, hanako } = await addClub();
-  await server.db.run('UPDATE communities SET storage_limit_bytes = 4 WHERE id = $1', [id]);
+  await setStorageLimit(server.db, id, 4);
   assertRefused(await attach(hanako, id), 413, 'storage_full');
   assert.deepEqual(await textsIn(hanako, id), []);
+});
+
+test("an account past the hour's limit is refused on every device, and others are not", async () => {
+  const { id, admin, hanako, socket } = await addClub();
+  await server.services.rateLimits.spend(server.db, MESSAGES_AN_HOUR, hanako.userId, 2990);
+  const replies = await Promise.all(Array.from({ length: 11 }, () => say(socket, id, '連投')));
+  assert.deepEqual(
+    replies.map(({ error }) => error?.code),
+    [...Array(10), 'too_many_messages'],
+  );
+  assert.equal((await say(await hanako.connect(), id, '別の端末')).error.code, 'too_many_messages');
+  assertRefused(await attach(hanako, id), 429, 'too_many_messages');
+  await say(await admin.connect(), id, '落ち着いて');
+  assert.equal((await textsIn(hanako, id)).length, 11);
 });
 
 test('a message resent days later, after a restart, is stored once and acknowledged the same', async () => {

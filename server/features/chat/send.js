@@ -2,6 +2,7 @@ import { ACTIVE_MEMBERSHIPS, sessionIsLive } from '../../platform/access.js';
 import { prepared } from '../../platform/database/queries.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { MESSAGE_COLUMNS } from './history.js';
+import { countSocketMessage } from './limit.js';
 import { admits, findRoom, listenersOf } from './rooms.js';
 
 // One round trip checks the session, the membership and the room, and stores the message.
@@ -44,6 +45,7 @@ async function explainUnstored({ db, authorizeIn, payload: { roomId, clientId } 
 }
 
 async function storeAndBroadcast(context) {
+  await countSocketMessage(context);
   const message = await insertMessage(context.db, context.session, context.payload);
   if (!message) return explainUnstored(context);
   broadcastMessage(context.realtime, message);

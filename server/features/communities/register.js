@@ -1,5 +1,6 @@
 import { comparisonKey } from '../../../domain/text.js';
 import { readDestination } from '../../platform/destination.js';
+import { DAY } from '../../platform/rateLimits.js';
 import { Refusal } from '../../platform/refusal.js';
 import { digest } from '../../platform/secrets.js';
 import { readAccount } from '../auth/account.js';
@@ -9,7 +10,7 @@ import { admitMembers } from '../members/roll.js';
 import { readCommunity } from './read.js';
 
 // Each community brings its own storage and SMS allowance.
-const REGISTRATIONS = { code: 'too_many_registrations', points: 50, seconds: 24 * 60 * 60 };
+const REGISTRATIONS = { code: 'too_many_registrations', points: 50, seconds: DAY };
 
 export async function mayRegister(context) {
   const allowlist = context.config.REGISTRATION_ALLOWLIST;

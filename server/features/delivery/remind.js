@@ -1,4 +1,5 @@
 import { canRemind, isPressing } from '../../../domain/delivery.js';
+import { MINUTE } from '../../platform/rateLimits.js';
 import { Refusal } from '../../platform/refusal.js';
 import { logAction } from '../members/actionLog.js';
 import { findPost } from '../posts/read.js';
@@ -6,7 +7,7 @@ import { startRound } from './fanOut.js';
 import { isDue, RECIPIENTS } from './recipients.js';
 
 // Covers a double tap, a retry, and two administrators with the same thought.
-const ONE_REMINDER = { code: 'reminded_recently', points: 1, seconds: 5 * 60, fixed: true };
+const ONE_REMINDER = { code: 'reminded_recently', points: 1, seconds: 5 * MINUTE, fixed: true };
 
 const COUNT_DUE = `SELECT count(*) FROM ${RECIPIENTS}
   WHERE p.id = $1 AND ${isDue('$2::text')} AND ($3 OR coalesce(s.push OR s.messages, true))`;

@@ -3,6 +3,7 @@ import { folderInput, FOLDERS_PER_COMMUNITY, foldersBelow } from '../../../domai
 import { LIMITS } from '../../../domain/limits.js';
 import { comparisonKey } from '../../../domain/text.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
+import { MINUTE } from '../../platform/rateLimits.js';
 import { Refusal } from '../../platform/refusal.js';
 import { lockSpace } from '../../platform/storage/index.js';
 import { validate } from '../../platform/validate.js';
@@ -10,7 +11,7 @@ import { logAction } from '../members/actionLog.js';
 import { findFolder, folderRules, readLineage } from './access.js';
 import { grantFor, hashPassword, isPasswordOf } from './passwords.js';
 
-const GUESSES = { code: 'too_many_folder_guesses', points: 5, seconds: 15 * 60, fixed: true };
+const GUESSES = { code: 'too_many_folder_guesses', points: 5, seconds: 15 * MINUTE, fixed: true };
 
 const ACCESS_ACTIONS = { all: 'folder_opened', password: 'folder_password_set', admin_only: 'folder_hidden' };
 

@@ -2,12 +2,13 @@ import { LIMITS } from '../../../domain/limits.js';
 import { dateFormat } from '../../../domain/time.js';
 import { laneFor } from '../../platform/jobs.js';
 import { tryToSend } from '../../platform/messenger.js';
+import { DAY } from '../../platform/rateLimits.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { digest, mintToken } from '../../platform/secrets.js';
 import { translator } from '../../platform/translate.js';
 import { linkTo } from './links.js';
 
-const INVITES_A_DAY = { code: 'too_many_invites', points: LIMITS.invitesPerDay, seconds: 24 * 60 * 60 };
+const INVITES_A_DAY = { code: 'too_many_invites', points: LIMITS.invitesPerDay, seconds: DAY };
 
 const channelOf = (destination) => (destination.includes('@') ? 'email' : 'sms');
 

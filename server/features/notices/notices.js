@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { comparisonKey } from '../../../domain/text.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
+import { DAY } from '../../platform/rateLimits.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { found } from '../../platform/refusal.js';
+
+export const NOTICES_A_DAY = { code: 'too_many_notices', points: 1000, seconds: DAY };
 
 const COLUMNS = `n.id, n.position, n.community_id, n.sender_membership_id, n.reason, n.target_name, n.date, n.time,
   n.note, n.checked, n.created_at,
@@ -25,7 +28,8 @@ export async function listNotices({ db, member, query: { cursor, limit, mine, un
   return pageOf(notices, limit, (notice) => notice.position);
 }
 
-export async function sendNotice({ db, realtime, member, body }) {
+export async function sendNotice({ db, rateLimits, realtime, member, body }) {
+  await rateLimits.spend(db, NOTICES_A_DAY, member.id);
   const { clientId, reason, targetName, date, time, note } = body;
   // The update changes nothing; it makes a retry return the notice stored the first time.
   const notice = await db.one(

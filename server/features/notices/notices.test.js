@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 import { REASONS } from '../../../domain/notices.js';
 import { assertRefused, startTestServer } from '../../testing/index.js';
+import { NOTICES_A_DAY } from './notices.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -134,4 +135,20 @@ test('deleting an account blanks the names and notes that it sent', async () => 
   await parent.ok.delete('/api/me');
   const [{ reason, targetName, note, senderName }] = await listed(admin);
   assert.deepEqual([reason, targetName, note, senderName], ['late', '', '', '']);
+});
+
+test("a member past the day's limit is refused, and others are not", async () => {
+  const { admin, parent } = await addClub();
+  await server.services.rateLimits.spend(server.db, NOTICES_A_DAY, parent.id, 999);
+  await send(parent);
+  assertRefused(await parent.post('C/notices', LATE), 429, 'too_many_notices');
+  await send(admin);
+  assert.equal((await listed(admin)).length, 2);
+});
+
+test('null stands for an optional field that is left out', async () => {
+  const { parent } = await addClub();
+  const notice = await send(parent, { reason: 'other', targetName: null, time: null, note: null });
+  assert.deepEqual([notice.targetName, notice.time, notice.note], ['', null, '']);
+  assertRefused(await parent.post('C/notices', { ...LATE, targetName: null }), 400, 'bad_input');
 });

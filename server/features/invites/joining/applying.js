@@ -1,10 +1,11 @@
+import { DAY } from '../../../platform/rateLimits.js';
 import { found, Refusal } from '../../../platform/refusal.js';
 import { lockRoll } from '../../members/changes.js';
 import { signalRequests } from '../admit.js';
 import { pageByCreation } from '../list.js';
 import { LINKS } from './joinLinks.js';
 
-const REQUESTS_A_DAY = { code: 'too_many_join_requests', points: 20, seconds: 24 * 60 * 60 };
+const REQUESTS_A_DAY = { code: 'too_many_join_requests', points: 20, seconds: DAY };
 
 const askedGroups = (column) => `ARRAY(
   SELECT g.${column} FROM join_request_groups rg JOIN groups g ON g.id = rg.group_id
