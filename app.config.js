@@ -1,3 +1,4 @@
+const { withProjectBuildGradle } = require('expo/config-plugins');
 const { version } = require('./package.json');
 const { light } = require('./tailwind.palette');
 
@@ -7,6 +8,16 @@ const opensWebLinks = server.protocol === 'https:';
 
 const cameraPermission = 'The camera is used to photograph receipts.';
 const photosPermission = 'Your photos are used only when you attach one or add a receipt.';
+
+// notifee ships its core inside the npm package, where `expo run:android` does not look by itself.
+const withNotifeeCore = (config) =>
+  withProjectBuildGradle(config, (gradle) => {
+    const repository = `
+allprojects { repositories { maven { url "$rootDir/../node_modules/@notifee/react-native/android/libs" } } }
+`;
+    gradle.modResults.contents = gradle.modResults.contents.replace(repository, '') + repository;
+    return gradle;
+  });
 
 module.exports = {
   name: 'Contact Network',
@@ -37,6 +48,7 @@ module.exports = {
     package: appId,
     // The offline cache holds other people's posts and messages.
     allowBackup: false,
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: light.accent },
     intentFilters: opensWebLinks
       ? [
@@ -55,6 +67,7 @@ module.exports = {
   },
   web: { bundler: 'metro', output: 'single' },
   plugins: [
+    withNotifeeCore,
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 180, backgroundColor: light.accent }],
     ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
     ['expo-secure-store', { faceIDPermission: false }],

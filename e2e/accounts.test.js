@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { extractText, getDocumentProxy } from 'unpdf';
 import { blankPhoto } from '../server/testing/photos.js';
 import { formWith } from '../server/testing/uploads.js';
 import { chooseFile } from './support/chooseFile.js';
@@ -25,10 +25,10 @@ async function printedBy(control) {
   const printed = await page.waitForFunction(() => window.printed);
   const paper = await page.context().newPage();
   await paper.setContent(await printed.jsonValue());
-  return paper.pdf({ preferCSSPageSize: true });
+  return getDocumentProxy(new Uint8Array(await paper.pdf({ preferCSSPageSize: true })));
 }
 
-const readPdf = (pdf, mode) => execFileSync('pdftotext', [mode, '-', '-'], { input: pdf, encoding: 'utf8' });
+const wordsIn = async (pdf) => (await extractText(pdf, { mergePages: true })).text;
 
 test('acceptance 11: ¥1,200 and ¥800 with receipts give an A4 PDF whose total is ¥2,000', async () => {
   const { admin } = await app.addCommunity({ name: 'Test Club' });
@@ -51,13 +51,14 @@ test('acceptance 11: ¥1,200 and ¥800 with receipts give an A4 PDF whose total 
   await checkScreen(page, 'accounts-english');
 
   const pdf = await printedBy(button(page, 'Generate statement'));
-  const words = readPdf(pdf, '-layout');
+  const words = await wordsIn(pdf);
   assert.match(words, /Test Club[^]*Supplies +¥1,200\s+Events +¥800\s+Total spending +¥2,000/);
   assert.match(
     words,
     /Yes +¥1,200\s+Subtotal +¥1,200[^]*Yes +¥800\s+Subtotal +¥800\s+Total spending +¥2,000/,
   );
-  assert.match(readPdf(pdf, '-bbox'), /<page width="59[45]\.\d+" height="84[12]\.\d+">/);
+  const millimetres = (await pdf.getPage(1)).view.map((points) => Math.round((points / 72) * 25.4));
+  assert.deepEqual(millimetres, [0, 0, 210, 297]);
   for (const { id } of (await admin.ok.get('C/expenses')).items)
     assert.equal((await sharp((await admin.get(`C/expenses/${id}/receipt`)).bytes).metadata()).width, 1600);
 });
@@ -76,7 +77,7 @@ test('a long statement has every entry up to the moment, and what was typed stay
   const page = await app.open(admin, FISCAL_2025, { timezoneId: 'America/Los_Angeles' });
   await text(page, '¥5,900').waitFor();
   await add(memos[0], 1);
-  const words = readPdf(await printedBy(button(page, '会計報告書を作成')), '-layout');
+  const words = await wordsIn(await printedBy(button(page, '会計報告書を作成')));
   assert.match(words, /¥6,000[^]*¥6,000/);
   for (const memo of memos) assert.match(words, new RegExp(`2025/04/01 +${memo}`));
 });

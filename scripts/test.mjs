@@ -3,7 +3,6 @@ import { ensureChromium } from './lib/chromium.mjs';
 import { filesIn } from './lib/files.mjs';
 import { ensurePackages } from './lib/packages.mjs';
 import { startPostgres } from './lib/postgres.mjs';
-import { findOnPath, installFromDebian } from './lib/programs.mjs';
 import { run, runExpo, runNode, step } from './lib/run.mjs';
 import { ensureWebBuild } from './lib/webBuild.mjs';
 
@@ -30,9 +29,6 @@ const SUITES = {
   phone: () => runNode(['node_modules/jest/bin/jest.js']),
   async browser() {
     ensureChromium();
-    if (!findOnPath('pdftotext') && !installFromDebian('poppler-utils')) {
-      throw new Error('The statement test needs pdftotext, from Poppler, on PATH.');
-    }
     await ensureWebBuild();
     nodeTests(testsIn('e2e'));
   },
