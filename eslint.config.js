@@ -4,6 +4,8 @@ const globals = require('globals');
 
 const NODE_CODE = ['{server,scripts,e2e,bench}/**', '*.config.js'];
 
+const TEST_CODE = ['**/*.test.*', '**/testing/**', '**/testing.js'];
+
 /** `folder` may not import from any of `others`. */
 const barred = (folder, ...others) => ({ target: `./${folder}`, from: others.map((other) => `./${other}`) });
 
@@ -27,10 +29,23 @@ module.exports = defineConfig([
             barred('store', 'server', 'app', 'components', 'context'),
             barred('utils', 'server', 'app', 'components', 'context', 'store'),
             barred('domain', 'server', 'app', 'components', 'context', 'store', 'utils'),
+            barred('locales', 'server', 'app', 'components', 'context', 'store', 'utils', 'domain'),
             barred('server', 'app', 'components', 'context', 'store', 'utils'),
-            barred('server/platform', 'server/features'),
+            barred('server/features', 'server/host'),
+            barred('server/platform', 'server/features', 'server/host'),
+            { ...barred('components/ui', 'components'), except: ['./ui'] },
           ],
         },
+      ],
+    },
+  },
+  {
+    files: ['{app,components,context,domain,locales,server,store,utils}/**/*.{js,jsx}'],
+    ignores: TEST_CODE,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ regex: '/(testing|e2e|bench|scripts)\\b', message: 'This is not shipped.' }] },
       ],
     },
   },
