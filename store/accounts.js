@@ -1,39 +1,34 @@
-import { addEndpoints, paged } from './api';
+import { addEndpoints } from './api';
 
 /** Where an entry is saved: a new one has no `expenseId`. */
 export const expenseRoute = (expenseId) =>
   expenseId ? { method: 'patch', url: `/expenses/${expenseId}` } : { method: 'post', url: '/expenses' };
 
 // Entries share the tag `Storage`, since an upload or freeing space changes their receipts.
-export const {
-  useExpensesInfiniteQuery,
-  useExpenseQuery,
-  useStatementQuery,
-  useSaveExpenseMutation,
-  useDeleteExpenseMutation,
-} = addEndpoints((build) => ({
-  expenses: build.infiniteQuery({
-    ...paged(({ communityId, ...params }) => ({ communityId, url: '/expenses', params })),
-    providesTags: ['Storage'],
-  }),
-  // Never cached: a form that started from an old copy would undo a later correction.
-  expense: build.query({
-    query: ({ communityId, expenseId }) => ({
-      communityId,
-      url: `/expenses/${encodeURIComponent(expenseId)}`,
+export const { useExpenseQuery, useStatementQuery, useSaveExpenseMutation, useDeleteExpenseMutation } =
+  addEndpoints((build) => ({
+    // Never cached: a form that started from an old copy would undo a later correction.
+    expense: build.query({
+      query: ({ communityId, expenseId }) => ({
+        communityId,
+        url: `/expenses/${encodeURIComponent(expenseId)}`,
+      }),
+      keepUnusedDataFor: 0,
     }),
-    keepUnusedDataFor: 0,
-  }),
-  statement: build.query({
-    query: ({ communityId, ...params }) => ({ communityId, url: '/statement', params }),
-    providesTags: ['Storage'],
-  }),
-  saveExpense: build.mutation({
-    query: ({ communityId, expenseId, ...data }) => ({ communityId, ...expenseRoute(expenseId), data }),
-    invalidatesTags: ['Storage'],
-  }),
-  deleteExpense: build.mutation({
-    query: ({ communityId, expenseId }) => ({ communityId, method: 'delete', url: `/expenses/${expenseId}` }),
-    invalidatesTags: ['Storage'],
-  }),
-}));
+    statement: build.query({
+      query: ({ communityId, ...params }) => ({ communityId, url: '/statement', params }),
+      providesTags: ['Storage'],
+    }),
+    saveExpense: build.mutation({
+      query: ({ communityId, expenseId, ...data }) => ({ communityId, ...expenseRoute(expenseId), data }),
+      invalidatesTags: ['Storage'],
+    }),
+    deleteExpense: build.mutation({
+      query: ({ communityId, expenseId }) => ({
+        communityId,
+        method: 'delete',
+        url: `/expenses/${expenseId}`,
+      }),
+      invalidatesTags: ['Storage'],
+    }),
+  }));

@@ -67,3 +67,12 @@ export async function everyPage(send, options) {
   } while (cursor);
   return { data: items };
 }
+
+/** For `onQueryStarted`: dispatches `toAction(argument, reply)`. A refusal is the caller's to show. */
+export const onSuccess =
+  (toAction) =>
+  (args, { dispatch, queryFulfilled }) =>
+    queryFulfilled.then(
+      ({ data }) => dispatch(toAction(args, data)),
+      () => {},
+    );

@@ -1,6 +1,6 @@
 import { LIMITS } from '../domain/limits';
-import { addEndpoints, api, paged } from './api';
-import { onSocketEvent } from './socket';
+import { addEndpoints, paged } from './api';
+import { refetchOn } from './socket';
 
 const params = { limit: LIMITS.maxPageSize };
 
@@ -48,4 +48,4 @@ export const {
   ['JoinLinks'],
 );
 
-onSocketEvent('community:update', (_, { dispatch }) => dispatch(api.util.invalidateTags(['Community'])));
+refetchOn('community:update', ['Community']);

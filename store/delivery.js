@@ -1,9 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { showsReaders } from '../domain/delivery';
-import { addEndpoints, api, everyPage, paged } from './api';
-import { onSocketEvent } from './socket';
-
-const GATHER_MS = 700;
+import { addEndpoints, everyPage, paged } from './api';
+import { onSocketEvent, refetchSoon } from './socket';
 
 const reachTags = (_data, _error, { postId }) => ['Live', 'Members', { type: 'Reach', id: postId }];
 
@@ -63,17 +61,7 @@ export const useReach = (post) =>
     post && showsReaders(post) ? { communityId: post.communityId, postId: post.id } : skipToken,
   );
 
-const stale = new Set();
-
-/** Hundreds of people open an urgent post within seconds, so their events share one refetch. */
-function refetchReachSoon({ postId }, { dispatch }) {
-  if (stale.has(postId)) return;
-  stale.add(postId);
-  setTimeout(() => {
-    stale.delete(postId);
-    dispatch(api.util.invalidateTags([{ type: 'Reach', id: postId }]));
-  }, GATHER_MS);
-}
+const refetchReachSoon = ({ postId }) => refetchSoon('Reach', postId);
 
 onSocketEvent('reach:update', refetchReachSoon);
 // Answering also counts as reading.

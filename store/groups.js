@@ -1,21 +1,10 @@
-import { LIMITS } from '../domain/limits';
-import { addEndpoints, api } from './api';
-import { onSocketEvent } from './socket';
+import { addEndpoints, everyPage } from './api';
+import { refetchOn } from './socket';
 
 const groupsApi = addEndpoints((build) => ({
   groups: build.query({
-    async queryFn({ communityId }, _api, _options, request) {
-      const groups = [];
-      let cursor;
-      do {
-        const params = { includeArchived: true, limit: LIMITS.maxPageSize, cursor };
-        const { data, error } = await request({ communityId, url: '/groups', params });
-        if (error) return { error };
-        groups.push(...data.items);
-        cursor = data.nextCursor;
-      } while (cursor);
-      return { data: groups };
-    },
+    queryFn: ({ communityId }, _api, _options, request) =>
+      everyPage(request, { communityId, url: '/groups', params: { includeArchived: true } }),
     providesTags: ['Groups', 'Live'],
   }),
   createGroup: build.mutation({
@@ -40,7 +29,7 @@ const groupsApi = addEndpoints((build) => ({
 export const { useCreateGroupMutation, useChangeGroupMutation, useOrderGroupsMutation } = groupsApi;
 const { useGroupsQuery } = groupsApi;
 
-onSocketEvent('groups:update', (_, { dispatch }) => dispatch(api.util.invalidateTags(['Groups'])));
+refetchOn('groups:update', ['Groups']);
 
 // Rows of long lists call useGroups as they scroll into view; socket events keep it fresh in between.
 const FRESH_SECONDS = 30;

@@ -1,6 +1,6 @@
 import { LIMITS } from '../domain/limits';
-import { addEndpoints, api, paged } from './api';
-import { onSocketEvent } from './socket';
+import { addEndpoints, paged } from './api';
+import { refetchOn } from './socket';
 
 const providesTags = ['Invites', 'Live'];
 const invalidatesTags = ['Invites'];
@@ -66,4 +66,4 @@ export const {
   }),
 }));
 
-onSocketEvent('invites:update', (_, { dispatch }) => dispatch(api.util.invalidateTags(invalidatesTags)));
+refetchOn('invites:update', invalidatesTags);

@@ -1,6 +1,6 @@
 import { LIMITS } from '../domain/limits';
-import { addEndpoints, api, paged } from './api';
-import { onSocketEvent } from './socket';
+import { addEndpoints, paged } from './api';
+import { refetchOn } from './socket';
 
 const params = { limit: LIMITS.maxPageSize };
 
@@ -71,6 +71,4 @@ export const {
   ['JoinLinks', 'JoinRequests'],
 );
 
-onSocketEvent('join-requests:update', (_, { dispatch }) =>
-  dispatch(api.util.invalidateTags(['JoinRequests', 'Members', 'Groups', 'Invites'])),
-);
+refetchOn('join-requests:update', ['JoinRequests', 'Members', 'Groups', 'Invites']);

@@ -1,5 +1,5 @@
-import { addEndpoints, api, paged } from './api';
-import { onSocketEvent } from './socket';
+import { addEndpoints, paged } from './api';
+import { refetchOn } from './socket';
 
 const PAGE_SIZE = 100;
 const ROLL_TAGS = ['Members', 'Groups'];
@@ -58,4 +58,4 @@ export const {
   actionLog: build.infiniteQuery({ ...paged(readAt('/log')), providesTags: ROLL_TAGS }),
 }));
 
-onSocketEvent('members:update', (_, { dispatch }) => dispatch(api.util.invalidateTags(ROLL_TAGS)));
+refetchOn('members:update', ROLL_TAGS);

@@ -1,5 +1,5 @@
-import { addEndpoints, api, itemsOf, paged } from './api';
-import { onSocketEvent } from './socket';
+import { addEndpoints, api, itemsOf, onSuccess, paged } from './api';
+import { onSocketEvent, refetchOn } from './socket';
 
 /** Changes the notice where it stands, so that one checked by mistake is still there to uncheck. */
 const showChange = (changed) => (dispatch, getState) => {
@@ -38,16 +38,11 @@ export const {
         method: 'patch',
         data: { checked },
       }),
-      // The control that asked shows a failure.
-      onQueryStarted: (_, { dispatch, queryFulfilled }) =>
-        queryFulfilled.then(
-          ({ data }) => dispatch(showChange(data)),
-          () => {},
-        ),
+      onQueryStarted: onSuccess((_, notice) => showChange(notice)),
     }),
   }),
   ['Notices'],
 );
 
-onSocketEvent('notice:new', (_, { dispatch }) => dispatch(api.util.invalidateTags(['Notices'])));
+refetchOn('notice:new', ['Notices']);
 onSocketEvent('notice:update', (notice, { dispatch }) => dispatch(showChange(notice)));

@@ -1,19 +1,10 @@
 import { useSelector } from 'react-redux';
 import { LIMITS } from '../domain/limits';
-import { addEndpoints, api, paged } from './api';
+import { addEndpoints, api, onSuccess, paged } from './api';
 import { addPost, dropPost, patchPost, selectFromFeed, selectFromPins } from './postCache';
 import { onSocketEvent } from './socket';
 
-export { patchPost };
-
-/** Puts a mutation's reply in the cache. A refusal is the caller's to show. */
-const onSuccess =
-  (toAction) =>
-  (args, { dispatch, queryFulfilled }) =>
-    queryFulfilled.then(
-      ({ data }) => dispatch(toAction(args.postId, data)),
-      () => {},
-    );
+const showReply = onSuccess(({ postId }, post) => patchPost(postId, post));
 
 const toPost =
   (method, path = '') =>
@@ -59,18 +50,18 @@ const postsApi = addEndpoints(
     }),
     editPost: build.mutation({
       query: toPost('patch'),
-      onQueryStarted: onSuccess(patchPost),
+      onQueryStarted: showReply,
       invalidatesTags: ['Storage', 'Results'],
     }),
-    closePost: build.mutation({ query: toPost('post', '/close'), onQueryStarted: onSuccess(patchPost) }),
+    closePost: build.mutation({ query: toPost('post', '/close'), onQueryStarted: showReply }),
     retractPost: build.mutation({
       query: toPost('delete'),
-      onQueryStarted: onSuccess(dropPost),
+      onQueryStarted: onSuccess(({ postId }) => dropPost(postId)),
       invalidatesTags: ['Storage'],
     }),
     markPostRead: build.mutation({
       query: toPost('post', '/read'),
-      onQueryStarted: onSuccess((postId) => patchPost(postId, { unread: false })),
+      onQueryStarted: onSuccess(({ postId }) => patchPost(postId, { unread: false })),
     }),
     discardUpload: build.mutation({
       query: ({ communityId, fileId }) => ({ communityId, url: `/attachments/${fileId}`, method: 'delete' }),
@@ -84,7 +75,6 @@ export const {
   useFeedInfiniteQuery,
   usePinnedPostsQuery,
   useScheduledPostsInfiniteQuery,
-  usePostQuery,
   useAudiencePreviewInfiniteQuery,
   useCreatePostMutation,
   useEditPostMutation,
@@ -93,6 +83,7 @@ export const {
   useMarkPostReadMutation,
   useDiscardUploadMutation,
 } = postsApi;
+const { usePostQuery } = postsApi;
 
 /** The post's query. Until it answers, and when offline, the copy from Home stands in. */
 export function usePost(communityId, postId) {

@@ -1,10 +1,9 @@
 import { newClientId } from '../utils/clientId';
 import { addEndpoints, api, paged } from './api';
-import { patchPost } from './posts';
-import { onSocketEvent, socket } from './socket';
+import { patchPost } from './postCache';
+import { onSocketEvent, refetchSoon, socket } from './socket';
 import { fetchFile } from './transfers';
 
-const LIST_REFRESH_MS = 1000;
 const SHARE_OF_MAKING = 0.9;
 
 const underPost = (path, { communityId, postId, ...params }) => ({
@@ -80,16 +79,6 @@ export function fetchArchive(store, { params, ...options }, { signal, onProgress
 }
 
 const latestTallies = new Map();
-const awaitingRefresh = new Set();
-
-function refreshListsSoon(postId, dispatch) {
-  if (awaitingRefresh.has(postId)) return;
-  awaitingRefresh.add(postId);
-  setTimeout(() => {
-    awaitingRefresh.delete(postId);
-    dispatch(api.util.invalidateTags([{ type: 'Results', id: postId }]));
-  }, LIST_REFRESH_MS);
-}
 
 onSocketEvent('tally:update', async ({ communityId, postId, ...tally }, { dispatch }) => {
   // Members hear only a recruitment's count, and a recruitment has no options.
@@ -99,7 +88,7 @@ onSocketEvent('tally:update', async ({ communityId, postId, ...tally }, { dispat
   }
   latestTallies.set(postId, tally);
   show();
-  if (tally.options) refreshListsSoon(postId, dispatch);
+  if (tally.options) refetchSoon('Results', postId);
 
   // A reply that was already on its way may carry an older figure.
   await Promise.all(dispatch(api.util.getRunningQueriesThunk()));

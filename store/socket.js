@@ -7,6 +7,7 @@ import { wentOffline, wentOnline } from './connection';
 import { endSession, selectToken } from './session';
 
 const RETRY_MS = 2000;
+const GATHER_MS = 700;
 
 export const socket = io(SERVER_URL, {
   autoConnect: false,
@@ -21,6 +22,22 @@ let store;
 export const onSocketEvent = (name, handler) => socket.on(name, (payload) => handler(payload, store));
 
 const refetch = (...tags) => store.dispatch(api.util.invalidateTags(tags));
+
+/** Call at a module's top level, to have queries with these tags fetched again at each such event. */
+export const refetchOn = (name, tags) => onSocketEvent(name, () => refetch(...tags));
+
+const awaitingRefetch = new Set();
+
+/** Hundreds of people open or answer an urgent post within seconds, so their events share one refetch. */
+export function refetchSoon(type, id) {
+  const key = `${type} ${id}`;
+  if (awaitingRefetch.has(key)) return;
+  awaitingRefetch.add(key);
+  setTimeout(() => {
+    awaitingRefetch.delete(key);
+    refetch({ type, id });
+  }, GATHER_MS);
+}
 
 let retryTimer;
 
@@ -42,7 +59,7 @@ onSocketEvent('disconnect', (reason) => {
   if (reason === 'io server disconnect') socket.connect();
   else if (reason !== 'io client disconnect') handleLoss();
 });
-onSocketEvent('membership:update', () => refetch('Live', 'Communities'));
+refetchOn('membership:update', ['Live', 'Communities']);
 
 /** Keeps the socket connected until the returned function is called. */
 export function openSocket(appStore) {
