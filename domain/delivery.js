@@ -1,8 +1,5 @@
 export const RECIPIENT_FILTERS = ['unread', 'read', 'undelivered', 'all'];
 
-/** Stands for the people in no group, wherever a group's id is expected. */
-export const NO_GROUP = 'none';
-
 export const DELIVERY_STATES = ['queued', 'sent', 'failed', 'opted_out', 'not_sent'];
 
 /** These posts go out first, and also to members who have turned notifications off. */

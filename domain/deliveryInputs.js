@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { id, pageQuery } from './fields.js';
-import { NO_GROUP, RECIPIENT_FILTERS } from './delivery.js';
+import { pageQuery } from './fields.js';
+import { RECIPIENT_FILTERS } from './delivery.js';
+import { groupOrNone } from './groups.js';
 
 export const pushTokenInput = z.object({
   token: z
@@ -17,5 +18,5 @@ export const reminderInput = z.object({ who: z.enum(['unread', 'unanswered']) })
 
 export const recipientsQuery = pageQuery.extend({
   show: z.enum(RECIPIENT_FILTERS).default('all'),
-  groupId: id.or(z.literal(NO_GROUP)).optional(),
+  groupId: groupOrNone.optional(),
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { calendarDate, flag, id, idList, problem } from './fields.js';
-import { LIMITS } from './limits.js';
+import { dateRange, flag, id } from './fields.js';
+import { groupIdList } from './groups.js';
 
 export const EXPORT_FORMATS = ['csv', 'xlsx'];
 export const MOST_POSTS_IN_ARCHIVE = 500;
@@ -18,20 +18,16 @@ export const exportQuery = z.object({
   groupIds: z
     .string()
     .transform((ids) => ids.split(',').filter(Boolean))
-    .pipe(idList(LIMITS.groupsPerCommunity))
+    .pipe(groupIdList)
     .optional(),
   optionColumns: flag.optional(),
 });
 
 /** With a `transferId`, the caller's sockets hear `export:progress` while the zip is made. */
-export const archiveQuery = z
-  .object({
-    from: calendarDate,
-    to: calendarDate,
-    format: z.enum(EXPORT_FORMATS).default('csv'),
-    transferId: id.optional(),
-  })
-  .refine(({ from, to }) => from <= to, problem('exports.period.backwards', {}, ['to']));
+export const archiveQuery = dateRange.safeExtend({
+  format: z.enum(EXPORT_FORMATS).default('csv'),
+  transferId: id.optional(),
+});
 
 export const widthOf = (cell) => String(cell ?? '').replace(/[^ -~]/gu, '..').length;
 

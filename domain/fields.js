@@ -71,6 +71,6 @@ export const instant = z.iso
 export const flag = z.stringbool();
 
 export const pageQuery = z.object({
-  cursor: z.string().max(1000).optional(),
+  cursor: z.string().max(2000).optional(),
   limit: z.coerce.number().int().min(1).max(LIMITS.maxPageSize).default(LIMITS.defaultPageSize),
 });

@@ -1,9 +1,13 @@
 import { z } from 'zod';
-import { idList, requiredText } from './fields.js';
+import { id, idList, requiredText } from './fields.js';
 import { LIMITS } from './limits.js';
 
 export const groupName = requiredText(LIMITS.groupName);
 export const groupIdList = idList(LIMITS.groupsPerCommunity);
+
+/** Stands for the people in no group, wherever a list is narrowed to a group. */
+export const NO_GROUP = 'none';
+export const groupOrNone = z.union([id, z.literal(NO_GROUP)]);
 
 /** The app asks which kind a group is; other callers may leave it out. */
 export const groupForm = z.object({ name: groupName, selfJoin: z.boolean() });

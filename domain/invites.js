@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { id, idList, pageQuery, problem, requiredText, text } from './fields.js';
+import { groupIdList } from './groups.js';
 import { LIMITS } from './limits.js';
+import { ROLES, searchText } from './members.js';
 
 export const INVITE_STATUSES = ['pending', 'accepted', 'expired', 'undeliverable'];
 export const OPEN_STATUSES = INVITE_STATUSES.filter((status) => status !== 'accepted');
@@ -9,14 +11,14 @@ const token = requiredText(200);
 
 export const inviteInput = z.object({
   destination: requiredText(300),
-  role: z.enum(['member', 'admin']).default('member'),
+  role: z.enum(ROLES).default('member'),
   displayName: text(LIMITS.displayName).default(''),
-  groupIds: idList(LIMITS.groupsPerCommunity).default([]),
+  groupIds: groupIdList.default([]),
 });
 
 export const inviteListQuery = pageQuery.extend({
   status: z.enum(INVITE_STATUSES).optional(),
-  search: text(300).default(''),
+  search: searchText,
 });
 
 /** Without a status: every invite not yet accepted. */

@@ -1,12 +1,9 @@
 import { z } from 'zod';
-import { id, idList, problem, requiredText, text } from './fields.js';
-import { groupIdList } from './groups.js';
+import { idList, problem, requiredText, text } from './fields.js';
+import { groupIdList, groupOrNone } from './groups.js';
 import { LIMITS } from './limits.js';
 
 export const ROLES = ['member', 'admin'];
-
-/** In place of a group's id: those who are in no live group. */
-export const NO_GROUP = 'none';
 
 /** People × groups in one bulk change, which keeps the roll's lock short. */
 const MOST_PLACEMENTS = 50_000;
@@ -22,7 +19,7 @@ export const profileInput = z.object({
 export const memberFilter = z.object({
   search: searchText,
   role: z.enum(ROLES).optional(),
-  groupId: z.union([id, z.literal(NO_GROUP)]).optional(),
+  groupId: groupOrNone.optional(),
 });
 
 export const memberChange = z.object({ role: z.enum(ROLES), groupIds: groupIdList }).partial();

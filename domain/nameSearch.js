@@ -1,4 +1,4 @@
-import { comparisonKey } from './text.js';
+import { comparisonKey, inHiragana, inKatakana, plainDigits } from './text.js';
 
 /** Forms of one character in surnames. Whoever searches for 高橋 also means 髙橋. */
 const KANJI_FORMS =
@@ -6,12 +6,9 @@ const KANJI_FORMS =
     ' ',
   );
 
-const KATAKANA_SHIFT = 0x60;
-const shifted = (character, by) => String.fromCodePoint(character.codePointAt(0) + by);
-
 function formsOf(character) {
-  if (/[ぁ-ゖ]/.test(character)) return character + shifted(character, KATAKANA_SHIFT);
-  if (/[ァ-ヶ]/.test(character)) return character + shifted(character, -KATAKANA_SHIFT);
+  const [hiragana, katakana] = [inHiragana(character), inKatakana(character)];
+  if (hiragana !== katakana) return hiragana + katakana;
   return KANJI_FORMS.find((forms) => forms.includes(character));
 }
 
@@ -21,3 +18,9 @@ export const namePattern = (search) =>
     const forms = formsOf(character);
     return forms ? `[${forms}]` : character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
   }).join('');
+
+/** The digits to look for, if `search` could be part of a number: `090-…` finds the stored `+8190…`. */
+export const numberPart = (search) =>
+  plainDigits(search)
+    .replace(/[-()]/g, '')
+    .match(/^[0+]?(\d{2,})$/)?.[1];

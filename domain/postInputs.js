@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { flag, id, idList, instant, pageQuery, problem, requiredText, text } from './fields.js';
+import { groupIdList } from './groups.js';
 import { LIMITS } from './limits.js';
 import { isQuestion, POST_TYPES } from './posts.js';
 
@@ -8,7 +9,7 @@ const fields = {
   title: requiredText(LIMITS.title),
   body: text(LIMITS.body),
   audienceAll: z.boolean(),
-  audienceGroupIds: idList(LIMITS.groupsPerCommunity),
+  audienceGroupIds: groupIdList,
   options: z.array(z.object({ label: requiredText(LIMITS.optionLabel) })).max(LIMITS.maxOptions),
   multiSelect: z.boolean(),
   anonymous: z.boolean(),

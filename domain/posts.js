@@ -1,4 +1,4 @@
-import { comparisonKey } from './text.js';
+import { comparisonKey, inHiragana } from './text.js';
 
 export const POST_TYPES = ['announcement', 'survey', 'vote', 'recruitment', 'safety'];
 /** These have options, and are "unanswered" until the member chooses. */
@@ -35,13 +35,8 @@ export const differences = (before, after) =>
     Object.entries(after).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name])),
   );
 
-const KATAKANA_OFFSET = 0x60;
-
 /** Reads katakana as hiragana, so that a word is found before the keyboard has converted it. */
-const searchForm = (words) =>
-  comparisonKey(words).replace(/[ァ-ヶ]/g, (kana) =>
-    String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET),
-  );
+const searchForm = (words) => inHiragana(comparisonKey(words));
 
 /** Keys hold no white space, so no word matches across two parts. */
 export const searchKeyOf = ({ title, body, options }) =>

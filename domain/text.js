@@ -8,5 +8,11 @@ export const plainDigits = (text) => comparisonKey(text).replace(/[\p{Pd}ー−]
 
 export const isSameText = (one, other) => comparisonKey(one) === comparisonKey(other);
 
+const KATAKANA_OFFSET = 0x60;
+const shiftedBy = (offset) => (kana) => String.fromCharCode(kana.charCodeAt(0) + offset);
+
+export const inHiragana = (text) => text.replace(/[ァ-ヶ]/g, shiftedBy(-KATAKANA_OFFSET));
+export const inKatakana = (text) => text.replace(/[ぁ-ゖ]/g, shiftedBy(KATAKANA_OFFSET));
+
 /** Writes a Japanese mobile number as it is dialled at home, and leaves anything else as it is. */
 export const asDialled = (destination) => destination?.replace(/^\+81(\d0)(\d{4})(\d{4})$/, '0$1-$2-$3');

@@ -65,7 +65,6 @@ export default {
       thisYear: 'This fiscal year',
       lastYear: 'Last fiscal year',
       presets: 'Period',
-      backwards: 'The end date cannot be before the start date.',
       posts_one: '{{count, number}} post',
       posts_other: '{{count, number}} posts',
       more: 'and {{more, number}} more',

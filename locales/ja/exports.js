@@ -64,7 +64,6 @@ export default {
       thisYear: '今年度',
       lastYear: '前年度',
       presets: '期間',
-      backwards: '終了日は、開始日以降の日付にしてください。',
       posts_other: '対象の投稿 {{count, number}}件',
       more: 'ほか{{more, number}}件',
       contents: '投稿の一覧と、投稿ごとの回答一覧・集計表が入ります。',

@@ -1,3 +1,4 @@
+import { ensureAccount } from '../features/auth/account.js';
 import { logAction } from '../features/members/actionLog.js';
 import { admitMembers } from '../features/members/roll.js';
 import { requireDestination } from '../platform/destination.js';
@@ -18,13 +19,9 @@ async function findCommunity(db, idOrName) {
 /** Makes someone an administrator, whether or not they have an account or belong to the community yet. */
 export async function appointAdministrator(services, { community: idOrName, contact }) {
   const { channel, destination } = requireDestination(contact, services);
-  const column = channel === 'email' ? 'email' : 'phone';
   return services.db.transaction(async (tx) => {
     const community = await findCommunity(tx, idOrName);
-    const userId = await tx.value(
-      `INSERT INTO users (${column}) VALUES ($1) ON CONFLICT (${column}) DO UPDATE SET ${column} = $1 RETURNING id`,
-      [destination],
-    );
+    const userId = await ensureAccount(tx, { channel, destination });
     const [membership] = await admitMembers(services, tx, community.id, [
       { userId, role: 'admin', displayName: '', groupIds: [] },
     ]);

@@ -8,6 +8,9 @@ const TAKES_SMS = ['MOBILE', 'FIXED_LINE_OR_MOBILE'];
 const SCIENTIFIC_NOTATION = /^\d(\.\d+)?e\+?\d+$/;
 const NUMBER_LIKE = /^[-+().\d]+$/;
 
+/** For a destination in its stored form. */
+export const channelOf = (destination) => (destination.includes('@') ? 'email' : 'sms');
+
 function readAddress(address, typed) {
   // Closing the gap in "Maria maria@example.com" would make a stranger's address.
   const isTwoWords = /\w\s+\w/.test(typed.normalize('NFKC'));

@@ -4,8 +4,6 @@ import { createSms } from './sms.js';
 import { countSms } from './smsCaps.js';
 import { Undeliverable } from './undeliverable.js';
 
-export { Undeliverable };
-
 // Both are well inside the minute after which another process would send the message again.
 const PATIENCE_MS = { mail: 40_000, sms: 15_000 };
 

@@ -3,14 +3,13 @@ import { calendarDate, id, instant } from '../../../domain/fields.js';
 import { comparisonKey } from '../../../domain/text.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
 import { found } from '../../platform/refusal.js';
-import { lockSpace } from '../../platform/storage/index.js';
+import { fileSummary, lockSpace } from '../../platform/storage/index.js';
 import { logAction } from '../members/actionLog.js';
 
 const latestFirst = z.tuple([calendarDate, instant, id]);
 
-const EXPENSE_COLUMNS = `id, community_id, date, amount, category, memo, receipt_key, created_by, created_at, (
-  SELECT json_build_object('name', name, 'mimeType', mime_type, 'sizeBytes', size_bytes)
-  FROM stored_files f WHERE f.id = receipt_key) AS receipt`;
+const EXPENSE_COLUMNS = `id, community_id, date, amount, category, memo, receipt_key, created_by, created_at,
+  ${fileSummary('receipt_key')} AS receipt`;
 
 export const findExpense = async (db, { member, params }) =>
   found(

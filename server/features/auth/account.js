@@ -1,7 +1,7 @@
 import { found, Refusal } from '../../platform/refusal.js';
 import { redeemCode } from './codes.js';
 
-export const COLUMN_OF = { email: 'email', sms: 'phone' };
+const COLUMN_OF = { email: 'email', sms: 'phone' };
 
 const ACCOUNT = 'id, email, phone, language';
 const REFUSAL_OF = {
@@ -18,6 +18,16 @@ async function saveColumn(db, userId, column, value) {
   } catch (error) {
     throw error.constraint in REFUSAL_OF ? new Refusal(409, REFUSAL_OF[error.constraint]) : error;
   }
+}
+
+/** Gives the id of the account with this address, making one if there is none. */
+export function ensureAccount(db, { channel, destination }, language = 'ja') {
+  const column = COLUMN_OF[channel];
+  return db.value(
+    `INSERT INTO users (${column}, language) VALUES ($1, $2)
+     ON CONFLICT (${column}) DO UPDATE SET language = users.language RETURNING id`,
+    [destination, language],
+  );
 }
 
 export const readAccount = async ({ db, session }) =>

@@ -1,16 +1,11 @@
 import { openSession, sessionIsLive } from '../../platform/access.js';
-import { COLUMN_OF } from './account.js';
+import { ensureAccount } from './account.js';
 import { redeemCode } from './codes.js';
 
 /** The first sign-in with an address makes its account. */
 export const signIn = (context) =>
-  redeemCode(context, null, async (tx, { channel, destination }) => {
-    const column = COLUMN_OF[channel];
-    const userId = await tx.value(
-      `INSERT INTO users (${column}, language) VALUES ($1, $2)
-       ON CONFLICT (${column}) DO UPDATE SET language = users.language RETURNING id`,
-      [destination, context.language],
-    );
+  redeemCode(context, null, async (tx, proven) => {
+    const userId = await ensureAccount(tx, proven, context.language);
     return { token: await openSession(tx, userId), userId };
   });
 

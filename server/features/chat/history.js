@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { pageOf, readCursor } from '../../platform/paging.js';
+import { fileSummary } from '../../platform/storage/index.js';
 import { findRoom, listenersOf } from './rooms.js';
 
 /** How many of a room's newest messages get their count in `read:update`. */
@@ -8,8 +9,7 @@ const COUNTS_BROADCAST = 30;
 export const MESSAGE_COLUMNS = `msg.id, msg.position, msg.community_id, msg.room_id, msg.client_id, msg.text,
   msg.attachment_key, msg.has_attachment, msg.created_at, msg.sender_membership_id,
   (SELECT display_name FROM memberships WHERE id = msg.sender_membership_id) AS sender_name,
-  (SELECT json_build_object('name', name, 'mimeType', mime_type, 'sizeBytes', size_bytes)
-   FROM stored_files WHERE id = msg.attachment_key) AS attachment`;
+  ${fileSummary('msg.attachment_key')} AS attachment`;
 
 /** A room's newest messages, each with how many people other than its sender have read that far. */
 const newestMessages = (db, columns, { roomId, before, limit }) =>

@@ -1,5 +1,6 @@
 import { attachmentMessageInput, messageInput } from '../../../domain/chat.js';
 import { pageQuery } from '../../../domain/fields.js';
+import { UNKNOWN_TYPE } from '../../../domain/storage.js';
 import { receiveUpload } from '../../platform/storage/index.js';
 import { downloadAttachment, sendAttachment } from './attachments.js';
 import { listMessages, markRoomRead } from './history.js';
@@ -47,7 +48,7 @@ export default {
       path: '/rooms/:roomId/messages/:messageId/attachment',
       access: 'member',
       summary: "Download a message's attachment",
-      produces: 'application/octet-stream',
+      produces: UNKNOWN_TYPE,
       handle: downloadAttachment,
     },
   ],

@@ -7,7 +7,10 @@ import { found } from '../../platform/refusal.js';
 
 const PREVIEW_LENGTH = 80;
 
-/** SQL that is true when room `r` admits a member of its community. Being an administrator does not help. */
+/**
+ * SQL that is true when `r`, a room or a message in it, is open to a member of its community.
+ * Being an administrator does not help.
+ */
 export const admits = (membershipId) => `(r.group_id IS NULL OR EXISTS (
   SELECT FROM membership_groups WHERE membership_id = ${membershipId} AND group_id = r.group_id))`;
 

@@ -1,15 +1,15 @@
 import { RESTORE_DAYS } from '../../../domain/communities.js';
 import { PICKER_PATH } from '../../../domain/picker.js';
 import { isSameText } from '../../../domain/text.js';
-import { laneFor } from '../../platform/jobs.js';
 import { tryToSend } from '../../platform/messenger.js';
-import { pageOf } from '../../platform/paging.js';
+import { pageByInstant } from '../../platform/paging.js';
+import { queueMessages } from '../../platform/queueMessages.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { translator } from '../../platform/translate.js';
 import { logAction } from '../members/actionLog.js';
 import { lockRoll } from '../members/changes.js';
-import { pageValues, readCommunity } from './read.js';
+import { readCommunity } from './read.js';
 
 const PURGE_AT = `c.deleted_at + interval '${RESTORE_DAYS} days'`;
 
@@ -35,21 +35,16 @@ async function setDeleted({ realtime }, tx, actor, deleted) {
 }
 
 /** Otherwise the time to undo could pass before the other administrators noticed. */
-async function tellOtherAdmins({ jobs }, tx, member) {
+async function tellOtherAdmins(services, tx, member) {
   const others = await tx.rows(
-    `SELECT m.id, CASE WHEN u.email IS NULL THEN 'sms' ELSE 'email' END AS channel
+    `SELECT m.id, coalesce(u.email, u.phone) AS destination
      FROM ${RESTORERS} JOIN users u ON u.id = m.user_id WHERE c.id = $1 AND m.id <> $2`,
     [member.communityId, member.id],
   );
-  for (const channel of ['email', 'sms']) {
-    const payloads = others
-      .filter((other) => other.channel === channel)
-      .map(({ id }) => ({ membershipId: id }));
-    await jobs.enqueue(tx, laneFor({ channel }), 'sendDeletionNotice', payloads);
-  }
+  await queueMessages(services, tx, 'sendDeletionNotice', others);
 }
 
-export async function sendDeletionNotice({ config, db, messenger }, { membershipId }, attempt) {
+export async function sendDeletionNotice({ config, db, messenger }, { id: membershipId }, attempt) {
   const admin = await db.one(
     `SELECT coalesce(u.email, u.phone) AS to, u.language, c.name, m.community_id
      FROM ${RESTORERS} JOIN users u ON u.id = m.user_id WHERE m.id = $1`,
@@ -74,15 +69,15 @@ export async function deleteCommunity(context, tx) {
   await tellOtherAdmins(context, tx, member);
 }
 
-export async function listDeletedCommunities({ db, session, query }) {
-  const rows = await db.rows(
-    `SELECT c.id, c.name, c.type, c.deleted_at, ${PURGE_AT} AS purge_at FROM ${RESTORERS}
-     WHERE m.user_id = $1 AND ($2::timestamptz IS NULL OR (c.deleted_at, c.id) > ($2, $3))
-     ORDER BY c.deleted_at, c.id LIMIT $4`,
-    [session.userId, ...pageValues(query)],
+export const listDeletedCommunities = ({ db, session, query }) =>
+  pageByInstant(query, 'deletedAt', (page) =>
+    db.rows(
+      `SELECT c.id, c.name, c.type, c.deleted_at, ${PURGE_AT} AS purge_at FROM ${RESTORERS}
+       WHERE m.user_id = $1 AND ($2::timestamptz IS NULL OR (c.deleted_at, c.id) > ($2, $3))
+       ORDER BY c.deleted_at, c.id LIMIT $4`,
+      [session.userId, ...page],
+    ),
   );
-  return pageOf(rows, query.limit, ({ deletedAt, id }) => [deletedAt, id]);
-}
 
 export function restoreCommunity(context) {
   const { communityId } = context.params;

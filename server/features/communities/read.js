@@ -1,18 +1,10 @@
-import { z } from 'zod';
-import { id, instant } from '../../../domain/fields.js';
 import { ACTIVE_MEMBERSHIPS } from '../../platform/access.js';
-import { pageOf, readCursor } from '../../platform/paging.js';
+import { pageByInstant } from '../../platform/paging.js';
 import { Refusal } from '../../platform/refusal.js';
 import { unreadCount } from '../posts/unread.js';
 
 const COMMUNITY_COLUMNS = `c.id, c.name, c.type, c.time_zone, c.fiscal_start_month, c.storage_used_bytes,
   c.storage_limit_bytes, c.created_at, m.role`;
-
-/** The values for a page sorted by an instant and an id: the two of its cursor, then its LIMIT. */
-export const pageValues = ({ cursor, limit }) => [
-  ...(readCursor(cursor, z.tuple([instant, id])) ?? [null, null]),
-  limit + 1,
-];
 
 export async function readCommunity(db, communityId, userId) {
   const community = await db.one(
@@ -23,15 +15,15 @@ export async function readCommunity(db, communityId, userId) {
   return community;
 }
 
-export async function listCommunities({ db, session, query }) {
-  const rows = await db.rows(
-    `SELECT ${COMMUNITY_COLUMNS}, m.joined_at, ${unreadCount('m')} AS unread_count FROM ${ACTIVE_MEMBERSHIPS}
-     WHERE m.user_id = $1 AND ($2::timestamptz IS NULL OR (m.joined_at, c.id) > ($2, $3))
-     ORDER BY m.joined_at, c.id LIMIT $4`,
-    [session.userId, ...pageValues(query)],
+export const listCommunities = ({ db, session, query }) =>
+  pageByInstant(query, 'joinedAt', (page) =>
+    db.rows(
+      `SELECT ${COMMUNITY_COLUMNS}, m.joined_at, ${unreadCount('m')} AS unread_count FROM ${ACTIVE_MEMBERSHIPS}
+       WHERE m.user_id = $1 AND ($2::timestamptz IS NULL OR (m.joined_at, c.id) > ($2, $3))
+       ORDER BY m.joined_at, c.id LIMIT $4`,
+      [session.userId, ...page],
+    ),
   );
-  return pageOf(rows, query.limit, (community) => [community.joinedAt, community.id]);
-}
 
 export const readSetup = ({ db, member }) =>
   db.one(

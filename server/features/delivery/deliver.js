@@ -35,7 +35,7 @@ async function send({ config, messenger }, { occasion, email, phone, language, o
 }
 
 /** Sends one member the post as it stands now. */
-export async function deliverPost(services, { postId, membershipId, roundId }, attempt) {
+export async function deliverPost(services, { id: membershipId, postId, roundId }, attempt) {
   const key = [postId, membershipId, roundId];
   const due = await services.db.one(FIND_DUE, key);
   const { outcome, failure } = due ? await send(services, due, attempt) : {};

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isPressing } from '../../../domain/delivery.js';
-import { laneFor } from '../../platform/jobs.js';
+import { queueMessages } from '../../platform/queueMessages.js';
 import { reachChanged } from './live.js';
 import { isDue, RECIPIENTS } from './recipients.js';
 import { headline, WORDING_COLUMNS } from './wording.js';
@@ -27,24 +27,22 @@ const QUEUE_DELIVERIES = `
   ORDER BY m.id
   ON CONFLICT (post_id, membership_id) DO UPDATE SET queued_round_id = $2, occasion = $3
   WHERE $3 <> 'new' OR (d.outcome IS NULL AND d.queued_round_id IS NULL)
-  RETURNING membership_id,
-    (SELECT CASE WHEN u.email IS NULL THEN 'sms' ELSE 'email' END
-     FROM memberships m JOIN users u ON u.id = m.user_id WHERE m.id = d.membership_id) AS channel,
+  RETURNING membership_id AS id,
+    (SELECT coalesce(u.email, u.phone)
+     FROM memberships m JOIN users u ON u.id = m.user_id WHERE m.id = d.membership_id) AS destination,
     occasion`;
 
-async function queueMessages({ jobs }, tx, post, { roundId, postId, occasion, exceptGroupIds }) {
+async function queueRound(services, tx, post, { roundId, postId, occasion, exceptGroupIds }) {
   const isFirstRun = await tx.run(
     'INSERT INTO delivery_rounds (id, post_id, occasion) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
     [roundId, postId, occasion],
   );
   if (!isFirstRun) return [];
   const queued = await tx.rows(QUEUE_DELIVERIES, [postId, roundId, occasion, exceptGroupIds]);
-  for (const channel of ['email', 'sms']) {
-    const payloads = queued
-      .filter((delivery) => delivery.channel === channel)
-      .map(({ membershipId }) => ({ roundId, postId, membershipId }));
-    await jobs.enqueue(tx, laneFor({ urgent: isPressing(post), channel }), 'deliverPost', payloads);
-  }
+  await queueMessages(services, tx, 'deliverPost', queued, {
+    urgent: isPressing(post),
+    details: { roundId, postId },
+  });
   return queued;
 }
 
@@ -55,11 +53,7 @@ async function sendPush({ db, push }, post, queued) {
     const audiences = await db.rows(
       `SELECT u.language, array_agg(u.id) AS user_ids FROM ${RECIPIENTS} JOIN users u ON u.id = m.user_id
        WHERE p.id = $1 AND m.id = ANY($2) AND ($3 OR s.push IS NOT false) GROUP BY u.language`,
-      [
-        postId,
-        queued.filter((each) => each.occasion === occasion).map((each) => each.membershipId),
-        data.urgent,
-      ],
+      [postId, queued.filter((each) => each.occasion === occasion).map((each) => each.id), data.urgent],
     );
     for (const { language, userIds } of audiences)
       await push.send(userIds, communityName, headline(post, { language, occasion }), data);
@@ -73,7 +67,7 @@ export async function fanOutPost(services, round) {
     [round.postId],
   );
   if (!post) return;
-  const queued = await db.transaction((tx) => queueMessages(services, tx, post, round));
+  const queued = await db.transaction((tx) => queueRound(services, tx, post, round));
   reachChanged(services, post);
   await sendPush(services, post, queued);
 }

@@ -1,7 +1,6 @@
-import { z } from 'zod';
-import { DELIVERY_STATES, NO_GROUP } from '../../../domain/delivery.js';
-import { id, text } from '../../../domain/fields.js';
-import { pageOf, readCursor } from '../../platform/paging.js';
+import { DELIVERY_STATES } from '../../../domain/delivery.js';
+import { NO_GROUP } from '../../../domain/groups.js';
+import { pageByName } from '../../platform/paging.js';
 import { countInvitees } from '../invites/pending.js';
 import { findCountedPost, requireNamed } from '../results/countedPost.js';
 import { rollOf } from '../results/roll.js';
@@ -51,10 +50,12 @@ const FILTERS = {
 const recipientsSql = (show) => `
   SELECT page.*, who.display_name, who.group_names, u.email, u.phone
   FROM (
-    SELECT roll.membership_id AS id, roll.name_key, r.read_at, ${STATE} AS state, d.failure FROM ${ROLL}
-    WHERE ${FILTERS[show]} AND ($3::text IS NULL OR (roll.name_key, roll.membership_id) > ($3, $4::uuid))
+    SELECT roll.membership_id AS id, roll.name_key, r.read_at, ${STATE} AS state,
+      CASE WHEN d.queued_round_id IS NULL THEN d.failure END AS failure
+    FROM ${ROLL}
+    WHERE ${FILTERS[show]} AND ($2::text IS NULL OR (roll.name_key, roll.membership_id) > ($2, $3::uuid))
       AND ($5::text IS NULL OR $5 = ANY(coalesce(nullif(roll.group_ids::text[], '{}'), '{${NO_GROUP}}')))
-    ORDER BY name_key, id LIMIT $2
+    ORDER BY name_key, id LIMIT $4
   ) page
   JOIN posts p ON p.id = $1
   JOIN LATERAL (SELECT * FROM ${rollOf('p')} roll WHERE roll.membership_id = page.id LIMIT 1) who ON true
@@ -62,18 +63,7 @@ const recipientsSql = (show) => `
   LEFT JOIN users u ON u.id = m.user_id
   ORDER BY page.name_key, page.id`;
 
-const NAME_CURSOR = z.tuple([text(1000), id]);
-
-export async function listRecipients({ db, member, params, query: { cursor, limit, show, groupId } }) {
+export async function listRecipients({ db, member, params, query }) {
   const post = requireNamed(await findCountedPost(db, member, params.postId));
-  const after = readCursor(cursor, NAME_CURSOR) ?? [null, null];
-  const rows = await db.rows(recipientsSql(show), [post.id, limit + 1, ...after, groupId]);
-  const { items, nextCursor } = pageOf(rows, limit, (row) => [row.nameKey, row.id]);
-  return {
-    items: items.map(({ nameKey, failure, ...person }) => ({
-      ...person,
-      failure: person.state === 'failed' ? failure : null,
-    })),
-    nextCursor,
-  };
+  return pageByName(query, (page) => db.rows(recipientsSql(query.show), [post.id, ...page, query.groupId]));
 }

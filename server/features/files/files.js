@@ -1,25 +1,21 @@
-import { z } from 'zod';
-import { id, instant } from '../../../domain/fields.js';
-import { pageOf, readCursor } from '../../platform/paging.js';
+import { pageByInstant } from '../../platform/paging.js';
 import { found } from '../../platform/refusal.js';
 import { fileColumns, lockSpace } from '../../platform/storage/index.js';
 import { logAction } from '../members/actionLog.js';
 import { requireOpenFolder } from './access.js';
 
-const newestFirst = z.tuple([instant, id]);
-
 export async function listFiles(context) {
   const { db, params, query } = context;
-  const [createdAt, fileId] = readCursor(query.cursor, newestFirst) ?? [];
   await requireOpenFolder(db, context, params.folderId);
-  const files = await db.rows(
-    `SELECT ${fileColumns('f')}, folder_id, f.id AS storage_key
-     FROM folder_files JOIN stored_files f ON f.id = file_id
-     WHERE folder_id = $1 AND ($2::timestamptz IS NULL OR (f.created_at, f.id) < ($2, $3))
-     ORDER BY f.created_at DESC, f.id DESC LIMIT $4`,
-    [params.folderId, createdAt, fileId, query.limit + 1],
+  return pageByInstant(query, 'createdAt', (page) =>
+    db.rows(
+      `SELECT ${fileColumns('f')}, folder_id, f.id AS storage_key
+       FROM folder_files JOIN stored_files f ON f.id = file_id
+       WHERE folder_id = $1 AND ($2::timestamptz IS NULL OR (f.created_at, f.id) < ($2, $3))
+       ORDER BY f.created_at DESC, f.id DESC LIMIT $4`,
+      [params.folderId, ...page],
+    ),
   );
-  return pageOf(files, query.limit, (file) => [file.createdAt, file.id]);
 }
 
 export function addFile(context) {

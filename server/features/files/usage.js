@@ -3,6 +3,7 @@ import { id } from '../../../domain/fields.js';
 import { STORED_KINDS } from '../../../domain/storage.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
 import { fileColumns } from '../../platform/storage/index.js';
+import { admits } from '../chat/rooms.js';
 
 const largestFirst = z.tuple([z.int32(), id]);
 
@@ -29,10 +30,8 @@ export async function listStoredFiles({ db, member, query }) {
          (SELECT category FROM expenses WHERE receipt_key = f.id),
          (SELECT g.name FROM messages JOIN groups g ON g.id = group_id WHERE attachment_key = f.id LIMIT 1)
        ) AS place,
-       f.kind = 'chat' AND (
-         SELECT count(*) = 0 FROM messages WHERE attachment_key = f.id AND (
-           group_id IS NULL OR group_id IN (SELECT group_id FROM membership_groups WHERE membership_id = $2))
-       ) AS is_private
+       f.kind = 'chat'
+         AND (SELECT count(*) = 0 FROM messages r WHERE attachment_key = f.id AND ${admits('$2')}) AS is_private
      FROM stored_files f JOIN memberships uploader ON uploader.id = f.uploader_id
      WHERE f.community_id = $1 AND ($3::text IS NULL OR f.kind = $3)
        AND ($4::integer IS NULL OR (f.size_bytes, f.id) < ($4, $5))

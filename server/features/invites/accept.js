@@ -1,8 +1,9 @@
+import { pageByInstant } from '../../platform/paging.js';
 import { Refusal } from '../../platform/refusal.js';
 import { digest } from '../../platform/secrets.js';
 import { lockRoll } from '../members/changes.js';
 import { admitPeople } from './admit.js';
-import { INVITE_COLUMNS, pageByCreation } from './list.js';
+import { INVITE_COLUMNS } from './list.js';
 import { signalInvites } from './sending.js';
 
 const RECEIVED_COLUMNS = `${INVITE_COLUMNS}, c.name AS community_name,
@@ -12,7 +13,7 @@ const RECEIVED_COLUMNS = `${INVITE_COLUMNS}, c.name AS community_name,
 const INVITES = 'invites i JOIN communities c ON c.id = i.community_id AND c.deleted_at IS NULL';
 
 export const listMyInvites = ({ db, session, query }) =>
-  pageByCreation(query, (page) =>
+  pageByInstant(query, 'createdAt', (page) =>
     db.rows(
       `SELECT ${RECEIVED_COLUMNS} FROM ${INVITES} JOIN users u ON i.destination IN (u.email, u.phone)
        WHERE u.id = $4 AND i.accepted_by IS NULL AND i.expires_at > now()

@@ -1,8 +1,7 @@
-import { z } from 'zod';
-import { id, instant } from '../../../domain/fields.js';
 import { INVITE_STATUSES, OPEN_STATUSES } from '../../../domain/invites.js';
-import { comparisonKey, plainDigits } from '../../../domain/text.js';
-import { pageOf, readCursor } from '../../platform/paging.js';
+import { namePattern, numberPart } from '../../../domain/nameSearch.js';
+import { comparisonKey } from '../../../domain/text.js';
+import { pageByInstant } from '../../platform/paging.js';
 import { awaitsNewcomer } from './pending.js';
 
 // These read the row of `invites` named `i`.
@@ -11,6 +10,7 @@ export const STATUS = `CASE WHEN i.accepted_by IS NOT NULL THEN 'accepted'
   WHEN i.undeliverable_reason IS NOT NULL THEN 'undeliverable'
   WHEN i.expires_at <= now() THEN 'expired' ELSE 'pending' END`;
 
+const IS_BY_EMAIL = `i.destination LIKE '%@%'`;
 const IS_SENDING = '(i.queued AND i.accepted_by IS NULL AND i.expires_at > now())';
 
 export const IS_WORTH_RESENDING = `NOT ${IS_SENDING} AND ${awaitsNewcomer('i')}`;
@@ -20,16 +20,10 @@ export const invitedGroups = (column) => `ARRAY(
   WHERE ig.invite_id = i.id AND g.archived_at IS NULL ORDER BY g.position)`;
 
 export const INVITE_COLUMNS = `i.id, i.community_id, i.destination, i.role, i.display_name, i.created_at, i.expires_at,
-  CASE WHEN i.destination LIKE '%@%' THEN 'email' ELSE 'sms' END AS channel,
+  CASE WHEN ${IS_BY_EMAIL} THEN 'email' ELSE 'sms' END AS channel,
   ${invitedGroups('id')} AS group_ids, ${invitedGroups('name')} AS group_names`;
 
 const ADMIN_COLUMNS = `${INVITE_COLUMNS}, ${STATUS} AS status, ${IS_SENDING} AS sending, i.undeliverable_reason`;
-
-/** Pages rows by `(created_at, id)`. `read` takes the values for its SQL: the key to go on from, and the limit. */
-export async function pageByCreation({ cursor, limit }, read) {
-  const key = readCursor(cursor, z.tuple([instant, id])) ?? [null, null];
-  return pageOf(await read([...key, limit + 1]), limit, (row) => [row.createdAt, row.id]);
-}
 
 export const readInvite = (db, inviteId) =>
   db.one(
@@ -37,21 +31,15 @@ export const readInvite = (db, inviteId) =>
     [inviteId],
   );
 
-/** Numbers are stored as +8190…, and searched for as 090-…. */
-function addressKey(search) {
-  const digits = plainDigits(search);
-  return /^0\d[\d-]*$/.test(digits) ? digits.slice(1).replaceAll('-', '') : comparisonKey(search);
-}
-
-export const listInvites = ({ db, member, query }) =>
-  pageByCreation(query, (page) =>
+export const listInvites = ({ db, member, query: { status, search, ...query } }) =>
+  pageByInstant(query, 'createdAt', (page) =>
     db.rows(
       `SELECT ${ADMIN_COLUMNS} FROM invites i
        WHERE i.community_id = $4 AND ($1::timestamptz IS NULL OR (i.created_at, i.id) < ($1, $2))
          AND ($5::text IS NULL OR ${STATUS} = $5)
-         AND (strpos(i.name_key, $6) > 0 OR strpos(i.destination, $7) > 0)
+         AND (i.name_key ~ $6 OR strpos(i.destination, CASE WHEN ${IS_BY_EMAIL} THEN $7 ELSE $8 END) > 0)
        ORDER BY i.created_at DESC, i.id DESC LIMIT $3`,
-      [...page, member.communityId, query.status, comparisonKey(query.search), addressKey(query.search)],
+      [...page, member.communityId, status, namePattern(search), comparisonKey(search), numberPart(search)],
     ),
   );
 

@@ -54,7 +54,8 @@ test('the list pages, and finds names and numbers as typed', async () => {
     ...(await listed(admin, `cursor=${nextCursor}`)),
   ];
   assert.deepEqual(all.sort(), ['+819077770001', 'a@example.jp', 'c@example.jp']);
-  assert.deepEqual(await listed(admin, 'search=髙橋花子'), ['a@example.jp']);
+  for (const search of ['髙橋花子', '高橋'])
+    assert.deepEqual(await listed(admin, `search=${search}`), ['a@example.jp']);
   assert.deepEqual(await listed(admin, 'search=０９０－７７７７'), ['+819077770001']);
   assert.deepEqual(await listed(admin, 'search=%25'), []);
 });

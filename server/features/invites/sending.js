@@ -1,7 +1,8 @@
 import { LIMITS } from '../../../domain/limits.js';
 import { dateFormat } from '../../../domain/time.js';
-import { laneFor } from '../../platform/jobs.js';
+import { channelOf } from '../../platform/destination.js';
 import { tryToSend } from '../../platform/messenger.js';
+import { queueMessages } from '../../platform/queueMessages.js';
 import { DAY } from '../../platform/rateLimits.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { digest, mintToken } from '../../platform/secrets.js';
@@ -9,18 +10,6 @@ import { translator } from '../../platform/translate.js';
 import { linkTo } from './links.js';
 
 const INVITES_A_DAY = { code: 'too_many_invites', points: LIMITS.invitesPerDay, seconds: DAY };
-
-const channelOf = (destination) => (destination.includes('@') ? 'email' : 'sms');
-
-/** Queues a job for each `{id, destination}`. Only the id rests in the queue. */
-export async function queueMessages({ jobs }, tx, kind, recipients) {
-  for (const channel of ['email', 'sms']) {
-    const payloads = recipients
-      .filter(({ destination }) => channelOf(destination) === channel)
-      .map(({ id }) => ({ id }));
-    await jobs.enqueue(tx, laneFor({ channel }), kind, payloads);
-  }
-}
 
 /** Has the administrators' lists, and the pickers of these invites' recipients, fetch again. */
 export async function signalInvites({ realtime }, tx, communityId, invites) {

@@ -2,9 +2,12 @@ import { ACTIVE_MEMBERSHIPS } from '../../platform/access.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { Refusal } from '../../platform/refusal.js';
 
+/** SQL for the advisory lock's key, where $1 is the community. */
+export const ROLL_LOCK = 'hashtextextended($1::uuid::text, 0)';
+
 /** Holds who is in a community, and in which groups, still until the transaction ends. Take it before row locks. */
 export const lockRoll = (tx, communityId) =>
-  tx.run('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [communityId]);
+  tx.run(`SELECT pg_advisory_xact_lock(${ROLL_LOCK})`, [communityId]);
 
 /** Locks the roll and gives the caller's role now: they may have been demoted or removed while they waited. */
 export async function lockRollAsMember(tx, member) {
@@ -14,14 +17,10 @@ export async function lockRollAsMember(tx, member) {
   return role;
 }
 
-export async function lockRollAsAdmin(tx, member) {
-  if ((await lockRollAsMember(tx, member)) !== 'admin') throw new Refusal(403, 'admin_only');
-}
-
 /** Makes a route's handler of `work(context, tx)`, run in a transaction in which the caller stays an administrator. */
 export const asAdmin = (work) => (context) =>
   context.db.transaction(async (tx) => {
-    await lockRollAsAdmin(tx, context.member);
+    if ((await lockRollAsMember(tx, context.member)) !== 'admin') throw new Refusal(403, 'admin_only');
     return work(context, tx);
   });
 

@@ -1,24 +1,15 @@
-import { z } from 'zod';
-import { id, text } from '../../../domain/fields.js';
-import { NO_GROUP } from '../../../domain/members.js';
-import { namePattern } from '../../../domain/nameSearch.js';
-import { comparisonKey, plainDigits } from '../../../domain/text.js';
-import { pageOf, readCursor } from '../../platform/paging.js';
+import { NO_GROUP } from '../../../domain/groups.js';
+import { namePattern, numberPart } from '../../../domain/nameSearch.js';
+import { comparisonKey } from '../../../domain/text.js';
+import { pageByName } from '../../platform/paging.js';
 import { isNotAmong, MEMBERSHIP_COLUMNS } from './membership.js';
 
 // What is read here holds addresses and numbers, so it is for administrators' routes only.
 
-const withContact = (memberships) =>
-  `SELECT ${MEMBERSHIP_COLUMNS}, u.email, u.phone FROM ${memberships} m JOIN users u ON u.id = m.user_id`;
+const COLUMNS = `${MEMBERSHIP_COLUMNS}, u.email, u.phone`;
 
 const IN_A_LIVE_GROUP = `SELECT DISTINCT membership_id FROM membership_groups
   WHERE group_id = ANY(ARRAY(SELECT id FROM groups WHERE community_id = $1 AND archived_at IS NULL))`;
-
-/** Numbers are stored as `+8190…` and searched for as `090-…`. */
-const numberPart = (search) =>
-  plainDigits(search)
-    .replace(/[-()]/g, '')
-    .match(/^[0+]?(\d{2,})$/)?.[1];
 
 /** SQL for the active memberships `m` that pass a filter, and `bind` to add to its values. */
 function matching(communityId, { search, role, groupId }) {
@@ -42,14 +33,19 @@ function matching(communityId, { search, role, groupId }) {
 }
 
 /** A page in name order. The first also says how many match in all. */
-export async function listMembers(db, communityId, { cursor, limit, ...filter }) {
-  const after = readCursor(cursor, z.tuple([text(1000), id]));
-  const { from, values, bind } = matching(communityId, filter);
-  const total = after ? undefined : await db.value(`SELECT count(*) ${from}`, values);
-  const rest = after ? `AND (m.name_key, m.id) > (${bind(comparisonKey(after[0]))}, ${bind(after[1])})` : '';
-  const page = `(SELECT m.* ${from} ${rest} ORDER BY m.name_key, m.id LIMIT ${bind(limit + 1)})`;
-  const rows = await db.rows(`${withContact(page)} ORDER BY m.name_key, m.id`, values);
-  return { ...pageOf(rows, limit, (row) => [row.displayName, row.id]), total };
+export async function listMembers(db, communityId, query) {
+  const { from, values, bind } = matching(communityId, query);
+  const total = query.cursor ? undefined : await db.value(`SELECT count(*) ${from}`, values);
+  const page = await pageByName(query, ([nameKey, id, limit]) => {
+    const rest = id ? `AND (m.name_key, m.id) > (${bind(nameKey)}, ${bind(id)})` : '';
+    return db.rows(
+      `SELECT ${COLUMNS}, m.name_key
+       FROM (SELECT m.* ${from} ${rest} ORDER BY m.name_key, m.id LIMIT ${bind(limit)}) m
+       JOIN users u ON u.id = m.user_id ORDER BY m.name_key, m.id`,
+      values,
+    );
+  });
+  return { ...page, total };
 }
 
 export function listMemberIds(db, communityId, filter) {
@@ -58,7 +54,8 @@ export function listMemberIds(db, communityId, filter) {
 }
 
 export const readMember = (db, communityId, membershipId) =>
-  db.one(`${withContact('memberships')} WHERE m.community_id = $1 AND m.id = $2 AND m.status = 'active'`, [
-    communityId,
-    membershipId,
-  ]);
+  db.one(
+    `SELECT ${COLUMNS} FROM memberships m JOIN users u ON u.id = m.user_id
+     WHERE m.community_id = $1 AND m.id = $2 AND m.status = 'active'`,
+    [communityId, membershipId],
+  );

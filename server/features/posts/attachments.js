@@ -1,4 +1,4 @@
-import { isShownInline } from '../../../domain/storage.js';
+import { isShownInline, UNKNOWN_TYPE } from '../../../domain/storage.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { lockSpace, receiveUpload } from '../../platform/storage/index.js';
 import { lockRoll } from '../members/changes.js';
@@ -63,7 +63,7 @@ export const attachmentRoutes = [
     path: '/attachments/:attachmentId',
     access: 'member',
     summary: "Download an attachment of a post that the caller can see, or the caller's own unused upload",
-    produces: 'application/octet-stream',
+    produces: UNKNOWN_TYPE,
     async handle({ db, storage, member, params, res }) {
       const fileId = await db.value(
         `SELECT f.id FROM stored_files f JOIN memberships m USING (community_id)

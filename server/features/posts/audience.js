@@ -17,6 +17,10 @@ const groupsOverlap = (post, member) => `EXISTS (
 export const isTargeted = (post, member) =>
   `(${isActiveIn(post, member)} AND (${post}.audience_all OR ${groupsOverlap(post, member)}))`;
 
+/** The same overlap for a post whose groups are not saved yet. Each argument is SQL for a value. */
+export const isInAudience = (membershipId, audienceAll, groupIds) =>
+  `(${audienceAll} OR ${membershipId} IN (SELECT membership_id FROM membership_groups WHERE group_id = ANY(${groupIds})))`;
+
 /** Administrators also see posts addressed to others, and scheduled ones. */
 export const canSee = (post, member) => `(CASE WHEN ${member}.role = 'admin'
   THEN ${isActiveIn(post, member)} AND ${post}.retracted_at IS NULL

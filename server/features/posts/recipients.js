@@ -1,14 +1,12 @@
-import { z } from 'zod';
-import { id, text } from '../../../domain/fields.js';
 import { MIN_ANONYMOUS_AUDIENCE } from '../../../domain/posts.js';
-import { pageOf, readCursor } from '../../platform/paging.js';
+import { pageByName } from '../../platform/paging.js';
 import { Refusal } from '../../platform/refusal.js';
 import { countInvitees } from '../invites/pending.js';
 import { liveGroups } from '../members/membership.js';
+import { isInAudience } from './audience.js';
 
-// The audience of a post that is not saved yet.
-const RECIPIENTS = `memberships m WHERE m.community_id = $1 AND m.status = 'active'
-  AND ($2 OR m.id IN (SELECT membership_id FROM membership_groups WHERE group_id = ANY($3)))`;
+const RECIPIENTS = `memberships m
+  WHERE m.community_id = $1 AND m.status = 'active' AND ${isInAudience('m.id', '$2', '$3')}`;
 
 const valuesOf = (audience) => [audience.communityId, audience.audienceAll, audience.audienceGroupIds];
 
@@ -23,23 +21,21 @@ async function requireOwnGroups(db, { communityId, audienceGroupIds }) {
   if (own < audienceGroupIds.length) throw new Refusal(400, 'unknown_group');
 }
 
-const sortKey = z.tuple([text(1000), id]);
-
-export async function previewRecipients(db, audience, { cursor, limit }) {
-  const [afterName, afterId] = readCursor(cursor, sortKey) ?? [];
+export async function previewRecipients(db, audience, query) {
   await requireOwnGroups(db, audience);
-  const [rows, recipients, invitees] = await Promise.all([
-    db.rows(
-      `SELECT m.id, m.name_key, m.display_name, ${liveGroups('m', 'id')} AS group_ids FROM ${RECIPIENTS}
-         AND ($4::text IS NULL OR (m.name_key, m.id) > ($4, $5))
-       ORDER BY m.name_key, m.id LIMIT $6`,
-      [...valuesOf(audience), afterName, afterId, limit + 1],
+  const [people, recipients, invitees] = await Promise.all([
+    pageByName(query, (page) =>
+      db.rows(
+        `SELECT m.id, m.name_key, m.display_name, ${liveGroups('m', 'id')} AS group_ids FROM ${RECIPIENTS}
+           AND ($4::text IS NULL OR (m.name_key, m.id) > ($4, $5))
+         ORDER BY m.name_key, m.id LIMIT $6`,
+        [...valuesOf(audience), ...page],
+      ),
     ),
     countRecipients(db, audience),
     countInvitees(db, audience),
   ]);
-  const { items, nextCursor } = pageOf(rows, limit, (row) => [row.nameKey, row.id]);
-  return { recipients, invitees, items: items.map(({ nameKey, ...person }) => person), nextCursor };
+  return { recipients, invitees, ...people };
 }
 
 export const hasTooFewVoters = async (db, post) =>

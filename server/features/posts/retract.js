@@ -5,7 +5,7 @@ import { lockPost } from './changes.js';
 
 /** Takes back a post that has gone out, or cancels a scheduled one. */
 export function retractPost(context) {
-  const { db, announce, realtime, member, params } = context;
+  const { db, realtime, member, params } = context;
   return db.transaction(async (tx) => {
     const post = await lockPost(tx, member, params.postId);
     await tx.run('UPDATE posts SET retracted_at = statement_timestamp() WHERE id = $1', [post.id]);
@@ -13,7 +13,6 @@ export function retractPost(context) {
     await logAction(tx, member, post.publishedAt ? 'post_retracted' : 'post_cancelled', {
       title: post.title,
     });
-    if (post.publishedAt) await announce(tx, 'postRetracted', { post });
     tx.afterCommit(() =>
       realtime.emit(viewerRooms(post), 'post:retract', { communityId: post.communityId, postId: post.id }),
     );

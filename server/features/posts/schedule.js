@@ -1,6 +1,4 @@
-import { z } from 'zod';
-import { id, instant } from '../../../domain/fields.js';
-import { pageOf, readCursor } from '../../platform/paging.js';
+import { pageByInstant } from '../../platform/paging.js';
 import { lockRoll } from '../members/changes.js';
 import { canSee, isTargeted } from './audience.js';
 import { emitUpdate } from './changes.js';
@@ -55,16 +53,13 @@ export async function releaseDuePosts(services) {
   }
 }
 
-const sortKey = z.tuple([instant, id]);
-
-export async function listScheduled(db, member, { cursor, limit }) {
-  const [afterTime, afterId] = readCursor(cursor, sortKey) ?? [];
-  const posts = await db.column(
-    `SELECT ${VIEWED_POST} FROM posts p JOIN memberships m USING (community_id)
-     WHERE m.id = $1 AND p.scheduled_for IS NOT NULL AND p.retracted_at IS NULL AND ${canSee('p', 'm')}
-       AND ($2::timestamptz IS NULL OR (p.scheduled_for, p.id) > ($2, $3))
-     ORDER BY p.scheduled_for, p.id LIMIT $4`,
-    [member.id, afterTime, afterId, limit + 1],
+export const listScheduled = (db, member, query) =>
+  pageByInstant(query, 'scheduledFor', (page) =>
+    db.column(
+      `SELECT ${VIEWED_POST} FROM posts p JOIN memberships m USING (community_id)
+       WHERE m.id = $1 AND p.scheduled_for IS NOT NULL AND p.retracted_at IS NULL AND ${canSee('p', 'm')}
+         AND ($2::timestamptz IS NULL OR (p.scheduled_for, p.id) > ($2, $3))
+       ORDER BY p.scheduled_for, p.id LIMIT $4`,
+      [member.id, ...page],
+    ),
   );
-  return pageOf(posts, limit, (post) => [post.scheduledFor, post.id]);
-}

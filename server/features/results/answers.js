@@ -1,7 +1,7 @@
 import { responseInput } from '../../../domain/responseInput.js';
 import { prepared } from '../../platform/database/queries.js';
 import { found, Refusal } from '../../platform/refusal.js';
-import { lockRoll } from '../members/changes.js';
+import { lockRoll, ROLL_LOCK } from '../members/changes.js';
 import { canSee, isOut, isTargeted } from '../posts/audience.js';
 import { answersChanged } from './liveTally.js';
 
@@ -29,7 +29,7 @@ const verdict = (furtherChecks = '') => `verdict AS (
     WHEN p.status = 'closed' OR p.deadline <= clock_timestamp() THEN 'answers_closed'
     ${furtherChecks}
   END AS obstacle
-  FROM pg_advisory_xact_lock_shared(hashtextextended($1::uuid::text, 0)), posts p, memberships m
+  FROM pg_advisory_xact_lock_shared(${ROLL_LOCK}), posts p, memberships m
   WHERE p.community_id = $1 AND p.id = $2 AND m.id = $3
   FOR SHARE OF p, m)`;
 

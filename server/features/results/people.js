@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { id, text } from '../../../domain/fields.js';
-import { pageOf, readCursor } from '../../platform/paging.js';
+import { pageByName, pageOf, readCursor } from '../../platform/paging.js';
 import { rollOf } from './roll.js';
 
 /** Post $1 as `p`, its roll as `roll` and each person's answer, if any, as `r`. Screens and exports both read this. */
@@ -10,13 +9,13 @@ export const ROLL_WITH_ANSWERS = `posts p JOIN LATERAL ${rollOf('p')} roll ON p.
 // Groups are looked up after paging, for the people on the page alone.
 const withPeople = (page, order, columns = []) => `
   SELECT ${['page.*', 'who.display_name', 'who.group_ids', 'who.group_names', ...columns]}
-  FROM (${page} ORDER BY ${order} LIMIT $2) page JOIN posts p ON p.id = $1,
+  FROM (${page} ORDER BY ${order} LIMIT $4) page JOIN posts p ON p.id = $1,
     LATERAL (SELECT * FROM ${rollOf('p')} roll WHERE roll.membership_id = page.membership_id LIMIT 1) who
   ORDER BY ${order}`;
 
 const RESPONSES = withPeople(
   `SELECT id, membership_id, option_ids, comment, created_at, updated_at, arrival FROM responses
-   WHERE post_id = $1 AND arrival > $3 AND ($4::uuid IS NULL OR $4 = ANY(option_ids))
+   WHERE post_id = $1 AND arrival > $2 AND ($3::uuid IS NULL OR $3 = ANY(option_ids))
      AND (NOT $5 OR comment IS NOT NULL)`,
   'arrival',
 );
@@ -24,7 +23,7 @@ const RESPONSES = withPeople(
 // Whoever is counted without having answered is active, or was when the post closed.
 const NON_RESPONDERS = withPeople(
   `SELECT roll.membership_id, roll.name_key FROM ${ROLL_WITH_ANSWERS}
-   WHERE r.membership_id IS NULL AND ($3::text IS NULL OR (roll.name_key, roll.membership_id) > ($3, $4::uuid))`,
+   WHERE r.membership_id IS NULL AND ($2::text IS NULL OR (roll.name_key, roll.membership_id) > ($2, $3::uuid))`,
   'name_key, membership_id',
   [
     'p.community_id',
@@ -35,22 +34,15 @@ const NON_RESPONDERS = withPeople(
   ],
 );
 
-// Normalising can make a name's key many times longer than the name.
-const NAME_CURSOR = z.tuple([text(1000), id]);
-
 export async function listResponses(db, post, { cursor, limit, optionId, commented = false }) {
   const after = readCursor(cursor, z.int()) ?? 0;
-  const rows = await db.rows(RESPONSES, [post.id, limit + 1, after, optionId, commented]);
+  const rows = await db.rows(RESPONSES, [post.id, after, optionId, limit + 1, commented]);
   const { items, nextCursor } = pageOf(rows, limit, (row) => row.arrival);
   return { items: items.map(({ arrival, ...response }) => response), nextCursor };
 }
 
-export async function listNonResponders(db, post, { cursor, limit }) {
-  const after = readCursor(cursor, NAME_CURSOR) ?? [null, null];
-  const rows = await db.rows(NON_RESPONDERS, [post.id, limit + 1, ...after]);
-  const { items, nextCursor } = pageOf(rows, limit, (row) => [row.nameKey, row.membershipId]);
-  return {
-    items: items.map(({ membershipId, nameKey, ...person }) => ({ id: membershipId, ...person })),
-    nextCursor,
-  };
-}
+export const listNonResponders = (db, post, query) =>
+  pageByName(query, async (page) => {
+    const people = await db.rows(NON_RESPONDERS, [post.id, ...page]);
+    return people.map(({ membershipId, ...person }) => ({ id: membershipId, ...person }));
+  });

@@ -202,3 +202,14 @@ test('a burst of answers loses none, and its few events end on the true figure',
   await remove(inA);
   await eventually(() => last().audienceSize === 102);
 });
+
+test('a name that grows when normalised does not stop the lists from paging', async () => {
+  const { admin, addMember, publish } = await addSchool(server);
+  await addMember({ name: 'ﷺ'.repeat(30) });
+  const post = await publish({ type: 'survey' });
+  for (const list of ['members', `posts/${post.id}/non-responders`, `posts/${post.id}/recipients`]) {
+    const { items, nextCursor } = await admin.ok.get(`C/${list}?limit=1`);
+    assert.equal(items[0].displayName[0], 'ﷺ');
+    assert.equal((await admin.ok.get(`C/${list}?cursor=${nextCursor}`)).items.length, 3);
+  }
+});

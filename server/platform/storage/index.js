@@ -11,6 +11,11 @@ export const fileColumns = (file) =>
     .map((column) => `${file}.${column}`)
     .join(', ');
 
+/** SQL for the `{name, mimeType, sizeBytes}` of a stored file, or null without one. */
+export const fileSummary = (fileId) => `(
+  SELECT json_build_object('name', name, 'mimeType', mime_type, 'sizeBytes', size_bytes)
+  FROM stored_files WHERE id = ${fileId})`;
+
 /** Holds a community's usage still until the transaction ends, and gives the bytes that remain. */
 export const lockSpace = (tx, communityId) =>
   tx.value(

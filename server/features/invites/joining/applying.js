@@ -1,8 +1,8 @@
+import { pageByInstant } from '../../../platform/paging.js';
 import { DAY } from '../../../platform/rateLimits.js';
 import { found, Refusal } from '../../../platform/refusal.js';
 import { lockRoll } from '../../members/changes.js';
 import { signalRequests } from '../admit.js';
-import { pageByCreation } from '../list.js';
 import { LINKS } from './joinLinks.js';
 
 const REQUESTS_A_DAY = { code: 'too_many_join_requests', points: 20, seconds: DAY };
@@ -21,7 +21,7 @@ const findMyRequest = (db, userId, communityId) =>
   db.one(`${SELECT_MINE} WHERE r.user_id = $1 AND r.community_id = $2`, [userId, communityId]);
 
 export const listMyRequests = ({ db, session, query }) =>
-  pageByCreation(query, (page) =>
+  pageByInstant(query, 'createdAt', (page) =>
     db.rows(
       `${SELECT_MINE} WHERE r.user_id = $4 AND ($1::timestamptz IS NULL OR (r.created_at, r.id) < ($1, $2))
        ORDER BY r.created_at DESC, r.id DESC LIMIT $3`,

@@ -1,13 +1,13 @@
+import { pageByInstant } from '../../../platform/paging.js';
 import { Refusal } from '../../../platform/refusal.js';
 import { logAction, logForEach } from '../../members/actionLog.js';
 import { asAdmin } from '../../members/changes.js';
 import { admitPeople, signalRequests } from '../admit.js';
-import { pageByCreation } from '../list.js';
 import { REQUEST_COLUMNS } from './applying.js';
 import { queueForMembers } from './messages.js';
 
 export const listRequests = ({ db, member, query }) =>
-  pageByCreation(query, (page) =>
+  pageByInstant(query, 'createdAt', (page) =>
     db.rows(
       `SELECT ${REQUEST_COLUMNS}, coalesce(u.email, u.phone) AS destination,
          (SELECT status FROM memberships WHERE user_id = u.id AND community_id = $4) AS membership_status

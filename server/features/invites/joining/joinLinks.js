@@ -1,10 +1,10 @@
+import { pageByInstant } from '../../../platform/paging.js';
 import { found } from '../../../platform/refusal.js';
 import { mintToken } from '../../../platform/secrets.js';
 import { logAction } from '../../members/actionLog.js';
 import { asAdmin } from '../../members/changes.js';
 import { requireLiveGroups } from '../../members/groups.js';
 import { FRESH_EXPIRY, linkTo } from '../links.js';
-import { pageByCreation } from '../list.js';
 
 /** Joins as `l`, with its group as `g`. A link ends when its group is archived. */
 export const LINKS = 'join_links l LEFT JOIN groups g ON g.id = l.group_id';
@@ -23,7 +23,7 @@ export async function readLink({ config, member }, db, linkId) {
 }
 
 export const listLinks = ({ config, db, member, query }) =>
-  pageByCreation(query, async (page) => {
+  pageByInstant(query, 'createdAt', async (page) => {
     const links = await db.rows(
       `${SELECT_LINKS} AND l.community_id = $4 AND ($1::timestamptz IS NULL OR (l.created_at, l.id) < ($1, $2))
        ORDER BY l.created_at DESC, l.id DESC LIMIT $3`,

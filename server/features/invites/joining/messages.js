@@ -1,8 +1,8 @@
 import { ACTIVE_MEMBERSHIPS } from '../../../platform/access.js';
 import { tryToSend } from '../../../platform/messenger.js';
+import { queueMessages } from '../../../platform/queueMessages.js';
 import { translator } from '../../../platform/translate.js';
 import { linkTo } from '../links.js';
-import { queueMessages } from '../sending.js';
 
 const RECIPIENTS = `SELECT m.id, m.role, m.community_id, c.name, u.language, coalesce(u.email, u.phone) AS destination
   FROM ${ACTIVE_MEMBERSHIPS} JOIN users u ON u.id = m.user_id WHERE m.id = ANY($1)`;

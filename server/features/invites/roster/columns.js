@@ -31,8 +31,7 @@ const OF_THE_CHILD = /児童|生徒|園児|選手|子ども|子供|お子|child|
 const GROUP_LIKE = /\d年|[組班]$|役員|委員|チーム|^(class|grade|team|block)/;
 
 export const looksLikeEmail = (cell) => /[@＠]/.test(cell);
-export const looksLikePhone = (cell) =>
-  /^\+?\d{9,15}$|^\d+e\+\d+$/.test(plainDigits(cell).replace(/[-().]/g, ''));
+const looksLikePhone = (cell) => /^\+?\d{9,15}$|^\d+e\+\d+$/.test(plainDigits(cell).replace(/[-().]/g, ''));
 export const looksLikeContact = (cell) => looksLikeEmail(cell) || looksLikePhone(cell);
 
 function roleOfHeading(heading) {
