@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { ScrollView } from 'react-native';
@@ -78,6 +79,14 @@ export async function openApp(path, { routes, role = 'admin', signedIn = true } 
   await act(async () => {});
   return requests;
 }
+
+export async function press(name, role = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
+/** Everything that the app has saved, as one string. */
+export const savedOnDevice = async () => String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 const layOut = (view, height) =>
   fireEvent(view, 'layout', { nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });

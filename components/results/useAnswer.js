@@ -4,6 +4,7 @@ import { useRemembered } from '../../context/CommunityContext';
 import { LIMITS } from '../../domain/limits';
 import { codePointLength } from '../../domain/text';
 import { useAnswerMutation, useWithdrawAnswerMutation } from '../../store/results';
+import { toggled } from '../../utils/toggled';
 
 const isSame = (one, other) =>
   one.comment === other.comment &&
@@ -48,8 +49,7 @@ export function useAnswer(post) {
     discard,
     setComment: (comment) => change({ comment }),
     choose(id) {
-      const toggled = optionIds.includes(id) ? optionIds.filter((other) => other !== id) : [...optionIds, id];
-      change({ optionIds: post.multiSelect ? toggled : [id] });
+      change({ optionIds: post.multiSelect ? toggled(optionIds, id) : [id] });
     },
     async send() {
       setTriedEmpty(lacksChoice);

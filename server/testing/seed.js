@@ -1,16 +1,12 @@
-import { randomUUID } from 'node:crypto';
 import { comparisonKey } from '../../domain/text.js';
 import { openSession } from '../platform/access.js';
 import { createClient } from './client.js';
+import { newAddress } from './destinations.js';
 
 /** Puts people and communities straight into the database, for tests whose subject lies further on. */
 export function createSeeder(db, url) {
   /** A signed-in person: a client with `userId`, `email` and `phone`. */
-  async function addUser({
-    phone = null,
-    email = phone ? null : `${randomUUID()}@example.jp`,
-    language = 'ja',
-  } = {}) {
+  async function addUser({ phone = null, email = phone ? null : newAddress(), language = 'ja' } = {}) {
     const userId = await db.value(
       'INSERT INTO users (email, phone, language) VALUES ($1, $2, $3) RETURNING id',
       [email, phone, language],

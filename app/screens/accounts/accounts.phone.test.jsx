@@ -4,7 +4,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { layOutLists, linking, openApp } from '../../testing';
+import { layOutLists, linking, openApp, press } from '../../testing';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -34,8 +34,6 @@ const routes = {
     total: 2000,
   }),
 };
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 /** The picker gives a photo this wide. Each saved copy is named after its width and format. */
 function offerPhoto(launch, width) {

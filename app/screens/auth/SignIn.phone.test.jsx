@@ -1,8 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { readToken } from '../../../utils/token';
-import { COMMUNITY_ID, listOf, openApp, refusal, USER_ID } from '../../testing';
+import { COMMUNITY_ID, listOf, openApp, press, refusal, savedOnDevice, USER_ID } from '../../testing';
 
 const DESTINATION = 'メールアドレスまたは携帯電話番号';
 const routes = {
@@ -13,9 +12,6 @@ const routes = {
       ? { token: 'fresh', userId: USER_ID }
       : refusal(400, 'wrong_code', 'コードが違います'),
 };
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const everythingSaved = async () => String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 async function askForCode() {
   await openApp('C/more', { routes, signedIn: false });
@@ -43,10 +39,10 @@ test("the phone's back button leaves the code step, and keeps the address", asyn
 
 test('signing out empties the keychain and the cache, even when the server fails', async () => {
   await openApp('C/more', { routes: { ...routes, 'POST /auth/sign-out': refusal(500, 'server_error') } });
-  await waitFor(async () => expect(await everythingSaved()).toContain('さくら小学校PTA'));
+  await waitFor(async () => expect(await savedOnDevice()).toContain('さくら小学校PTA'));
   await press('ログアウト');
   await press('ログアウトする');
   await screen.findByLabelText(DESTINATION);
   expect(readToken()).toBeNull();
-  await waitFor(async () => expect(await everythingSaved()).not.toContain('さくら小学校PTA'));
+  await waitFor(async () => expect(await savedOnDevice()).not.toContain('さくら小学校PTA'));
 });

@@ -1,7 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { COMMUNITY_ID, layOutLists, listOf, MEMBERSHIP_ID, openApp, refusal, socket } from '../../testing';
+import {
+  COMMUNITY_ID,
+  layOutLists,
+  listOf,
+  MEMBERSHIP_ID,
+  openApp,
+  press,
+  refusal,
+  savedOnDevice,
+  socket,
+} from '../../testing';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
@@ -43,9 +53,7 @@ async function openRoom(routes) {
   return requests;
 }
 
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const type = (words) => fireEvent.changeText(screen.getByLabelText('メッセージ'), words);
-const onDevice = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 test('history and outbox survive a restart, and an unanswered message is repeated before the next', async () => {
   const send = (socket.replies['message:send'] = jest.fn(messageOf));
@@ -57,13 +65,13 @@ test('history and outbox survive a restart, and an unanswered message is repeate
   }
   layOutLists();
   expect(screen.getAllByText('送信待ち')).toHaveLength(2);
-  await waitFor(async () => expect(await onDevice()).toContain('明日は9時です'));
+  await waitFor(async () => expect(await savedOnDevice()).toContain('明日は9時です'));
   expect(send).not.toHaveBeenCalled();
 
   screen.unmount();
   send.mockRejectedValueOnce(new Error('operation has timed out'));
   await openRoom(NO_ANSWERS);
-  await waitFor(async () => expect(await onDevice()).not.toContain('ccn.outbox'));
+  await waitFor(async () => expect(await savedOnDevice()).not.toContain('ccn.outbox'));
   expect(send.mock.calls.map(([{ text }]) => text)).toEqual(['一つ目', '一つ目', '二つ目']);
   expect(send.mock.calls[1]).toEqual(send.mock.calls[0]);
   expect(screen.queryByText('送信待ち')).not.toBeOnTheScreen();
@@ -96,7 +104,7 @@ test('the return key sends nothing, and a failed upload keeps its file, words an
 
 test('an ended session takes the saved chat off the phone', async () => {
   await openRoom();
-  await waitFor(async () => expect(await onDevice()).toContain('明日は9時です'));
+  await waitFor(async () => expect(await savedOnDevice()).toContain('明日は9時です'));
   await act(async () => void socket.receive('connect_error', new Error('not_signed_in')));
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual(['persist:preferences']));
 });

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Share } from 'react-native';
 import { printPage } from '../../../utils/print';
-import { COMMUNITY_ID, layOutLists, listOf, openApp, refusal, socket, USER_ID } from '../../testing';
+import { COMMUNITY_ID, layOutLists, listOf, openApp, press, refusal, socket, USER_ID } from '../../testing';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('../../../utils/print', () => ({ printPage: jest.fn() }));
@@ -13,8 +13,6 @@ const offer = {
   groupNames: [],
   expiresAt: '2027-04-08T00:00:00Z',
 };
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('an invite link survives a change of account, and leads into the community', async () => {
   let reply = refusal(403, 'invite_for_other');

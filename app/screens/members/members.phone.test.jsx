@@ -1,5 +1,5 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { COMMUNITY_ID, layOutLists, linking, listOf, openApp, refusal, socket } from '../../testing';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { COMMUNITY_ID, layOutLists, linking, listOf, openApp, press, refusal, socket } from '../../testing';
 
 const group = { id: '44444444-4444-4444-8444-444444444444', name: '1年1組', selfJoin: true, memberCount: 0 };
 const ichiro = {
@@ -12,8 +12,6 @@ const ichiro = {
   phone: '+819012345678',
 };
 
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
-
 test('chosen members are added to a group', async () => {
   const requests = await openApp('C/members', {
     routes: {
@@ -24,11 +22,11 @@ test('chosen members are added to a group', async () => {
   });
   await screen.findByText('1人');
   layOutLists();
-  await press('button', '選択');
-  await press('checkbox', /佐藤 一郎/);
-  await press('button', 'グループを変更');
-  await press('checkbox', /1年1組/);
-  await press('button', '保存');
+  await press('選択');
+  await press(/佐藤 一郎/, 'checkbox');
+  await press('グループを変更');
+  await press(/1年1組/, 'checkbox');
+  await press('保存');
   await screen.findByText('1人のグループを変更しました。');
   expect(requests.find(({ route }) => route === 'POST C/members/regroup').body).toEqual({
     membershipIds: [ichiro.id],
@@ -39,8 +37,8 @@ test('chosen members are added to a group', async () => {
 
 test("a member's number and address open the phone's own apps", async () => {
   await openApp(`C/members/${ichiro.id}`, { routes: { [`GET C/members/${ichiro.id}`]: ichiro } });
-  await press('button', /090-1234-5678/);
-  await press('button', /メールを書く/);
+  await press(/090-1234-5678/);
+  await press(/メールを書く/);
   await waitFor(() =>
     expect(linking.openURL.mock.calls).toEqual([['tel:+819012345678'], ['mailto:ichiro%2Bpta@example.jp']]),
   );

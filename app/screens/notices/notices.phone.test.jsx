@@ -1,12 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import '../../../components/notices/RangePicker';
 import { todayIn } from '../../../domain/time';
-import { listOf, openApp } from '../../testing';
-
-async function press(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
+import { listOf, openApp, press } from '../../testing';
 
 test("a notice takes its date and time from the phone's pickers", async () => {
   const send = jest.fn(() => ({}));
@@ -14,10 +9,10 @@ test("a notice takes its date and time from the phone's pickers", async () => {
     role: 'member',
     routes: { 'GET C/notices': listOf(), 'POST C/notices': send },
   });
-  await press('radio', '遅刻');
+  await press('遅刻', 'radio');
   await act(async () => fireEvent.changeText(screen.getByLabelText('対象者の名前'), 'Taro'));
   for (const label of ['日付', '時刻（任意）']) {
-    await press('button', label);
+    await press(label);
     fireEvent(
       screen.UNSAFE_getAllByType('DateTimePicker').at(-1),
       'valueChange',
@@ -25,7 +20,7 @@ test("a notice takes its date and time from the phone's pickers", async () => {
       new Date(2027, 3, 1, 0, 30),
     );
   }
-  await press('button', '送信する');
+  await press('送信する');
   await screen.findByText('管理者に連絡しました。');
   expect(send.mock.calls[0][0].body).toMatchObject({
     reason: 'late',
@@ -48,7 +43,7 @@ test('two days on the calendar make the range, in either order', async () => {
   });
   await openApp('C/contact/totals', { routes: { 'GET C/notices/totals': totals } });
   await screen.findByLabelText('遅刻 0');
-  await press('button', /月15日/);
-  await press('button', /月10日/);
+  await press(/月15日/);
+  await press(/月10日/);
   expect(await screen.findByLabelText('遅刻 1')).toBeOnTheScreen();
 });

@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { anotherCode, nextCode } from '../../testing/codes.js';
+import { newAddress } from '../../testing/destinations.js';
 import { assertRefused, createClient, eventually, startTestServer } from '../../testing/index.js';
 
 const server = await startTestServer({ TRUST_PROXY: '1', LOG_LEVEL: 'error' });
 after(server.close);
 
 const [HOME, MOBILE, STRANGER] = ['192.0.2.1', '198.51.100.1', '203.0.113.1'];
-const newAddress = () => `${randomUUID()}@example.jp`;
 const post = (path, body, { from = HOME, clientId, language = 'en' } = {}) =>
   server.stranger.post(path, { ...body, clientId }, { 'X-Forwarded-For': from, 'Accept-Language': language });
 const ask = (destination, caller) => post('/api/auth/code', { destination }, caller);

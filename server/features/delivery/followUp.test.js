@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { newNumber } from '../../testing/destinations.js';
 import { assertRefused, startTestServer } from '../../testing/index.js';
 import { queueEmptied } from '../../testing/queue.js';
 import { addSchool, answer, inHours } from '../posts/testing.js';
-import { newNumber, statesOf, watchDeliveries } from './testing.js';
+import { statesOf, watchDeliveries } from './testing.js';
 
 const server = await startTestServer({ LOG_LEVEL: 'error' });
 after(server.close);

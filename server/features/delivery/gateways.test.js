@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
+import { newNumber } from '../../testing/destinations.js';
 import { eventually, startTestServer } from '../../testing/index.js';
 import { hurryQueue, queueEmptied, queueTried } from '../../testing/queue.js';
 import { addSchool } from '../posts/testing.js';
-import { newNumber, refuseForNow, statesOf, watchDeliveries } from './testing.js';
+import { refuseForNow, statesOf, watchDeliveries } from './testing.js';
 
 const server = await startTestServer({ LOG_LEVEL: 'error' });
 const { db, gateways } = server;

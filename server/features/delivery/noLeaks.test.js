@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
+import { newNumber } from '../../testing/destinations.js';
 import { startTestServer } from '../../testing/index.js';
 import { queueEmptied } from '../../testing/queue.js';
 import { formWith } from '../../testing/uploads.js';
 import { inHours, postOf, titlesFor } from '../posts/testing.js';
-import { newNumber, watchDeliveries } from './testing.js';
+import { watchDeliveries } from './testing.js';
 
 const server = await startTestServer();
 after(server.close);

@@ -43,6 +43,3 @@ export async function statesOf(admin, post, filters = {}) {
   const { items } = await admin.ok.get(`C/posts/${post.id}/recipients?${new URLSearchParams(filters)}`);
   return Object.fromEntries(items.map((person) => [person.displayName, person.failure ?? person.state]));
 }
-
-let numbersGiven = 0;
-export const newNumber = () => `+8190${12_340_000 + numbersGiven++}`;

@@ -223,3 +223,11 @@ test('a photo loses its location, whatever it is called', async () => {
   assert.equal(bytes.length, file.sizeBytes);
   assert.ok(!bytes.includes(PLACE));
 });
+
+test('a stop just after a refused upload still erases it', async () => {
+  const { id, folder } = await setUp(1);
+  assertRefused(await folder.upload('12'), 413, 'storage_full');
+  await server.restart(async (stopped) =>
+    assert.deepEqual(await stopped.db.column('SELECT id FROM loose_files WHERE community_id = $1', [id]), []),
+  );
+});

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { inHours, postOf } from '../../features/posts/testing.js';
 import { codeIn } from '../codes.js';
-import { newAddress, newName, PDF } from './scene.js';
+import { newAddress } from '../destinations.js';
+import { newName, PDF } from './scene.js';
 
 export const OK = 200;
 

@@ -1,8 +1,9 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { answer, postOf } from '../../features/posts/testing.js';
 import { tokenIn } from '../../features/invites/testing.js';
 import { createClient } from '../client.js';
+import { newAddress, newNumber } from '../destinations.js';
 import { formWith } from '../uploads.js';
 
 /** Marks text that only the audience and administrators may read. */
@@ -11,9 +12,7 @@ export const FOR_AUDIENCE = 'audience-only';
 export const FOR_ADMINS = 'admins-only';
 export const PDF = `%PDF-1.4 ${FOR_AUDIENCE}`;
 
-export const newAddress = () => `${randomUUID()}@example.jp`;
 export const newName = () => randomUUID().slice(0, 13);
-const newNumber = () => `+81902${String(randomInt(1e7)).padStart(7, '0')}`;
 
 /** Turns makers into properties that are each made once, when first awaited. */
 function onDemand(makers) {
