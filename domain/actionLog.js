@@ -6,7 +6,7 @@ export function wordLogEntry(t, { action, details, actorId, actorName, subjectNa
   const wordName = (name) => (name ?? t('common.formerMember')) || t('members.unnamed');
   const values = Object.entries(details).map(([key, value]) => [
     key,
-    Array.isArray(value) ? value.join(t('groups.separator')) : value,
+    Array.isArray(value) ? value.join(t('common.separator')) : value,
   ]);
   // Under `replace`, a detail cannot be taken for one of i18next's own options.
   const replace = { ...Object.fromEntries(values), subject: wordName(subjectName) };

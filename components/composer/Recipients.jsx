@@ -18,7 +18,7 @@ function Names({ query }) {
         <View key={id} className="flex-row flex-wrap items-baseline gap-x-2">
           <Text>{displayName || t('composer.unnamed')}</Text>
           <Text variant="caption" colour="neutral-ink">
-            {groupIds.map(groupName).join(t('posts.separator'))}
+            {groupIds.map(groupName).join(t('common.separator'))}
           </Text>
         </View>
       ))}

@@ -78,7 +78,7 @@ export function GroupPicker({ label, hint, groups, value, onChange, error, showK
       )}
       {isLong && chosen.length > 0 && (
         <Text variant="label" colour="accent-ink" className="px-1">
-          {t('groups.chosen', { names: chosen.map((group) => group.name).join(t('groups.separator')) })}
+          {t('groups.chosen', { names: chosen.map((group) => group.name).join(t('common.separator')) })}
         </Text>
       )}
     </Field>

@@ -7,7 +7,7 @@ export function GroupMoves({ joinedGroups, leftGroups, numberOfLines }) {
   const line = (names, wording, colour) =>
     names?.length > 0 && (
       <Text variant="label" colour={colour} numberOfLines={numberOfLines}>
-        {t(wording, { names: names.join(t('groups.separator')) })}
+        {t(wording, { names: names.join(t('common.separator')) })}
       </Text>
     );
   return (

@@ -11,7 +11,7 @@ export function useMemberWording() {
     label: displayName || addressOf({ email, phone }) || t('members.unnamed'),
     detail:
       groupIds.length > 0
-        ? groupIds.map(groupName).filter(Boolean).join(t('groups.separator'))
+        ? groupIds.map(groupName).filter(Boolean).join(t('common.separator'))
         : t('members.noGroup'),
   });
 }

@@ -76,7 +76,7 @@ export function NewYearPreview({ preview, draft, change }) {
             tone="purple"
             icon="lock-closed"
             text={t('newYear.toAssign', {
-              names: toAssign.map((group) => group.name).join(t('groups.separator')),
+              names: toAssign.map((group) => group.name).join(t('common.separator')),
             })}
           />
         )}

@@ -45,7 +45,7 @@ function DisregardedGroups({ groups, value, onChange }) {
     <Callout icon="heart" text={t('newYear.sparing')}>
       <MenuRow
         label={t('fields.disregardedGroupIds')}
-        detail={names.join(t('groups.separator')) || t('newYear.none')}
+        detail={names.join(t('common.separator')) || t('newYear.none')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -8,6 +8,6 @@ export function useAudienceName({ audienceAll, audienceGroupIds }, most = Infini
   const groups = useGroups(useCommunity().communityId).query.currentData ?? [];
   if (audienceAll) return t('posts.everyone');
   const chosen = groups.filter(({ id }) => audienceGroupIds.includes(id)).map(({ name }) => name);
-  const names = chosen.slice(0, most).join(t('posts.separator'));
+  const names = chosen.slice(0, most).join(t('common.separator'));
   return chosen.length > most ? t('posts.andMore', { names, count: chosen.length - most }) : names;
 }

@@ -15,7 +15,7 @@ const MOST_OPTIONS_IN_CARD = 5;
 
 function SavedAnswer({ post: { options, myResponse }, compact }) {
   const { t } = useTranslation();
-  const answer = labelsOf(options, myResponse.optionIds).join(t('results.separator'));
+  const answer = labelsOf(options, myResponse.optionIds).join(t('common.separator'));
   return (
     <View className="gap-1">
       <Given text={answer ? t('answer.yours', { answer }) : t('answer.recruitment.given')} />

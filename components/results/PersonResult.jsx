@@ -24,12 +24,12 @@ export function PersonResult({ post, person, place }) {
             </Text>
             {time && <Text variant="caption">{dateTime(time)}</Text>}
           </View>
-          {groupNames.length > 0 && <Text variant="caption">{groupNames.join(t('results.separator'))}</Text>}
+          {groupNames.length > 0 && <Text variant="caption">{groupNames.join(t('common.separator'))}</Text>}
         </View>
       </View>
       {optionIds?.length > 0 && (
         <Text variant="strong" colour="accent-ink">
-          {labelsOf(post.options, optionIds).join(t('results.separator'))}
+          {labelsOf(post.options, optionIds).join(t('common.separator'))}
         </Text>
       )}
       {comment ? <Text selectable>{comment}</Text> : null}

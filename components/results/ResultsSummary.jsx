@@ -22,7 +22,7 @@ function FirstNames({ post, list, title, total }) {
   });
   const people = itemsOf(currentData);
   if (total === 0 || people.length === 0) return null;
-  const names = people.map((person) => wordName(t, person)).join(t('results.separator'));
+  const names = people.map((person) => wordName(t, person)).join(t('common.separator'));
   const more = total - people.length;
   return (
     <View className="gap-1 border-t border-line pt-3">

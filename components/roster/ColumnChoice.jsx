@@ -54,7 +54,7 @@ export function ColumnChoice({ source, preview, onReread }) {
   const titles = (wording, isUsed) => {
     const some = columns.filter(({ role, sample }) => sample && (role !== 'ignore') === isUsed);
     return some.length > 0
-      ? [t(wording, { names: some.map((column) => titleOf(t, column)).join(t('groups.separator')) })]
+      ? [t(wording, { names: some.map((column) => titleOf(t, column)).join(t('common.separator')) })]
       : [];
   };
   return (

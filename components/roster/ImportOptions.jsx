@@ -16,7 +16,7 @@ function NewGroups({ names, selfJoinGroups, onChange }) {
   const title = t('roster.newGroups', { count: names.length });
   const openCount = names.filter((name) => selfJoinGroups.includes(name)).length;
   const sample =
-    names.slice(0, NAMES_SHOWN).join(t('groups.separator')) + (names.length > NAMES_SHOWN ? '…' : '');
+    names.slice(0, NAMES_SHOWN).join(t('common.separator')) + (names.length > NAMES_SHOWN ? '…' : '');
   const kinds = openCount > 0 ? t('roster.someOpen', { number: openCount }) : t('roster.allAssigned');
   return (
     <>

@@ -17,7 +17,7 @@ export const kindOf = (row) => row.standing ?? 'problem';
 
 export function RosterRow({ row }) {
   const { t } = useTranslation();
-  const listed = (values) => values.join(t('groups.separator'));
+  const listed = (values) => values.join(t('common.separator'));
   const kind = kindOf(row);
   return (
     <PersonCard

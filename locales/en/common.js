@@ -23,6 +23,7 @@ export default {
     showMore: 'Show more',
     people_one: '{{count, number}} person',
     people_other: '{{count, number}} people',
+    separator: ', ',
     formerMember: 'Former member',
     loadFailed: 'This could not be loaded',
     offline: 'Offline',

@@ -7,7 +7,6 @@ export default {
     noMatch: 'No group matches.',
     noneToChoose: 'There are no groups to choose from.',
     chosen: 'Chosen: {{names}}',
-    separator: ', ',
     title: 'Groups',
     inUse: 'In use {{number}}',
     archived: 'Archived {{number}}',

@@ -20,7 +20,6 @@ export default {
     editedAt: 'Edited {{when}}',
     everyone: 'Everyone',
     to: 'To: {{audience}}',
-    separator: ', ',
     andMore: '{{names}} and {{count}} more',
     deadline: 'Deadline: {{when}}',
     goesOut: 'Goes out {{when}}',

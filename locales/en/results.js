@@ -48,7 +48,6 @@ export default {
     placesLeft_one: '{{count, number}} place left',
     placesLeft_other: '{{count, number}} places left',
     full: 'Full',
-    separator: ', ',
     noName: '(No name)',
     waiting: 'Not answered: {{people, number}}',
     andMore: '{{names}} and {{more, number}} more',

@@ -22,6 +22,7 @@ export default {
     search: '検索',
     showMore: 'さらに表示',
     people_other: '{{count, number}}人',
+    separator: '、',
     formerMember: '退会したメンバー',
     loadFailed: '読み込めませんでした',
     offline: 'オフライン',

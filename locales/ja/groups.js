@@ -7,7 +7,6 @@ export default {
     noMatch: '該当するグループはありません。',
     noneToChoose: '選べるグループはありません。',
     chosen: '選択中：{{names}}',
-    separator: '、',
     title: 'グループ',
     inUse: '使用中 {{number}}',
     archived: 'アーカイブ済み {{number}}',

@@ -20,7 +20,6 @@ export default {
     editedAt: '{{when}} に編集済み',
     everyone: '全員',
     to: '配信先：{{audience}}',
-    separator: '、',
     andMore: '{{names}} ほか{{count}}件',
     deadline: '締切：{{when}}',
     goesOut: '{{when}} に配信予定',

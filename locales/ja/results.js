@@ -46,7 +46,6 @@ export default {
     appliedOf: '応募 {{people, number}}人／定員 {{capacity, number}}人',
     placesLeft_other: '残り{{count, number}}人',
     full: '満員',
-    separator: '、',
     noName: '（名前なし）',
     waiting: '未回答の方 {{people, number}}人',
     andMore: '{{names}} ほか{{more, number}}人',
