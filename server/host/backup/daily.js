@@ -7,6 +7,8 @@ const DAYS_KEPT = 7;
 const DAY_MS = 86_400_000;
 const DAILY_NAME = /^daily-\d{4}-\d\d-\d\d\.tar\.gz$/;
 
+export const todaysBackupName = () => `daily-${new Date().toISOString().slice(0, 10)}.tar.gz`;
+
 async function removeAbandonedWorkspaces(dataDirectory) {
   for (const name of await readdir(dataDirectory)) {
     const folder = path.join(dataDirectory, name);
@@ -21,7 +23,7 @@ async function keepDailyBackups({ config, db }) {
   const folder = path.join(config.DATA_DIR, 'backups');
   await mkdir(folder, { recursive: true });
   const kept = (await readdir(folder)).filter((name) => DAILY_NAME.test(name)).sort();
-  const today = `daily-${new Date().toISOString().slice(0, 10)}.tar.gz`;
+  const today = todaysBackupName();
   if (kept.includes(today)) return;
   await removeAbandonedWorkspaces(config.DATA_DIR);
   await writeBackup({ config, db }, path.join(folder, today));
