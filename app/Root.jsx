@@ -11,16 +11,12 @@ import { ReleaseKeeper } from '../components/shell/ReleaseKeeper';
 import { Toasts } from '../components/ui/Toasts';
 import { createAppStore } from '../store';
 import { selectToken } from '../store/session';
-import { readToken } from '../utils/token';
 import { Appearance } from './Appearance';
 import { lazyModule } from './navigation/lazyModule';
 import { SignIn } from './screens/auth/SignIn';
 
 const signedInApp = lazyModule(() => import('./SignedIn'));
 const SignedIn = signedInApp.component('SignedIn', LoadingPage);
-
-// It comes while the saved data is read, or else while the person waits for their code.
-if (readToken()) signedInApp.load();
 
 // Sign-in shows in place of whatever address was opened, so a link survives it.
 function SessionGate() {

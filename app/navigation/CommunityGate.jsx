@@ -1,3 +1,4 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
@@ -7,12 +8,21 @@ import { ErrorState } from '../../components/ui/states';
 import { CommunityContext } from '../../context/CommunityContext';
 import { useCommunityQuery, useProfileQuery } from '../../store/api';
 import { whenMembershipLost } from '../../store/communityMemory';
+import { useGroups } from '../../store/groups';
+import { useFeedInfiniteQuery } from '../../store/posts';
 import { listenToCommunity } from '../../store/socket';
 import { showError } from '../../utils/toast';
 import { CommunityNavigator } from './CommunityNavigator';
 import { laterScreen } from './laterScreen';
 
 const ProfileSetup = laterScreen('ProfileSetup');
+
+/** Asks for the feed alongside the community, rather than a round trip after it. */
+function LoadingHome({ communityId }) {
+  useFeedInfiniteQuery({ communityId });
+  useGroups(communityId);
+  return <LoadingPage />;
+}
 
 /** Lets a member with a finished profile into a community's screens. */
 export function CommunityGate({ route, navigation }) {
@@ -36,7 +46,8 @@ export function CommunityGate({ route, navigation }) {
 
   if (!community || !profile) {
     const error = queries.find((query) => query.isError)?.error;
-    if (!error) return <LoadingPage />;
+    const opensHome = !getFocusedRouteNameFromRoute(route);
+    if (!error) return opensHome ? <LoadingHome communityId={communityId} /> : <LoadingPage />;
     return (
       <Screen title={t('tabs.Home')}>
         <ErrorState error={error} onRetry={() => queries.forEach((query) => query.refetch())} />

@@ -6,6 +6,7 @@ import { CommunityRow } from '../../../components/communities/CommunityRow';
 import { DeletedCommunities } from '../../../components/communities/DeletedCommunities';
 import { useLanding } from '../../../components/communities/useLanding';
 import { MyInvitations } from '../../../components/invites/MyInvitations';
+import { LoadingPage } from '../../../components/shell/LoadingPage';
 import { Button, IconButton } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
 import { EmptyState, QueryState } from '../../../components/ui/states';
@@ -26,13 +27,12 @@ function useFreshUnreadCounts({ refetch }) {
   );
 }
 
-export function Communities({ navigation }) {
+function Picker({ navigation }) {
   const { t } = useTranslation();
   const query = useCommunitiesInfiniteQuery();
-  const mayRegister = useRegistrationQuery().data?.allowed !== false;
   const invites = useMyInvitesQuery();
+  const mayRegister = useRegistrationQuery().data?.allowed !== false;
   const isAwaited = [invites, useMyJoinRequestsQuery()].some(({ data }) => data?.items.length > 0);
-  useLanding(query, invites);
   useFreshUnreadCounts(query);
 
   const communities = itemsOf(query.currentData);
@@ -81,4 +81,9 @@ export function Communities({ navigation }) {
       <DeletedCommunities />
     </Screen>
   );
+}
+
+export function Communities(props) {
+  const isSeen = useLanding(useCommunitiesInfiniteQuery(), useMyInvitesQuery());
+  return isSeen ? <Picker {...props} /> : <LoadingPage />;
 }

@@ -66,3 +66,13 @@ test('the trimmed icon font has every icon on the screen', async () => {
   );
   assert.deepEqual(new Set(isSquare), new Set([true]));
 });
+
+test('on the way to the only community, the feed is asked for at once and the picker fetches no more', async () => {
+  const page = await app.open(admin, '/favicon.png');
+  const asked = [];
+  page.on('request', (request) => asked.push(new URL(request.url()).pathname));
+  await page.route('**/profile', () => {});
+  await Promise.all([page.waitForRequest('**/posts'), page.goto(app.url)]);
+  assert.ok(asked.includes('/api/communities'));
+  assert.ok(!asked.includes('/api/deleted-communities'));
+});
