@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { calendarDate, problem, requiredText, text } from './fields.js';
 import { plainDigits } from './text.js';
-import { fiscalPeriod, fiscalYearOf } from './time.js';
 
 const LARGEST_AMOUNT = 999_999_999;
 
@@ -29,7 +28,3 @@ export const expenseInput = expense.extend({ clientId: requiredText(64).optional
 export const expenseChanges = expense.extend({ removeReceipt: z.boolean() }).partial();
 
 export const inYen = (yen) => `¥${String(yen).replace(/\B(?=(\d{3})+$)/g, ',')}`;
-
-/** The first and last day of the fiscal year that holds `date`, or of the one `yearsLater`. */
-export const fiscalPeriodAround = (date, startMonth, yearsLater = 0) =>
-  fiscalPeriod(fiscalYearOf(date, startMonth) + yearsLater, startMonth);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../locales/options.js';
+import { CODE } from './codes.js';
 import { problem, requiredText } from './fields.js';
 import { plainDigits } from './text.js';
 
@@ -12,7 +13,7 @@ export const codeAnswer = codeRequest.extend({
   code: z
     .string()
     .overwrite((code) => plainDigits(code).replaceAll('-', ''))
-    .refine((code) => /^\d{6}$/.test(code), problem('validation.code')),
+    .refine((code) => code.length === CODE.digits && !/\D/.test(code), problem('validation.code')),
 });
 
 export const accountChanges = z.object({ language: z.enum(LANGUAGES) });

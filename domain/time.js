@@ -22,12 +22,3 @@ export function wallClock(timeZone) {
 }
 
 export const todayIn = (timeZone) => wallClock(timeZone)(Date.now()).slice(0, 10);
-
-/** A fiscal year is named after the calendar year in which it starts. */
-export const fiscalYearOf = (date, startMonth) =>
-  Number(date.slice(0, 4)) - (Number(date.slice(5, 7)) < startMonth ? 1 : 0);
-
-export function fiscalPeriod(year, startMonth) {
-  const dayOf = (inYear, day) => new Date(Date.UTC(inYear, startMonth - 1, day)).toISOString().slice(0, 10);
-  return { from: dayOf(year, 1), to: dayOf(year + 1, 0) };
-}

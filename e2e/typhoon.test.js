@@ -19,7 +19,7 @@ async function addSchool() {
     mother: await addMember({ name: '髙橋 花子', groups: ['1年1組', '3年1組'] }),
     maria: await addMember({ name: 'Maria Santos', groups: ['2年1組'], language: 'en' }),
     grandfather: await addMember({ name: '佐藤 一郎', groups: ['1年1組'], phone: '+819012345678' }),
-    fullMailbox: await addMember({ name: '鈴木 恵', groups: ['3年1組'], email: 'megumi@example.jp' }),
+    fullMailbox: await addMember({ name: '', groups: ['3年1組'], email: 'megumi@example.jp' }),
     onSchoolTrip: await addMember({ name: '田中 修', groups: ['6年1組'] }),
   };
 }
@@ -79,7 +79,7 @@ test('an administrator tells three classes of a typhoon, and learns whom to tele
     ),
     [
       ['佐藤 一郎', '1年1組', '090-1234-5678', '送信済み', '□'],
-      ['鈴木 恵', '3年1組', 'megumi@example.jp', '送信失敗', '□'],
+      ['（名前未設定）', '3年1組', 'megumi@example.jp', '送信失敗', '□'],
     ],
   );
 

@@ -1,4 +1,4 @@
-import { fiscalPeriodAround } from '../../domain/accounts';
+import { fiscalPeriodAround } from '../../domain/fiscalYear';
 import { dateFormat } from '../../domain/time';
 import { i18n } from '../../utils/i18n';
 

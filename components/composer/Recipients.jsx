@@ -16,7 +16,7 @@ function Names({ query }) {
     <View role="group" aria-label={t('composer.recipients')} className="gap-2 px-4 pb-4">
       {itemsOf(query.currentData).map(({ id, displayName, groupIds }) => (
         <View key={id} className="flex-row flex-wrap items-baseline gap-x-2">
-          <Text>{displayName || t('composer.unnamed')}</Text>
+          <Text>{displayName || t('members.unnamed')}</Text>
           <Text variant="caption" colour="neutral-ink">
             {groupIds.map(groupName).join(t('common.separator'))}
           </Text>

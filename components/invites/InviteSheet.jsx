@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
 import { inviteInput } from '../../domain/invites';
+import { ROLES } from '../../domain/members';
 import { useHostQuery } from '../../store/api';
 import { useIsOffline } from '../../store/connection';
 import { useGroups } from '../../store/groups';
@@ -63,7 +64,7 @@ export function InviteSheet({ onClose }) {
           control={control}
           name="role"
           label={t('fields.role')}
-          options={['member', 'admin'].map((value) => ({ value, label: t(`roles.${value}`) }))}
+          options={ROLES.map((value) => ({ value, label: t(`roles.${value}`) }))}
         />
       </Field>
       <FormText control={control} name="displayName" label={optional('fields.name')} autoComplete="off" />

@@ -3,6 +3,7 @@ import moment from 'moment';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
+import { fiscalPeriodAround } from '../../domain/fiscalYear';
 import { Pills } from '../ui/Pills';
 import { RangeCalendar } from './RangeCalendar';
 
@@ -15,12 +16,11 @@ const periodFrom = (start, unit) => ({
 
 function periodsAround(today, fiscalStartMonth) {
   const startOf = (unit) => moment.utc(today).startOf(unit);
-  const monthsIntoYear = (moment.utc(today).month() + 13 - fiscalStartMonth) % 12;
   return {
     day: periodFrom(startOf('day'), 'day'),
     week: periodFrom(startOf('week'), 'week'),
     month: periodFrom(startOf('month'), 'month'),
-    year: periodFrom(startOf('month').subtract(monthsIntoYear, 'months'), 'year'),
+    year: fiscalPeriodAround(today, fiscalStartMonth),
   };
 }
 

@@ -73,7 +73,6 @@ export default {
     },
     copiedWithoutFiles: 'Copied without its attachments. Please check the audience and deadline.',
     archived: '{{name}} (archived)',
-    unnamed: '(no name yet)',
     places: 'Places: {{count, number}}',
     copied: 'Copied. Please check the audience and deadline.',
   },

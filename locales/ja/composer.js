@@ -71,7 +71,6 @@ export default {
     },
     copiedWithoutFiles: '添付ファイル以外をコピーしました。配信先と締切をご確認ください。',
     archived: '{{name}}（アーカイブ済み）',
-    unnamed: '（名前未設定）',
     places: '定員：{{count, number}}人',
     copied: 'コピーしました。配信先と締切をご確認ください。',
   },

@@ -12,17 +12,15 @@ import { Text } from '../../../components/ui/Text';
 import { useCommunity } from '../../../context/CommunityContext';
 import { useDownload } from '../../../context/UploadProgressContext';
 import { archiveQuery } from '../../../domain/exports';
+import { fiscalPeriodAround } from '../../../domain/fiscalYear';
 import { issueWording } from '../../../domain/issues';
-import { fiscalPeriod, fiscalYearOf, todayIn } from '../../../domain/time';
+import { todayIn } from '../../../domain/time';
 import { useIsOffline } from '../../../store/connection';
 import { fetchArchive, usePeriodPreviewQuery } from '../../../store/results';
 
 function presetsOf({ timeZone, fiscalStartMonth }) {
-  const year = fiscalYearOf(todayIn(timeZone), fiscalStartMonth);
-  return {
-    thisYear: fiscalPeriod(year, fiscalStartMonth),
-    lastYear: fiscalPeriod(year - 1, fiscalStartMonth),
-  };
+  const yearAt = (yearsLater) => fiscalPeriodAround(todayIn(timeZone), fiscalStartMonth, yearsLater);
+  return { thisYear: yearAt(0), lastYear: yearAt(-1) };
 }
 
 export function ExportPeriod() {

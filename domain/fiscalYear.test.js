@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { fiscalPeriodAround } from './accounts.js';
+import { fiscalPeriodAround } from './fiscalYear.js';
 
 test('a fiscal year runs from its first month to the day before the next one', () => {
   assert.deepEqual(fiscalPeriodAround('2027-03-31', 4), { from: '2026-04-01', to: '2027-03-31' });
