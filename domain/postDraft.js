@@ -1,14 +1,11 @@
-import { TZDateMini } from '@date-fns/tz/date/mini';
 import { z } from 'zod';
 import { checkTiming, postInput } from './postInputs.js';
 import { contentOf } from './posts.js';
 import { plainDigits } from './text.js';
-import { wallClock } from './time.js';
+import { DAY_MS, instantAt, wallClock } from './time.js';
 
 // A draft is a post as the composer holds it: times are `{date, time}` on the community's clocks,
 // the capacity is text, and the fields of other types keep what was typed.
-
-const DAY_MS = 86_400_000;
 
 export const BLANK_OPTIONS = [{ label: '' }, { label: '' }];
 
@@ -21,8 +18,7 @@ function toClock(instant, timeZone) {
 function toInstant(clock, timeZone) {
   if (!clock) return null;
   if (!clock.date || !clock.time) return '';
-  const [year, month, ...rest] = `${clock.date}-${clock.time}`.split(/[-:]/).map(Number);
-  return new Date(new TZDateMini(year, month - 1, ...rest, timeZone).getTime()).toJSON() ?? '';
+  return new Date(instantAt(`${clock.date} ${clock.time}`, timeZone)).toJSON() ?? '';
 }
 
 const inDays = (days, time, timeZone) => ({ ...toClock(Date.now() + days * DAY_MS, timeZone), time });

@@ -1,3 +1,5 @@
+export const DAY_MS = 86_400_000;
+
 const formats = new Map();
 
 /** Building a format costs far more than using one. */
@@ -19,6 +21,19 @@ export function wallClock(timeZone) {
     second: '2-digit',
   });
   return (instant) => format.format(new Date(instant));
+}
+
+const asUtc = (clock) => Date.parse(`${clock.replace(' ', 'T')}Z`);
+
+/**
+ * The reverse of `wallClock`, in milliseconds or NaN. Where the clocks change, the earlier offset counts.
+ * Time-zone libraries ask Intl for the offset itself, which Hermes does not reliably give.
+ */
+export function instantAt(clock, timeZone) {
+  const wanted = asUtc(clock);
+  const shownAt = (instant) => (Number.isNaN(instant) ? NaN : asUtc(wallClock(timeZone)(instant)));
+  const candidates = [wanted - DAY_MS, wanted + DAY_MS].map((nearby) => wanted - (shownAt(nearby) - nearby));
+  return candidates.find((instant) => shownAt(instant) === wanted) ?? candidates[0];
 }
 
 export const todayIn = (timeZone) => wallClock(timeZone)(Date.now()).slice(0, 10);

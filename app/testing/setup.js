@@ -33,5 +33,8 @@ jest.mock('socket.io-client', () => ({ io: () => require('./standIns').socket })
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 require('expo/src/winter/FormData').installFormDataPatch(FormData);
 
+// Node has this, and a phone's JavaScript engine does not.
+delete Intl.PluralRules;
+
 configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => AsyncStorage.clear());
