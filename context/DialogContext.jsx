@@ -21,7 +21,7 @@ export function useConfirmDeletion() {
 function Dialog({ title, body, confirmLabel, cancelLabel, tone = 'accent', icon = 'help-circle', onAnswer }) {
   const { t } = useTranslation();
   return (
-    <Overlay label={title} onClose={() => onAnswer(false)} maxWidth={420}>
+    <Overlay overSheets label={title} onClose={() => onAnswer(false)} maxWidth={420}>
       <ScrollView>
         <EmptyState icon={icon} tone={tone} title={title} body={body} />
         <View className="flex-row flex-wrap gap-2 px-5 pb-5">

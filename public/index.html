@@ -25,6 +25,18 @@
       #root {
         display: flex;
       }
+      /* Inside the control, where no scrolling row or card can cut it off. */
+      body :focus-visible {
+        outline: 3px solid var(--ink);
+        outline-offset: -2px;
+      }
+      body :is(input, textarea):focus-within {
+        outline: 3px solid var(--accent);
+        outline-offset: -2px;
+      }
+      body h1:focus-visible {
+        outline: none;
+      }
     </style>
   </head>
   <body>

@@ -6,12 +6,14 @@ import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Text } from '../ui/Text';
 import { Field, TextField } from '../ui/TextField';
+import { useTextScale } from '../ui/useTextScale';
 
 const SEARCH_FROM = 13;
 const LETTERS_IN_HALF_A_ROW = 12;
 
 /** A Japanese character is as wide as two letters. */
-const fitsHalfARow = (name) => name.replace(/[^ -~]/gu, 'xx').length <= LETTERS_IN_HALF_A_ROW;
+const fitsHalfARow = (name, textScale) =>
+  name.replace(/[^ -~]/gu, 'xx').length * textScale <= LETTERS_IN_HALF_A_ROW;
 
 /**
  * Chooses any number of `groups`; `value` holds their ids. `showKind` marks those that anyone can join,
@@ -19,6 +21,7 @@ const fitsHalfARow = (name) => name.replace(/[^ -~]/gu, 'xx').length <= LETTERS_
  */
 export function GroupPicker({ label, hint, groups, value, onChange, error, showKind, offerAll }) {
   const { t } = useTranslation();
+  const textScale = useTextScale();
   const [search, setSearch] = useState('');
   const isLong = groups.length >= SEARCH_FROM;
   const key = isLong ? comparisonKey(search) : '';
@@ -60,7 +63,10 @@ export function GroupPicker({ label, hint, groups, value, onChange, error, showK
       )}
       <View role="group" aria-label={label} className="flex-row flex-wrap gap-2">
         {shown.map((group) => (
-          <View key={group.id} className={fitsHalfARow(group.name) ? 'grow basis-[45%]' : 'w-full'}>
+          <View
+            key={group.id}
+            className={fitsHalfARow(group.name, textScale) ? 'grow basis-[45%]' : 'w-full'}
+          >
             <ChoiceRow
               multiple
               label={group.name}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { columnWidths } from '../../domain/exports';
 import { Text } from '../ui/Text';
+import { useTextScale } from '../ui/useTextScale';
 
 const [LETTER_WIDTH, PADDING, WIDEST_COLUMN] = [8, 28, 220];
 
@@ -26,9 +27,9 @@ function Row({ cells, widths, isHeader }) {
 
 export function ExportPreview({ preview: { header, rows, rowCount } }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const widths = columnWidths([header, ...rows]).map(
-    (letters) => fontScale * Math.min(WIDEST_COLUMN, letters * LETTER_WIDTH + PADDING),
+    (letters) => textScale * Math.min(WIDEST_COLUMN, letters * LETTER_WIDTH + PADDING),
   );
   return (
     <>

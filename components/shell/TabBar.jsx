@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
+import { followArrowKey } from '../ui/focus';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -28,11 +29,12 @@ function Tabs({ activeName, onOpen, inRail, className }) {
             role="tab"
             aria-selected={active}
             onPress={() => onOpen(name)}
+            onKeyDown={followArrowKey}
             className={`min-h-[50px] items-center rounded-full active:opacity-70 ${shape} ${active ? `bg-${tone}-fill` : 'bg-transparent'}`}
           >
             <Icon name={active ? icon : idleIcon} size={21} colour={colour} />
             <Text
-              variant={inRail ? 'strong' : 'tag'}
+              variant={inRail ? 'strong' : 'tab'}
               colour={colour}
               className="max-w-full shrink text-center"
             >

@@ -1,5 +1,6 @@
 import { Pressable } from 'react-native';
 import { tick } from '../../utils/haptics';
+import { followArrowKey } from './focus';
 
 /** A radio, checkbox or switch. On the web only buttons answer the space bar by themselves. */
 export function Checkable({ checked, onPress, disabled, ...props }) {
@@ -7,7 +8,8 @@ export function Checkable({ checked, onPress, disabled, ...props }) {
     tick();
     onPress();
   }
-  function chooseOnSpace(event) {
+  function followKey(event) {
+    followArrowKey(event);
     if (event.key !== ' ' || disabled) return;
     event.preventDefault();
     choose();
@@ -17,7 +19,7 @@ export function Checkable({ checked, onPress, disabled, ...props }) {
       aria-checked={Boolean(checked)}
       disabled={disabled}
       onPress={choose}
-      onKeyDown={chooseOnSpace}
+      onKeyDown={followKey}
       {...props}
     />
   );

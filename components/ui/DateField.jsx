@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, Pressable, View } from 'react-native';
 import { Button, IconButton } from './Button';
+import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { Field, fieldBox } from './TextField';
 
@@ -21,6 +22,16 @@ export function DateField({ label, mode = 'date', value, onChange, optional, ...
     onChange(moment(date).format(FORMATS[mode]));
   }
 
+  const picker = (
+    <DateTimePicker
+      mode={mode}
+      value={shown}
+      locale={i18n.language}
+      display={isWheel ? 'spinner' : 'default'}
+      onValueChange={(_, date) => choose(date, { close: !isWheel })}
+      onDismiss={() => setOpen(false)}
+    />
+  );
   return (
     <Field label={label} {...field}>
       <View className="flex-row items-center gap-2">
@@ -37,23 +48,16 @@ export function DateField({ label, mode = 'date', value, onChange, optional, ...
           <IconButton icon="close" label={t('common.clear')} onPress={() => onChange('')} />
         ) : null}
       </View>
-      {open && (
-        <DateTimePicker
-          mode={mode}
-          value={shown}
-          locale={i18n.language}
-          display={isWheel ? 'spinner' : 'default'}
-          onValueChange={(_, date) => choose(date, { close: !isWheel })}
-          onDismiss={() => setOpen(false)}
-        />
-      )}
+      {open && !isWheel && picker}
+      {/* The wheel is wider than a field that shares its row. */}
       {open && isWheel && (
-        <Button
-          small
-          variant="tinted"
-          label={t('common.done')}
-          onPress={() => choose(shown, { close: true })}
-        />
+        <Sheet
+          title={label}
+          onClose={() => setOpen(false)}
+          footer={<Button label={t('common.done')} onPress={() => choose(shown, { close: true })} />}
+        >
+          <View className="items-center">{picker}</View>
+        </Sheet>
       )}
     </Field>
   );

@@ -23,8 +23,9 @@ export function Heading({ label, title, typedTitle }) {
       <Text
         role="heading"
         aria-level={1}
+        tabIndex={-1}
         variant="title"
-        numberOfLines={2}
+        numberOfLines={typedTitle ? 2 : undefined}
         className={isLatin(title) && !typedTitle ? 'uppercase italic tracking-tight' : ''}
       >
         {title}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { itemsOf } from '../../store/api';
 import { Button } from './Button';
 import { COLUMN } from './Page';
-import { END_SPACE } from './Screen';
+import { END_SPACE, roomAtEnd } from './Screen';
 import { QueryState, usableData } from './states';
 import { useAction } from './useAction';
 import { useBottomClearance } from './useBottomClearance';
@@ -32,8 +32,7 @@ export function List({ items, renderItem, header, footer, ...props }) {
       ListHeaderComponent={inColumn(header)}
       ListFooterComponent={inColumn(footer)}
       keyboardShouldPersistTaps="handled"
-      style={{ flex: 1 }}
-      contentContainerStyle={{ paddingBottom: clearance + END_SPACE }}
+      {...roomAtEnd(clearance + END_SPACE)}
       {...props}
     />
   );

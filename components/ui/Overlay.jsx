@@ -1,24 +1,17 @@
-import { useEffect } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { resumeToast } from '../../utils/toast';
 import { Appear } from './Appear';
-import { Toasts } from './Toasts';
+import { ModalLayer } from './ModalLayer';
 
-/** A phone's modal covers the root's toasts, so it shows its own, and hands the last one back as it closes. */
-function ModalToasts() {
-  useEffect(() => resumeToast, []);
-  return <Toasts />;
-}
-
-/** A rounded panel over the dimmed page. */
-export function Overlay({ label, onClose, atFoot, maxWidth, children }) {
+/** A rounded panel over the dimmed page. Set `overSheets` when it may open above a sheet that is not its parent. */
+export function Overlay({ label, onClose, atFoot, overSheets, maxWidth, children }) {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <ModalLayer label={label} onClose={onClose} overSheets={overSheets}>
       <View className="absolute inset-0 bg-scrim" />
       <KeyboardAvoidingView
         behavior="padding"
+        onAccessibilityEscape={onClose}
         style={{ flex: 1, alignItems: 'center', justifyContent: atFoot ? 'flex-end' : 'center' }}
       >
         <Appear
@@ -34,7 +27,6 @@ export function Overlay({ label, onClose, atFoot, maxWidth, children }) {
           <View className="shrink overflow-hidden rounded-dialog border border-line bg-page">{children}</View>
         </Appear>
       </KeyboardAvoidingView>
-      {Platform.OS !== 'web' && <ModalToasts />}
-    </Modal>
+    </ModalLayer>
   );
 }

@@ -8,7 +8,7 @@ export function Pill({ label, checked, role = 'checkbox', ...props }) {
     <Checkable
       role={role}
       checked={checked}
-      className={`min-h-target min-w-target max-w-full items-center justify-center rounded-full px-4 active:opacity-70 ${checked ? 'bg-accent-fill' : 'bg-neutral-tint'}`}
+      className={`min-h-target min-w-target max-w-full items-center justify-center rounded-card px-4 active:opacity-70 ${checked ? 'bg-accent-fill' : 'bg-neutral-tint'}`}
       {...props}
     >
       <Text variant="label" colour={checked ? 'inverse' : 'neutral-ink'}>

@@ -1,6 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from './Button';
+import { FormScroll } from './FormScroll';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 import { useIsWide } from './useIsWide';
@@ -8,17 +10,20 @@ import { useIsWide } from './useIsWide';
 /** A panel for a short form or a set of options. It is open for as long as it is rendered. */
 export function Sheet({ title, onClose, footer, children }) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
+  // A link or the browser's Back can cover the sheet's screen.
+  if (!useIsFocused()) return null;
   return (
-    <Overlay label={title} onClose={onClose} atFoot={!useIsWide()} maxWidth={640}>
+    <Overlay label={title} onClose={onClose} atFoot={!isWide} maxWidth={640}>
       <View className="flex-row items-center gap-3 px-5 pb-2 pt-4">
         <Text role="heading" aria-level={2} variant="heading" className="flex-1">
           {title}
         </Text>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-4 px-5 pb-5 pt-2">
-        {children}
-      </ScrollView>
+      <FormScroll>
+        <View className="gap-4 px-5 pb-5 pt-2">{children}</View>
+      </FormScroll>
       {footer && <View className="gap-2 border-t border-line px-5 py-4">{footer}</View>}
     </Overlay>
   );

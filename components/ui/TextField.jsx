@@ -3,11 +3,13 @@ import { TextInput, View } from 'react-native';
 import { Text } from './Text';
 import { TypefaceContext } from './typeface';
 import { useColours } from './useColours';
+import { useSpoken } from './useSpoken';
 
 export const fieldBox = (error) =>
   `min-h-[54px] rounded-2xl border-2 bg-card px-4 py-3 text-base text-ink ${error ? 'border-danger' : 'border-line focus:border-accent'}`;
 
 export function FieldError({ error }) {
+  useSpoken(error);
   return error ? (
     <Text role="alert" variant="label" colour="danger-ink" className="px-1">
       {error}

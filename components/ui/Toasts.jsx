@@ -4,8 +4,10 @@ import Toast from 'react-native-toast-message';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TopLayer } from './TopLayer';
+import { useSpoken } from './useSpoken';
 
 function Message({ text1, isVisible, tone, icon }) {
+  useSpoken(isVisible && text1);
   if (!isVisible) return null;
   return (
     <View

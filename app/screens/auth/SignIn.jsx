@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { CodeForm } from '../../../components/auth/CodeForm';
@@ -11,6 +11,7 @@ import { Welcome } from '../../../components/auth/Welcome';
 import { Callout } from '../../../components/ui/Callout';
 import { Card } from '../../../components/ui/Card';
 import { Toggle } from '../../../components/ui/ChoiceRow';
+import { FormScroll } from '../../../components/ui/FormScroll';
 import { Heading } from '../../../components/ui/Heading';
 import { Page } from '../../../components/ui/Page';
 import { useIsWide } from '../../../components/ui/useIsWide';
@@ -57,10 +58,7 @@ export function SignIn({ onCodeSent }) {
   }, [flow.sent, onCodeSent]);
   return (
     <Page>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ flexGrow: 1, padding: 16, paddingBottom: bottom + 16 }}
-      >
+      <FormScroll contentContainerStyle={{ flexGrow: 1, padding: 16, paddingBottom: bottom + 16 }}>
         <View className="items-end pb-4">
           <LanguageSwitch />
         </View>
@@ -84,7 +82,7 @@ export function SignIn({ onCodeSent }) {
             </View>
           </Card>
         </View>
-      </ScrollView>
+      </FormScroll>
     </Page>
   );
 }
