@@ -48,6 +48,8 @@ function Day({ date: { dateString, day } }) {
       role="button"
       aria-label={date(dateString)}
       aria-pressed={isChosen}
+      // Phones do not know `aria-pressed`.
+      accessibilityState={{ selected: isChosen }}
       onPress={() => onChooseDay(dateString)}
       className={`min-h-target w-[96%] items-center justify-center rounded-2xl border-2 active:opacity-70 ${dateString === today ? 'border-accent' : 'border-transparent'} ${isChosen ? chosenGround : 'bg-transparent'}`}
     >

@@ -9,24 +9,40 @@ export function returnFocusTo(control) {
     document.querySelector('main:not([inert]) h1')?.focus({ preventScroll: true });
 }
 
+/** Keeps the keyboard's place on `page` in sight, until the function that it gives is called. */
+function watchFocus(page, onMove) {
+  let trail = [];
+  function follow(event) {
+    onMove(event.target);
+    trail = event.target.matches('[role]:focus-visible') ? event.composedPath() : [];
+    // Browsers leave a control half hidden at the end of a row that scrolls sideways.
+    trail[0]?.scrollIntoView({ block: 'nearest', inline: 'nearest' });
+  }
+  // A button that vanishes once pressed leaves the focus to what held it.
+  const removals = new MutationObserver(() => {
+    const holder = trail.find((element) => element.isConnected);
+    if (holder === trail[0] || document.activeElement !== document.body) return;
+    if (!holder.hasAttribute('tabindex')) holder.tabIndex = -1;
+    returnFocusTo(holder);
+  });
+  page.addEventListener('focusin', follow);
+  removals.observe(page, { childList: true, subtree: true });
+  return () => {
+    page.removeEventListener('focusin', follow);
+    removals.disconnect();
+  };
+}
+
 /** Gives a ref for a screen. Focus starts at its title, and on coming back resumes where it was. */
 export function useScreenFocus(isShown) {
-  const screen = useRef(null);
+  const page = useRef(null);
   const lastFocused = useRef(null);
   useEffect(() => {
     if (!isShown) return;
-    const page = screen.current;
-    function follow({ target }) {
-      lastFocused.current = target;
-      // Browsers leave a control half hidden at the end of a row that scrolls sideways.
-      if (target.matches('[role]:focus-visible'))
-        target.scrollIntoView({ block: 'nearest', inline: 'nearest' });
-    }
-    if (!page.contains(document.activeElement)) returnFocusTo(lastFocused.current);
-    page.addEventListener('focusin', follow);
-    return () => page.removeEventListener('focusin', follow);
+    if (!page.current.contains(document.activeElement)) returnFocusTo(lastFocused.current);
+    return watchFocus(page.current, (control) => (lastFocused.current = control));
   }, [isShown]);
-  return screen;
+  return page;
 }
 
 /** Arrow keys go round a row of tabs or a group of radios, and choose the radio that they reach. */
