@@ -2,10 +2,14 @@ import { Pressable, View } from 'react-native';
 import { Icon, IconTile } from './Icon';
 import { Text } from './Text';
 import { useAction } from './useAction';
+import { useTextScale } from './useTextScale';
 
-/** A row that leads somewhere. `children` sit before the chevron. */
+const NARROWEST_LABEL = 100;
+
+/** A row that leads somewhere. `children` sit before the chevron, or under the label when they would squeeze it. */
 export function MenuRow({ icon, tone, label, detail, detailLines, onPress, disabled, children, ...props }) {
   const [run, running] = useAction(onPress);
+  const textScale = useTextScale();
   return (
     <Pressable
       role="button"
@@ -15,15 +19,17 @@ export function MenuRow({ icon, tone, label, detail, detailLines, onPress, disab
       {...props}
     >
       {icon && <IconTile name={icon} tone={tone} />}
-      <View className="flex-1">
-        <Text variant="strong">{label}</Text>
-        {detail ? (
-          <Text variant="caption" numberOfLines={detailLines}>
-            {detail}
-          </Text>
-        ) : null}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow" style={{ flexBasis: NARROWEST_LABEL * textScale }}>
+          <Text variant="strong">{label}</Text>
+          {detail ? (
+            <Text variant="caption" numberOfLines={detailLines}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {children}
       </View>
-      {children}
       <Icon name="chevron-forward" size={18} colour="quiet" />
     </Pressable>
   );
