@@ -3,15 +3,12 @@ import { folderInput, FOLDERS_PER_COMMUNITY, foldersBelow } from '../../../domai
 import { LIMITS } from '../../../domain/limits.js';
 import { comparisonKey } from '../../../domain/text.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
-import { MINUTE } from '../../platform/rateLimits.js';
 import { Refusal } from '../../platform/refusal.js';
 import { lockSpace } from '../../platform/storage/index.js';
 import { validate } from '../../platform/validate.js';
 import { logAction } from '../members/actionLog.js';
 import { findFolder, folderRules, readLineage } from './access.js';
-import { grantFor, hashPassword, isPasswordOf } from './passwords.js';
-
-const GUESSES = { code: 'too_many_folder_guesses', points: 5, seconds: 15 * MINUTE, fixed: true };
+import { hashPassword } from './passwords.js';
 
 const ACCESS_ACTIONS = { all: 'folder_opened', password: 'folder_password_set', admin_only: 'folder_hidden' };
 
@@ -105,16 +102,4 @@ export function deleteFolder(context) {
     await tx.run('DELETE FROM folders WHERE id = $1', [folder.id]);
     await logAction(tx, member, 'folder_deleted', { name: folder.name, files: fileIds.length });
   });
-}
-
-export async function unlockFolder(context) {
-  const { db, rateLimits, member, session, params, body } = context;
-  const folder = await findFolder(db, context, params.folderId);
-  if (!folder.passwordHash) throw new Refusal(409, 'folder_has_no_password');
-  // Counted before the check, so that guesses sent together get no extra tries.
-  const guesser = `${member.id} ${folder.passwordHash}`;
-  await rateLimits.spend(db, GUESSES, guesser);
-  if (!(await isPasswordOf(folder, body.password))) throw new Refusal(403, 'wrong_password');
-  await rateLimits.refund(db, GUESSES, guesser);
-  return { grant: grantFor(folder, session) };
 }

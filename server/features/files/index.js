@@ -4,7 +4,8 @@ import { folderChanges, folderInput, unlockInput } from '../../../domain/folders
 import { STORED_KINDS, UNKNOWN_TYPE } from '../../../domain/storage.js';
 import { receiveUpload } from '../../platform/storage/index.js';
 import { addFile, deleteFile, downloadFile, listFiles } from './files.js';
-import { changeFolder, createFolder, deleteFolder, listFolders, unlockFolder } from './folders.js';
+import { changeFolder, createFolder, deleteFolder, listFolders } from './folders.js';
+import { unlockFolder } from './unlock.js';
 import { listStoredFiles, readUsage } from './usage.js';
 
 const sweepStorage = ({ storage }) => storage.sweep();

@@ -165,3 +165,21 @@ test("a newcomer sees old posts, but only the last month's are unread", async ()
   assert.deepEqual(await titlesFor(newcomer), ['recent', 'old']);
   assert.deepEqual(await titlesFor(newcomer, { unread: true }), ['recent']);
 });
+
+test('the picker counts among the latest thousand posts to the member, whatever went to others', async () => {
+  const { id, admin, inA, B, publish } = await addSchool(server);
+  await publish();
+  await server.db.run(
+    `WITH sent AS (
+       INSERT INTO posts (community_id, author_id, type, title, audience_all, published_at, feed_position)
+       SELECT $1, $2, 'announcement', n, n < 1000, now(), nextval('feed_positions')
+       FROM generate_series(1, 1010) n RETURNING id, audience_all),
+     aimed AS (INSERT INTO post_groups SELECT $1, id, $3 FROM sent WHERE NOT audience_all)
+     INSERT INTO post_reads SELECT $1, id, $4 FROM sent WHERE audience_all`,
+    [id, admin.id, B, inA.id],
+  );
+  assert.equal(await unreadInPicker(inA), 1);
+  await publish();
+  assert.equal(await unreadInPicker(inA), 1);
+  assert.equal((await titlesFor(inA, { unread: true })).length, 2);
+});
