@@ -129,7 +129,7 @@ test('the results screen tells who chose what, who is missing, and how each grou
   const page = await app.open(admin, `C/posts/${post.id}`);
   await text(page, '配信先に含まれていないため').waitFor();
   await button(page, '結果を詳しく見る').click();
-  await text(page, '招待中で未参加の1人').waitFor();
+  await text(page, '招待中の1人').waitFor();
   await showsRows(page, 'person', /^青木.*A無事$/, /^髙橋 花子.*A、B助けが必要1階が浸水/);
   await checkScreen(page, 'results-answers');
   await radio(page, '助けが必要').click();
@@ -162,7 +162,7 @@ test('an anonymous vote tells voters what is kept, and shows administrators coun
   const { admin, inA, publish } = await addSchool(app);
   const post = await publish({ type: 'vote', title: '会長の信任投票', anonymous: true });
   const voter = await app.open(inA, `C/posts/${post.id}`);
-  await text(voter, 'あなたと票の対応はサーバーに保存されます').waitFor();
+  await text(voter, 'どの票があなたのものかはサーバーに記録されます').waitFor();
   assert.equal(await field(voter, /^コメント/).count(), 0);
   await radio(voter, '反対').click();
   await button(voter, '投票する').click();

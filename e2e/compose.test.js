@@ -27,7 +27,7 @@ test('acceptance 2: an announcement to group B does not reach a member of A', as
   for (const name of [/^A/, /^B/]) await control(page, 'checkbox', name).click();
   await text(page, '3人に届きます').waitFor();
   await control(page, 'checkbox', /^A/).click();
-  await button(page, /2人に届きます.*未参加の1人/).click();
+  await button(page, /2人に届きます.*招待中の1人/).click();
   assert.match(await control(page, 'group', '届く人').textContent(), /^両方[AB]、[AB]馬場B$/);
   await checkScreen(page, 'compose-audience');
   await button(page, '内容を確認').click();
@@ -96,7 +96,7 @@ test('a draft outlives its faults, a reload and a lost reply, and is published o
   await field(page, 'Title').fill('Sports day');
   await untilStored(page, 'Sports day');
   await page.reload();
-  await text(page, 'This is the draft you left.').waitFor();
+  await text(page, 'Your draft has been restored.').waitFor();
   await checkScreen(page, 'compose-resumed');
 
   await button(page, 'Preview').click();

@@ -96,7 +96,7 @@ test('invites are filtered, resent and revoked from the list', async () => {
   await button(page, 'まとめて再送').click();
   await button(dialog(page), '再送').click();
   await page.getByRole('radio', { name: '参加待ち 2' }).click();
-  await field(page, '名前や宛先で検索').fill('田中');
+  await field(page, '名前・宛先で検索').fill('田中');
   await button(page, 'まとめて再送').waitFor({ state: 'detached' });
   await button(row(page, '田中 誠'), '再送').click();
   assert.match((await app.gateways.next('+818011112222')).text, /\/invite\//);
@@ -149,7 +149,7 @@ test('pasted cells can have their columns reassigned', async () => {
   await field(page, 'Or paste a list').fill(
     `Duty\tName\tMail\nLibrary\tAna Lima\tana@example.com\nLibrary\tIchiro\t${member.email}`,
   );
-  await button(page, 'Show preview').click();
+  await button(page, 'Preview').click();
   await button(page, /Not used: Duty/).click();
   await page.getByRole('radiogroup', { name: 'Duty' }).getByRole('radio', { name: 'Groups' }).click();
   await checkScreen(page, 'roster-columns');
@@ -165,7 +165,7 @@ test('pasted cells can have their columns reassigned', async () => {
 test('someone who scans a QR code signs in, asks, and gets in once approved', async () => {
   const { admin } = await app.addCommunity({ name: 'さくら小学校 <b>PTA</b>', groups: ['1年1組', '役員'] });
   const page = await app.open(admin, 'C/join-links', { permissions: ['clipboard-read', 'clipboard-write'] });
-  await button(page, 'QRコードを作る').click();
+  await button(page, 'QRコードを作成').click();
   await page.getByRole('radio', { name: '1年1組' }).click();
   await checkScreen(page, 'join-new');
   await button(page, '作成する').click();

@@ -29,7 +29,7 @@ test('a chair turns the year over and hands over the role', async () => {
   await checkbox(dialog(page), '田中 誠').click();
   await checkScreen(page, 'new-year-people');
   await button(page, '完了').click();
-  await button(page, /残る理由にしないグループ.*役員/).waitFor();
+  await button(page, /所属していても退会するグループ.*役員/).waitFor();
   await checkScreen(page, 'new-year-2');
 
   await goOn(page, '3/5');
@@ -45,7 +45,7 @@ test('a chair turns the year over and hands over the role', async () => {
 
   await goOn(page, '5/5');
   await text(page, '退会する人：3人').waitFor();
-  await button(page, '一人ずつ確認する').click();
+  await button(page, '1人ずつ確認する').click();
   // Her younger child starts school this April, which no group shows yet.
   await checkbox(page, '鈴木 恵').click();
   await checkScreen(page, 'new-year-review');
@@ -62,7 +62,7 @@ test('a chair turns the year over and hands over the role', async () => {
   await text(page, '4月10日までにお願いします。').waitFor();
 
   await text(hers, '今年度のグループを選び直してください').waitFor();
-  await text(hers, '全員宛ての連絡だけ届きます').waitFor();
+  await text(hers, '全員宛ての連絡だけが届きます').waitFor();
   await checkScreen(hers, 'new-year-choose');
   await checkbox(hers, '4年1組').click();
   await button(hers, '保存してはじめる').click();

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { checkScreen, startApp, text } from './support/index.js';
+import { button, checkScreen, startApp, text } from './support/index.js';
 
 const app = await startApp();
 const { admin, id } = await app.addCommunity();
@@ -32,8 +32,10 @@ test('language and theme follow the device', async () => {
   await checkScreen(page, 'shell-english');
 });
 
-test('an unknown address says so', async () => {
+test('an unknown address says so, and leads back to the start', async () => {
   const page = await app.open(admin, '/no/such/page');
   await text(page, 'ページが見つかりません').waitFor();
   await checkScreen(page, 'not-found');
+  await button(page, '最初の画面に戻る').click();
+  await button(page, /さくら小学校PTA/).waitFor();
 });

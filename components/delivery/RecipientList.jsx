@@ -41,7 +41,7 @@ export function RecipientList({ post, reach, onExport }) {
           <GroupReach groups={reach.groups} chosenId={groupId} onChoose={setGroupId} />
           <View className="flex-row flex-wrap gap-2">
             <PrintUnreadButton post={post} groupId={groupId} {...TOOL} />
-            <Button icon="download" label={t('followUp.export')} onPress={onExport} {...TOOL} />
+            <Button icon="download" label={t('exports.readList')} onPress={onExport} {...TOOL} />
           </View>
           <Pills
             label={t('fields.show')}

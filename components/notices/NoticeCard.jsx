@@ -20,7 +20,7 @@ function CheckedMark({ notice: { communityId, id, checked } }) {
     <ChoiceRow
       multiple
       tone="success"
-      label={t('notices.checked')}
+      label={t(checked ? 'notices.checked' : 'notices.check')}
       checked={checked}
       disabled={isOffline}
       onPress={toggle}

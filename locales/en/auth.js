@@ -22,7 +22,7 @@ export default {
     noSms: 'Nothing yet? Check that your phone is not blocking text messages.',
     resend: 'Send again',
     resent: 'A new code is on its way.',
-    changeDestination: 'Send elsewhere',
+    changeDestination: 'Change address',
   },
   codeMessage: {
     subject: 'Your Community Contact Network code',
@@ -32,12 +32,12 @@ export default {
   },
   account: {
     title: 'My account',
-    destinations: 'Where you sign in and are reached',
+    destinations: 'Sign-in and contact details',
     destinationsHint: 'Posts reach you by e-mail, or by SMS if you have only a number.',
     set: { email: 'Set your e-mail address', phone: 'Set your mobile number' },
     remove: { email: 'Remove my current address', phone: 'Remove my current number' },
     language: 'Language (言語)',
-    languageHint: 'For the app and the mail that it sends you.',
+    languageHint: 'Used in the app and its e-mails.',
     leaving: 'Signing out and deleting',
     exits: {
       signOut: {

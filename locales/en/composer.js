@@ -51,7 +51,7 @@ export default {
       date: 'Sending date',
       time: 'Sending time',
     },
-    zone: 'Times are on the community’s clocks ({{zone}}).',
+    zone: 'Times are in the community’s time zone ({{zone}}).',
     sendLater: 'Send later',
     urgentDetail: 'Goes out first, and also to people who turned notifications off.',
     addPhoto: 'Attach a photo',
@@ -65,7 +65,7 @@ export default {
     sent: 'Sent.',
     scheduled: 'Scheduled.',
     checkFields: 'Please check the fields marked in red.',
-    resumed: 'This is the draft you left.',
+    resumed: 'Your draft has been restored.',
     discard: {
       label: 'Discard draft',
       title: 'Discard your draft?',

@@ -50,14 +50,14 @@ export default {
     reset: 'Start again',
     resetTitle: 'Clear your choices and start again?',
     intro:
-      'Nothing changes until you confirm on the last step. Invite this year’s newcomers afterwards, so that they join the fresh groups.',
-    renew: 'Create fresh groups with the same names',
+      'Nothing changes until you confirm on the last step. Invite this year’s newcomers afterwards, so that they join the new groups.',
+    renew: 'Create new groups with the same names',
     renewDetail: 'They start empty and show nothing from last year.',
     archiveHint: 'Their members can still read what was sent. Untick any group that carries on as it is.',
     leaverGroupsHint: 'Choose groups whose members leave, such as the final year. You can also choose none.',
     sparing:
       'People who are also in another group, such as a younger child’s class, stay. So do those who remain administrators.',
-    disregardedHint: 'Tick the groups, such as committees, that say nothing about having a younger child.',
+    disregardedHint: 'Tick groups such as committees. Being in one of these is not a reason to stay.',
     none: 'None',
     leaversHint: 'Such as those moving away. They leave whatever their groups.',
     choosePeople: 'Choose people',
@@ -73,12 +73,12 @@ export default {
     retiringHint:
       'Those you tick become members, and leave with a leaving group like anyone else. You yourself stay.',
     archivedTitle: 'Groups to archive: {{number, number}}',
-    willRenew: 'Fresh, empty groups take their names.',
-    willNotRenew: 'No fresh groups are created.',
+    willRenew: 'New, empty groups take their names.',
+    willNotRenew: 'No new groups are created.',
     scheduledPosts_one:
-      'A scheduled post is aimed at these groups and will not reach the fresh ones. Please check its audience.',
+      'A scheduled post is aimed at these groups and will not reach the new ones. Please check its audience.',
     scheduledPosts_other:
-      '{{count, number}} scheduled posts are aimed at these groups and will not reach the fresh ones. Please check their audience.',
+      '{{count, number}} scheduled posts are aimed at these groups and will not reach the new ones. Please check their audience.',
     leaversTitle: 'People who leave: {{number, number}}',
     andOthers_one: 'and one other',
     andOthers_other: 'and {{count, number}} others',
@@ -113,10 +113,10 @@ export default {
     started: 'The new year has started.',
   },
   fields: {
-    selfJoin: 'Who decides who is in it',
+    selfJoin: 'How people join',
     archiveGroupIds: 'Groups to archive',
     leaverGroupIds: 'Groups that leave',
-    disregardedGroupIds: 'Groups that keep nobody',
+    disregardedGroupIds: 'Groups that do not count',
     leaverIds: 'Others who leave',
     newAdminIds: 'New administrators',
     retiringAdminIds: 'Administrators who step down',

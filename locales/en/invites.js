@@ -77,7 +77,7 @@ export default {
     waiting_other: '{{count, number}} people are waiting for approval in {{community}}.\n{{url}}',
   },
   joinLinks: {
-    title: 'Join by QR',
+    title: 'Invite by QR',
     intro:
       'No addresses needed: hand out a sheet or a link, and people ask to join. They see nothing until an administrator approves.',
     create: 'New QR code',
@@ -130,7 +130,7 @@ export default {
     },
   },
   joinRequests: {
-    title: 'Requests to join',
+    title: 'Join requests',
     waiting_one: '1 person is waiting for approval',
     waiting_other: '{{count, number}} people are waiting for approval',
     hint: 'Anyone can scan a QR code. Check the name and address before you approve.',
@@ -180,7 +180,7 @@ export default {
     join_link_created: 'Made a QR code for joining',
     join_link_extended: 'Extended a QR code for joining',
     join_link_revoked: 'Revoked a QR code for joining',
-    join_request_approved: 'Approved the request of {{subject}} to join',
+    join_request_approved: 'Approved {{subject}}’s request to join',
     join_requests_declined_one: 'Declined a request to join',
     join_requests_declined_other: 'Declined {{count, number}} requests to join',
   },

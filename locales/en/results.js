@@ -11,7 +11,7 @@ export default {
     undo: 'Undo changes',
     unsent: 'Your changes have not been sent yet.',
     yours: 'Your answer: {{answer}}',
-    closed: 'This no longer takes answers.',
+    closed: 'This post has closed.',
     outside: 'You are not in this post’s audience, so you cannot answer and are not counted.',
     anonymous:
       'This vote is anonymous: administrators see only the counts. The server keeps the link between you and your ballot so that you can change it.',
@@ -64,8 +64,8 @@ export default {
     empty: {
       answers: 'No answers to show',
       applicants: 'Nobody has applied',
-      unanswered: 'Nobody is left to answer',
-      unapplied: 'Nobody is left to apply',
+      unanswered: 'Everyone has answered',
+      unapplied: 'Everyone has applied',
       groups: 'No groups to show',
     },
     noGroup: 'No group',

@@ -1,13 +1,13 @@
 export default {
   roster: {
-    title: 'Invite many',
-    intro: 'Use the roster as you keep it. You check a preview first, and nothing is sent until you confirm.',
+    title: 'Bulk invite',
+    intro: 'Use your roster just as it is. You will see a preview, and nothing is sent until you confirm.',
     pick: 'Choose a roster file',
     pickDetail: 'Excel (.xlsx) or CSV, up to {{rows, number}} rows',
     paste: 'Or paste a list',
     pasteHint: 'Addresses or mobile numbers, one on each line, or cells copied from a spreadsheet.',
     pasteExample: 'Maria Santos maria@example.com\nIchiro Sato 090-1234-5678',
-    check: 'Show preview',
+    check: 'Preview',
     previewTitle: 'Preview',
     kind: {
       new: 'New',

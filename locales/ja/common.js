@@ -27,6 +27,7 @@ export default {
     loadFailed: '読み込めませんでした',
     offline: 'オフライン',
     offlineDetail: 'この端末に保存した内容を表示しています。',
+    missing: 'ご案内',
     missingTitle: 'ページが見つかりません',
     missingBody: 'アドレスが違うか、管理者専用のページです。',
   },
@@ -54,7 +55,7 @@ export default {
   },
   validation: {
     required: '入力してください。',
-    invalid: 'この値は使えません。',
+    invalid: '入力内容をご確認ください。',
     tooLong: '{{max, number}}文字以内で入力してください。',
     badCharacters: '保存できない文字が含まれています。',
     tooFew: '{{min, number}}件以上必要です。',

@@ -20,7 +20,7 @@ export default {
     noAudience: '配信先のグループを1つ以上選んでください。',
     onlyVotesAnonymous: '匿名にできるのは投票だけです。',
     repeatedOption: '同じ選択肢がすでにあります。',
-    timePassed: 'これから先の日時を指定してください。',
+    timePassed: '現在より後の日時を指定してください。',
     deadlineBeforeSending: '締切は配信日時より後にしてください。',
   },
   composer: {
@@ -33,7 +33,7 @@ export default {
     reach_other: '{{count, number}}人に届きます',
     counting: '人数を確認しています…',
     notCounted: '人数を確認できませんでした',
-    invitees_other: '未参加の{{count, number}}人には届きません',
+    invitees_other: '招待中の{{count, number}}人には届きません',
     recipients: '届く人',
     option: '選択肢 {{number}}',
     removeOption: '選択肢 {{number}} を削除',

@@ -18,7 +18,8 @@ export default {
     inherits: '上のフォルダーの制限も適用されます。',
     passwordRule: '{{min}}〜{{max}}文字で入力してください。',
     passwordHint: '{{min}}〜{{max}}文字。あとから表示できないため、控えておいてください。',
-    passwordChangeHint: '変更しない場合は空欄のままにします。変更すると、メンバーは入力し直しになります。',
+    passwordChangeHint:
+      '変更しない場合は空欄のままにします。変更すると、メンバーは新しいパスワードの入力が必要になります。',
     fileCount_other: 'ファイル{{count, number}}件',
     none: 'フォルダーはまだありません',
     noneAdmin: '引き継ぎ資料や会則、総会資料を入れるフォルダーを作りましょう。',
@@ -29,7 +30,7 @@ export default {
     addPhoto: '写真を追加',
     uploaded: '{{name}}をアップロードしました。',
     lockedTitle: 'パスワードが必要です',
-    lockedBody: '管理者におたずねください。\n入力はログイン中に一度だけです。',
+    lockedBody: '管理者におたずねください。\n一度入力すれば、ログイン中は有効です。',
     showPassword: '入力した文字を表示',
     unlock: '開く',
     missingTitle: 'フォルダーが見つかりません',

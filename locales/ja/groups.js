@@ -26,7 +26,7 @@ export default {
       'メンバーなら誰でも参加して、このグループのこれまでの投稿やチャットを読めるようになります。',
     showMembers: 'メンバーを見る（{{number, number}}人）',
     archive: 'アーカイブする',
-    archiveDetail: '新しい連絡は送れなくなります。過去の連絡は読め、あとから戻せます。',
+    archiveDetail: '新しい連絡は送れなくなります。これまでの連絡は残り、あとから使用中に戻せます。',
     wasArchived: '「{{name}}」をアーカイブしました。',
     restore: '使用中に戻す',
     restoreBody_other:
@@ -53,12 +53,12 @@ export default {
     intro:
       '最後の画面で確認するまで、何も変更されません。新入生など新しい人の招待は、新年度を開始したあとに行ってください。',
     renew: '同じ名前で新しいグループを作る',
-    renewDetail: '新しいグループは0人から始まり、昨年度の連絡は表示されません。',
+    renewDetail: '新しいグループは0人から始まり、前年度の連絡は表示されません。',
     archiveHint:
       'これまでの連絡は、当時のメンバーが引き続き読めます。そのまま使うグループはチェックを外してください。',
     leaverGroupsHint: '6年生など、メンバーが退会するグループを選んでください。なければ、そのまま進めます。',
-    sparing: '下のお子さんのクラスなど、ほかのグループにも入っている人と、管理者を続ける人は残ります。',
-    disregardedHint: '役員や委員会など、下のお子さんがいるかどうかに関係のないグループを選んでください。',
+    sparing: '下のお子さまのクラスなど、ほかのグループにも入っている人と、管理者を続ける人は残ります。',
+    disregardedHint: '役員や委員会など、下のお子さまがいるかどうかに関係のないグループを選んでください。',
     none: 'なし',
     leaversHint: '転校や引っ越しをする人など。グループに関係なく退会します。',
     choosePeople: 'メンバーから選ぶ',
@@ -81,7 +81,7 @@ export default {
     leaversTitle: '退会する人：{{number, number}}人',
     andOthers_other: 'ほか{{count, number}}人',
     spared_other: '卒業するグループのうち、{{count, number}}人は残ります。',
-    review: '一人ずつ確認する',
+    review: '1人ずつ確認する',
     reviewHint: 'チェックの付いた人が退会します。',
     leaves: '退会',
     reasons: {
@@ -110,7 +110,7 @@ export default {
     selfJoin: '参加のしかた',
     archiveGroupIds: 'アーカイブするグループ',
     leaverGroupIds: '卒業するグループ',
-    disregardedGroupIds: '残る理由にしないグループ',
+    disregardedGroupIds: '所属していても退会するグループ',
     leaverIds: '個別に退会する人',
     newAdminIds: '新しく管理者になる人',
     retiringAdminIds: '管理者をやめる人',

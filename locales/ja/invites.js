@@ -8,7 +8,7 @@ export default {
     sentToMember: 'この方はすでにメンバーです。招待を受けると、役割とグループが追加されます。',
     adminHint: '管理者は、投稿、メンバーの管理、すべての結果の閲覧ができます。',
     printed: 'このサーバーにはメールの設定がないため、招待はサーバーのターミナルに表示されます。',
-    search: '名前や宛先で検索',
+    search: '名前・宛先で検索',
     filter: '状態',
     counted: '{{label}} {{number, number}}',
     status: {
@@ -75,7 +75,7 @@ export default {
     title: 'QRコードで招待',
     intro:
       '宛先がわからなくても、用紙やリンクを配れば参加を申請してもらえます。管理者が承認するまで、中の情報は見えません。',
-    create: 'QRコードを作る',
+    create: 'QRコードを作成',
     confirmCreate: '作成する',
     target: '参加先',
     whole: 'コミュニティ全体',
@@ -109,7 +109,7 @@ export default {
     mine: '申請したコミュニティ',
     intro: '管理者が承認すると参加できます。お名前と、ログインに使った宛先が管理者に伝わります。',
     name: 'お名前',
-    nameHint: '管理者がどなたかわかる名前にしてください。',
+    nameHint: '管理者が見て、あなただとわかるお名前にしてください。',
     ask: '参加を申請する',
     withdrawTitle: '申請を取り下げますか？',
     waiting: {
@@ -119,7 +119,7 @@ export default {
     },
     declined: {
       badge: '承認されませんでした',
-      body: '「{{name}}」としての申請は承認されませんでした。お心当たりがない場合は、管理者にお問い合わせください。',
+      body: '「{{name}}」としての申請は承認されませんでした。ご不明な点は、管理者にお問い合わせください。',
       remove: '確認しました',
     },
   },
@@ -163,7 +163,7 @@ export default {
     admin_invited: '管理者の招待を送りました',
     invites_resent_other: '{{count, number}}件の招待を再送しました',
     invites_revoked_other: '{{count, number}}件の招待を取り消しました',
-    join_link_created: '参加用QRコードを作りました',
+    join_link_created: '参加用QRコードを作成しました',
     join_link_extended: '参加用QRコードの期限を延長しました',
     join_link_revoked: '参加用QRコードを無効にしました',
     join_request_approved: '{{subject}}さんの参加申請を承認しました',

@@ -44,7 +44,7 @@ export default {
       create: '最初の投稿を作成',
       unread: '未読の投稿はありません',
       unanswered: '未回答の投稿はありません',
-      filtered: '当てはまる投稿がありません',
+      filtered: '該当する投稿はありません',
     },
     gone: {
       title: 'この投稿は表示できません',
@@ -78,7 +78,7 @@ export default {
       close: {
         label: '締め切る',
         title: 'この投稿を締め切りますか？',
-        body: '締め切ると、回答も編集もできなくなります。元には戻せません。',
+        body: '締め切ると、回答も編集もできなくなります。元に戻せません。',
         done: '締め切りました。',
       },
       retract: {

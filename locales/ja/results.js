@@ -1,7 +1,7 @@
 export default {
   answer: {
     chooseOne: '1つ選んでください',
-    chooseSome: 'あてはまるものをすべて選んでください',
+    chooseSome: '当てはまるものをすべて選んでください',
     seeOptions: '{{total}}件の選択肢を見て回答する',
     commentHint: '管理者にだけ表示されます。',
     send: '回答する',
@@ -14,7 +14,7 @@ export default {
     closed: '受付は終了しました。',
     outside: '配信先に含まれていないため、回答はできません。集計の対象にもなりません。',
     anonymous:
-      '匿名投票です。管理者には票数だけが表示されます。あとから変更できるよう、あなたと票の対応はサーバーに保存されます。',
+      '匿名投票です。管理者には票数だけが表示されます。あとから変更できるよう、どの票があなたのものかはサーバーに記録されます。',
     question: {
       given: '回答済みです。締切まで変更できます。',
       withdraw: '回答を取り消す',
@@ -40,7 +40,7 @@ export default {
     share: '{{whole, number}}人中{{part, number}}人（{{percent}}%）',
     chosen: '{{people, number}}人（{{percent}}%）',
     multiple: '複数選択のため、合計が100%を超えることがあります。',
-    invited_other: '招待中で未参加の{{count, number}}人は、集計に含まれません。',
+    invited_other: '招待中の{{count, number}}人は、集計に含まれません。',
     anonymous: '匿名投票のため、誰が投票したか、何を選んだかは表示されません。',
     applied: '応募 {{people, number}}人',
     appliedOf: '応募 {{people, number}}人／定員 {{capacity, number}}人',
