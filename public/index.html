@@ -21,6 +21,8 @@
       }
       body {
         overflow: hidden;
+        /* Japanese lines break between phrases, and never leave one letter on the last. */
+        word-break: auto-phrase;
       }
       #root {
         display: flex;

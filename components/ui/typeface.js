@@ -4,14 +4,24 @@ import { loadAsync } from 'expo-font';
 import { createContext, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-const family = (name) => ({ fontFamily: Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name });
+// On an English page, a browser left to itself may draw Japanese names with Chinese letterforms.
+const JAPANESE = '"Hiragino Sans", "Yu Gothic UI", "Noto Sans CJK JP", sans-serif';
 
 const SYSTEM = { regular: {}, bold: { fontWeight: '700' }, heavy: { fontWeight: '900' } };
-const GROTESK = {
-  regular: family('SpaceGrotesk_400Regular'),
-  bold: family('SpaceGrotesk_700Bold'),
-  heavy: SYSTEM.heavy,
+const WEB_BOLD = {
+  fontFamily: `SpaceGrotesk_700Bold, ${JAPANESE}`,
+  fontWeight: '700',
+  fontSynthesisWeight: 'none',
 };
+const GROTESK = Platform.select({
+  web: { regular: { fontFamily: `SpaceGrotesk_400Regular, ${JAPANESE}` }, bold: WEB_BOLD, heavy: WEB_BOLD },
+  // Titles are italic. Space Grotesk has no italic, so phones set them in the system's font.
+  default: {
+    regular: { fontFamily: 'SpaceGrotesk_400Regular' },
+    bold: { fontFamily: 'SpaceGrotesk_700Bold' },
+    heavy: SYSTEM.heavy,
+  },
+});
 
 export const TypefaceContext = createContext(SYSTEM);
 
