@@ -34,6 +34,11 @@ test('acceptance 1: a new user registers "Test Club", is its administrator, and 
   await button(page, /first post/).waitFor();
   await text(page, 'Invite members').waitFor();
   await checkScreen(page, 'setup-checklist');
+  const { y: fold } = await button(page, 'New post').boundingBox();
+  for (const name of ['By e-mail or SMS', /first post/]) {
+    const { y, height } = await button(page, name).boundingBox();
+    assert.ok(y + height <= fold, `${name} needs no scrolling`);
+  }
   assert.deepEqual(
     (await communitiesOf(person)).map(({ name, role }) => [name, role]),
     [['Test Club', 'admin']],
@@ -61,6 +66,9 @@ test('registering and publishing a first announcement takes at most 12 taps afte
   await tap(button(page, '内容を確認'));
   await tap(button(page, '配信する'));
   await text(page, '配信しました').waitFor();
+  await button(page, '戻る').click();
+  await text(page, '連絡網を始めました').waitFor();
+  await button(page, '名簿から').waitFor();
 
   const [{ id }] = await communitiesOf(person);
   const { items } = await person.ok.get(`/api/communities/${id}/posts`);

@@ -116,3 +116,9 @@ onSocketEvent('post:retract', ({ postId }, { dispatch }) => {
 });
 
 onSocketEvent('post:read', ({ postId }, { dispatch }) => dispatch(patchPost(postId, { unread: false })));
+
+export const useHasNoPosts = (communityId) =>
+  useFeedInfiniteQuery(
+    { communityId },
+    { selectFromResult: ({ currentData }) => ({ isEmpty: currentData?.pages[0].items.length === 0 }) },
+  ).isEmpty;

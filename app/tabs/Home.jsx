@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SetupChecklist } from '../../components/communities/SetupChecklist';
 import { NotificationHint } from '../../components/delivery/NotificationHint';
 import { WaitingApplicants } from '../../components/invites/WaitingApplicants';
 import { EmptyFeed, NoMatches } from '../../components/posts/EmptyFeed';
@@ -13,14 +14,16 @@ import { SearchField } from '../../components/ui/SearchField';
 import { useCommunity } from '../../context/CommunityContext';
 import { LIMITS } from '../../domain/limits';
 import { useIsOffline } from '../../store/connection';
+import { useHasNoPosts } from '../../store/posts';
 
 export function Home({ navigation }) {
   const { t } = useTranslation();
-  const { isAdmin } = useCommunity();
+  const { communityId, isAdmin } = useCommunity();
   const isOffline = useIsOffline();
   const [filters, setFilters] = useState({});
   const [isSearching, setIsSearching] = useState(false);
   const isFiltered = Object.keys(filters).length > 0;
+  const isBlank = useHasNoPosts(communityId) && !isFiltered;
 
   const setFilter = (name, value) =>
     setFilters((current) =>
@@ -47,15 +50,16 @@ export function Home({ navigation }) {
           onSearch={(words) => setFilter('search', words)}
         />
       )}
-      <TypeFilter filters={filters} onChange={setFilter} />
+      {!isBlank && <TypeFilter filters={filters} onChange={setFilter} />}
     </>
   );
   const header = (
     <>
-      <MarkFilters filters={filters} onChange={setFilter} />
+      {!isBlank && <MarkFilters filters={filters} onChange={setFilter} />}
       {!isFiltered && (
         <>
-          <NotificationHint />
+          <SetupChecklist hasPosts={!isBlank} />
+          {!isBlank && <NotificationHint />}
           <WaitingApplicants />
           {isAdmin && <ScheduledRow />}
           <PinStrip />

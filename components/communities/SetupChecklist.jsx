@@ -43,18 +43,17 @@ function Step({ name, isDone, screens }) {
   );
 }
 
-/** For the empty feed, beside the prompt to write a first post. */
-export function SetupChecklist() {
+/** Stays until there is both a post and someone invited to read it. */
+export function SetupChecklist({ hasPosts }) {
   const { t } = useTranslation();
   const { communityId, isAdmin } = useCommunity();
   const setup = useSetupQuery({ communityId }, { skip: !isAdmin }).currentData;
-  if (!setup) return null;
-  // What is left comes first, since a phone shows only the top of this card.
+  if (!setup || (hasPosts && setup.hasInvited)) return null;
   const steps = [
     { name: 'register', isDone: true },
     { name: 'groups', isDone: setup.hasGroups, screens: ['Groups'] },
     { name: 'invite', isDone: setup.hasInvited, screens: ['JoinLinks', 'RosterImport', 'Invites'] },
-  ].sort((a, b) => a.isDone - b.isDone);
+  ];
   return (
     <Card strip="success">
       <Text role="heading" aria-level={2} variant="heading">
@@ -65,7 +64,7 @@ export function SetupChecklist() {
         label={t('setup.title')}
         fraction={steps.filter((step) => step.isDone).length / steps.length}
       />
-      <View role="list" className="gap-4 pt-1">
+      <View role="list" className="gap-3 pt-1">
         {steps.map((step) => (
           <Step key={step.name} {...step} />
         ))}

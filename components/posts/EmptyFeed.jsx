@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
 import { useIsOffline } from '../../store/connection';
-import { SetupChecklist } from '../communities/SetupChecklist';
+import { NotificationHint } from '../delivery/NotificationHint';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/states';
 
@@ -11,19 +11,23 @@ export function EmptyFeed() {
   const navigation = useNavigation();
   const { isAdmin } = useCommunity();
   const isOffline = useIsOffline();
-  const look = { icon: 'megaphone', title: t('posts.empty.title') };
-  if (!isAdmin) return <EmptyState {...look} body={t('posts.empty.member')} />;
   return (
     <>
-      <EmptyState {...look} body={t('posts.empty.admin')}>
-        <Button
-          icon="add"
-          label={t('posts.empty.create')}
-          disabled={isOffline}
-          onPress={() => navigation.navigate('Compose')}
-        />
+      <EmptyState
+        icon="megaphone"
+        title={t('posts.empty.title')}
+        body={t(isAdmin ? 'posts.empty.admin' : 'posts.empty.member')}
+      >
+        {isAdmin && (
+          <Button
+            icon="add"
+            label={t('posts.empty.create')}
+            disabled={isOffline}
+            onPress={() => navigation.navigate('Compose')}
+          />
+        )}
       </EmptyState>
-      <SetupChecklist />
+      <NotificationHint />
     </>
   );
 }

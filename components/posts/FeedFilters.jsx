@@ -22,7 +22,7 @@ export function TypeFilter({ filters, onChange }) {
 export function MarkFilters({ filters, onChange }) {
   const { t } = useTranslation();
   return (
-    <View className="-mb-2 flex-row flex-wrap gap-x-4">
+    <View className="-mb-2 flex-row flex-wrap gap-x-2">
       {['unread', 'unanswered'].map((name) => {
         const colour = filters[name] ? 'accent-ink' : 'neutral-ink';
         return (
@@ -31,7 +31,7 @@ export function MarkFilters({ filters, onChange }) {
             role="checkbox"
             checked={filters[name]}
             onPress={() => onChange(name, !filters[name])}
-            className="min-h-target flex-row items-center gap-2 px-1 active:opacity-70"
+            className="min-h-target flex-row items-center gap-1.5 px-1 active:opacity-70"
           >
             <Icon name={filters[name] ? 'checkbox' : 'square-outline'} colour={colour} />
             <Text variant="label" colour={colour}>
