@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useIsWide } from '../ui/useIsWide';
 
 const BRANCHES = [
   { name: 'news', icon: 'megaphone', tone: 'accent' },
@@ -9,6 +11,8 @@ const BRANCHES = [
   { name: 'safety', icon: 'shield-checkmark', tone: 'success' },
   { name: 'chat', icon: 'chatbubbles', tone: 'amber' },
 ];
+
+const HEIGHT_FOR_TREE_AND_FORM = 730;
 
 const Stem = () => <View className="h-3 w-[2px] bg-line" />;
 
@@ -41,12 +45,15 @@ function ContactTree() {
 
 export function Welcome() {
   const { t } = useTranslation();
+  // Measured once, so that the form does not jump when the keyboard opens.
+  const [height] = useState(useWindowDimensions().height);
+  const hasRoom = useIsWide() || height >= HEIGHT_FOR_TREE_AND_FORM;
   return (
     <View className="w-full max-w-[400px] items-center gap-5">
       <Text variant="title" className="text-center">
         {t('signIn.tagline')}
       </Text>
-      <ContactTree />
+      {hasRoom && <ContactTree />}
     </View>
   );
 }

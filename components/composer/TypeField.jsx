@@ -1,9 +1,31 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
 import { BLANK_OPTIONS, usualDeadline } from '../../domain/postDraft';
 import { differences, POST_TYPES } from '../../domain/posts';
-import { Pills } from '../ui/Pills';
+import { TYPE_LOOKS } from '../posts/postLook';
+import { Checkable } from '../ui/Checkable';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+function TypeTile({ type, checked, onPress }) {
+  const { t } = useTranslation();
+  const { icon, tone } = TYPE_LOOKS[type];
+  return (
+    <Checkable
+      role="radio"
+      checked={checked}
+      onPress={onPress}
+      className={`min-h-[48px] min-w-[100px] max-w-full grow flex-row items-center justify-center gap-1.5 rounded-2xl px-3 active:opacity-70 ${checked ? `bg-${tone}-fill` : 'bg-neutral-tint'}`}
+    >
+      <Icon name={icon} size={18} colour={checked ? 'inverse' : `${tone}-ink`} />
+      <Text variant="label" colour={checked ? 'inverse' : 'neutral-ink'} className="shrink">
+        {t(`postTypes.${type}`)}
+      </Text>
+    </Checkable>
+  );
+}
 
 /** A type brings its usual options and deadline, unless the user has set their own. */
 export function TypeField({ form }) {
@@ -24,12 +46,10 @@ export function TypeField({ form }) {
   }
 
   return (
-    <Pills
-      wrap
-      label={t('posts.filter.type')}
-      options={POST_TYPES.map((value) => ({ value, label: t(`postTypes.${value}`) }))}
-      value={current}
-      onChange={choose}
-    />
+    <View role="radiogroup" aria-label={t('posts.filter.type')} className="flex-row flex-wrap gap-2">
+      {POST_TYPES.map((type) => (
+        <TypeTile key={type} type={type} checked={type === current} onPress={() => choose(type)} />
+      ))}
+    </View>
   );
 }

@@ -7,14 +7,26 @@ import { Checkable } from '../ui/Checkable';
 import { Icon } from '../ui/Icon';
 import { ReadBar } from './ReadBar';
 
-const SHOWN_AT_FIRST = 4;
+// More would push the people to telephone off a phone's screen.
+const MOST_SHOWN_UNASKED = 3;
 
 /** Each group's readers. Choosing a group narrows the list below, and choosing it again widens it. */
 export function GroupReach({ groups, chosenId, onChoose }) {
   const { t } = useTranslation();
   const [showsAll, setShowsAll] = useState(false);
   if (groups.length < 2) return null;
-  const shown = groups.filter(({ id }, index) => showsAll || index < SHOWN_AT_FIRST || id === chosenId);
+  const isUnfolded = showsAll || groups.length <= MOST_SHOWN_UNASKED;
+  const shown = groups.filter(({ id }) => isUnfolded || id === chosenId);
+  const unfold = !isUnfolded && (
+    <Button
+      small
+      variant="tinted"
+      icon="funnel-outline"
+      label={t('followUp.allGroups', { total: groups.length })}
+      onPress={() => setShowsAll(true)}
+    />
+  );
+  if (shown.length === 0) return unfold;
 
   function choose(id) {
     setShowsAll(false);
@@ -43,14 +55,7 @@ export function GroupReach({ groups, chosenId, onChoose }) {
           </Checkable>
         );
       })}
-      {shown.length < groups.length && (
-        <Button
-          small
-          variant="plain"
-          label={t('followUp.allGroups', { total: groups.length })}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      {unfold}
     </Section>
   );
 }

@@ -8,12 +8,12 @@ import { useDates } from '../ui/useDates';
 import { DeliveryBadge } from './DeliveryBadge';
 import { ReadBar } from './ReadBar';
 
-export function ReachCard({ reach, children }) {
+function Figures({ reach }) {
   const { t } = useTranslation();
   const { dateTime } = useDates();
   const { read, unread, audienceSize, deliveries, invited, remindedAt } = reach;
   return (
-    <Card>
+    <>
       <ReadBar label={t('followUp.readers')} read={read} audienceSize={audienceSize} />
       <View className="flex-row flex-wrap gap-2">
         {unread > 0 && (
@@ -30,6 +30,14 @@ export function ReachCard({ reach, children }) {
       {remindedAt && (
         <Text variant="caption">{t('followUp.remindedAt', { time: dateTime(remindedAt) })}</Text>
       )}
+    </>
+  );
+}
+
+export function ReachCard({ reach, children }) {
+  return (
+    <Card>
+      {reach && <Figures reach={reach} />}
       {children}
     </Card>
   );

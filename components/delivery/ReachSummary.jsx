@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { showsReaders } from '../../domain/delivery';
 import { useReach } from '../../store/delivery';
+import { ExportButtons } from '../results/ExportButtons';
 import { Button } from '../ui/Button';
 import { ReachCard } from './ReachCard';
 
@@ -11,13 +12,16 @@ export function ReachSummary({ post }) {
   const navigation = useNavigation();
   const reach = useReach(post).currentData;
   if (!showsReaders(post)) return null;
-  const link = (
-    <Button
-      variant="tinted"
-      icon="people"
-      label={t('followUp.open')}
-      onPress={() => navigation.navigate('FollowUp', { postId: post.id })}
-    />
+  return (
+    <ReachCard reach={reach}>
+      <Button
+        small
+        variant="tinted"
+        icon="people"
+        label={t('followUp.open')}
+        onPress={() => navigation.navigate('FollowUp', { postId: post.id })}
+      />
+      {post.type === 'announcement' && <ExportButtons post={post} />}
+    </ReachCard>
   );
-  return reach ? <ReachCard reach={reach}>{link}</ReachCard> : link;
 }

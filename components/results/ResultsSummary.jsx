@@ -53,8 +53,7 @@ function People({ post, tally: { responders, audienceSize } }) {
 export function ResultsSummary({ post }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  if (!post.publishedAt) return null;
-  if (post.type === 'announcement') return <ExportButtons post={post} />;
+  if (!post.publishedAt || post.type === 'announcement') return null;
   return (
     <TallyCard post={post}>
       {(tally) => (

@@ -59,7 +59,6 @@ export function Groups({ navigation }) {
           <Button
             small
             variant="tinted"
-            icon="swap-vertical"
             label={t('groups.reorder')}
             onPress={() => navigation.navigate('GroupOrder')}
           />

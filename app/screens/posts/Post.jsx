@@ -54,7 +54,7 @@ export function Post({ route }) {
     />
   );
   return (
-    <Screen title={t(post ? `postTypes.${post.type}` : 'posts.post')} actions={canManage && manage}>
+    <Screen title={t('posts.post')} actions={canManage && manage}>
       <PostState query={query}>
         {(shown) => <Sections key={shown.id} post={shown} isAdmin={isAdmin} />}
       </PostState>
