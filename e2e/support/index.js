@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, afterEach } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import axe from 'axe-core';
+import catalogue from '../../locales/ja/index.js';
 import { startTestServer } from '../../server/testing/index.js';
 import { launchBrowser } from './browser.js';
 
@@ -10,6 +11,8 @@ export { eventually } from '../../server/testing/index.js';
 const SCREENSHOTS = fileURLToPath(new URL('../screenshots', import.meta.url));
 // Chromium logs every refused or offline request; those are the server's answers, not faults in the app.
 const NETWORK_NOISE = /Failed to load resource|WebSocket connection to/;
+// What i18next leaves behind when a key, or a value that its sentence needs, is missing.
+const UNWORDED = new RegExp(`(?<![\\w@./-])(${Object.keys(catalogue).join('|')})\\.\\w[\\w.]*|{{.*?}}`, 'g');
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
 export const checkbox = (scope, name) => scope.getByRole('checkbox', { name });
@@ -29,6 +32,18 @@ async function accessFindings(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`);
 }
 
+/** Each text, label and placeholder in the page, one to a line. */
+const wordsOn = (page) =>
+  page.evaluate(() =>
+    [...document.querySelectorAll('title, body :not(script, style)')]
+      .flatMap((element) => [
+        element.ariaLabel,
+        element.placeholder,
+        ...[...element.childNodes].map((node) => node.nodeValue),
+      ])
+      .join('\n'),
+  );
+
 async function photograph(page, name) {
   const original = page.viewportSize();
   for (const [width, colorScheme] of [
@@ -46,10 +61,15 @@ async function photograph(page, name) {
   await page.emulateMedia({ colorScheme: page.colorScheme });
 }
 
-/** Fails on a serious accessibility finding. With SCREENSHOTS=1 it also saves the screen in both widths and themes. */
+/**
+ * Fails on a serious accessibility finding or a raw catalogue key.
+ * With SCREENSHOTS=1 it also saves the screen in both widths and themes.
+ */
 export async function checkScreen(page, name) {
   if (process.env.SCREENSHOTS) await photograph(page, name);
   assert.deepEqual(await accessFindings(page), [], `accessibility of ${name}`);
+  const unworded = (await wordsOn(page)).match(UNWORDED);
+  assert.equal(unworded, null, `${name} shows ${unworded}`);
 }
 
 /** Call at a test file's top: the test server, with `open`. Any console error fails the test that caused it. */
