@@ -134,6 +134,9 @@ test('the results screen tells who chose what, who is missing, and how each grou
   await checkScreen(page, 'results-answers');
   await radio(page, '助けが必要').click();
   await showsRows(page, 'person', /^髙橋 花子/);
+  await button(page, '髙橋 花子さんの連絡先').click();
+  await text(page, inBoth.email).waitFor();
+  await button(page, '戻る').click();
 
   await radio(page, 'グループ別').click();
   await text(page, 'それぞれで数えるため').waitFor();
@@ -144,6 +147,9 @@ test('the results screen tells who chose what, who is missing, and how each grou
   await radio(page, '未回答者').click();
   await showsRows(page, 'person', /^馬場B$/);
   await checkScreen(page, 'results-unanswered');
+  await button(page, '馬場さんの連絡先').click();
+  await text(page, inB.email).waitFor();
+  await button(page, '戻る').click();
   await choose(inB, post, '無事');
   await text(page, '未回答の方はいません').waitFor();
 });

@@ -54,7 +54,7 @@ test('each kind of question is composed with its own fields', async () => {
   async function compose(type, fill) {
     await button(page, '投稿する').click();
     await control(page, 'radio', type).click();
-    await field(page, 'タイトル').fill(type);
+    if (type !== '安否確認') await field(page, 'タイトル').fill(type);
     await fill?.();
     await sendDraft(page);
     await button(page, '戻る').click();
@@ -80,6 +80,7 @@ test('each kind of question is composed with its own fields', async () => {
   assert.equal((await compose('募集', () => field(page, /定員/).fill(' １２ '))).capacity, 12);
   const safety = await compose('安否確認', () => field(page, '選択肢 2').fill('避難所にいる'));
   assert.deepEqual(labelsOf(safety), ['無事', '避難所にいる', '助けが必要']);
+  assert.equal(safety.title, '安否確認');
 });
 
 test('a draft outlives its faults, a reload and a lost reply, and is published once', async () => {

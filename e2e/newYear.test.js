@@ -29,7 +29,7 @@ test('a chair turns the year over and hands over the role', async () => {
   await checkbox(dialog(page), '田中 誠').click();
   await checkScreen(page, 'new-year-people');
   await button(page, '完了').click();
-  await button(page, /所属していても退会するグループ.*役員/).waitFor();
+  await button(page, /残る理由にしないグループ.*役員/).waitFor();
   await checkScreen(page, 'new-year-2');
 
   await goOn(page, '3/5');

@@ -52,6 +52,17 @@ test('acceptance 7: a late notice reaches the inbox, and a range that includes i
   await total(inbox, '遅刻 0').waitFor();
 });
 
+test('a name from an earlier notice is entered with one tap', async () => {
+  const { addMember } = await app.addCommunity();
+  const [mother, neighbour] = [await addMember(), await addMember()];
+  const absence = { reason: 'absent', date: '2027-04-08' };
+  await mother.ok.post('C/notices', { ...absence, targetName: '髙橋 さくら' });
+  await neighbour.ok.post('C/notices', { ...absence, targetName: '佐藤 蓮' });
+  const page = await app.open(mother, 'C/contact/new');
+  await page.getByRole('radiogroup', { name: '以前に入力した名前' }).getByRole('radio').click();
+  assert.equal(await field(page, '対象者の名前').inputValue(), '髙橋 さくら');
+});
+
 test('sending again after a lost reply makes one notice', async () => {
   const { admin, addMember } = await app.addCommunity();
   const page = await app.open(await addMember(), 'C/contact/new', {

@@ -24,6 +24,9 @@
         /* Japanese lines break between phrases, and never leave one letter on the last. */
         word-break: auto-phrase;
       }
+      textarea {
+        word-break: normal;
+      }
       #root {
         display: flex;
       }

@@ -15,7 +15,7 @@ export function Bubble({ kind, text }) {
   const { className, colour } = BUBBLES[kind];
   return (
     <View className={`max-w-[85%] rounded-[20px] px-4 py-2.5 ${className}`}>
-      <Text selectable colour={colour}>
+      <Text selectable colour={colour} className="web:[word-break:normal]">
         {text}
       </Text>
     </View>

@@ -17,7 +17,7 @@ function TypeTile({ type, checked, onPress }) {
       role="radio"
       checked={checked}
       onPress={onPress}
-      className={`min-h-[48px] min-w-[100px] max-w-full grow flex-row items-center justify-center gap-1.5 rounded-2xl px-3 active:opacity-70 ${checked ? `bg-${tone}-fill` : 'bg-neutral-tint'}`}
+      className={`min-h-[48px] max-w-full grow flex-row items-center justify-center gap-1.5 rounded-2xl px-3 active:opacity-70 ${checked ? `bg-${tone}-fill` : 'bg-neutral-tint'}`}
     >
       <Icon name={icon} size={18} colour={checked ? 'inverse' : `${tone}-ink`} />
       <Text variant="label" colour={checked ? 'inverse' : 'neutral-ink'} className="shrink">
@@ -27,13 +27,14 @@ function TypeTile({ type, checked, onPress }) {
   );
 }
 
-/** A type brings its usual options and deadline, unless the user has set their own. */
+/** A type brings its usual title, options and deadline, unless the user has set their own. */
 export function TypeField({ form }) {
   const { t } = useTranslation();
   const { timeZone } = useCommunity().community;
   const current = useWatch({ control: form.control, name: 'type' });
   const safetyOptions = t('posts.safetyOptions', { returnObjects: true }).map((label) => ({ label }));
   const usualFor = (type) => ({
+    title: type === 'safety' ? t('postTypes.safety') : '',
     options: type === 'safety' ? safetyOptions : BLANK_OPTIONS,
     deadline: usualDeadline(type, timeZone),
   });

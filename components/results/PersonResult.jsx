@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { labelsOf } from '../../domain/responses';
 import { Badge } from '../ui/Badge';
+import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
 import { wordName } from './wording';
@@ -9,8 +11,9 @@ import { wordName } from './wording';
 /** Someone whom the post counts, with their answer if they gave one. `place` is their turn in the list. */
 export function PersonResult({ post, person, place }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { dateTime } = useDates();
-  const { groupNames, optionIds, comment } = person;
+  const { membershipId = person.id, groupNames, optionIds, comment } = person;
   const isApplicant = post.type === 'recruitment' && optionIds !== undefined;
   const time = isApplicant ? person.createdAt : person.updatedAt;
   return (
@@ -26,6 +29,13 @@ export function PersonResult({ post, person, place }) {
           </View>
           {groupNames.length > 0 && <Text variant="caption">{groupNames.join(t('common.separator'))}</Text>}
         </View>
+        {post.type === 'safety' && (
+          <IconButton
+            icon="call"
+            label={t('results.contact', { name: wordName(t, person) })}
+            onPress={() => navigation.navigate('Member', { membershipId })}
+          />
+        )}
       </View>
       {optionIds?.length > 0 && (
         <Text variant="strong" colour="accent-ink">

@@ -16,6 +16,7 @@ export default {
     write: 'Send a notice',
     writeTitle: 'New notice',
     targetHint: 'Who this is about, such as your child.',
+    earlierNames: 'Names used before',
     privacy: 'Only you and the administrators can read this.',
     send: 'Send',
     sent: 'Sent to the administrators.',

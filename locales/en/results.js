@@ -49,6 +49,7 @@ export default {
     placesLeft_other: '{{count, number}} places left',
     full: 'Full',
     noName: '(No name)',
+    contact: 'Contact details for {{name}}',
     waiting: 'Not answered: {{people, number}}',
     andMore: '{{names}} and {{more, number}} more',
     view: 'Show',

@@ -110,7 +110,7 @@ export default {
     selfJoin: '参加のしかた',
     archiveGroupIds: 'アーカイブするグループ',
     leaverGroupIds: '卒業するグループ',
-    disregardedGroupIds: '所属していても退会するグループ',
+    disregardedGroupIds: '残る理由にしないグループ',
     leaverIds: '個別に退会する人',
     newAdminIds: '新しく管理者になる人',
     retiringAdminIds: '管理者をやめる人',

@@ -16,6 +16,7 @@ export default {
     write: '連絡する',
     writeTitle: '管理者に連絡',
     targetHint: 'お子さまなど、対象となる方のお名前です。',
+    earlierNames: '以前に入力した名前',
     privacy: 'この連絡を読めるのは、あなたと管理者だけです。',
     send: '送信する',
     sent: '管理者に連絡しました。',

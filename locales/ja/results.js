@@ -47,6 +47,7 @@ export default {
     placesLeft_other: '残り{{count, number}}人',
     full: '満員',
     noName: '（名前なし）',
+    contact: '{{name}}さんの連絡先',
     waiting: '未回答の方 {{people, number}}人',
     andMore: '{{names}} ほか{{more, number}}人',
     view: '表示する内容',

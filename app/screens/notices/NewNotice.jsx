@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EarlierNames } from '../../../components/notices/EarlierNames';
 import { Button } from '../../../components/ui/Button';
 import { DateField } from '../../../components/ui/DateField';
 import { FormControl, FormText, useSchemaForm } from '../../../components/ui/form';
@@ -71,12 +73,15 @@ export function NewNotice({ navigation }) {
           options={REASONS.map((value) => ({ value, label: t(`notices.reasons.${value}`) }))}
         />
       </Field>
-      <FormText
-        control={control}
-        name="targetName"
-        label={needsTargetName(reason) ? t('fields.targetName') : optional('targetName')}
-        hint={t('notices.targetHint')}
-      />
+      <View className="gap-2">
+        <FormText
+          control={control}
+          name="targetName"
+          label={needsTargetName(reason) ? t('fields.targetName') : optional('targetName')}
+          hint={t('notices.targetHint')}
+        />
+        <FormControl as={EarlierNames} control={control} name="targetName" />
+      </View>
       <FormControl as={DateField} control={control} name="date" label={t('fields.date')} />
       <FormControl
         as={DateField}
