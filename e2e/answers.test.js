@@ -13,13 +13,12 @@ const figure = (scope, name) => control(scope, 'group', name);
 /** Waits until the list's rows, from top to bottom, match these patterns. */
 const showsRows = (page, kind, ...patterns) =>
   eventually(async () => {
-    const rows = await page
-      .getByTestId(`${kind}-result`)
-      .evaluateAll((all) =>
-        all
-          .sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top)
-          .map((row) => row.textContent),
-      );
+    const rows = await page.getByTestId(`${kind}-result`).evaluateAll((all) =>
+      all
+        .sort((one, other) => one.getBoundingClientRect().top - other.getBoundingClientRect().top)
+        // An icon is a private-use character.
+        .map((row) => row.textContent.replace(/\p{Co}/gu, '')),
+    );
     return rows.length === patterns.length && patterns.every((pattern, place) => pattern.test(rows[place]));
   });
 
