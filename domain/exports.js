@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { dateRange, flag, id } from './fields.js';
 import { groupIdList } from './groups.js';
+import { widthOf } from './text.js';
 
 export const EXPORT_FORMATS = ['csv', 'xlsx'];
 export const MOST_POSTS_IN_ARCHIVE = 500;
@@ -29,8 +30,6 @@ export const archiveQuery = dateRange.safeExtend({
   transferId: id.optional(),
 });
 
-export const widthOf = (cell) => String(cell ?? '').replace(/[^ -~]/gu, '..').length;
-
-/** How many Latin letters each column needs. A Japanese character is as wide as two. */
+/** How many Latin letters each column needs. */
 export const columnWidths = (rows) =>
   rows[0].map((_, column) => Math.max(...rows.map((row) => widthOf(row[column]))));

@@ -1,5 +1,8 @@
 export const codePointLength = (text) => [...text].length;
 
+/** In Latin letters: a Japanese character is as wide as two. */
+export const widthOf = (text) => String(text ?? '').replace(/[^ -~]/gu, '..').length;
+
 /** For comparing only: NFKC rewrites some surname kanji, so text is always stored as typed. */
 export const comparisonKey = (text) => text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
 

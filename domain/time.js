@@ -25,15 +25,18 @@ export function wallClock(timeZone) {
 
 const asUtc = (clock) => Date.parse(`${clock.replace(' ', 'T')}Z`);
 
+/** How far the zone's clocks are ahead of UTC at a whole second, in milliseconds. */
+export const offsetAt = (timeZone, instant) =>
+  Number.isNaN(instant) ? NaN : asUtc(wallClock(timeZone)(instant)) - instant;
+
 /**
  * The reverse of `wallClock`, in milliseconds or NaN. Where the clocks change, the earlier offset counts.
  * Time-zone libraries ask Intl for the offset itself, which Hermes does not reliably give.
  */
 export function instantAt(clock, timeZone) {
   const wanted = asUtc(clock);
-  const shownAt = (instant) => (Number.isNaN(instant) ? NaN : asUtc(wallClock(timeZone)(instant)));
-  const candidates = [wanted - DAY_MS, wanted + DAY_MS].map((nearby) => wanted - (shownAt(nearby) - nearby));
-  return candidates.find((instant) => shownAt(instant) === wanted) ?? candidates[0];
+  const candidates = [wanted - DAY_MS, wanted + DAY_MS].map((nearby) => wanted - offsetAt(timeZone, nearby));
+  return candidates.find((instant) => instant + offsetAt(timeZone, instant) === wanted) ?? candidates[0];
 }
 
 export const todayIn = (timeZone) => wallClock(timeZone)(Date.now()).slice(0, 10);

@@ -5,8 +5,8 @@ import { useCommunity } from '../../context/CommunityContext';
 import { itemsOf } from '../../store/api';
 import { useGroups } from '../../store/groups';
 import { useAudiencePreviewInfiniteQuery } from '../../store/posts';
-import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import { ShowMore } from '../ui/ShowMore';
 import { Text } from '../ui/Text';
 
 function Names({ query }) {
@@ -22,9 +22,7 @@ function Names({ query }) {
           </Text>
         </View>
       ))}
-      {query.hasNextPage && (
-        <Button small variant="plain" label={t('common.showMore')} onPress={query.fetchNextPage} />
-      )}
+      {query.hasNextPage && <ShowMore query={query} />}
     </View>
   );
 }

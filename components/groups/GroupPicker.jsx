@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { comparisonKey } from '../../domain/text';
+import { comparisonKey, widthOf } from '../../domain/text';
 import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Text } from '../ui/Text';
@@ -11,9 +11,7 @@ import { useTextScale } from '../ui/useTextScale';
 const SEARCH_FROM = 13;
 const LETTERS_IN_HALF_A_ROW = 12;
 
-/** A Japanese character is as wide as two letters. */
-const fitsHalfARow = (name, textScale) =>
-  name.replace(/[^ -~]/gu, 'xx').length * textScale <= LETTERS_IN_HALF_A_ROW;
+const fitsHalfARow = (name, textScale) => widthOf(name) * textScale <= LETTERS_IN_HALF_A_ROW;
 
 /**
  * Chooses any number of `groups`; `value` holds their ids. `showKind` marks those that anyone can join,

@@ -11,6 +11,7 @@ import { Section } from '../ui/Card';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
+import { ShowMore } from '../ui/ShowMore';
 import { QueryState } from '../ui/states';
 import { Text } from '../ui/Text';
 import { idsOf } from './useNewYearDraft';
@@ -40,9 +41,7 @@ export function MemberChecklist({ search, withRole, checkedIds, barredIds = [], 
             />
           ))}
           {data.pages[0].total === 0 && <Text colour="quiet">{t('members.noMatchTitle')}</Text>}
-          {query.hasNextPage && (
-            <Button small variant="plain" label={t('common.showMore')} onPress={query.fetchNextPage} />
-          )}
+          {query.hasNextPage && <ShowMore query={query} />}
         </View>
       )}
     </QueryState>

@@ -1,10 +1,9 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { itemsOf } from '../../store/api';
-import { Button } from './Button';
 import { COLUMN } from './Page';
 import { END_SPACE, roomAtEnd } from './Screen';
+import { ShowMore } from './ShowMore';
 import { QueryState, usableData } from './states';
 import { useAction } from './useAction';
 import { useBottomClearance } from './useBottomClearance';
@@ -40,18 +39,9 @@ export function List({ items, renderItem, header, footer, ...props }) {
 
 /** A `List` over an infinite query, with pull to refresh and its loading, `empty` and error states. */
 export function PagedList({ query, empty, ...props }) {
-  const { t } = useTranslation();
   const [refresh, refreshing] = useAction(() => query.refetch());
   const items = itemsOf(usableData(query));
-  const more = query.hasNextPage && (
-    <Button
-      small
-      variant="plain"
-      label={t('common.showMore')}
-      busy={query.isFetchingNextPage}
-      onPress={query.fetchNextPage}
-    />
-  );
+  const more = query.hasNextPage && <ShowMore query={query} />;
   return (
     <List
       items={items}

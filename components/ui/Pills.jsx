@@ -3,10 +3,10 @@ import { Checkable } from './Checkable';
 import { Text } from './Text';
 import { useIsWide } from './useIsWide';
 
-export function Pill({ label, checked, role = 'checkbox', ...props }) {
+function Pill({ label, checked, ...props }) {
   return (
     <Checkable
-      role={role}
+      role="radio"
       checked={checked}
       className={`min-h-target min-w-target max-w-full items-center justify-center rounded-card px-4 active:opacity-70 ${checked ? 'bg-accent-fill' : 'bg-neutral-tint'}`}
       {...props}
@@ -26,7 +26,6 @@ export function Pills({ label, options, value, onChange, wrap }) {
       {options.map((option) => (
         <Pill
           key={String(option.value)}
-          role="radio"
           label={option.label}
           checked={option.value === value}
           onPress={() => onChange(option.value)}

@@ -4,8 +4,8 @@ import { TextField } from './TextField';
 const PAUSE_MS = 200;
 
 /** Calls `onSearch` with the text once typing pauses. */
-export function SearchField({ label, onSearch, defaultValue = '', ...props }) {
-  const [text, setText] = useState(defaultValue);
+export function SearchField({ label, onSearch, ...props }) {
+  const [text, setText] = useState('');
   const search = useEffectEvent(onSearch);
   useEffect(() => {
     const pause = setTimeout(() => search(text.trim()), PAUSE_MS);

@@ -9,6 +9,7 @@ import { MyInvitations } from '../../../components/invites/MyInvitations';
 import { LoadingPage } from '../../../components/shell/LoadingPage';
 import { Button, IconButton } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
+import { ShowMore } from '../../../components/ui/ShowMore';
 import { EmptyState, QueryState } from '../../../components/ui/states';
 import { itemsOf } from '../../../store/api';
 import { useCommunitiesInfiniteQuery, useRegistrationQuery } from '../../../store/communities';
@@ -63,9 +64,7 @@ function Picker({ navigation }) {
             {communities.map((community) => (
               <CommunityRow key={community.id} community={community} />
             ))}
-            {query.hasNextPage && (
-              <Button small variant="plain" label={t('common.showMore')} onPress={query.fetchNextPage} />
-            )}
+            {query.hasNextPage && <ShowMore query={query} />}
             {mayRegister && (
               <Button
                 className="mt-3"

@@ -1,10 +1,10 @@
 import { mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
+import { DAY_MS } from '../../../domain/time.js';
 import { WORKSPACE_PREFIX } from './layout.js';
 import { writeBackup } from './write.js';
 
 const DAYS_KEPT = 7;
-const DAY_MS = 86_400_000;
 const DAILY_NAME = /^daily-\d{4}-\d\d-\d\d\.tar\.gz$/;
 
 export const todaysBackupName = () => `daily-${new Date().toISOString().slice(0, 10)}.tar.gz`;

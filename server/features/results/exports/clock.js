@@ -1,21 +1,17 @@
-import { wallClock } from '../../../../domain/time.js';
+import { DAY_MS, instantAt, offsetAt, wallClock } from '../../../../domain/time.js';
 import { memoize } from '../memoize.js';
 
 // Zones are applied here, as the database may not know every one that a community can choose.
 
 const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 const TWO_DIGITS = Array.from({ length: 60 }, (_, number) => String(number).padStart(2, '0'));
-// A day later, some zones reach a year of five digits.
-const LAST_SAFE_DAY = Date.parse('9999-12-31');
-
-const offsetAt = (timeZone, instant) =>
-  Date.parse(`${wallClock(timeZone)(instant).replace(' ', 'T')}Z`) - instant;
+// Any later, and some zones reach a year of five digits.
+const LAST_SAFE_DAY = Date.parse('9999-12-30');
 
 /** The instant at which a `YYYY-MM-DD` date begins in the zone. */
 export function midnightOf(date, timeZone, daysLater = 0) {
   const inUtc = Math.min(Date.parse(date) + daysLater * DAY_MS, LAST_SAFE_DAY);
-  return new Date(inUtc - offsetAt(timeZone, inUtc - offsetAt(timeZone, inUtc)));
+  return new Date(instantAt(wallClock('UTC')(inUtc), timeZone));
 }
 
 /** `wallClock` for thousands of instants: it looks the offset up once a day, unless the clocks change that day. */

@@ -1,4 +1,5 @@
-import { columnWidths, widthOf } from '../../../../domain/exports.js';
+import { columnWidths } from '../../../../domain/exports.js';
+import { widthOf } from '../../../../domain/text.js';
 import { batchesOf } from './batches.js';
 import { zipped } from './zip.js';
 
