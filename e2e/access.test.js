@@ -4,8 +4,8 @@ import { labelled, postOf } from '../server/features/posts/testing.js';
 import { choose as answer, recordsOf } from '../server/features/results/testing.js';
 import { nextCode } from '../server/testing/codes.js';
 import { savedBy } from './support/downloads.js';
-import { button, checkbox, eventually, field, radio, startApp, text } from './support/index.js';
-import { card, control, dialog } from './support/posts.js';
+import { button, checkbox, control, eventually, field, radio, startApp, text } from './support/index.js';
+import { card, dialog } from './support/posts.js';
 import { byKeyboard, hasFocus, withLargeText } from './support/readers.js';
 import { codeField, destinationField } from './support/signIn.js';
 

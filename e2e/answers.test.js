@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { labelled } from '../server/features/posts/testing.js';
 import { addSchool, choose } from '../server/features/results/testing.js';
-import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
-import { card, control } from './support/posts.js';
+import { button, checkScreen, control, eventually, field, startApp, text } from './support/index.js';
+import { card } from './support/posts.js';
 
 const app = await startApp();
 

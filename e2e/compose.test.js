@@ -5,8 +5,8 @@ import { addSchool, answer, titlesFor } from '../server/features/posts/testing.j
 import { untilErased, untilStored } from './support/chat.js';
 import { chooseFile } from './support/chooseFile.js';
 import { savedBy } from './support/downloads.js';
-import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
-import { card, control, dialog, manage, manageAndConfirm, sendDraft } from './support/posts.js';
+import { button, checkScreen, control, eventually, field, startApp, text } from './support/index.js';
+import { card, dialog, manage, manageAndConfirm, sendDraft } from './support/posts.js';
 
 const app = await startApp();
 

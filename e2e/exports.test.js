@@ -4,8 +4,7 @@ import { unzipSync } from 'fflate';
 import { labelled, postOf } from '../server/features/posts/testing.js';
 import { addSchool, cellsOf, choose, recordsOf } from '../server/features/results/testing.js';
 import { savedBy } from './support/downloads.js';
-import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
-import { control } from './support/posts.js';
+import { button, checkScreen, control, eventually, field, startApp, text } from './support/index.js';
 
 process.env.TZ = 'America/Los_Angeles';
 const app = await startApp();

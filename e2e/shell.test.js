@@ -1,10 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { button, checkScreen, startApp, text } from './support/index.js';
+import { button, checkScreen, startApp, tab, text } from './support/index.js';
 
 const app = await startApp();
 const { admin, id } = await app.addCommunity();
-const tab = (page, name, selected) => page.getByRole('tab', { name, selected });
 
 for (const width of [390, 1280]) {
   test(`tabs have addresses, and reload and back work, at ${width} px`, async () => {

@@ -1,13 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { anotherCode, nextCode } from '../server/testing/codes.js';
-import { button, checkScreen, eventually, startApp, text } from './support/index.js';
+import { button, checkScreen, eventually, startApp, tab, text } from './support/index.js';
 import { askForCode, codeField, destinationField, signInWithCode } from './support/signIn.js';
 
 const app = await startApp();
 const school = await app.addCommunity();
 
-const tab = (page, name) => page.getByRole('tab', { name, selected: true });
 const dialog = (page) => page.getByRole('dialog').last();
 const fullWidth = (code) => code.replace(/\d/g, (digit) => '０１２３４５６７８９'[digit]);
 const keptForGood = (page) => page.evaluate(() => JSON.stringify(localStorage));
@@ -44,7 +43,7 @@ test('the code step survives reload, back and forward, and ends at the address t
   assert.equal(await destinationField(page).inputValue(), member.email);
   await page.goForward();
   await codeField(page).fill(code);
-  await tab(page, 'その他').waitFor();
+  await tab(page, 'その他', true).waitFor();
 });
 
 test('a code composed in an IME signs in without being confirmed', async () => {
@@ -75,9 +74,9 @@ test('a shared computer keeps token and cache for the tab only', async () => {
   const page = await app.open(null);
   await page.getByRole('switch', { name: '共用のパソコンです' }).click();
   await signInWithCode(app, page, (await school.addMember()).email);
-  await tab(page, 'ホーム').waitFor();
+  await tab(page, 'ホーム', true).waitFor();
   await page.reload();
-  await tab(page, 'ホーム').waitFor();
+  await tab(page, 'ホーム', true).waitFor();
   assert.doesNotMatch(await keptForGood(page), TRACES);
   const nextPerson = await page.context().newPage();
   await nextPerson.goto(page.url());
@@ -87,11 +86,11 @@ test('a shared computer keeps token and cache for the tab only', async () => {
 test('a 401 returns to sign-in, and signing in again returns to the same screen', async () => {
   const member = await school.addMember();
   const page = await app.open(member, 'C/more');
-  await tab(page, 'その他').waitFor();
+  await tab(page, 'その他', true).waitFor();
   await member.ok.post('/api/auth/sign-out-everywhere');
   await text(page, 'もう一度ログイン').waitFor();
   await signInWithCode(app, page, member.email);
-  await tab(page, 'その他').waitFor();
+  await tab(page, 'その他', true).waitFor();
 });
 
 test('a number is added by code, and the address can then be removed', async () => {

@@ -1,13 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { button, checkScreen, startApp, text } from './support/index.js';
+import { button, checkScreen, startApp, tab, text } from './support/index.js';
 import { destinationField } from './support/signIn.js';
 
 const app = await startApp();
 const { admin } = await app.addCommunity();
 await admin.ok.post('C/posts', { type: 'announcement', title: '運動会のお知らせ', audienceAll: true });
-
-const tab = (page, name) => page.getByRole('tab', { name });
 
 /** Opens the app while the scripts that match `pattern` cannot be downloaded, until `page.unrouteAll()`. */
 async function openWithout(pattern, person, options) {

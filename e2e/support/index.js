@@ -14,7 +14,10 @@ const NETWORK_NOISE = /Failed to load resource|WebSocket connection to/;
 // What i18next leaves behind when a key, or a value that its sentence needs, is missing.
 const UNWORDED = new RegExp(`(?<![\\w@./-])(${Object.keys(catalogue).join('|')})\\.\\w[\\w.]*|{{.*?}}`, 'g');
 
-export const button = (scope, name) => scope.getByRole('button', { name, exact: typeof name === 'string' });
+export const control = (scope, role, name) =>
+  scope.getByRole(role, { name, exact: typeof name === 'string' });
+export const button = (scope, name) => control(scope, 'button', name);
+export const tab = (page, name, selected) => page.getByRole('tab', { name, selected });
 export const checkbox = (scope, name) => scope.getByRole('checkbox', { name });
 export const radio = (scope, name) => scope.getByRole('radio', { name });
 export const field = (scope, label) =>

@@ -1,8 +1,6 @@
 import { button } from './index.js';
 
 export const card = (page, title) => page.getByRole('article', { name: title, exact: true });
-export const control = (scope, role, name) =>
-  scope.getByRole(role, { name, exact: typeof name === 'string' });
 export const dialog = (page, name) => page.getByRole('dialog', { name });
 
 /** Previews what is in the composer, presses `action`, and waits for the post's own screen. */
