@@ -14,7 +14,7 @@ function findInitdb() {
   );
 }
 
-export function ensurePostgres() {
+function ensurePostgres() {
   if (!findInitdb() && !installFromDebian('postgresql')) {
     throw new Error("This needs PostgreSQL's initdb and pg_ctl on PATH.");
   }
