@@ -24,6 +24,10 @@
         /* Japanese lines break between phrases, and never leave one letter on the last. */
         word-break: auto-phrase;
       }
+      /* A phrase wider than its box still breaks. */
+      :lang(ja) [dir='auto'] {
+        overflow-wrap: anywhere;
+      }
       textarea {
         word-break: normal;
       }
