@@ -139,7 +139,7 @@ test('a period’s results come as one zip from the More tab, and the log record
   await pick(page, '前年度');
   await text(page, 'この期間の結果はありません').waitFor();
   await field(page, '終了日').fill('2001-01-01');
-  await text(page, '終了日は、開始日以降').waitFor();
+  await text(page, '開始日以降の日付を選んでください。').waitFor();
   assert.ok(await button(page, 'ZIPで出力する').isDisabled());
   await pick(page, '今年度');
   await text(page, '対象の投稿 2件').waitFor();
