@@ -30,7 +30,7 @@ function Tabs({ activeName, onOpen, inRail, className }) {
             aria-selected={active}
             onPress={() => onOpen(name)}
             onKeyDown={followArrowKey}
-            className={`min-h-[50px] items-center rounded-full active:opacity-70 ${shape} ${active ? `bg-${tone}-fill` : 'bg-transparent'}`}
+            className={`min-h-[50px] items-center rounded-[25px] py-1.5 active:opacity-70 ${shape} ${active ? `bg-${tone}-fill` : 'bg-transparent'}`}
           >
             <Icon name={active ? icon : idleIcon} size={21} colour={colour} />
             <Text
