@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { json } from 'node:stream/consumers';
+import { callbackify } from 'node:util';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 import { eventually } from './wait.js';
@@ -19,17 +20,19 @@ export async function startGateways() {
     return refusal;
   }
 
+  async function receiveMail(stream, { envelope }) {
+    const { subject, text, headers } = await simpleParser(stream);
+    const to = envelope.rcptTo.map(({ address }) => address).join();
+    const responseCode = await receive({ to, subject, text, headers });
+    if (responseCode) throw Object.assign(new Error('Refused'), { responseCode });
+  }
+
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     lenientAddressParsing: true,
     closeTimeout: 1,
-    async onData(stream, { envelope }, done) {
-      const { subject, text, headers } = await simpleParser(stream);
-      const to = envelope.rcptTo.map(({ address }) => address).join();
-      const responseCode = await receive({ to, subject, text, headers });
-      done(responseCode && Object.assign(new Error('Refused'), { responseCode }));
-    },
+    onData: callbackify(receiveMail),
   });
   // Tests kill senders in mid-message.
   smtp.on('error', () => {});
