@@ -1,4 +1,3 @@
-import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { startPostgres } from '../../scripts/lib/postgres.mjs';
 import { postOf } from '../features/posts/testing.js';
