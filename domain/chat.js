@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { id, requiredText, text } from './fields.js';
+import { flag, id, pageQuery, requiredText, text } from './fields.js';
 import { LIMITS } from './limits.js';
 
 /** May be empty beside an attachment. */
 export const messageText = text(LIMITS.message);
+
+export const historyQuery = pageQuery.extend({ peek: flag.optional() });
 
 export const messageInput = z.object({ roomId: id, clientId: id, text: requiredText(LIMITS.message) });
 

@@ -27,7 +27,7 @@ export const { useRoomsInfiniteQuery, useMessagesInfiniteQuery, useMarkRoomReadM
       ...paged(({ communityId, roomId }) => ({
         communityId,
         url: `/rooms/${encodeURIComponent(roomId)}/messages`,
-        params: { limit: MESSAGES_PER_PAGE },
+        params: { limit: MESSAGES_PER_PAGE, peek: true },
       })),
       providesTags: ['Live'],
     }),

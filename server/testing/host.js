@@ -38,7 +38,7 @@ export async function portraitOf(admin) {
     results: await Promise.all(
       posts.filter(({ type }) => type !== 'announcement').map(({ id }) => textOf(`/posts/${id}/results.csv`)),
     ),
-    messages: await list(`/rooms/${admin.communityId}/messages`),
+    messages: (await admin.ok.get(`C/rooms/${admin.communityId}/messages?peek=true`)).items,
     notices: await list('/notices'),
     expenses: await list('/expenses'),
     files: Object.fromEntries(

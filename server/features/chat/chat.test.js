@@ -141,7 +141,7 @@ test('"read by" leaves out the sender, and moves only when someone opens the roo
   const { id, admin, hanako, socket, addMember } = await addClub();
   const open = (person) => person.ok.post(`C/rooms/${id}/read`);
   const counts = async () =>
-    (await hanako.ok.get(`C/rooms/${id}/messages`)).items.map(({ readCount }) => readCount);
+    (await hanako.ok.get(`C/rooms/${id}/messages?peek=true`)).items.map(({ readCount }) => readCount);
   const isUnread = async (person) => (await person.ok.get('C/rooms')).items[0].unread;
 
   const first = await say(socket, id, 'first');
@@ -155,7 +155,7 @@ test('"read by" leaves out the sender, and moves only when someone opens the roo
   assert.deepEqual(await counts(), [0, 1]);
   assert.equal(socket.payloads('read:update').length, 2);
 
-  await open(await addMember());
+  await (await addMember()).ok.get(`C/rooms/${id}/messages`);
   await socket.settle();
   assert.deepEqual(socket.payloads('read:update').at(-1), {
     communityId: id,

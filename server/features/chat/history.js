@@ -28,10 +28,15 @@ const newestMessages = (db, columns, { roomId, before, limit }) =>
     [roomId, before ?? Number.MAX_SAFE_INTEGER, limit],
   );
 
-export async function listMessages({ db, member, params: { roomId }, query: { cursor, limit } }) {
+/** Asking for the newest page opens the room. The app peeks, since it also refetches rooms that are out of sight. */
+export async function listMessages(context) {
+  const { db, member } = context;
+  const { roomId } = context.params;
+  const { cursor, limit, peek } = context.query;
   await findRoom(db, member, roomId);
   const before = readCursor(cursor, z.int());
   const messages = await newestMessages(db, MESSAGE_COLUMNS, { roomId, before, limit: limit + 1 });
+  if (!cursor && !peek) await markRoomRead(context);
   return pageOf(messages, limit, (message) => message.position);
 }
 

@@ -1,4 +1,4 @@
-import { attachmentMessageInput, messageInput } from '../../../domain/chat.js';
+import { attachmentMessageInput, historyQuery, messageInput } from '../../../domain/chat.js';
 import { pageQuery } from '../../../domain/fields.js';
 import { UNKNOWN_TYPE } from '../../../domain/storage.js';
 import { receiveUpload } from '../../platform/storage/index.js';
@@ -21,8 +21,9 @@ export default {
       method: 'get',
       path: '/rooms/:roomId/messages',
       access: 'member',
-      summary: "List a room's messages, newest first",
-      query: pageQuery,
+      summary:
+        "List a room's messages, newest first; the first page marks the room as read, unless peek is set",
+      query: historyQuery,
       handle: listMessages,
     },
     {
