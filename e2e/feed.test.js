@@ -107,3 +107,17 @@ test('composing is off while offline, and a reconnect catches up on what was mis
   await page.context().setOffline(false);
   await shows(page, '新着', '訂正後');
 });
+
+test('a feed that a post covers draws and fetches nothing more', async () => {
+  const { admin: chair } = await app.addCommunity();
+  for (let number = 1; number <= 25; number++)
+    await chair.ok.post('C/posts', { type: 'announcement', title: `回覧 ${number}`, audienceAll: true });
+  const page = await app.open(chair, 'C');
+  const laterPages = [];
+  page.on('request', (request) => request.url().includes('cursor=') && laterPages.push(request.url()));
+  await button(page, '詳しく見る').first().click();
+  await button(page, '未読の人を確認する').click();
+  await page.getByRole('heading', { name: '既読・配信状況' }).waitFor();
+  assert.ok((await page.locator('article').count()) < 15);
+  assert.deepEqual(laterPages, []);
+});

@@ -46,6 +46,11 @@
       body h1:focus-visible {
         outline: none;
       }
+      /* A covered screen keeps its layout. A list whose rows have no height would draw and fetch them all. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
