@@ -4,8 +4,6 @@ import { mkdir } from 'node:fs/promises';
 import { COMMANDS } from './host/commands.js';
 import { readConfig } from './platform/config.js';
 import { HostError } from './platform/hostError.js';
-import { Refusal } from './platform/refusal.js';
-import { translator } from './platform/translate.js';
 
 const usage = Object.entries(COMMANDS)
   .map(([name, { takes, does }]) => `\n  ccn ${[name, ...takes].join(' ').padEnd(28)}${does}`)
@@ -25,8 +23,7 @@ async function main([name, ...args]) {
 try {
   await main(process.argv.slice(2));
 } catch (error) {
-  if (error instanceof Refusal) console.error(translator('en')(`errors.${error.code}`, error.values));
-  else console.error(error instanceof HostError || error.syscall ? error.message : error);
+  console.error(error instanceof HostError || error.syscall ? error.message : error);
   process.exitCode = 1;
 }
 // A hanging gateway's socket must not keep a stopped server alive.

@@ -3,6 +3,8 @@ import { logAction } from '../features/members/actionLog.js';
 import { admitMembers } from '../features/members/roll.js';
 import { requireDestination } from '../platform/destination.js';
 import { HostError } from '../platform/hostError.js';
+import { Refusal } from '../platform/refusal.js';
+import { translator } from '../platform/translate.js';
 
 async function findCommunity(db, idOrName) {
   const communities = await db.rows(
@@ -16,8 +18,7 @@ async function findCommunity(db, idOrName) {
   throw new HostError(`"${idOrName}" does not name one community. Use an id:${choices.join('')}`);
 }
 
-/** Makes someone an administrator, whether or not they have an account or belong to the community yet. */
-export async function appointAdministrator(services, { community: idOrName, contact }) {
+async function admitAsAdministrator(services, { community: idOrName, contact }) {
   const { channel, destination } = requireDestination(contact, services);
   return services.db.transaction(async (tx) => {
     const community = await findCommunity(tx, idOrName);
@@ -31,3 +32,11 @@ export async function appointAdministrator(services, { community: idOrName, cont
     return { name: community.name, destination };
   });
 }
+
+/** Makes someone an administrator, whether or not they have an account or belong to the community yet. */
+export const appointAdministrator = (services, appointment) =>
+  admitAsAdministrator(services, appointment).catch((error) => {
+    throw error instanceof Refusal
+      ? new HostError(translator('en')(`errors.${error.code}`, error.values))
+      : error;
+  });

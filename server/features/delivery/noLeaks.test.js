@@ -12,7 +12,7 @@ const server = await startTestServer();
 after(server.close);
 const { messagesTo, pushesTo } = watchDeliveries(server);
 
-// The model is the specification's rule on plain objects. It shares nothing with the server's SQL.
+// The model is the visibility rule on plain objects. It shares nothing with the server's SQL.
 const isFor = (post, person) =>
   person.active &&
   post.state === 'out' &&
