@@ -1,7 +1,7 @@
 #!/usr/bin/env node
-import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { COMMANDS } from './host/commands.js';
+import { loadEnvFile } from './host/envFile.js';
 import { readConfig } from './platform/config.js';
 import { HostError } from './platform/hostError.js';
 
@@ -10,9 +10,10 @@ const usage = Object.entries(COMMANDS)
   .join('');
 
 async function main([name, ...args]) {
-  if (['help', '--help', '-h'].includes(name)) return console.log(`Usage:${usage}`);
+  const asksForHelp = name === 'help' || [name, ...args].some((word) => ['--help', '-h'].includes(word));
+  if (asksForHelp) return console.log(`Usage:${usage}`);
   if (COMMANDS[name]?.takes?.length !== args.length) throw new HostError(`Usage:${usage}`);
-  if (existsSync('.env')) process.loadEnvFile();
+  loadEnvFile();
   const config = readConfig(process.env);
   await mkdir(config.DATA_DIR, { recursive: true, mode: 0o700 }).catch((error) => {
     throw new HostError(`DATA_DIR cannot be created (${error.message}).`);

@@ -1,4 +1,6 @@
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
+import { HostError } from '../platform/hostError.js';
 import { startServer } from '../server.js';
 import { withDatabase, withServices } from '../services.js';
 import { checkMail, checkStorage } from './checks.js';
@@ -15,7 +17,14 @@ async function serve(config) {
   await server.close();
 }
 
+/** A command run from the wrong folder would otherwise make a new database there. */
+async function requireInstallation({ DATA_DIR, DATABASE_URL }) {
+  if (DATABASE_URL || (await readdir(DATA_DIR)).length > 0) return;
+  throw new HostError(`DATA_DIR (${DATA_DIR}) is empty. Run this in the server's folder, with its settings.`);
+}
+
 async function backup(config, file) {
+  await requireInstallation(config);
   const { files, lostFiles } = await runErrand(config, withDatabase, 'writeBackup', path.resolve(file));
   console.log(`Backed up to ${file}. Stored files: ${files}.`);
   if (lostFiles.length === 0) return;
@@ -50,6 +59,7 @@ async function doctor(config) {
 }
 
 async function appoint(config, community, contact) {
+  await requireInstallation(config);
   const { name, destination } = await runErrand(config, withServices, 'appointAdministrator', {
     community,
     contact,

@@ -17,9 +17,10 @@ after(async () => {
   await site.remove();
 });
 
-test('an unknown command or a missing argument prints the usage', async () => {
+test('an unknown command, a missing argument or --help prints the usage', async () => {
   for (const args of [['constructor'], ['backup']])
     assert.match(await ccn(args, site.env, 1), /ccn backup FILE/);
+  assert.match(await ccn(['backup', '--help'], site.env), /ccn backup FILE/);
 });
 
 test('bad settings stop the start, each by name', async () => {
@@ -34,12 +35,38 @@ test('bad settings stop the start, each by name', async () => {
   assert.doesNotMatch(output, /secret|\n +at /);
 });
 
-test('settings are read from .env, and the environment wins', async (t) => {
+async function refusalOfEnvFile(content, settings) {
   const file = path.join(site.env.DATA_DIR, '.env');
-  await writeFile(file, 'PORT=eighty\nTRUST_PROXY=yes\n');
-  t.after(() => rm(file));
-  const output = await ccn(['doctor'], { ...site.env, TRUST_PROXY: '1' }, 1);
-  assert.equal(output, 'Bad settings:\n  PORT must be a number\n');
+  await writeFile(file, content);
+  return ccn(['doctor'], { ...site.env, ...settings }, 1).finally(() => rm(file));
+}
+
+test('settings are read from .env as editors save it, and the environment wins', async () => {
+  for (const opening of ['', '\ufeff', 'HOST=localhost\r\n  \r\n', 'PORT=3000\n  # ポート\n']) {
+    const output = await refusalOfEnvFile(`${opening}PORT=eighty\nTRUST_PROXY=yes`, { TRUST_PROXY: '1' });
+    assert.equal(output, 'Bad settings:\n  PORT must be a number\n');
+  }
+});
+
+test('a .env that cannot be read whole stops the start', async () => {
+  for (const line of ['TRUST_PROXY: 1', 'DATA_DIR="unclosed'])
+    assert.match(await refusalOfEnvFile(`PORT=3000\n${line}\n`), /^Line 2 of .env/);
+  assert.match(await refusalOfEnvFile(Buffer.from('\ufeffPORT=3000', 'utf16le')), /saved as UTF-8/);
+});
+
+test('a command run away from the data says where it looked, and makes no database there', async (t) => {
+  const { env, remove } = await createSite(null);
+  t.after(remove);
+  for (const args of [
+    ['backup', 'backup.tar.gz'],
+    ['appoint', 'さくら小学校PTA', 'a@example.jp'],
+  ])
+    assert.ok((await ccn(args, env, 1)).includes(`(${env.DATA_DIR}) is empty`));
+  assert.deepEqual(await readdir(env.DATA_DIR), []);
+});
+
+test('a backup that cannot be saved says so', async () => {
+  assert.match(await ccn(['backup', 'no/such/folder.tar.gz'], site.env, 1), /^The backup cannot be saved as/);
 });
 
 test('the demo names two people who can sign in and look around, and mails nobody', async () => {

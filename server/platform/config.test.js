@@ -25,3 +25,41 @@ test('the public address may end in a slash, but takes no path', () => {
     /PUBLIC_URL must have no path/,
   );
 });
+
+test('a password with raw symbols is refused by name, unquoted, and an encoded one is taken', () => {
+  const starts = { DATABASE_URL: 'postgres://', SMTP_URL: 'smtps://', SMS_WEBHOOK_URL: 'https://' };
+  for (const [name, start] of Object.entries(starts)) {
+    const withPassword = (password) =>
+      readConfig({ [name]: `${start}chair@example.jp:${password}@localhost` });
+    for (const password of ['se/cret', 'se?cret', 'se#cret', '12#cret', 'secret%']) {
+      assert.throws(
+        () => withPassword(password),
+        ({ message }) =>
+          new RegExp(`${name} must.+percent-encoded`).test(message) && !message.includes('cret'),
+      );
+      assert.ok(withPassword(encodeURIComponent(password))[name]);
+    }
+  }
+  assert.ok(readConfig({ DATABASE_URL: 'postgres://ccn@/ccn?host=/var/run/postgresql' }).DATABASE_URL);
+});
+
+test('values that would quietly do the wrong thing are refused', () => {
+  const mistakes = {
+    SMS_COUNTRIES: ['81', 'UK', ','],
+    REGISTRATION_ALLOWLIST: ['example.jp', 'a@example.jp b@example.jp', '03-1234-5678'],
+    DATA_DIR: ['~/data'],
+    LOG_LEVEL: ['loud'],
+  };
+  for (const [name, values] of Object.entries(mistakes))
+    for (const value of values)
+      assert.throws(() => readConfig({ [name]: value }), new RegExp(`${name} must`), value);
+});
+
+test('lists may be typed with Japanese commas', () => {
+  const config = readConfig({
+    SMS_COUNTRIES: 'jp，gb',
+    REGISTRATION_ALLOWLIST: '@example.jp、090-1234-5678',
+  });
+  assert.deepEqual(config.SMS_COUNTRIES, ['JP', 'GB']);
+  assert.deepEqual(config.REGISTRATION_ALLOWLIST, ['@example.jp', '090-1234-5678']);
+});

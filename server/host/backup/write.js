@@ -48,6 +48,8 @@ async function pack(workspace, file) {
       createWriteStream(partial, { mode: 0o600, flush: true }),
     );
     await rename(partial, file);
+  } catch (error) {
+    throw new HostError(`The backup cannot be saved as ${file} (${error.message}).`);
   } finally {
     await rm(partial, { force: true });
   }
