@@ -1,6 +1,7 @@
 import { hooks } from './features/index.js';
 import { openDatabase } from './platform/database/index.js';
 import { migrate } from './platform/database/migrate.js';
+import { requireSuitableDatabase } from './platform/database/requirements.js';
 import { openJobs } from './platform/jobs.js';
 import { createLog } from './platform/log.js';
 import { createMessenger } from './platform/messenger.js';
@@ -13,6 +14,7 @@ import { createStorage } from './platform/storage/index.js';
 export async function openServices(config) {
   const log = createLog(config.LOG_LEVEL);
   const db = await openDatabase(config, log);
+  await requireSuitableDatabase(db);
   await migrate(db);
   const services = { config, log, db, rateLimits: createRateLimits(config), jobs: await openJobs(db, log) };
   services.realtime = await createRealtime(services);

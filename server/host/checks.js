@@ -3,12 +3,12 @@ import { mkdir, rm, statfs, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { MB } from '../../domain/limits.js';
 import { appliedMigrations, requireKnownMigrations } from '../platform/database/migrate.js';
+import { requireSuitableDatabase } from '../platform/database/requirements.js';
 
 // Each check gives a line about what it found, or throws.
 
 export async function checkDatabase({ config, db }) {
-  const version = parseInt(await db.value('SHOW server_version'), 10);
-  if (version < 15) throw new Error(`PostgreSQL ${version} is too old; 15 or later is needed`);
+  const version = await requireSuitableDatabase(db);
   const engine = config.DATABASE_URL ? `PostgreSQL ${version}` : 'embedded';
   const applied = await appliedMigrations(db);
   requireKnownMigrations(applied);

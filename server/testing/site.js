@@ -20,7 +20,7 @@ export async function freePort() {
   return String(port);
 }
 
-async function administer(connectionString, sql) {
+export async function administer(connectionString, sql) {
   const client = new pg.Client({ connectionString });
   await client.connect();
   await client.query(sql);
@@ -28,11 +28,11 @@ async function administer(connectionString, sql) {
 }
 
 /** Settings for an empty installation: a new database on `postgresUrl`, or the embedded one without it. */
-export async function createSite(postgresUrl = process.env.TEST_DATABASE_URL) {
+export async function createSite(postgresUrl = process.env.TEST_DATABASE_URL, databaseOptions = '') {
   const env = { DATA_DIR: await mkdtemp(path.join(tmpdir(), 'ccn-')), LOG_LEVEL: 'debug' };
   const database = `ccn_${randomUUID().replaceAll('-', '')}`;
   if (postgresUrl) {
-    await administer(postgresUrl, `CREATE DATABASE ${database}`);
+    await administer(postgresUrl, `CREATE DATABASE ${database} ${databaseOptions}`);
     env.DATABASE_URL = Object.assign(new URL(postgresUrl), { pathname: database }).href;
   }
   return {

@@ -3,6 +3,7 @@ import path from 'node:path';
 import pg from 'pg';
 import { extract } from 'tar';
 import { appliedMigrations, migrate, requireKnownMigrations } from '../../platform/database/migrate.js';
+import { requireSuitableDatabase } from '../../platform/database/requirements.js';
 import { HostError } from '../../platform/hostError.js';
 import { openJobs } from '../../platform/jobs.js';
 import { BACKUP_FORMAT, copyTarget, dataTables, inWorkspace, MANIFEST, tableFile } from './layout.js';
@@ -47,6 +48,7 @@ export const restoreBackup = ({ config, db, log }, file) =>
     if (manifest.format !== BACKUP_FORMAT)
       throw new HostError(`${file} is not a backup that this release reads.`);
     requireKnownMigrations(manifest.migrations);
+    await requireSuitableDatabase(db);
     if (!(await isEmptyFor(db, manifest))) {
       throw new HostError(
         'Restore needs an empty target. Point DATA_DIR, and DATABASE_URL if set, at new ones.',

@@ -1,0 +1,29 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { ccn } from '../../testing/host.js';
+import { administer, createSite, freePort } from '../../testing/site.js';
+
+async function assertTurnedAway(env, reason) {
+  for (const command of ['doctor', 'serve'])
+    assert.match(await ccn([command], { ...env, PORT: await freePort() }, 1), reason);
+}
+
+test('a database whose encoding cannot hold every name is refused at the start', async (t) => {
+  const site = await createSite(undefined, `TEMPLATE template0 ENCODING 'EUC_JP' LOCALE 'C'`);
+  t.after(site.remove);
+  await assertTurnedAway(site.env, /DATABASE_URL must name a database in the UTF8 encoding, not EUC_JP/);
+});
+
+test('a user who may not create tables is refused at the start', async (t) => {
+  const site = await createSite();
+  const url = Object.assign(new URL(site.env.DATABASE_URL), {
+    username: `ccn_guest_${process.pid}`,
+    password: 'guest',
+  });
+  await administer(site.env.DATABASE_URL, `CREATE USER ${url.username} PASSWORD '${url.password}'`);
+  t.after(() => administer(site.env.DATABASE_URL, `DROP USER ${url.username}`).then(site.remove));
+  await assertTurnedAway(
+    { ...site.env, DATABASE_URL: url.href },
+    /DATABASE_URL must name a user who may create/,
+  );
+});
