@@ -26,8 +26,10 @@ const yesOrNo = z.union([z.boolean(), flag]);
 /** The form fields that go with a roster's file. `text` stands in for the file. */
 export const rosterInput = z.object({
   text: z.string().optional(),
-  sheet: z.coerce.number().int().min(0).optional(),
-  columns: commaList(z.enum(COLUMN_ROLES), ROSTER_LIMITS.lastColumn).optional(),
+  sheets: commaList(z.coerce.number().int().min(0), ROSTER_LIMITS.sheets).optional(),
+  // The groups that titles name make one more column.
+  columns: commaList(z.enum(COLUMN_ROLES), ROSTER_LIMITS.lastColumn + 1).optional(),
+  fillDown: yesOrNo.default(false),
   selfJoinGroups: commaList(z.string(), LIMITS.groupsPerCommunity).prefault(''),
   addGroups: yesOrNo.default(true),
   inviteFormer: yesOrNo.default(false),

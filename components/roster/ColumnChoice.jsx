@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { COLUMN_ROLES } from '../../domain/roster';
 import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
 import { Section } from '../ui/Card';
+import { Toggle } from '../ui/ChoiceRow';
 import { MenuRow } from '../ui/MenuRow';
 import { Pills } from '../ui/Pills';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { Field } from '../ui/TextField';
 import { useAction } from '../ui/useAction';
 
 const titleOf = (t, { heading, index }) => heading || t('roster.column', { number: index + 1 });
@@ -45,11 +46,11 @@ function ColumnSheet({ columns, onApply, onClose }) {
   );
 }
 
-/** Says which sheet and columns were read, and has the roster read again with others. */
+/** Says which columns were read, and has the roster read again with others. */
 export function ColumnChoice({ source, preview, onReread }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const [chooseSheet] = useAction((sheet) => onReread({ file: source.file, sheet }));
+  const [setFillDown] = useAction((fillDown) => onReread({ ...source, fillDown }));
   const columns = preview.columns.map((column, index) => ({ ...column, index }));
   const titles = (wording, isUsed) => {
     const some = columns.filter(({ role, sample }) => sample && (role !== 'ignore') === isUsed);
@@ -59,15 +60,8 @@ export function ColumnChoice({ source, preview, onReread }) {
   };
   return (
     <>
-      {preview.sheets.length > 1 && (
-        <Field label={t('fields.sheet')} hint={t('roster.sheetHint')}>
-          <Pills
-            label={t('fields.sheet')}
-            options={preview.sheets.map((label, value) => ({ value, label }))}
-            value={preview.sheet}
-            onChange={chooseSheet}
-          />
-        </Field>
+      {!columns.some(({ role }) => role === 'contact') && (
+        <Callout tone="danger" icon="warning" text={t('roster.noContactColumn')} />
       )}
       <MenuRow
         icon="grid"
@@ -76,6 +70,14 @@ export function ColumnChoice({ source, preview, onReread }) {
         detail={[...titles('roster.used', true), ...titles('roster.unused', false)].join('\n')}
         onPress={() => setIsOpen(true)}
       />
+      {preview.canFillDown && (
+        <Toggle
+          label={t('roster.fillDown')}
+          detail={t('roster.fillDownDetail')}
+          value={Boolean(source.fillDown)}
+          onChange={setFillDown}
+        />
+      )}
       {isOpen && (
         <ColumnSheet
           columns={columns}

@@ -16,6 +16,7 @@ import { Screen } from '../ui/Screen';
 import { ColumnChoice } from './ColumnChoice';
 import { ImportOptions } from './ImportOptions';
 import { KINDS, kindOf, RosterRow } from './RosterRow';
+import { SheetChoice } from './SheetChoice';
 import { useSendRoster } from './useSendRoster';
 
 export function RosterPreview({ source, preview, onReread, onBack, onImported }) {
@@ -70,6 +71,9 @@ export function RosterPreview({ source, preview, onReread, onBack, onImported })
         estimatedItemSize={140}
         header={
           <>
+            {preview.sheets.length > 1 && (
+              <SheetChoice source={source} preview={preview} onReread={onReread} />
+            )}
             <ColumnChoice source={source} preview={preview} onReread={onReread} />
             <ImportOptions
               rows={rows}
@@ -92,7 +96,7 @@ export function RosterPreview({ source, preview, onReread, onBack, onImported })
               />
             )}
             {kinds.length > 1 && (
-              <Pills wrap label={t('roster.show')} options={filters} value={kind} onChange={setChosenKind} />
+              <Pills label={t('roster.show')} options={filters} value={kind} onChange={setChosenKind} />
             )}
           </>
         }

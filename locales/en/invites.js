@@ -2,6 +2,7 @@ export default {
   invites: {
     title: 'Invitations',
     one: 'Invite someone',
+    readdress: 'Change address',
     byQr: 'QR code',
     send: 'Send invitation',
     sent: 'The invitation is on its way.',
@@ -9,6 +10,7 @@ export default {
     adminHint: 'Administrators can post, manage members and read every result.',
     printed: 'This server has no mail set up, so invitations appear in its terminal.',
     search: 'Search by name or address',
+    nameless: '(No name)',
     filter: 'Status',
     counted: '{{label}} {{number, number}}',
     status: {
@@ -86,6 +88,8 @@ export default {
     whole: 'The whole community',
     groupHint: 'Choose a group, and the people you approve are put in it.',
     code: 'QR code for joining: {{target}}',
+    localOnly:
+      'This address opens only on the server’s own computer. Set the server’s PUBLIC_URL before handing it out.',
     print: 'Print A4 sheet',
     share: 'Share',
     message: 'Ask to join the contact network of {{name}} here:\n{{url}}',
@@ -137,6 +141,8 @@ export default {
     selectAll_one: 'Select 1 person',
     selectAll_other: 'Select all {{count, number}}',
     membership: { active: 'Member adding a group', removed: 'Left or was removed before' },
+    invited: 'An invited address',
+    invitedAs: 'Invited as {{name}}',
     approve: 'Approve',
     decline: 'Decline',
     approveChosen_one: 'Approve 1 person',

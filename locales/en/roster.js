@@ -15,6 +15,7 @@ export default {
       member: 'Already a member',
       former: 'Former member',
       problem: 'Needs fixing',
+      doubt: 'New, to check',
     },
     show: 'Rows to show',
     problems_one:
@@ -25,14 +26,21 @@ export default {
     missingGroups: 'Not yet in: {{names}}',
     lines_one: 'Line {{lines}}',
     lines_other: 'Lines {{lines}}',
-    unusedEmails: 'Not sent to {{addresses}}. If that is another person, give them a row of their own.',
+    inSheets: '{{sheets}} · {{place}}',
+    noContactColumn: 'No column of addresses or mobile numbers was found. Please choose it under Columns.',
+    fillDown: 'An empty group repeats the row above',
+    fillDownDetail: 'Turn this on if each class or block is written only beside its first person.',
+    fatherOf: '{{name}} (father)',
+    motherOf: '{{name}} (mother)',
+    titleColumn: 'Title or sheet name',
     columns: 'Columns',
     columnsHint: 'Choose what each column holds. Grade and class together name one group.',
     column: 'Column {{number}}',
     sample: 'For example: {{sample}}',
     used: 'Used: {{names}}',
     unused: 'Not used: {{names}}',
-    sheetHint: 'One sheet is imported at a time.',
+    sheets: 'Sheets: {{number, number}} of {{total, number}}',
+    sheetHint: 'Sheets with the same headings can be imported together.',
     apply: 'Apply',
     role: {
       name: 'Name',
@@ -73,14 +81,25 @@ export default {
       'The spreadsheet seems to have turned a class into the date “{{name}}”. Format the column as text and type it again.',
     formulaError: 'A cell holds the spreadsheet error {{value}}.',
     garbled: 'Some characters are garbled. Please save the file as .xlsx or “CSV UTF-8”.',
+    contactAmongWords:
+      'The contact has other words beside it. If it is the one to use, leave only the contact.',
+    crossedOut: 'This is crossed out.',
   },
-  fields: { columns: 'Columns', sheet: 'Sheet' },
+  rosterNotes: {
+    unused: 'Not sent to {{list}}. If that is another person, give them a row of their own.',
+    unreadable: 'Not sent to “{{typed}}”. {{cause}}',
+    sharedContact: 'The same contact is given for {{list}}, so they count as one person.',
+    hidden: 'This row is hidden in the sheet.',
+  },
+  fields: { columns: 'Columns', sheets: 'Sheets' },
   errors: {
     roster_empty: 'No people were found in this roster.',
     roster_unreadable: 'This file could not be read. Please save it as Excel (.xlsx) or CSV.',
     roster_old_or_locked:
       'This file has a password or is in the old .xls format. Please save a copy as .xlsx, without a password.',
     roster_bad_quote: 'A quotation mark (") on line {{line}} is out of place or not closed.',
+    roster_sheets_differ:
+      'The sheet “{{name}}” has other headings than “{{first}}”. Please import them separately.',
     roster_too_many_rows: 'A roster can have at most {{max, number}} rows. Please split it.',
     roster_too_many_columns: 'At most {{max}} columns can be used.',
     roster_too_spread:

@@ -2,6 +2,7 @@ export default {
   invites: {
     title: '招待',
     one: '1人を招待',
+    readdress: '宛先を直す',
     byQr: 'QRコード',
     send: '招待を送る',
     sent: '招待を送信します。',
@@ -9,6 +10,7 @@ export default {
     adminHint: '管理者は、投稿、メンバーの管理、すべての結果の閲覧ができます。',
     printed: 'このサーバーにはメールの設定がないため、招待はサーバーのターミナルに表示されます。',
     search: '名前・宛先で検索',
+    nameless: '（名前なし）',
     filter: '状態',
     counted: '{{label}} {{number, number}}',
     status: {
@@ -81,6 +83,8 @@ export default {
     whole: 'コミュニティ全体',
     groupHint: 'グループを選ぶと、承認した方はそのグループに入ります。',
     code: '{{target}}の参加用QRコード',
+    localOnly:
+      'このアドレスは、サーバーのパソコンでしか開けません。配る前に、サーバーの PUBLIC_URL を設定してください。',
     print: 'A4で印刷',
     share: '共有',
     message: '「{{name}}」の連絡網には、こちらから参加を申請できます。\n{{url}}',
@@ -129,6 +133,8 @@ export default {
     hint: 'QRコードは誰でも読み取れます。名前と宛先を確かめてから承認してください。',
     selectAll_other: '{{count, number}}人をすべて選ぶ',
     membership: { active: 'メンバー（グループの追加）', removed: '以前に退会した方' },
+    invited: '招待した宛先',
+    invitedAs: '招待した宛先（{{name}}）',
     approve: '承認',
     decline: '却下',
     approveChosen_other: '{{count, number}}人を承認',

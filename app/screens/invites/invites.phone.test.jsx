@@ -71,11 +71,18 @@ test('a picked roster is uploaded from its place on the phone, and imported only
     standing: 'new',
     groups: [],
     missingGroups: [],
-    unusedEmails: [],
+    notes: [],
+    sheets: [],
   };
   const requests = await openApp('C/invites/import', {
     routes: {
-      'POST C/roster/preview': { sheets: ['名簿'], sheet: 0, columns: [], newGroups: [], rows: [row] },
+      'POST C/roster/preview': {
+        sheets: ['名簿'],
+        chosenSheets: [0],
+        columns: [],
+        newGroups: [],
+        rows: [row],
+      },
       'POST C/roster/import': { invited: 1 },
       'GET C/invites': listOf(),
     },

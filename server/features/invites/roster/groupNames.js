@@ -1,10 +1,13 @@
 import { LIMITS } from '../../../../domain/limits.js';
 import { ROSTER_LIMITS } from '../../../../domain/roster.js';
 import { codePointLength, comparisonKey } from '../../../../domain/text.js';
+import { isWholeClass } from './groupSpelling.js';
 
 const SEPARATOR = /[、､,，;；/／|\n]/;
+const CLASS_UNITS = ['組', 'クラス'];
 const BARE_LABEL = /^(\d{1,2}|[a-z])$/;
-const WHOLE_CLASS = /^\d年.{1,4}組$/;
+const WHOSE_CLASS = /\s*[(（][^(（]*[)）]$/;
+const GRADE_THEN_CLASS = /(?<=年)生?\s*[/／・･、,，]\s*(?=[^年、,，/／]{1,4}組)/g;
 // What a spreadsheet makes of a class typed as 1-2: a date, in words or as its serial number.
 const DATE_LIKE =
   /^(\d{4}年)?\d{1,2}月\d{1,2}日$|^\d{4}[-/]\d{1,2}[-/]\d{1,2}$|^\d{1,2}-(jan|feb|mar|apr|may|jun|jul|aug|sep)$|^[45]\d{4}$/;
@@ -19,47 +22,60 @@ const split = (cell, separator) =>
 const withUnit = (value, unit) =>
   BARE_LABEL.test(comparisonKey(value)) ? value.normalize('NFKC') + unit : value;
 
-function namesIn({ value, heading }, isKnownGroup) {
-  if (isKnownGroup(value) || DATE_LIKE.test(value)) return [value];
-  const [unit = ''] = heading.match(/(組|班|丁目)$/) ?? [];
-  return split(value, SEPARATOR).flatMap((name) => {
+export const isTick = (value) => /^([○◯〇●◎✓✔☑レ]|はい|yes|true)\uFE0F?$/i.test(value);
+
+/** The community's group that a short name stands for: `A` under チーム or Team, or `さくら` under クラス. */
+function knownAs(name, unit, heading, speller) {
+  const units = CLASS_UNITS.includes(unit) ? CLASS_UNITS : [unit];
+  return [name, ...units.map((each) => name + each), heading + name].find(speller.isKnown);
+}
+
+function namesIn({ value, heading }, speller) {
+  if (isTick(value)) return heading ? [heading] : [];
+  if (speller.isKnown(value) || DATE_LIKE.test(value)) return [value];
+  const [unit = ''] = heading.match(/(組|班|丁目|チーム|クラス|ブロック|コース)(?=(名|番号)?$)/) ?? [];
+  return split(value.replace(GRADE_THEN_CLASS, ''), SEPARATOR).flatMap((written) => {
+    const bare = written.replace(WHOSE_CLASS, '');
+    const name = isWholeClass(bare) && !speller.isKnown(written) ? bare : written;
+    const known = knownAs(name, unit, heading, speller);
     // A space or middle dot can be part of a name, as in 広報・文化部.
     const words = split(name, /[\s・･]/);
-    const isSeveral =
-      !isKnownGroup(name) &&
-      words.every((word) => isKnownGroup(word) || WHOLE_CLASS.test(comparisonKey(word)));
-    return isSeveral ? words : [withUnit(name, unit)];
+    const isSeveral = words.every((word) => speller.isKnown(word) || isWholeClass(word));
+    return known ?? (isSeveral ? words : withUnit(name, unit));
   });
 }
 
 /** Siblings may share a row, as with grade `1、3` beside class `1、2`. */
-function classNames({ value, heading }, roomCell, isKnownGroup) {
+function classNames({ value, heading }, roomCell, speller) {
   const [grades, rooms] = [value, roomCell].map((cell) => split(cell.replace(/[・･]/g, ','), SEPARATOR));
   return Array.from({ length: Math.max(grades.length, rooms.length) }, (_, index) => {
     const [grade = '', room = ''] = [grades, rooms].map((parts) => parts[parts.length === 1 ? 0 : index]);
     const japanese = withUnit(grade.replace(/年生$/, '年'), '年') + withUnit(room, '組');
+    if (speller.isKnown(japanese)) return japanese;
+    // A class with a name of its own needs no grade.
+    const named = /^[^\d０-９]+$/.test(room) && knownAs(room, '組', 'Class', speller);
     const isEnglish = heading !== '' && /^[ -~]+$/.test(heading + grade + room);
-    return isEnglish && !isKnownGroup(japanese) ? [grade, room].filter(Boolean).join('-') : japanese;
+    return named || (isEnglish ? [grade, room].filter(Boolean).join('-') : japanese);
   });
 }
 
 /** The groups that one row names. Each argument lists that role's cells as `{value, heading}`, in column order. */
-export function groupNamesOf({ groups, grade: grades, class: rooms }, isKnownGroup) {
-  const standsAlone = (room, index) => !grades[index]?.value || /[年-]/.test(room.value);
+export function groupNamesOf({ groups, grade: grades, class: rooms }, speller) {
+  const standsAlone = (room, index) => !grades[index]?.value || /年|[\d０-９][-－ー]/.test(room.value);
   return [
     ...grades.flatMap((grade, index) => {
       const room = rooms[index] ?? { value: '' };
-      return standsAlone(room, index) ? [] : classNames(grade, room.value, isKnownGroup);
+      return standsAlone(room, index) ? [] : classNames(grade, room.value, speller);
     }),
-    ...[...rooms.filter(standsAlone), ...groups].flatMap((cell) => namesIn(cell, isKnownGroup)),
-  ];
+    ...[...rooms.filter(standsAlone), ...groups].flatMap((cell) => namesIn(cell, speller)),
+  ].map(speller.spell);
 }
 
 /** Gives the key under `rosterProblems` and its values, for the first fault among a row's groups. */
-export function groupProblem(names, isKnownGroup) {
+export function groupProblem(names, speller) {
   if (names.length > ROSTER_LIMITS.groupsPerRow)
     return ['tooManyGroups', { max: ROSTER_LIMITS.groupsPerRow }];
-  const fresh = names.filter((name) => !isKnownGroup(name));
+  const fresh = names.filter((name) => !speller.isKnown(name));
   if (fresh.some((name) => codePointLength(name) > LIMITS.groupName))
     return ['groupTooLong', { max: LIMITS.groupName }];
   const date = fresh.find((name) => DATE_LIKE.test(comparisonKey(name)));

@@ -1,5 +1,4 @@
 import { planImport } from '../../../../domain/roster.js';
-import { comparisonKey } from '../../../../domain/text.js';
 import { Refusal } from '../../../platform/refusal.js';
 import { logAction } from '../../members/actionLog.js';
 import { asAdmin, changeMemberships } from '../../members/changes.js';
@@ -7,17 +6,16 @@ import { createGroups, readLiveGroups, tellGroupsChanged } from '../../members/g
 import { placeInGroups } from '../../members/placements.js';
 import { requireRoomOnRoll } from '../../members/roll.js';
 import { addInvitedGroups, invitePeople } from '../manage.js';
+import { createSpeller } from './groupSpelling.js';
 import { readRoster } from './reader.js';
 import { compareWithCommunity } from './standing.js';
 
 async function readSent({ db, member, body, req, config, messenger, t }) {
   if (!req.file && body.text === undefined) throw new Refusal(400, 'file_missing');
   const groups = await readLiveGroups(db, member.communityId);
-  const keys = new Set(groups.map(({ nameKey }) => nameKey));
-  const isKnownGroup = (name) => keys.has(comparisonKey(name));
   const roster = await readRoster(
     { ...body, bytes: req.file?.buffer },
-    { config, messenger, t, isKnownGroup },
+    { config, messenger, t, speller: createSpeller(groups) },
   );
   return { roster, groups };
 }
@@ -30,14 +28,7 @@ export async function previewRoster(context) {
     roster.rows,
     groups,
   );
-  // A second address may be the same person's or their partner's, so it is shown rather than guessed at.
-  const destinations = new Set(rows.map(({ destination }) => destination));
-  const isUnused = (contact) => contact.includes('@') && !destinations.has(contact);
-  return {
-    ...roster,
-    newGroups,
-    rows: rows.map(({ contacts, known, ...row }) => ({ ...row, unusedEmails: contacts.filter(isUnused) })),
-  };
+  return { ...roster, newGroups, rows: rows.map(({ contacts, known, ...row }) => row) };
 }
 
 const applyRoster = asAdmin(async (context, tx) => {

@@ -1,51 +1,74 @@
 import { LIMITS } from '../../../../domain/limits.js';
-import { looksLikeContact, looksLikeEmail } from './columns.js';
-import { tooManyRows } from './table.js';
+import { ROSTER_LIMITS } from '../../../../domain/roster.js';
+import { CONTACT_IN_TEXT, holdsContact, looksLikeEmail } from './contacts.js';
+import { isNumberedGroup } from './groupSpelling.js';
+import { mostly, tooManyRows } from './table.js';
 
-const ADDRESS = /[^\s<>＜＞()（）:：]+[@＠][^\s<>＜＞()（）]+/;
-const NUMBER = /[+＋(（]?[\d０-９][-\d０-９\s()（）－ー−‐]{8,}[\d０-９]/;
-const AROUND_A_NAME = /^[\s"'<>＜＞:：]+|[\s"'<>＜＞:：]+$/g;
+/** What the cells of `rowsOfList` hold. */
+export const LIST_ROLES = ['name', 'contact', 'groups'];
 
-/** Parts `髙橋 花子 <hanako@example.jp>` or `佐藤 090-1234-5678` into a name and a contact. */
-function partEntry(entry) {
-  const [contact] = entry.match(ADDRESS) ?? entry.match(NUMBER) ?? [entry];
-  const name = entry
-    .replace(contact, '')
-    .replace(/[(（][)）]|mailto:/, '')
-    .replace(AROUND_A_NAME, '');
-  // With a second contact left in the name, the entry is reported whole rather than half invited.
-  return looksLikeEmail(name) ? ['', entry] : [name, contact];
-}
+const BULLET = /^([\d０-９]{1,4}[.．)）]\s|[・●■*-]\s?)/;
+const CONTACT_LABEL = /[(（<＜]\s*[)）>＞]|(mailto|tel|e?-?mail|電話|携帯|メール)[:：]/gi;
+const AROUND_A_NAME = /^[\s"'<>＜＞:：,/／]+|[\s"'<>＜＞:：,/／]+$/g;
 
-function entriesIn(cell) {
-  const pieces = cell
-    .split(/[,;、，；]/)
+/** An address beside a number is one person. */
+const areOnePerson = (contacts) => contacts.length === 2 && contacts.filter(looksLikeEmail).length === 1;
+
+const areSeveral = (pieces) =>
+  pieces.length > 1 &&
+  pieces.every(({ length }) => length <= ROSTER_LIMITS.cellLength) &&
+  pieces.every((piece) => holdsContact(piece) || piece.match(CONTACT_IN_TEXT)) &&
+  !(areOnePerson(pieces) && pieces[1].match(CONTACT_IN_TEXT)?.[0] === pieces[1]);
+
+const piecesOf = (text, separator) =>
+  text
+    .split(separator, ROSTER_LIMITS.lastLine)
     .map((piece) => piece.trim())
     .filter(Boolean);
-  if (pieces.length > 1 && pieces.every(looksLikeContact)) return pieces;
-  const words = cell.split(/\s+/);
-  return words.every(looksLikeContact) ? words : [cell];
+
+const entriesIn = (text) => [piecesOf(text, /[,;、，；]/), piecesOf(text, /\s+/)].find(areSeveral) ?? [text];
+
+/** One entry for each person on a line. */
+export function entriesOnLine(cells) {
+  const filled = cells.map((cell) => cell.trim()).filter(Boolean);
+  return (areSeveral(filled) ? filled : [filled.join(' ')]).flatMap(entriesIn);
 }
 
-/** A list has no columns: each line holds one entry, or several contacts. An address beside a number is one person. */
-export const isPlainList = (rows) =>
-  rows.every(({ cells }) => {
-    const filled = cells.filter(Boolean);
-    const isOnePerson = filled.length === 2 && filled.filter(looksLikeEmail).length === 1;
-    return filled.length === 1 || (filled.every(looksLikeContact) && !isOnePerson);
-  });
+/** Parts `髙橋 花子 <hanako@example.jp>` or `1年2組 佐藤 090-1234-5678` into a name, contacts and groups. */
+function partEntry(entry, speller) {
+  const line = entry.replace(/\p{Cf}/gu, '').replace(BULLET, '');
+  const contacts = line.match(CONTACT_IN_TEXT) ?? [];
+  const words = line
+    .replace(CONTACT_IN_TEXT, ' ')
+    .replace(CONTACT_LABEL, '')
+    .split(/[\s、，]+/);
+  const isGroup = (word) => speller.isKnown(word) || isNumberedGroup(word);
+  const name = words
+    .filter((word) => !isGroup(word))
+    .join(' ')
+    .replace(AROUND_A_NAME, '');
+  // A mistyped contact is reported whole, rather than half invited or taken for a name.
+  const isMistyped = looksLikeEmail(name) || (contacts.length === 0 && /[.\d０-９]/.test(name));
+  return isMistyped ? ['', entry] : [name, contacts.join('\n'), words.filter(isGroup).join('\n')];
+}
 
-/** Gives each entry of a list its own row, of a name and a contact. */
-export function rowsOfList(rows) {
-  const entries = [];
-  for (const { line, cells } of rows) {
-    entries.push(
-      ...cells
-        .filter(Boolean)
-        .flatMap(entriesIn)
-        .map((entry) => ({ line, cells: partEntry(entry) })),
-    );
-    if (entries.length > LIMITS.rosterRows) throw tooManyRows();
+/** A list has no columns: most lines hold one entry, or several. Bare contacts under a heading are a column. */
+export function isPlainList({ headings, people }) {
+  const lines = people.map(({ cells }) => cells.filter(Boolean));
+  const headingCount = headings.filter(Boolean).length;
+  const isBare = ([cell]) => cell.match(CONTACT_IN_TEXT)?.[0] === cell;
+  if (headingCount > 1 || (headingCount === 1 && mostly(lines, isBare))) return false;
+  return mostly(lines, (cells) => cells.length === 1 || areSeveral(cells));
+}
+
+/** Gives each entry of a list its own row. */
+export function rowsOfList(rows, speller) {
+  const parted = [];
+  for (const row of rows) {
+    const entries = entriesOnLine(row.cells);
+    const struck = [row.struck.some(Boolean)];
+    parted.push(...entries.map((entry) => ({ ...row, struck, cells: partEntry(entry, speller) })));
+    if (parted.length > LIMITS.rosterRows) throw tooManyRows();
   }
-  return entries;
+  return parted;
 }

@@ -1,11 +1,15 @@
 import { LIMITS } from '../../../../domain/limits.js';
 import { ROSTER_LIMITS } from '../../../../domain/roster.js';
+import { isSameText } from '../../../../domain/text.js';
 import { Refusal } from '../../../platform/refusal.js';
-import { guessColumns, looksLikeContact, splitAtHeadings } from './columns.js';
+import { guessColumns } from './columns.js';
+import { holdsContact } from './contacts.js';
 import { decodeText, readDelimited } from './delimited.js';
-import { readPeople } from './people.js';
-import { isPlainList, rowsOfList } from './plainList.js';
+import { readLayout } from './layout.js';
+import { columnsWithGaps, readPeople } from './people.js';
+import { isPlainList, LIST_ROLES, rowsOfList } from './plainList.js';
 import { tooManyRows } from './table.js';
+import { peopleUnderTitles, titleColumn } from './titles.js';
 import { openWorkbook } from './workbook.js';
 
 const ZIP = '504b0304';
@@ -19,39 +23,64 @@ async function openSheets({ bytes, text = '' }) {
   return [{ name: '', read: () => readDelimited(bytes ? decodeText(bytes) : text) }];
 }
 
-/** The sheet asked for, or else the first that holds a contact. */
-async function chooseSheet(sheets, wanted) {
-  let first;
-  for (const [sheet, { read }] of sheets.entries()) {
-    if (wanted !== undefined && wanted !== sheet) continue;
+/** The index of the first sheet that holds a contact, or else anything. */
+async function likeliestSheet(sheets) {
+  let firstFilled;
+  for (const [index, { read }] of sheets.entries()) {
     const rows = await read();
-    if (rows.some(({ cells }) => cells.some(looksLikeContact))) return { sheet, rows };
-    if (rows.length > 0) first ??= { sheet, rows };
+    if (rows.some(({ cells }) => cells.some(holdsContact))) return index;
+    if (rows.length > 0) firstFilled ??= index;
   }
-  return first ?? { rows: [] };
+  return firstFilled;
+}
+
+/** Reads sheets that have the same headings as one table of `{headings, people}`. */
+async function readTable(sheets, speller) {
+  let table;
+  for (const { name, read } of sheets) {
+    const layout = readLayout(await read());
+    const people = peopleUnderTitles(layout, name, speller);
+    if (people.length === 0) continue;
+    table ??= { name, headings: layout.headings, people: [] };
+    if (!isSameText(layout.headings.join(), table.headings.join()))
+      throw new Refusal(400, 'roster_sheets_differ', { name, first: table.name });
+    if (table.people.length + people.length > LIMITS.rosterRows) throw tooManyRows();
+    table.people.push(...people.map((row) => ({ ...row, sheets: sheets.length > 1 ? [name] : [] })));
+  }
+  if (!table) throw new Refusal(400, 'roster_empty');
+  return table;
+}
+
+function inColumns(table, { speller, t }) {
+  if (!isPlainList(table)) return { people: table.people, columns: guessColumns(table, speller) };
+  const people = rowsOfList(table.people, speller);
+  const columns = LIST_ROLES.map((role, index) => {
+    const sample = people.find(({ cells }) => cells[index])?.cells[index] ?? '';
+    return { heading: sample && t(`roster.role.${role}`), sample, role: sample ? role : 'ignore' };
+  });
+  return { people, columns };
 }
 
 /**
- * Reads `{bytes}` or `{text}`, with the `sheet` and `columns` chosen if any, into `{sheets, sheet, columns, rows}`.
- * `context` is `{config, messenger, t, isKnownGroup}`.
+ * Reads `{bytes}` or `{text}`, with the choices of `rosterInput`, into `{sheets, chosenSheets, columns, canFillDown,
+ * rows}`. `context` is `{config, messenger, t, speller}`.
  */
 export async function readRoster(source, context) {
   const sheets = await openSheets(source);
-  const { sheet, rows } = await chooseSheet(sheets, source.sheet);
-  const table = splitAtHeadings(rows);
-  if (table.headings.length === 0 && isPlainList(rows)) table.people = rowsOfList(rows);
-  if (table.people.length === 0) throw new Refusal(400, 'roster_empty');
-  if (table.people.length > LIMITS.rosterRows) throw tooManyRows();
-
-  const columns = guessColumns(table, context.isKnownGroup).map((column, index) =>
+  const chosenSheets = source.sheets ?? [sheets.length > 1 ? await likeliestSheet(sheets) : 0];
+  const chosen = sheets.filter((_, index) => chosenSheets.includes(index));
+  const { people, columns: guessed } = inColumns(await readTable(chosen, context.speller), context);
+  const columns = [...guessed, ...titleColumn(people, guessed, context.t)].map((column, index) =>
     source.columns ? { ...column, role: source.columns[index] ?? 'ignore' } : column,
   );
   if (columns.filter(({ role }) => role !== 'ignore').length > ROSTER_LIMITS.usedColumns)
     throw new Refusal(400, 'roster_too_many_columns', { max: ROSTER_LIMITS.usedColumns });
+  const gapped = columnsWithGaps(people, columns);
   return {
     sheets: sheets.map(({ name }) => name),
-    sheet,
+    chosenSheets,
     columns,
-    rows: await readPeople(table.people, columns, context),
+    canFillDown: gapped.length > 0,
+    rows: await readPeople(people, columns, source.fillDown ? gapped : [], context),
   };
 }

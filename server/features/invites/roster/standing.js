@@ -1,6 +1,3 @@
-import { comparisonKey } from '../../../../domain/text.js';
-import { distinctNames } from './people.js';
-
 const inClassOrder = new Intl.Collator('ja', { numeric: true }).compare;
 
 // Where an address has several standings, the last row wins: a member, then an open invite, then a former member.
@@ -32,27 +29,22 @@ function recogniser(known, rows) {
 
 /**
  * Adds to each row its `standing` (new, invited, member or former), `known` for someone already here, and the
- * `missingGroups` that they lack. Each group gets one spelling, the community's own where it has the group.
+ * `missingGroups` that they lack.
  */
 export async function compareWithCommunity(db, communityId, rows, groups) {
   const good = rows.filter(({ problem }) => !problem);
   const whoIs = recogniser(await db.rows(KNOWN_PEOPLE, [communityId]), good);
-  const byKey = new Map(groups.map((group) => [group.nameKey, group]));
-  const newGroups = distinctNames(good.flatMap((row) => row.groups)).filter(
-    (name) => !byKey.has(comparisonKey(name)),
-  );
-  for (const name of newGroups) byKey.set(comparisonKey(name), { name });
+  const idsByName = new Map(groups.map(({ name, id }) => [name, id]));
+  const newGroups = [...new Set(good.flatMap((row) => row.groups))].filter((name) => !idsByName.has(name));
 
   function compare(row) {
     if (row.problem) return { ...row, standing: null, missingGroups: [] };
     const known = whoIs(row);
     const standing = known?.standing ?? 'new';
-    const named = row.groups.map((name) => byKey.get(comparisonKey(name)));
-    const missing = ['invited', 'member'].includes(standing)
-      ? named.filter(({ id }) => !known.groupIds.includes(id))
+    const missingGroups = ['invited', 'member'].includes(standing)
+      ? row.groups.filter((name) => !known.groupIds.includes(idsByName.get(name)))
       : [];
-    const namesOf = (some) => some.map(({ name }) => name);
-    return { ...row, known, standing, groups: namesOf(named), missingGroups: namesOf(missing) };
+    return { ...row, known, standing, missingGroups };
   }
   return { rows: rows.map(compare), newGroups: newGroups.sort(inClassOrder) };
 }

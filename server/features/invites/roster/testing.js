@@ -6,18 +6,24 @@ export const fixturePath = (name) => fileURLToPath(new URL(`fixtures/${name}`, i
 
 export const fixture = (name) => readFileSync(fixturePath(name));
 
+/** Each row of a preview as `name|destination|groups`, or as its problem. */
+export const peopleIn = ({ rows }) =>
+  rows.map(({ name, destination, groups, problem }) => problem ?? [name, destination, ...groups].join('|'));
+
 /** A sheet's XML, from rows of text. */
 export const sheetData = (...rows) =>
   `<sheetData>${rows.map((cells) => `<row>${cells.map((cell) => `<c t="inlineStr"><is><t>${cell}</t></is></c>`).join('')}</row>`).join('')}</sheetData>`;
 
-/** An .xlsx file of `sheets`, each `{name, state, xml}`, with `strings` as the XML of its shared strings. */
-export function workbookOf(sheets, strings = '') {
+/** An .xlsx file of `sheets`, each `{name, state, xml}`, with the XML of its shared `strings` and `styles`. */
+export function workbookOf(sheets, strings = '', styles = '') {
   const each = (write) => sheets.map(write).join('');
   const parts = {
     'xl/workbook.xml': `<workbook><sheets>${each(({ name = 'Sheet', state = 'visible' }, index) => `<sheet name="${name}" state="${state}" r:id="s${index}"/>`)}</sheets></workbook>`,
     'xl/_rels/workbook.xml.rels': `<Relationships>${each((_, index) => `<Relationship Id="s${index}" Target="worksheets/${index}.xml"/>`)}
+      <Relationship Type="relationships/styles" Target="styles.xml"/>
       <Relationship Type="relationships/sharedStrings" Target="/xl/sharedStrings.xml"/></Relationships>`,
     'xl/sharedStrings.xml': `<sst>${strings}</sst>`,
+    'xl/styles.xml': `<styleSheet>${styles}</styleSheet>`,
     ...Object.fromEntries(
       sheets.map(({ xml }, index) => [`xl/worksheets/${index}.xml`, `<worksheet>${xml}</worksheet>`]),
     ),

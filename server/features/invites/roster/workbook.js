@@ -9,16 +9,21 @@ import { createTable, tooManyRows } from './table.js';
 
 const MOST_STRINGS = LIMITS.rosterRows * ROSTER_LIMITS.lastColumn;
 
-/** Calls `onValue` with the text of each `element`, without the furigana that Japanese Excel keeps inside it. */
+const isOn = (setting) => setting === '1' || setting === 'true';
+const isStrike = (tag, attributes) => tag === 'strike' && isOn(attributes().val ?? '1');
+
+/** Calls `onValue` with the text of each `element`, without crossed-out words or the furigana that Excel keeps there. */
 function walkValues(part, element, { open, onValue }) {
   let value = '';
   let inText = false;
   let inFurigana = false;
+  let isStruck = false;
   return walkXml(part, {
     open(tag, attributes) {
       if (tag === element) value = '';
       if (tag === 'rPh') inFurigana = true;
-      inText = (tag === 't' || tag === 'v') && !inFurigana;
+      isStruck ||= isStrike(tag, attributes);
+      inText = (tag === 't' || tag === 'v') && !inFurigana && !isStruck;
       open?.(tag, attributes);
     },
     text(piece) {
@@ -27,6 +32,7 @@ function walkValues(part, element, { open, onValue }) {
     close(tag) {
       inText = false;
       if (tag === 'rPh') inFurigana = false;
+      if (tag === 'r') isStruck = false;
       if (tag === element) onValue(value.replace(/_x000D_|\r/g, ''));
     },
   });
@@ -39,17 +45,43 @@ function placeOf(reference) {
   return { line: Number(line), column };
 }
 
-async function readSheet(part, strings) {
+/** The numbers of the cell styles whose font is crossed out. */
+async function readStruckStyles(part) {
+  const [fonts, styles] = [new Set(), new Set()];
+  let list;
+  let index;
+  await walkXml(part, {
+    open(tag, attributes) {
+      if (tag === 'fonts' || tag === 'cellXfs') [list, index] = [tag, -1];
+      if ((tag === 'font' || tag === 'xf') && ++index > MOST_STRINGS) throw unreadable();
+      if (list === 'fonts' && isStrike(tag, attributes)) fonts.add(index);
+      if (list === 'cellXfs' && tag === 'xf' && fonts.has(Number(attributes().fontId))) styles.add(index);
+    },
+    close(tag) {
+      if (tag === list) list = undefined;
+    },
+  });
+  return styles;
+}
+
+async function readSheet(part, strings, struckStyles) {
   const table = createTable();
   let place = { line: 0, column: -1 };
   let type;
+  let isStruck;
+  let isHidden;
   await walkValues(part, 'c', {
     open(tag, attributes) {
-      if (tag === 'row') place = { line: Number(attributes().r) || place.line + 1, column: -1 };
+      if (tag === 'row') {
+        const { r, hidden } = attributes();
+        place = { line: Number(r) || place.line + 1, column: -1 };
+        isHidden = isOn(hidden);
+      }
       if (tag === 'c') {
-        const { r, t = 'n' } = attributes();
+        const { r, s, t = 'n' } = attributes();
         place = r ? placeOf(r) : { line: place.line, column: place.column + 1 };
         type = t;
+        isStruck = struckStyles.has(Number(s));
       }
       if (tag === 'mergeCell') {
         const [first, last = first] = String(attributes().ref).split(':', 2).map(placeOf);
@@ -61,7 +93,7 @@ async function readSheet(part, strings) {
       // Some programs store 9012345678 as 9.012345678E9, with every digit intact.
       const text =
         type === 's' ? (strings[Number(value)] ?? '') : type === 'n' ? String(Number(value)) : value;
-      table.put(place.line, place.column, text);
+      table.put(place.line, place.column, text, { isStruck, isHidden });
     },
   });
   return table.rows();
@@ -98,10 +130,13 @@ export async function openWorkbook(bytes) {
       },
     });
 
+  const styles = takePart(({ Type }) => Type?.endsWith('/styles'));
+  const struckStyles = styles ? await readStruckStyles(styles) : new Set();
+
   const sheets = await elements(parts.get('xl/workbook.xml'), 'sheet');
   const visible = sheets.filter(({ state = 'visible' }) => state === 'visible');
   return visible.map((sheet) => {
     const part = takePart(({ Id }) => Id === sheet['r:id']);
-    return { name: decode(sheet.name ?? ''), read: () => readSheet(part, strings) };
+    return { name: decode(sheet.name ?? ''), read: () => readSheet(part, strings, struckStyles) };
   });
 }
