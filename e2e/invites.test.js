@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { fixturePath } from '../server/features/invites/roster/testing.js';
+import { getDocumentProxy } from 'unpdf';
+import { fixturePath, sheetData, workbookOf } from '../server/features/invites/roster/testing.js';
 import { letDaysPass, sendInvite, tokenIn } from '../server/features/invites/testing.js';
 import { queueEmptied } from '../server/testing/queue.js';
 import { chooseFile } from './support/chooseFile.js';
-import { button, checkScreen, field, startApp, text } from './support/index.js';
+import { button, checkbox, checkScreen, field, startApp, text } from './support/index.js';
 import { dialog } from './support/posts.js';
 import { signInWithCode } from './support/signIn.js';
 
@@ -102,6 +103,20 @@ test('invites are filtered, resent and revoked from the list', async () => {
   assert.match((await app.gateways.next('+818011112222')).text, /\/invite\//);
 });
 
+test('an undeliverable invite gets another address, and keeps its name, role and groups', async () => {
+  const { admin, groups } = await app.addCommunity({ groups: ['役員'] });
+  app.gateways.intercept = ({ to }) => to === 'koaru@example.jp' && 550;
+  const details = { displayName: '伊藤 薫', role: 'admin', groupIds: [groups.役員] };
+  await admin.ok.post('C/invites', { destination: 'koaru@example.jp', ...details });
+  const page = await app.open(admin, 'C/invites');
+  await button(page, '宛先を直す').click();
+  await field(page, /^メールアドレス/).fill('kaoru@example.jp');
+  await button(page, '招待を送る').click();
+  await dialog(page).waitFor({ state: 'detached' });
+  const { items } = await admin.ok.get('C/invites');
+  assert.deepEqual(items, [{ ...items[0], ...details, destination: 'kaoru@example.jp' }]);
+});
+
 test('a roster is previewed, imported with progress, and invites nobody the second time', async () => {
   const { admin } = await app.addCommunity({ groups: ['1年1組'] });
   const page = await app.open(admin, 'C/invites');
@@ -162,6 +177,43 @@ test('pasted cells can have their columns reassigned', async () => {
   assert.equal((await member.ok.get('C/profile')).groupIds.length, 1);
 });
 
+test('several sheets are imported together, with a block that is written only once', async () => {
+  const { admin } = await app.addCommunity({ groups: ['1班', '2班'] });
+  const sheet = (name, ...rows) => ({ name, xml: sheetData(['班', '世帯主', '電話'], ...rows) });
+  const workbook = workbookOf([
+    sheet('東', ['1', '山本', '090-2222-0001'], ['', '中村', '090-2222-0002 / 090-2222-0003']),
+    sheet('西', ['2', '加藤', '090-2222-0004']),
+    { name: '会計', xml: sheetData(['会費', '3000']) },
+  ]);
+  const page = await app.open(admin, 'C/invites/import');
+  await chooseRoster(page, { name: '名簿.xlsx', mimeType: 'application/zip', buffer: Buffer.from(workbook) });
+  await button(page, /3枚中1枚/).click();
+  await checkbox(page, 'すべて').click();
+  await button(page, '反映する').click();
+  await text(dialog(page), '「会計」は「東」と見出しが違います').waitFor();
+  await checkScreen(page, 'roster-sheets');
+  await checkbox(page, '会計').click();
+  await button(page, '反映する').click();
+  await dialog(page).waitFor({ state: 'detached' });
+  await page.getByRole('switch', { name: '上の行と同じにする' }).click();
+  await text(row(page, '中村'), '1班').waitFor();
+  await text(row(page, '中村'), '090-2222-0003 には送りません').waitFor();
+  await checkScreen(page, 'roster-notes');
+  await button(page, '3人に招待を送る').click();
+  await page.waitForURL('**/invites');
+  assert.deepEqual(
+    (await admin.ok.get('C/invites')).items.map(({ displayName, groupNames }) => [
+      displayName,
+      ...groupNames,
+    ]),
+    [
+      ['山本', '1班'],
+      ['中村', '1班'],
+      ['加藤', '2班'],
+    ],
+  );
+});
+
 test('someone who scans a QR code signs in, asks, and gets in once approved', async () => {
   const { admin } = await app.addCommunity({ name: 'さくら小学校 <b>PTA</b>', groups: ['1年1組', '役員'] });
   const page = await app.open(admin, 'C/join-links', { permissions: ['clipboard-read', 'clipboard-write'] });
@@ -195,6 +247,19 @@ test('someone who scans a QR code signs in, asks, and gets in once approved', as
   await button(row(page, '渡辺 優'), '承認').click();
   await text(page, '承認待ちの申請はありません').waitFor();
   await finishProfile(guest, '渡辺 優');
+});
+
+test('the sheet with the longest names fits one A4 page, and a link to this computer alone is pointed out', async () => {
+  const { admin, groups } = await app.addCommunity({ name: '桜'.repeat(60), groups: ['組'.repeat(30)] });
+  const { id } = await admin.ok.post('C/join-links', { groupId: Object.values(groups)[0] });
+  const page = await app.open(admin, `C/join-links/${id}`);
+  await text(page, 'サーバーのパソコンでしか開けません').waitFor();
+  await button(page, 'A4で印刷').click();
+  const sheet = page.frameLocator('#print-frame').locator('html:has(h1)');
+  const paper = await page.context().newPage();
+  await paper.setContent(`<!doctype html>${await sheet.evaluate((root) => root.outerHTML)}`);
+  const pdf = await getDocumentProxy(new Uint8Array(await paper.pdf({ preferCSSPageSize: true })));
+  assert.equal(pdf.numPages, 1);
 });
 
 test('approving in bulk leaves out whoever applied after the ticking; a link is extended and revoked', async () => {

@@ -18,7 +18,7 @@ const TONES = {
   undeliverable: 'danger',
 };
 
-export function InviteRow({ invite }) {
+export function InviteRow({ invite, onReaddress }) {
   const { id, communityId, displayName, destination } = invite;
   const { t } = useTranslation();
   const { dateTime } = useDates();
@@ -71,6 +71,15 @@ export function InviteRow({ invite }) {
             <Text variant="caption" className="grow">
               {t('invites.until', { time: dateTime(invite.expiresAt) })}
             </Text>
+          )}
+          {state === 'undeliverable' && (
+            <Button
+              small
+              variant="plain"
+              label={t('invites.readdress')}
+              disabled={isOffline}
+              onPress={onReaddress}
+            />
           )}
           <View className="flex-row">
             <Button

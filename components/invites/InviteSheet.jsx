@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
 import { inviteInput } from '../../domain/invites';
 import { ROLES } from '../../domain/members';
+import { asDialled } from '../../domain/text';
 import { useHostQuery } from '../../store/api';
 import { useIsOffline } from '../../store/connection';
 import { useGroups } from '../../store/groups';
-import { useInviteMutation } from '../../store/invites';
+import { useInviteMutation, useRevokeInviteMutation } from '../../store/invites';
 import { showSuccess } from '../../utils/toast';
 import { GroupPicker } from '../groups/GroupPicker';
 import { Button } from '../ui/Button';
@@ -15,18 +16,23 @@ import { Pills } from '../ui/Pills';
 import { Sheet } from '../ui/Sheet';
 import { Field } from '../ui/TextField';
 
-export function InviteSheet({ onClose }) {
+const BLANK = { destination: '', role: 'member', displayName: '', groupIds: [] };
+
+/** Invites one person, or gives the invite that it `replaces` another address. */
+export function InviteSheet({ replaces, onClose }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
   const { groups } = useGroups(communityId);
   const host = useHostQuery().data;
   const isOffline = useIsOffline();
   const [invite] = useInviteMutation();
+  const [revokeInvite] = useRevokeInviteMutation();
   const { control, submit, busy } = useSchemaForm({
     schema: inviteInput,
-    defaultValues: { destination: '', role: 'member', displayName: '', groupIds: [] },
+    defaultValues: replaces ? { ...replaces, destination: asDialled(replaces.destination) } : BLANK,
     async onSubmit(values) {
-      const { alreadyMember } = await invite({ communityId, ...values }).unwrap();
+      const { id, alreadyMember } = await invite({ communityId, ...values }).unwrap();
+      if (replaces && replaces.id !== id) await revokeInvite({ communityId, id: replaces.id }).unwrap();
       onClose();
       showSuccess(t(alreadyMember ? 'invites.sentToMember' : 'invites.sent'));
     },
@@ -36,7 +42,7 @@ export function InviteSheet({ onClose }) {
 
   return (
     <Sheet
-      title={t('invites.one')}
+      title={t(replaces ? 'invites.readdress' : 'invites.one')}
       onClose={onClose}
       footer={
         <Button

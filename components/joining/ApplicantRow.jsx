@@ -10,7 +10,8 @@ import { useDates } from '../ui/useDates';
 import { Decision } from './Decision';
 
 export function ApplicantRow({ request, checked, onToggle }) {
-  const { displayName, groupNames, membershipStatus } = request;
+  const { displayName, groupNames, membershipStatus, invitedName } = request;
+  const wasInvited = invitedName !== null;
   const { t } = useTranslation();
   const { dateTime } = useDates();
   return (
@@ -31,12 +32,21 @@ export function ApplicantRow({ request, checked, onToggle }) {
           <Text variant="caption">{asDialled(request.destination)}</Text>
         </View>
       </Checkable>
-      {(groupNames.length > 0 || membershipStatus) && (
+      {(groupNames.length > 0 || membershipStatus || wasInvited) && (
         <GroupBadges names={groupNames}>
           {membershipStatus && (
             <Badge
               tone={membershipStatus === 'removed' ? 'danger' : 'accent'}
               label={t(`joinRequests.membership.${membershipStatus}`)}
+            />
+          )}
+          {wasInvited && (
+            <Badge
+              tone="success"
+              icon="mail"
+              label={t(invitedName ? 'joinRequests.invitedAs' : 'joinRequests.invited', {
+                name: invitedName,
+              })}
             />
           )}
         </GroupBadges>

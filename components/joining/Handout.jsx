@@ -8,11 +8,14 @@ import { printPage } from '../../utils/print';
 import { canShareText, shareText } from '../../utils/shareText';
 import { showSuccess } from '../../utils/toast';
 import { Button } from '../ui/Button';
+import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
 import { joinSheet } from './joinSheet';
 import { qrDrawing } from './qrDrawing';
+
+const THIS_COMPUTER = /^https?:\/\/(localhost|127\.0\.0\.1)[:/]/;
 
 /** A live join link, to scan from the screen, print or send. */
 export function Handout({ link: { url, groupName, expiresAt } }) {
@@ -54,6 +57,7 @@ export function Handout({ link: { url, groupName, expiresAt } }) {
           {url}
         </Text>
       </View>
+      {THIS_COMPUTER.test(url) && <Callout tone="amber" icon="warning" text={t('joinLinks.localOnly')} />}
       <Button
         icon="print"
         label={t('joinLinks.print')}

@@ -7,6 +7,7 @@ const STEPS = ['scan', 'signIn', 'ask', 'wait'];
 const styles = html`<style>
   body {
     text-align: center;
+    word-break: auto-phrase;
   }
   p {
     margin: 0 0 2mm;
@@ -15,6 +16,7 @@ const styles = html`<style>
     margin-bottom: 2mm;
     font-size: 24pt;
     line-height: 1.3;
+    text-wrap: balance;
   }
   h2 {
     margin: 0;
@@ -53,5 +55,5 @@ export function joinSheet({ communityName, groupName, url, time }) {
     <p><strong>${t('joinSheet.expiry', { time })}</strong></p>
     <p style="font-size: 10pt">${t('joinSheet.address')}<br />${url.split('?')[0]}</p>
   `;
-  return a4Page({ language, title, body, styles });
+  return a4Page({ language, title: [title, groupName].filter(Boolean).join(' '), body, styles });
 }

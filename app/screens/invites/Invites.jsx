@@ -21,7 +21,7 @@ export function Invites({ navigation }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState();
-  const [isInviting, setIsInviting] = useState(false);
+  const [sheet, setSheet] = useState(null);
   const { query, summary } = useInvites({ search, status });
   const host = useHostQuery().data;
   const statuses = INVITE_STATUSES.filter((each) => summary?.counts[each] > 0 || each === status);
@@ -39,7 +39,7 @@ export function Invites({ navigation }) {
     <Screen
       title={t('invites.title')}
       scroll={false}
-      floatingAction={{ icon: 'person-add', label: t('invites.one'), onPress: () => setIsInviting(true) }}
+      floatingAction={{ icon: 'person-add', label: t('invites.one'), onPress: () => setSheet({}) }}
     >
       <PagedList
         query={query}
@@ -75,7 +75,9 @@ export function Invites({ navigation }) {
             )}
           </>
         }
-        renderItem={(invite) => <InviteRow invite={invite} />}
+        renderItem={(invite) => (
+          <InviteRow invite={invite} onReaddress={() => setSheet({ replaces: invite })} />
+        )}
         empty={
           <EmptyState
             icon="mail"
@@ -84,7 +86,7 @@ export function Invites({ navigation }) {
           />
         }
       />
-      {isInviting && <InviteSheet onClose={() => setIsInviting(false)} />}
+      {sheet && <InviteSheet {...sheet} onClose={() => setSheet(null)} />}
     </Screen>
   );
 }

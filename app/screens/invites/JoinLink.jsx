@@ -18,7 +18,6 @@ export function JoinLink({ route, navigation }) {
       <QueryState query={query}>
         {(link) => (
           <>
-            {' '}
             <WaitingApplicants />
             {link.expired ? (
               <EmptyState

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { comparisonKey } from '../../../domain/text.js';
 import { readDestination } from '../../platform/destination.js';
 import { found, Refusal } from '../../platform/refusal.js';
@@ -26,9 +27,14 @@ export const addInvitedGroups = (tx, communityId, people) =>
 export async function invitePeople(context, tx, role, people) {
   const { member, language } = context;
   const names = people.map(({ displayName }) => displayName);
+  // The list puts invites of one instant in falling order of id, so these keep the roster's order.
+  const ids = people
+    .map(() => randomUUID())
+    .sort()
+    .reverse();
   const invites = await tx.rows(
-    `INSERT INTO invites AS i (community_id, inviter_id, role, language, expires_at, destination, display_name, name_key)
-     SELECT $1, $2, $3, $4, ${FRESH_EXPIRY}, * FROM unnest($5::text[], $6::text[], $7::text[])
+    `INSERT INTO invites AS i (community_id, inviter_id, role, language, expires_at, destination, display_name, name_key, id)
+     SELECT $1, $2, $3, $4, ${FRESH_EXPIRY}, * FROM unnest($5::text[], $6::text[], $7::text[], $8::uuid[])
      ON CONFLICT (destination, community_id) WHERE accepted_by IS NULL DO UPDATE SET
        inviter_id = $2, role = $3, language = $4, expires_at = excluded.expires_at, created_at = now(),
        display_name = coalesce(nullif(excluded.display_name, ''), i.display_name),
@@ -43,6 +49,7 @@ export async function invitePeople(context, tx, role, people) {
       people.map(({ destination }) => destination),
       names,
       names.map(comparisonKey),
+      ids,
     ],
   );
   await addInvitedGroups(tx, member.communityId, people);

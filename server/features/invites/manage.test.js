@@ -43,7 +43,7 @@ test('the list tells four statuses apart, and resending all passes over who has 
   assert.equal(gateways.messages.filter(({ to }) => to === 'accepted@example.jp').length, 1);
 });
 
-test('the list pages, and finds names and numbers as typed', async () => {
+test("the list pages in the roster's order, and finds names and numbers as typed", async () => {
   const { admin } = await server.addCommunity();
   await admin.ok.post('C/roster/import', {
     text: '髙橋 花子 a@example.jp\n佐藤 090-7777-0001\nc@example.jp',
@@ -53,7 +53,7 @@ test('the list pages, and finds names and numbers as typed', async () => {
     ...items.map(({ destination }) => destination),
     ...(await listed(admin, `cursor=${nextCursor}`)),
   ];
-  assert.deepEqual(all.sort(), ['+819077770001', 'a@example.jp', 'c@example.jp']);
+  assert.deepEqual(all, ['a@example.jp', '+819077770001', 'c@example.jp']);
   for (const search of ['髙橋花子', '高橋'])
     assert.deepEqual(await listed(admin, `search=${search}`), ['a@example.jp']);
   assert.deepEqual(await listed(admin, 'search=０９０－７７７７'), ['+819077770001']);

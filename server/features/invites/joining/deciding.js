@@ -10,7 +10,9 @@ export const listRequests = ({ db, member, query }) =>
   pageByInstant(query, 'createdAt', (page) =>
     db.rows(
       `SELECT ${REQUEST_COLUMNS}, coalesce(u.email, u.phone) AS destination,
-         (SELECT status FROM memberships WHERE user_id = u.id AND community_id = $4) AS membership_status
+         (SELECT status FROM memberships WHERE user_id = u.id AND community_id = $4) AS membership_status,
+         (SELECT max(display_name) FROM invites
+          WHERE destination IN (u.email, u.phone) AND community_id = $4 AND accepted_by IS NULL) AS invited_name
        FROM join_requests r JOIN users u ON u.id = r.user_id
        WHERE r.community_id = $4 AND r.status = 'waiting' AND ($1::timestamptz IS NULL OR (r.created_at, r.id) > ($1, $2))
        ORDER BY r.created_at, r.id LIMIT $3`,

@@ -99,6 +99,15 @@ for (const [role, status, groupCount] of [
   });
 }
 
+test('an applicant whose address was invited is shown with the name on that invite', async () => {
+  const [{ admin, link, person }, other] = [await withLink(), await withLink()];
+  await admin.ok.post('C/invites', { destination: person.email, displayName: '髙橋 太郎' });
+  await other.admin.ok.post('C/invites', { destination: other.person.email, displayName: '他校' });
+  for (const each of [person, other.person]) await ask(each, link);
+  const { items } = await admin.ok.get('C/join-requests');
+  assert.deepEqual(items.map(({ invitedName }) => invitedName).sort(), [null, '髙橋 太郎']);
+});
+
 test('a member needs approval for a group too; removal voids the request, and a new one is marked', async () => {
   const { admin, addMember, link } = await withLink('役員');
   const member = await addMember();
