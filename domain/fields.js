@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from './limits.js';
-import { codePointLength, plainDigits } from './text.js';
+import { codePointLength, isBlank, plainDigits } from './text.js';
 
 /** Options for `refine`: the failure is worded by this catalogue key. */
 export const problem = (key, values = {}, path) => ({ params: { key, values }, ...(path && { path }) });
@@ -21,7 +21,7 @@ export const optionalText = (max) =>
     .overwrite((value) => value ?? '');
 
 export const requiredText = (max) =>
-  text(max).refine((value) => value.trim() !== '', problem('validation.required'));
+  text(max).refine((value) => !isBlank(value), problem('validation.required'));
 
 export const id = z.guid().toLowerCase();
 

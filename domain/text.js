@@ -3,8 +3,13 @@ export const codePointLength = (text) => [...text].length;
 /** In Latin letters: a Japanese character is as wide as two. */
 export const widthOf = (text) => String(text ?? '').replace(/[^ -~]/gu, '..').length;
 
+// Besides spaces: the marks that come along with a paste, and the selectors that pick a surname kanji's shape.
+const UNSEEN = /[\s\p{Default_Ignorable_Code_Point}]/gu;
+
+export const isBlank = (text) => text.replace(UNSEEN, '') === '';
+
 /** For comparing only: NFKC rewrites some surname kanji, so text is always stored as typed. */
-export const comparisonKey = (text) => text.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+export const comparisonKey = (text) => text.normalize('NFKC').toLowerCase().replace(UNSEEN, '');
 
 /** Digits as a Japanese keyboard types them: full-width, spaced, with any dash or the long-vowel mark. */
 export const plainDigits = (text) => comparisonKey(text).replace(/[\p{Pd}ー−]/gu, '-');

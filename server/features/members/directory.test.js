@@ -15,11 +15,13 @@ test('search finds a name, address or number however it is typed', async () => {
   await addMember({ name: 'さとう 一郎', phone: '+819012345678' });
   await addMember({ name: 'Maria Santos (母)', email: 'm@example.com' });
   await addMember({ name: '吉田', email: 'y@example.com' });
+  await addMember({ name: '辻\u{E0100} 恵', email: 't@example.com' });
   const searches = {
     '髙橋 花子': ['髙橋花子', '高橋', '　花子 ', 'ＨＡＮＡＫＯ＠'],
     'さとう 一郎': ['サトウ', 'ｻﾄｳ', '090-1234-5678', '０９０ー１２３４ー５６', '+81 90 1234'],
     'Maria Santos (母)': ['maria s', '（母'],
-    吉田: ['𠮷田'],
+    吉田: ['𠮷田', '\u202A吉田\u202C'],
+    '辻\u{E0100} 恵': ['辻恵'],
   };
   for (const [name, ways] of Object.entries(searches)) {
     for (const search of ways) assert.deepEqual(await listedNames(admin, { search }), [name], search);

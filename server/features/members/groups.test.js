@@ -41,14 +41,15 @@ test('names that differ only in width, case or spaces are one name, also in a ra
   const { admin, A } = await addSchool(server);
   const replies = await Promise.all(['1年1組', '１年 １組'].map((name) => admin.post('C/groups', { name })));
   assert.deepEqual(replies.map(({ status }) => status).sort(), [201, 409]);
-  assertRefused(await admin.patch(`C/groups/${A}`, { name: 'ｂ' }), 409, 'group_name_taken');
+  for (const name of ['ｂ', 'B\u200B'])
+    assertRefused(await admin.patch(`C/groups/${A}`, { name }), 409, 'group_name_taken');
   assert.equal((await admin.ok.patch(`C/groups/${A}`, { name: 'ａ' })).name, 'ａ');
 });
 
 test('a name holds 1 to 30 characters', async () => {
   const { admin } = await server.addCommunity();
   await admin.ok.post('C/groups', { name: '𠮷'.repeat(30) });
-  for (const name of ['', '　', '𠮷'.repeat(31)]) {
+  for (const name of ['', '　', '\u200B\u3164', '𠮷'.repeat(31)]) {
     assertRefused(await admin.post('C/groups', { name }), 400, 'bad_input');
     assertRefused(await admin.put('C/profile', { displayName: name }), 400, 'bad_input');
   }
