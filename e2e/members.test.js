@@ -48,13 +48,16 @@ test('groups are renamed, reordered, archived and restored', async () => {
   await button(page, '保存').click();
 
   await button(page, '並べ替え').click();
-  await button(page, '本部役員を先頭へ').click();
-  await button(page, '3年2組を上へ').click();
+  await button(page, '本部役員').click();
+  await button(page, '1年1組 この上へ').click();
+  await button(page, '1年2組').click();
   await checkScreen(page, 'group-order');
+  await button(page, '3年2組 この下へ').click();
   await button(page, '保存').click();
 
   await button(page, /1年1組.*2人/).click();
   await button(page, /アーカイブする/).click();
+  await button(page, 'アーカイブする').click();
   await radio(page, 'アーカイブ済み 1').click();
   await button(page, /1年1組/).click();
   await text(page, '当時のメンバー2人').waitFor();
@@ -65,6 +68,33 @@ test('groups are renamed, reordered, archived and restored', async () => {
     (await groupsOf(admin)).map(({ name }) => name),
     ['本部役員', '3年2組', '1年2組', '1年1組'],
   );
+});
+
+test('renaming a group does not reopen it after another administrator has made it private', async () => {
+  const { admin, groups } = await addSchool();
+  const page = await app.open(admin, 'C/groups');
+  await button(page, /3年2組/).click();
+  await field(page, 'グループ名').fill('選考委員');
+  await admin.ok.patch(`C/groups/${groups['3年2組']}`, { selfJoin: false });
+  await button(page, '保存').click();
+  await button(page, /選考委員.*管理者が割り当てる/).waitFor();
+});
+
+test('a newcomer cannot pass the profile before the groups have shown', async () => {
+  const { maria, groups } = await addSchool();
+  await app.db.run('UPDATE memberships SET profile_complete = false WHERE id = $1', [maria.id]);
+  const page = await app.open(maria, '/?list=1', { serviceWorkers: 'block' });
+  await page.route('**/groups?*', (route) => route.abort());
+  await button(page, /^さくら小学校PTA/).click();
+  await field(page, '表示名').waitFor();
+  await text(page, '読み込めませんでした').waitFor();
+  assert.ok(await button(page, '保存してはじめる').isDisabled());
+  await page.unrouteAll();
+  await page.reload();
+  await checkbox(page, '3年2組').click();
+  await button(page, '保存してはじめる').click();
+  await page.getByRole('tab', { name: 'ホーム' }).waitFor();
+  assert.deepEqual(await groupIdsOf(maria), [groups['1年1組'], groups['3年2組']]);
 });
 
 test('a member changes name and groups, keeps the assigned one, and leaves', async () => {
@@ -160,10 +190,12 @@ test('the only administrator steps down once there is another, in English', asyn
 
   await button(page, /佐藤 一郎/).click();
   await button(page, /090-1234-5678/).waitFor();
-  await checkbox(page, '役員').click();
   await checkScreen(page, 'member-english');
+  await button(page, /^No group/).click();
+  await checkbox(page, '役員').click();
+  await checkScreen(page, 'member-groups');
   await button(page, 'Save groups').click();
-  await button(page, 'Save groups').waitFor({ state: 'detached' });
+  await button(page, '役員 Change groups').waitFor();
   await page.getByRole('switch', { name: 'Administrator' }).click();
   await button(page, 'Make administrator').click();
   await page.getByRole('switch', { checked: true }).waitFor();

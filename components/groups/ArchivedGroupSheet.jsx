@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
-import { groupChange } from '../../domain/groups';
 import { useIsOffline } from '../../store/connection';
-import { useChangeGroupMutation } from '../../store/groups';
+import { useChangeGroupMutation, useGroups } from '../../store/groups';
 import { showSuccess } from '../../utils/toast';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
-import { FormText, useSchemaForm } from '../ui/form';
+import { FormText } from '../ui/form';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { useGroupForm } from './useGroupForm';
 
 /** Restores a group, under another name if this year's has taken its own. */
 export function ArchivedGroupSheet({ group, onClose }) {
@@ -16,9 +16,9 @@ export function ArchivedGroupSheet({ group, onClose }) {
   const { communityId } = useCommunity();
   const isOffline = useIsOffline();
   const [changeGroup] = useChangeGroupMutation();
-  const form = useSchemaForm({
-    schema: groupChange,
-    defaultValues: { name: group.name },
+  const form = useGroupForm({
+    group,
+    others: useGroups(communityId).groups,
     async onSubmit({ name }) {
       await changeGroup({ communityId, groupId: group.id, name, archived: false }).unwrap();
       onClose();

@@ -1,50 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
-import { groupForm } from '../../domain/groups';
+import { useConfirm } from '../../context/DialogContext';
 import { useIsOffline } from '../../store/connection';
-import { useChangeGroupMutation, useCreateGroupMutation } from '../../store/groups';
+import { useChangeGroupMutation, useCreateGroupMutation, useGroups } from '../../store/groups';
+import { changedFields } from '../../utils/changedFields';
 import { showSuccess } from '../../utils/toast';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
-import { ChoiceRow } from '../ui/ChoiceRow';
-import { FormControl, FormText, useSchemaForm } from '../ui/form';
 import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
-import { Field } from '../ui/TextField';
-
-function KindChoice({ value, onChange, error, wasAssigned }) {
-  const { t } = useTranslation();
-  return (
-    <Field label={t('fields.selfJoin')} error={error && t('groups.chooseKind')}>
-      <View role="radiogroup" aria-label={t('fields.selfJoin')} className="gap-2">
-        <ChoiceRow
-          label={t('groups.open')}
-          detail={t('groups.openDetail')}
-          checked={value === true}
-          onPress={() => onChange(true)}
-        />
-        <ChoiceRow
-          label={t('groups.assigned')}
-          detail={t('groups.assignedDetail')}
-          checked={value === false}
-          onPress={() => onChange(false)}
-        />
-      </View>
-      {wasAssigned && value && <Callout tone="attention" icon="warning" text={t('groups.openingWarning')} />}
-    </Field>
-  );
-}
+import { GroupFields } from './GroupFields';
+import { useGroupForm } from './useGroupForm';
 
 function GroupActions({ group, onClose, onArchive }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const confirm = useConfirm();
   const isOffline = useIsOffline();
 
   function showMembers() {
     onClose();
     navigation.navigate('Members', { groupId: group.id });
+  }
+
+  async function archive() {
+    const isSure = await confirm({
+      title: t('groups.archiveTitle', { name: group.name }),
+      body: t('groups.archiveBody'),
+      confirmLabel: t('groups.archive'),
+      tone: 'attention',
+      icon: 'archive',
+    });
+    if (isSure) await onArchive();
   }
 
   return (
@@ -60,7 +51,7 @@ function GroupActions({ group, onClose, onArchive }) {
         label={t('groups.archive')}
         detail={t('groups.archiveDetail')}
         disabled={isOffline}
-        onPress={onArchive}
+        onPress={archive}
       />
     </View>
   );
@@ -70,24 +61,27 @@ function GroupActions({ group, onClose, onArchive }) {
 export function GroupSheet({ group, onClose }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
+  const { groups } = useGroups(communityId);
   const isOffline = useIsOffline();
   const [createGroup] = useCreateGroupMutation();
   const [changeGroup] = useChangeGroupMutation();
+  const [asOpened] = useState(group);
 
   async function save(values, message) {
     const saving = group
-      ? changeGroup({ communityId, groupId: group.id, ...values })
+      ? changeGroup({ communityId, groupId: group.id, ...changedFields(asOpened, values) })
       : createGroup({ communityId, ...values });
     const { name } = await saving.unwrap();
     onClose();
     showSuccess(t(message, { name }));
   }
 
-  const form = useSchemaForm({
-    schema: groupForm,
-    defaultValues: { name: group?.name ?? '', selfJoin: group?.selfJoin },
+  const form = useGroupForm({
+    group,
+    others: groups.filter(({ id }) => id !== group?.id),
     onSubmit: (values) => save(values, group ? 'common.saved' : 'groups.created'),
   });
+  const selfJoin = useWatch({ control: form.control, name: 'selfJoin' });
 
   return (
     <Sheet
@@ -95,18 +89,10 @@ export function GroupSheet({ group, onClose }) {
       onClose={onClose}
       footer={<Button label={t('common.save')} busy={form.busy} disabled={isOffline} onPress={form.submit} />}
     >
-      <FormText
-        control={form.control}
-        name="name"
-        label={t('groups.name')}
-        placeholder={t('groups.nameExample')}
-      />
-      <FormControl
-        as={KindChoice}
-        control={form.control}
-        name="selfJoin"
-        wasAssigned={group?.selfJoin === false}
-      />
+      <GroupFields form={form} autoFocus={!group} />
+      {selfJoin && asOpened?.selfJoin === false && (
+        <Callout tone="attention" icon="warning" text={t('groups.openingWarning')} />
+      )}
       {group && (
         <GroupActions
           group={group}

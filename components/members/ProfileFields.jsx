@@ -15,6 +15,7 @@ export function ProfileFields({ form, edits, assigned, choices, query }) {
         control={form.control}
         name="displayName"
         label={t('fields.displayName')}
+        placeholder={t('profile.nameExample')}
         hint={t('profile.nameHint')}
         autoComplete="name"
       />

@@ -1,9 +1,10 @@
 export default {
   profile: {
     title: 'Profile',
-    welcome: 'Welcome. Please check your name and groups. You can change them later.',
+    welcome: 'Welcome. Please set up your profile first. You can change it later.',
     newYear: 'A new year has begun. Please choose your groups again.',
     start: 'Save and start',
+    nameExample: 'For example, Hanako Yamada',
     nameHint: 'Shown within this community.',
     groups: 'Your groups',
     groupsHint: 'You get the posts sent to the groups you choose. Tick all that apply.',

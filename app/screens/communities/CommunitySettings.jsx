@@ -13,6 +13,7 @@ import { useCommunity } from '../../../context/CommunityContext';
 import { communitySettings, RESTORE_DAYS } from '../../../domain/communities';
 import { useChangeCommunityMutation } from '../../../store/communities';
 import { useIsOffline } from '../../../store/connection';
+import { changedFields } from '../../../utils/changedFields';
 import { showSuccess } from '../../../utils/toast';
 
 const settingsOf = ({ name, type, timeZone, fiscalStartMonth }) => ({
@@ -29,18 +30,16 @@ export function CommunitySettings() {
   const [changeCommunity] = useChangeCommunityMutation();
   const [saved, setSaved] = useState(settingsOf(community));
   const [isDeleting, setIsDeleting] = useState(false);
-  const changesIn = (values) => Object.entries(values).filter(([field, value]) => value !== saved[field]);
   const { control, submit, busy } = useSchemaForm({
     schema: communitySettings,
     defaultValues: saved,
     async onSubmit(values) {
-      // Sending only what was changed here keeps what another administrator has changed meanwhile.
-      await changeCommunity({ communityId, ...Object.fromEntries(changesIn(values)) }).unwrap();
+      await changeCommunity({ communityId, ...changedFields(saved, values) }).unwrap();
       setSaved(values);
       showSuccess(t('common.saved'));
     },
   });
-  useLeaveGuard(changesIn(useWatch({ control })).length > 0);
+  useLeaveGuard(Object.keys(changedFields(saved, useWatch({ control }))).length > 0);
   return (
     <Screen
       title={t('settings.title')}

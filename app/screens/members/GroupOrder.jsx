@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button, IconButton } from '../../../components/ui/Button';
+import { Pressable, View } from 'react-native';
+import { Badge } from '../../../components/ui/Badge';
+import { Button } from '../../../components/ui/Button';
+import { Icon } from '../../../components/ui/Icon';
 import { Screen } from '../../../components/ui/Screen';
 import { QueryState } from '../../../components/ui/states';
 import { Text } from '../../../components/ui/Text';
@@ -11,35 +13,35 @@ import { useIsOffline } from '../../../store/connection';
 import { useGroups, useOrderGroupsMutation } from '../../../store/groups';
 import { showSuccess } from '../../../utils/toast';
 
-function OrderRow({ name, place, isLast, onMove }) {
+const MARKS = {
+  [-1]: { wording: 'groups.putAbove', icon: 'arrow-up' },
+  0: { wording: 'groups.moving', filled: true },
+  1: { wording: 'groups.putBelow', icon: 'arrow-down' },
+};
+
+/** `side` is -1 above the group being moved, 0 for that group, 1 below it, and null while none is. */
+function OrderRow({ name, side, onPress }) {
   const { t } = useTranslation();
+  const mark = MARKS[side];
   return (
-    <View className="flex-row items-center gap-1.5 rounded-2xl border-2 border-line bg-page py-1.5 pl-4 pr-1.5">
-      <Text variant="strong" className="flex-1">
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className={`min-h-[54px] flex-row flex-wrap content-center items-center gap-x-3 rounded-2xl border-2 px-4 py-2 active:opacity-70 ${side === 0 ? 'border-accent bg-accent-tint' : 'border-line bg-page'}`}
+    >
+      <Text variant="strong" className="shrink grow basis-1/2">
         {name}
       </Text>
-      <IconButton
-        icon="push-outline"
-        label={t('groups.moveTop', { name })}
-        disabled={place === 0}
-        onPress={() => onMove(0)}
-      />
-      <IconButton
-        icon="chevron-up"
-        label={t('groups.moveUp', { name })}
-        disabled={place === 0}
-        onPress={() => onMove(place - 1)}
-      />
-      <IconButton
-        icon="chevron-down"
-        label={t('groups.moveDown', { name })}
-        disabled={isLast}
-        onPress={() => onMove(place + 1)}
-      />
-    </View>
+      {mark ? (
+        <Badge tone="accent" icon={mark.icon} filled={mark.filled} label={t(mark.wording)} />
+      ) : (
+        <Icon name="swap-vertical" colour="quiet" />
+      )}
+    </Pressable>
   );
 }
 
+/** Any move takes two taps: the group, then its new place. */
 export function GroupOrder({ navigation }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
@@ -47,14 +49,17 @@ export function GroupOrder({ navigation }) {
   const isOffline = useIsOffline();
   const [orderGroups] = useOrderGroupsMutation();
   const [arranged, setArranged] = useState([]);
+  const [movingId, setMovingId] = useState(null);
   const liveIds = groups.map((group) => group.id);
   const groupIds = [...new Set([...arranged, ...liveIds])].filter((id) => liveIds.includes(id));
   const isChanged = groupIds.some((id, place) => id !== liveIds[place]);
+  const movingFrom = groupIds.indexOf(movingId);
   useLeaveGuard(isChanged);
 
-  function move(groupId, place) {
-    const others = groupIds.filter((id) => id !== groupId);
-    setArranged([...others.slice(0, place), groupId, ...others.slice(place)]);
+  function moveTo(place) {
+    const others = groupIds.filter((id) => id !== movingId);
+    setArranged([...others.slice(0, place), movingId, ...others.slice(place)]);
+    setMovingId(null);
   }
 
   async function save() {
@@ -68,6 +73,7 @@ export function GroupOrder({ navigation }) {
       title={t('groups.reorder')}
       footer={<Button label={t('common.save')} disabled={isOffline || !isChanged} onPress={save} />}
     >
+      <Text colour="neutral-ink">{t('groups.reorderHint')}</Text>
       <QueryState query={query}>
         {() => (
           <View className="gap-2">
@@ -75,9 +81,8 @@ export function GroupOrder({ navigation }) {
               <OrderRow
                 key={id}
                 name={groupName(id)}
-                place={place}
-                isLast={place === groupIds.length - 1}
-                onMove={(to) => move(id, to)}
+                side={movingFrom < 0 ? null : Math.sign(place - movingFrom)}
+                onPress={() => (movingFrom < 0 ? setMovingId(id) : moveTo(place))}
               />
             ))}
           </View>

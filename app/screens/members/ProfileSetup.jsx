@@ -16,7 +16,7 @@ export function ProfileSetup() {
   const { profile } = useCommunity();
   const isOffline = useIsOffline();
   const editor = useProfileForm();
-  const { choices, assigned, edits } = editor;
+  const { choices, assigned, edits, query } = editor;
   const isInNoGroup = choices.length > 0 && assigned.length + edits.groupIds.length === 0;
   return (
     <Screen
@@ -32,7 +32,8 @@ export function ProfileSetup() {
           <Button
             label={t('profile.start')}
             busy={editor.form.busy}
-            disabled={isOffline}
+            // Going on before the groups have shown would leave the member out of their class unawares.
+            disabled={isOffline || !query.currentData}
             onPress={editor.form.submit}
           />
         </>

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommunity } from '../../context/CommunityContext';
+import { useIsOffline } from '../../store/connection';
+import { useGroups } from '../../store/groups';
+import { useRegroupMembersMutation } from '../../store/members';
+import { showSuccess } from '../../utils/toast';
+import { GroupPicker } from '../groups/GroupPicker';
+import { Button } from '../ui/Button';
+import { Section } from '../ui/Card';
+import { MenuRow } from '../ui/MenuRow';
+import { Sheet } from '../ui/Sheet';
+import { GroupMoves } from './GroupMoves';
+import { useGroupEdits } from './useGroupEdits';
+import { useMemberWording } from './useMemberWording';
+
+function GroupsSheet({ member, title, onClose }) {
+  const { t } = useTranslation();
+  const { communityId } = useCommunity();
+  const { groups, groupName } = useGroups(communityId);
+  const isOffline = useIsOffline();
+  const [regroupMembers] = useRegroupMembersMutation();
+  const { groupIds, change, isChanged, choose } = useGroupEdits(groups, member.groupIds);
+
+  async function save() {
+    await regroupMembers({ communityId, membershipIds: [member.id], ...change }).unwrap();
+    onClose();
+    showSuccess(t('common.saved'));
+  }
+
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <GroupMoves
+            joinedGroups={change.addGroupIds.map(groupName)}
+            leftGroups={change.removeGroupIds.map(groupName)}
+            numberOfLines={2}
+          />
+          <Button label={t('members.saveGroups')} disabled={isOffline || !isChanged} onPress={save} />
+        </>
+      }
+    >
+      <GroupPicker label={t('fields.groupIds')} groups={groups} value={groupIds} onChange={choose} />
+    </Sheet>
+  );
+}
+
+/** Names a member's groups, and lets an administrator change them. */
+export function MemberGroups({ member }) {
+  const { t } = useTranslation();
+  const { label: name, detail: groupNames } = useMemberWording()(member);
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <Section title={t('fields.groupIds')}>
+      <MenuRow
+        icon="albums"
+        tone="purple"
+        label={groupNames}
+        detail={t('members.regroup')}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && <GroupsSheet member={member} title={name} onClose={() => setIsOpen(false)} />}
+    </Section>
+  );
+}
