@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { postOf } from '../server/features/posts/testing.js';
+import { nextCode } from '../server/testing/codes.js';
 import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
-import { signInWithCode } from './support/signIn.js';
+import { codeField, signInWithCode } from './support/signIn.js';
 
 const app = await startApp({ REGISTRATION_ALLOWLIST: '@example.jp' });
 
@@ -35,7 +36,7 @@ test('acceptance 1: a new user registers "Test Club", is its administrator, and 
   await text(page, 'Invite members').waitFor();
   await checkScreen(page, 'setup-checklist');
   const { y: fold } = await button(page, 'New post').boundingBox();
-  for (const name of ['By e-mail or SMS', /first post/]) {
+  for (const name of ['E-mail or SMS', /first post/]) {
     const { y, height } = await button(page, name).boundingBox();
     assert.ok(y + height <= fold, `${name} needs no scrolling`);
   }
@@ -103,8 +104,10 @@ test('starter groups can be resized, renamed, removed and added to, and neither 
   await button(page, 'このグループは作らない').click();
   await button(page, '追加').click();
   await field(page, 'グループ名').fill('会計');
-  await page.getByRole('switch', { name: 'メンバーが自分で選べる' }).click();
+  await radio(page, /^管理者が割り当てる/).click();
   await button(page, 'OK').click();
+  await button(page, '1年の組を増やす').click();
+  await text(page, 'グループ14件も一緒に作ります').waitFor();
   for (let grades = 6; grades > 2; grades--) await button(page, '学年の数を減らす').click();
   await radio(page, '町内会・自治会').click();
   await button(page, '5班').waitFor();
@@ -115,6 +118,7 @@ test('starter groups can be resized, renamed, removed and added to, and neither 
   assert.deepEqual(await groupsOf(person), [
     ['1年1組', true],
     ['ひまわり組', true],
+    ['1年3組', true],
     ['2年1組', true],
     ['役員', false],
     ['会計', false],
@@ -131,8 +135,10 @@ test('a retry after a lost reply makes one community, here with the groups skipp
   await button(page, '登録する').click();
   await text(page, /サーバーに接続できません/).waitFor();
   await page.unrouteAll({ behavior: 'wait' });
-  await button(page, '登録する').click();
-  await field(page, '表示名').waitFor();
+  await Promise.all([
+    text(page, '「みどり町内会」を登録しました').waitFor(),
+    button(page, '登録する').click(),
+  ]);
   assert.equal((await communitiesOf(person)).length, 1);
   assert.deepEqual(await groupsOf(person), []);
 });
@@ -188,6 +194,21 @@ test('an invitation shows after signing in by code without its link, before the 
   await button(page, '参加する').click();
   await field(page, '表示名').waitFor();
   assert.equal((await hanako.ok.get(`/api/communities/${club.id}`)).role, 'admin');
+});
+
+test('someone invited at another address is shown which one they used, and finds the invitation by adding it', async () => {
+  const club = await app.addCommunity({ name: '青空クラブ' });
+  await club.admin.ok.post('C/invites', { destination: 'ichiro@example.jp', role: 'member' });
+  await app.gateways.next('ichiro@example.jp');
+  const page = await app.open(await app.addUser({ phone: '+819012345678' }));
+  await text(page, '090-1234-5678').waitFor();
+  await button(page, '別の宛先に変更・追加する').click();
+  await button(page, /^メールアドレス/).click();
+  await page.getByRole('textbox').fill('ichiro@example.jp');
+  await button(page, '確認コードを送る').click();
+  await codeField(page).fill(await nextCode(app.gateways, 'ichiro@example.jp'));
+  await button(page, '戻る').click();
+  await text(page, '青空クラブ').waitFor();
 });
 
 test("every row of More opens its screen, and a member sees none of the administrators'", async () => {

@@ -1,20 +1,38 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
 import { COMMUNITY_TYPES } from '../../domain/communities';
 import { FormControl, FormText } from '../ui/form';
-import { Pills } from '../ui/Pills';
 import { Field } from '../ui/TextField';
+import { Tile } from './Tile';
+import { TYPE_LOOKS } from './typeLooks';
 
-function TypeField({ error, ...props }) {
+function TypeField({ value, onChange, error }) {
   const { t } = useTranslation();
-  const options = COMMUNITY_TYPES.map((value) => ({ value, label: t(`communityTypes.${value}`) }));
+  function choose(type) {
+    // The keyboard would hide the groups that the type suggests.
+    Keyboard.dismiss();
+    onChange(type);
+  }
   return (
     <Field label={t('fields.type')} error={error && t('register.chooseType')}>
-      <Pills wrap label={t('fields.type')} options={options} {...props} />
+      <View role="radiogroup" aria-label={t('fields.type')} className="flex-row flex-wrap gap-1.5">
+        {COMMUNITY_TYPES.map((type) => (
+          <Tile
+            key={type}
+            {...TYPE_LOOKS[type]}
+            label={t(`communityTypes.${type}`)}
+            checked={type === value}
+            className={`min-w-[30%] ${type === 'other' ? 'flex-row' : ''}`}
+            onPress={() => choose(type)}
+          />
+        ))}
+      </View>
     </Field>
   );
 }
 
-export function CommunityFields({ control, autoFocus }) {
+/** Other props go to the name's field. */
+export function CommunityFields({ control, ...props }) {
   const { t } = useTranslation();
   return (
     <>
@@ -23,7 +41,7 @@ export function CommunityFields({ control, autoFocus }) {
         name="name"
         label={t('register.name')}
         placeholder={t('register.nameExample')}
-        autoFocus={autoFocus}
+        {...props}
       />
       <FormControl as={TypeField} control={control} name="type" />
     </>

@@ -11,7 +11,7 @@ export function CommunityRow({ community: { id, name, type, role, unreadCount } 
     <MenuRow
       {...TYPE_LOOKS[type]}
       label={name}
-      detail={t(`roles.${role}`)}
+      detail={`${t(`communityTypes.${type}`)} · ${t(`roles.${role}`)}`}
       onPress={() => navigation.navigate('Community', { communityId: id })}
     >
       {unreadCount > 0 && (

@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
 import { useSetupQuery } from '../../store/communities';
 import { Badge } from '../ui/Badge';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
+import { Tile } from './Tile';
 
-function Step({ name, isDone, screens }) {
+/** `icons` holds one for each screen that does the step. */
+function Step({ name, isDone, icons }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -27,12 +28,12 @@ function Step({ name, isDone, screens }) {
         {isDone && <Badge tone="success" label={t('common.done')} />}
       </View>
       {!isDone && (
-        <View className="flex-row flex-wrap gap-2 pl-9">
-          {screens.map((screen) => (
-            <Button
+        <View className="flex-row flex-wrap gap-1.5">
+          {Object.entries(icons).map(([screen, icon]) => (
+            <Tile
               key={screen}
-              small
-              variant="tinted"
+              icon={icon}
+              tone="accent"
               label={t(`setup.open.${screen}`)}
               onPress={() => navigation.navigate(screen)}
             />
@@ -51,8 +52,12 @@ export function SetupChecklist({ hasPosts }) {
   if (!setup || (hasPosts && setup.hasInvited)) return null;
   const steps = [
     { name: 'register', isDone: true },
-    { name: 'groups', isDone: setup.hasGroups, screens: ['Groups'] },
-    { name: 'invite', isDone: setup.hasInvited, screens: ['JoinLinks', 'RosterImport', 'Invites'] },
+    { name: 'groups', isDone: setup.hasGroups, icons: { Groups: 'albums' } },
+    {
+      name: 'invite',
+      isDone: setup.hasInvited,
+      icons: { JoinLinks: 'qr-code', RosterImport: 'document-text', Invites: 'mail' },
+    },
   ];
   return (
     <Card strip="success">

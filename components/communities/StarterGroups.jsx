@@ -1,29 +1,73 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { LARGEST_COUNTS } from '../../domain/starterGroups';
-import { Button } from '../ui/Button';
+import { Pressable, View } from 'react-native';
+import { gradesOf, LARGEST_COUNTS, withAnotherClass } from '../../domain/starterGroups';
+import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Toggle } from '../ui/ChoiceRow';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { StarterGroupSheet } from './StarterGroupSheet';
 import { Stepper } from './Stepper';
 
-export function StarterGroups({ plan: { wanted, counts, edits, groups, change } }) {
+function GroupChip({ group: { name, selfJoin }, className = '', onPress }) {
+  const tone = selfJoin ? 'neutral' : 'purple';
+  return (
+    <Pressable
+      role="button"
+      onPress={onPress}
+      className={`min-h-[46px] max-w-full flex-row items-center justify-center gap-1 rounded-2xl active:opacity-70 bg-${tone}-tint ${className}`}
+    >
+      {!selfJoin && <Icon name="lock-closed" size={16} colour="purple-ink" />}
+      <Text variant="label" colour={selfJoin ? 'ink' : 'purple-ink'} className="shrink">
+        {name}
+      </Text>
+    </Pressable>
+  );
+}
+
+/** Grades differ in size, so each has its own row, and its own button for one more class. */
+function GradeRow({ grade, plan, onChange, children }) {
+  const { t } = useTranslation();
+  const enlarged = withAnotherClass(plan, grade, t);
+  return (
+    <View className="flex-row gap-1.5">
+      <View className="flex-1 flex-row flex-wrap gap-1.5">{children}</View>
+      <IconButton
+        icon="add"
+        label={t('starter.anotherClass', { grade })}
+        disabled={!enlarged}
+        onPress={() => onChange(enlarged)}
+      />
+    </View>
+  );
+}
+
+export function StarterGroups({ plan, groups, onChange }) {
+  const { wanted, counts, edits } = plan;
   const { t } = useTranslation();
   const [editing, setEditing] = useState(null);
+  const grades = gradesOf(counts);
+  const chips = (isWanted, className) =>
+    groups
+      .filter(isWanted)
+      .map((group) => (
+        <GroupChip key={group.key} group={group} className={className} onPress={() => setEditing(group)} />
+      ));
+
   function saveEdit(key, group) {
-    change({ edits: { ...edits, [key]: group } });
+    onChange({ edits: { ...edits, [key]: group } });
     setEditing(null);
   }
+
   return (
     <Card strip="accent">
       <Toggle
         label={t('starter.wanted')}
         detail={t('starter.wantedDetail')}
         value={wanted}
-        onChange={(value) => change({ wanted: value })}
+        onChange={(value) => onChange({ wanted: value })}
       />
       {wanted && (
         <>
@@ -33,30 +77,28 @@ export function StarterGroups({ plan: { wanted, counts, edits, groups, change } 
               label={t(`starter.counts.${unit}`)}
               value={count}
               max={LARGEST_COUNTS[unit]}
-              onChange={(value) => change({ counts: { ...counts, [unit]: value } })}
+              onChange={(value) => onChange({ counts: { ...counts, [unit]: value } })}
             />
           ))}
-          <View className="flex-row flex-wrap gap-2 border-t border-line pt-4">
-            {groups.map((group) => (
+          <View className="gap-2 border-t border-line pt-3">
+            <Text variant="caption">{t('starter.editHint')}</Text>
+            {grades.map((grade) => (
+              <GradeRow key={grade} grade={grade} plan={plan} onChange={onChange}>
+                {chips((group) => group.grade === grade, 'min-w-target grow px-1.5')}
+              </GradeRow>
+            ))}
+            <View className="flex-row flex-wrap gap-1.5">
+              {chips((group) => !grades.includes(group.grade), 'px-4')}
               <Button
-                key={group.key}
                 small
                 variant="tinted"
-                tone={group.selfJoin ? 'neutral' : 'purple'}
-                icon={group.selfJoin ? undefined : 'lock-closed'}
-                label={group.name}
-                onPress={() => setEditing(group)}
+                icon="add"
+                label={t('common.add')}
+                onPress={() => setEditing({ key: nanoid(), name: '' })}
               />
-            ))}
-            <Button
-              small
-              variant="tinted"
-              icon="add"
-              label={t('common.add')}
-              onPress={() => setEditing({ key: nanoid(), name: '', selfJoin: true })}
-            />
+            </View>
+            <Text variant="caption">{t('starter.lockHint')}</Text>
           </View>
-          <Text variant="caption">{t('starter.hint')}</Text>
         </>
       )}
       {editing && (

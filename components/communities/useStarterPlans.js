@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STARTER_COUNTS, starterGroups } from '../../domain/starterGroups';
 
-/** Gives `planFor(type)`. Each type keeps its own plan, so trying another loses no edits. */
+/** Gives `starterFor(type)`. Each type keeps its own plan, so trying another loses no edits. */
 export function useStarterPlans() {
   const { t } = useTranslation();
   const [plans, setPlans] = useState({});
   return (type) => {
-    const plan = plans[type] ?? { wanted: true, counts: STARTER_COUNTS[type], edits: {} };
+    const plan = plans[type] ?? { wanted: true, counts: STARTER_COUNTS[type], extraClasses: [], edits: {} };
     return {
-      ...plan,
+      plan,
       groups: plan.wanted ? starterGroups(plan, t) : [],
-      change: (changes) => setPlans({ ...plans, [type]: { ...plan, ...changes } }),
+      onChange: (changes) => setPlans({ ...plans, [type]: { ...plan, ...changes } }),
     };
   };
 }

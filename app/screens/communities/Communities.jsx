@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CommunityRow } from '../../../components/communities/CommunityRow';
 import { DeletedCommunities } from '../../../components/communities/DeletedCommunities';
+import { FirstVisit } from '../../../components/communities/FirstVisit';
 import { useLanding } from '../../../components/communities/useLanding';
 import { MyInvitations } from '../../../components/invites/MyInvitations';
 import { LoadingPage } from '../../../components/shell/LoadingPage';
 import { Button, IconButton } from '../../../components/ui/Button';
 import { Screen } from '../../../components/ui/Screen';
 import { ShowMore } from '../../../components/ui/ShowMore';
-import { EmptyState, QueryState } from '../../../components/ui/states';
+import { QueryState } from '../../../components/ui/states';
 import { itemsOf } from '../../../store/api';
 import { useCommunitiesInfiniteQuery, useRegistrationQuery } from '../../../store/communities';
 import { useMyInvitesQuery } from '../../../store/invites';
@@ -52,30 +53,27 @@ function Picker({ navigation }) {
     >
       <MyInvitations />
       <QueryState query={query}>
-        {() => (
-          <View className="gap-2">
-            {isNewcomer && (
-              <EmptyState
-                icon="people"
-                title={t('picker.emptyTitle')}
-                body={t(mayRegister ? 'picker.joinOrRegister' : 'picker.join')}
-              />
-            )}
-            {communities.map((community) => (
-              <CommunityRow key={community.id} community={community} />
-            ))}
-            {query.hasNextPage && <ShowMore query={query} />}
-            {mayRegister && (
-              <Button
-                className="mt-3"
-                variant={isNewcomer ? 'filled' : 'tinted'}
-                icon="add"
-                label={t('register.title')}
-                onPress={() => navigation.navigate('Register')}
-              />
-            )}
-          </View>
-        )}
+        {() =>
+          isNewcomer ? (
+            <FirstVisit mayRegister={mayRegister} isUninvited={invites.isSuccess} />
+          ) : (
+            <View className="gap-2">
+              {communities.map((community) => (
+                <CommunityRow key={community.id} community={community} />
+              ))}
+              {query.hasNextPage && <ShowMore query={query} />}
+              {mayRegister && (
+                <Button
+                  className="mt-3"
+                  variant="tinted"
+                  icon="add"
+                  label={t('register.title')}
+                  onPress={() => navigation.navigate('Register')}
+                />
+              )}
+            </View>
+          )
+        }
       </QueryState>
       <DeletedCommunities />
     </Screen>

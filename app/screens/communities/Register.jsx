@@ -14,6 +14,7 @@ import { registration } from '../../../domain/communities';
 import { useRegisterCommunityMutation, useRegistrationQuery } from '../../../store/communities';
 import { useIsOffline } from '../../../store/connection';
 import { newClientId } from '../../../utils/clientId';
+import { showSuccess } from '../../../utils/toast';
 
 export function Register({ navigation }) {
   const { t } = useTranslation();
@@ -21,32 +22,43 @@ export function Register({ navigation }) {
   const isBarred = useRegistrationQuery().data?.allowed === false;
   const [register] = useRegisterCommunityMutation();
   const [clientId] = useState(newClientId);
-  const planFor = useStarterPlans();
+  const starterFor = useStarterPlans();
   const { control, submit, busy } = useSchemaForm({
     schema: registration,
     defaultValues: { name: '', type: '' },
     async onSubmit(values) {
-      const { id } = await register({ ...values, groups: planFor(values.type).groups, clientId }).unwrap();
-      navigation.replace('Community', { communityId: id });
+      const { groups } = starterFor(values.type);
+      const community = await register({ ...values, groups, clientId }).unwrap();
+      navigation.replace('Community', { communityId: community.id });
+      showSuccess(t('register.done', { name: community.name }));
     },
   });
   const { name, type } = useWatch({ control });
+  const starter = type === '' ? null : starterFor(type);
   useLeaveGuard(name !== '');
 
   return (
     <Screen
       title={t('register.title')}
       footer={
-        <Button label={t('register.submit')} busy={busy} disabled={isOffline || isBarred} onPress={submit} />
+        <>
+          {starter?.groups.length > 0 && (
+            <Text variant="caption" className="text-center">
+              {t('starter.summary', { count: starter.groups.length })}
+            </Text>
+          )}
+          <Button
+            label={t('register.submit')}
+            busy={busy}
+            disabled={isOffline || isBarred}
+            onPress={submit}
+          />
+        </>
       }
     >
-      {isBarred ? (
-        <Callout tone="attention" text={t('errors.registration_limited')} />
-      ) : (
-        <Text colour="quiet">{t('register.lead')}</Text>
-      )}
-      <CommunityFields control={control} autoFocus />
-      {type !== '' && <StarterGroups plan={planFor(type)} />}
+      {isBarred && <Callout tone="attention" text={t('errors.registration_limited')} />}
+      <CommunityFields control={control} hint={t('register.hint')} autoFocus={!isBarred} />
+      {starter && <StarterGroups {...starter} />}
     </Screen>
   );
 }
