@@ -109,6 +109,7 @@ test('a number is added by code, and the address can then be removed', async () 
   await button(page, /^メールアドレス/).click();
   await checkScreen(page, 'account-address');
   await button(page, '登録中のメールアドレスを削除').click();
+  await button(dialog(page), '削除').click();
   await button(page, /^メールアドレス 未設定/).waitFor();
   const { email, phone } = await member.ok.get('/api/me');
   assert.deepEqual([email, phone], [null, '+818011112222']);

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useConfirmDeletion } from '../../context/DialogContext';
 import {
   useRemoveDestinationMutation,
   useRequestDestinationCodeMutation,
@@ -15,6 +16,7 @@ import { DestinationForm } from './DestinationForm';
 /** Adds, changes or removes the account's `email` or `phone`. */
 export function DestinationSheet({ kind, removable, onClose }) {
   const { t } = useTranslation();
+  const confirmDeletion = useConfirmDeletion();
   const [requestCode] = useRequestDestinationCodeMutation();
   const [save] = useSaveDestinationMutation();
   const [remove] = useRemoveDestinationMutation();
@@ -29,6 +31,10 @@ export function DestinationSheet({ kind, removable, onClose }) {
   }
   const sendTo = (address) => requestCode({ destination: address, clientId }).unwrap();
   const openCodeStep = () => setSentTo(destination);
+  const removal = t(`account.remove.${kind}`, { returnObjects: true });
+  async function askToRemove() {
+    if (await confirmDeletion(removal.title, removal.body)) await finish(remove(kind));
+  }
 
   return (
     <Sheet title={t(`account.set.${kind}`)} onClose={onClose}>
@@ -51,13 +57,7 @@ export function DestinationSheet({ kind, removable, onClose }) {
             onHaveCode={openCodeStep}
           />
           {removable && (
-            <Button
-              small
-              variant="plain"
-              tone="danger"
-              label={t(`account.remove.${kind}`)}
-              onPress={() => finish(remove(kind))}
-            />
+            <Button small variant="plain" tone="danger" label={removal.label} onPress={askToRemove} />
           )}
         </>
       )}

@@ -35,7 +35,18 @@ export default {
     destinations: 'Sign-in and contact details',
     destinationsHint: 'Posts reach you by e-mail, or by SMS if you have only a number.',
     set: { email: 'Set your e-mail address', phone: 'Set your mobile number' },
-    remove: { email: 'Remove my current address', phone: 'Remove my current number' },
+    remove: {
+      email: {
+        label: 'Remove my current address',
+        title: 'Remove your e-mail address?',
+        body: 'You will sign in with your number, and posts will reach you by SMS.',
+      },
+      phone: {
+        label: 'Remove my current number',
+        title: 'Remove your mobile number?',
+        body: 'It will no longer sign you in.',
+      },
+    },
     language: 'Language (言語)',
     languageHint: 'Used in the app and its e-mails.',
     leaving: 'Signing out and deleting',

@@ -36,7 +36,18 @@ export default {
     destinations: 'ログインと連絡に使う宛先',
     destinationsHint: '連絡はメールに届きます。メールアドレスがない場合はSMSに届きます。',
     set: { email: 'メールアドレスの登録・変更', phone: '携帯電話番号の登録・変更' },
-    remove: { email: '登録中のメールアドレスを削除', phone: '登録中の電話番号を削除' },
+    remove: {
+      email: {
+        label: '登録中のメールアドレスを削除',
+        title: 'メールアドレスを削除しますか？',
+        body: 'ログインには携帯電話番号を使い、連絡はSMSに届くようになります。',
+      },
+      phone: {
+        label: '登録中の電話番号を削除',
+        title: '携帯電話番号を削除しますか？',
+        body: 'この番号ではログインできなくなります。',
+      },
+    },
     language: '言語（Language）',
     languageHint: '画面と、届くメールの言語です。',
     leaving: 'ログアウトと削除',
