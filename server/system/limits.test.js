@@ -26,7 +26,12 @@ const { admin, newcomer, ...site } = await createSeededSite(async ({ addCommunit
   return { admin, newcomer: await addUser(), small: (await addCommunity()).admin };
 });
 const { small } = site;
-const server = await spawnServer({ ...site.env, NODE_OPTIONS: '--max-old-space-size=128' });
+const server = await spawnServer({
+  ...site.env,
+  NODE_OPTIONS: '--max-old-space-size=128',
+  TRUST_PROXY: '1',
+  SMS_CODES_PER_DAY: '1',
+});
 after(async () => {
   await server.stop('SIGKILL');
   await site.remove();
@@ -85,6 +90,9 @@ for (const [name, [limit, send]] of Object.entries(LENGTHS)) {
   });
 }
 
+const askForCode = (destination, network = 1) =>
+  newcomer.post('/api/auth/code', { destination }, { 'X-Forwarded-For': `192.0.2.${network}` });
+
 const SIZES = [
   ['body_too_large', 413, 1, () => publish({ body: 'a'.repeat(MB) })],
   ['file_too_large', 413, 25, () => small.post('C/attachments', formWith(Buffer.alloc(25 * MB + 1)))],
@@ -116,6 +124,34 @@ const SIZES = [
     async () => {
       await small.ok.post('C/invites', { destination: 'first@example.jp' });
       return small.post('C/roster/import', rosterOf(5000));
+    },
+  ],
+  [
+    'too_many_codes',
+    429,
+    5,
+    async () => {
+      await Promise.all(numbered(5, () => askForCode('often@example.jp')));
+      return askForCode('often@example.jp');
+    },
+  ],
+  [
+    'too_many_codes_in_all',
+    429,
+    30,
+    async () => {
+      await Promise.all(numbered(30, (network) => askForCode('everywhere@example.jp', network)));
+      return askForCode('everywhere@example.jp');
+    },
+  ],
+  [
+    'sms_codes',
+    429,
+    1,
+    async () => {
+      await askForCode('090-1234-5678');
+      await eventually(() => server.output.includes('To +819012345678'));
+      return askForCode('080-1234-5678');
     },
   ],
 ];
