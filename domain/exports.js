@@ -14,6 +14,10 @@ export function tablesOf({ type, anonymous }) {
   return anonymous ? ['answers', 'summary'] : TABLES;
 }
 
+/** Words a key of `exports`. A recruitment has its own words for some, as people apply rather than answer. */
+export const wordingFor = (t, post) => (key, values) =>
+  t(`exports.${key}`, { context: post?.type, ...values });
+
 export const exportQuery = z.object({
   table: z.enum(TABLES).optional(),
   groupIds: z

@@ -117,7 +117,7 @@ for (const { name, open, press, choose, type, dismiss, look } of [byKeyboard, wi
     await press(button(page, 'その他の出力'));
     await choose(control(dialog(page), 'radio', '未回答者'));
     await see(text(dialog(page), '全2行'), 'export');
-    assert.deepEqual(await namesSavedBy('出力する'), ['名前', 'Maria Santos', '山田 会長']);
+    assert.deepEqual(await namesSavedBy('CSVで出力'), ['名前', 'Maria Santos', '山田 会長']);
     await dismiss(page);
     await dialog(page).waitFor({ state: 'detached' });
     await look(page, 'exported');

@@ -37,6 +37,7 @@ test('acceptance 3: a single-choice survey keeps one option, and its badge goes 
     [await radio(page, '参加').isChecked(), await radio(page, '不参加').isChecked()],
     [false, true],
   );
+  await text(page, 'まだ送信されていません。').waitFor();
   await checkScreen(page, 'answer-card');
   await button(page, '回答する').click();
   await badge.waitFor({ state: 'detached' });
@@ -153,14 +154,48 @@ test('the results screen tells who chose what, who is missing, and how each grou
   await text(page, '未回答の方はいません').waitFor();
 });
 
-test('applicants are listed in order, with the places left', async () => {
-  const { admin, inA, inB, publish } = await addSchool(app);
-  const post = await publish({ type: 'recruitment', title: 'Bazaar helpers', capacity: 5 });
+test('applicants are listed in order, with the places left, and nobody is reminded once it is full', async () => {
+  const { admin, inA, inB, addMember, publish } = await addSchool(app);
+  const third = await addMember();
+  const post = await publish({ type: 'recruitment', title: 'Bazaar helpers', capacity: 3 });
   for (const person of [inB, inA, inB]) await choose(person, post);
   const page = await app.open(admin, `C/posts/${post.id}/results`, { locale: 'en-US', width: 1280 });
-  await text(page, '3 places left').waitFor();
+  await text(page, '1 place left').waitFor();
+  await figure(page, 'Application rate 2 of 4 (50%)').waitFor();
   await showsRows(page, 'person', /^1馬場/, /^2青木/);
   await checkScreen(page, 'results-applicants');
+
+  await radio(page, 'Not applied').click();
+  const reminder = button(page, 'Remind all who have not applied');
+  await reminder.waitFor();
+  await choose(third, post);
+  await showsRows(page, 'person', /^山田 会長/);
+  assert.equal(await reminder.count(), 0);
+});
+
+test('offline, the tally says that it has stopped, and catches up afterwards', async () => {
+  const { admin, inA, publish } = await addSchool(app);
+  const post = await publish({ type: 'vote' });
+  const page = await app.open(admin, `C/posts/${post.id}/results`);
+  await text(page, '回答した方はいません').waitFor();
+  await text(page, '集計中').waitFor();
+  await page.context().setOffline(true);
+  await text(page, '更新停止中').waitFor();
+  await choose(inA, post, '賛成');
+  await page.context().setOffline(false);
+  await figure(page, '賛成 1人（100%）').waitFor();
+  await showsRows(page, 'person', /^青木/);
+});
+
+test('an administrator who answered and then left the audience is told that the answer counts', async () => {
+  const { admin, A, publish, move } = await addSchool(app);
+  await move(admin, [A]);
+  const post = await publish({ type: 'vote', audienceGroupIds: [A] });
+  await choose(admin, post, '賛成');
+  await move(admin, []);
+  const page = await app.open(admin, `C/posts/${post.id}`);
+  await text(page, 'この回答は集計に含まれます').waitFor();
+  await figure(page, '回答率 2人中1人（50%）').waitFor();
 });
 
 test('an anonymous vote tells voters what is kept, and shows administrators counts alone', async () => {

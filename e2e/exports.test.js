@@ -84,9 +84,9 @@ test('the options sheet previews and saves every table, as CSV and as a workbook
   const page = await app.open(admin, `C/posts/${post.id}/results`);
   await button(page, 'その他の出力').click();
   const sheet = page.getByRole('dialog');
-  async function saves(lines, readFile = recordsOf) {
+  async function saves(lines, label = 'CSVで出力', readFile = recordsOf) {
     await text(sheet, `全${lines.length}行`).waitFor();
-    assert.deepEqual(linesOf(await readFile((await savedBy(button(sheet, '出力する'))).bytes)), lines);
+    assert.deepEqual(linesOf(await readFile((await savedBy(button(sheet, label))).bytes)), lines);
   }
 
   await pick(sheet, '対象者全員');
@@ -94,12 +94,13 @@ test('the options sheet previews and saves every table, as CSV and as a workbook
   await saves([
     '青木|A|午前||TIME|1|0',
     '千葉|A; 1-2|午前; 午後||TIME|1|1',
-    '山田 会長||未回答||||',
     '馬場|1-2|未回答||||',
+    '山田 会長||未回答||||',
   ]);
+  await text(sheet, '7列あります').waitFor();
   await checkScreen(page, 'export-sheet');
   await pick(sheet, '未回答者');
-  await saves(['山田 会長||未回答||', '馬場|1-2|未回答||']);
+  await saves(['馬場|1-2|未回答||', '山田 会長||未回答||']);
   await pick(sheet, '集計表');
   await saves([
     '全体|4|2|2|50|2|1|1',
@@ -110,10 +111,9 @@ test('the options sheet previews and saves every table, as CSV and as a workbook
 
   await pick(sheet, '対象者全員');
   await pick(sheet, 'グループで絞り込む', 'switch');
-  assert.ok(await button(sheet, '出力する').isDisabled());
+  assert.ok(await button(sheet, 'CSVで出力').isDisabled());
   await pick(sheet, '1-2', 'checkbox');
-  await pick(sheet, 'Excel（.xlsx）');
-  await saves(['千葉|A; 1-2|午前; 午後||TIME|1|1', '馬場|1-2|未回答||||'], cellsOf);
+  await saves(['千葉|A; 1-2|午前; 午後||TIME|1|1', '馬場|1-2|未回答||||'], 'Excelで出力', cellsOf);
   await checkScreen(page, 'export-groups');
 });
 
@@ -125,7 +125,7 @@ test('an announcement exports its read list, in the administrator’s language',
   await button(page, 'Export the read list').click();
   await text(page, '2 rows').waitFor();
   await checkScreen(page, 'export-reads');
-  const { name, bytes } = await savedBy(button(page, 'Export file'));
+  const { name, bytes } = await savedBy(button(page, 'Export CSV'));
   assert.match(name, /^Sports day_[\d-]+_Read list\.csv$/);
   assert.deepEqual(linesOf(recordsOf(bytes)), ['馬場|B|Read|TIME', '青木|A|Unread|']);
 });
@@ -152,7 +152,7 @@ test('a period’s results come as one zip from the More tab, and the log record
     '000_投稿一覧.csv',
     '001_予算案_回答一覧.csv',
     '001_予算案_集計表.csv',
-    '002_バザー係_回答一覧.csv',
+    '002_バザー係_応募者一覧.csv',
     '002_バザー係_集計表.csv',
   ]);
   assert.deepEqual(linesOf(recordsOf(files['001_予算案_回答一覧.csv'])), ['青木|A|賛成||TIME']);

@@ -1,13 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { fitFileName } from '../domain/fileNames';
 import { localRefusal } from './localRefusal';
-
-// Phones allow a name 255 bytes, and a character may take four.
-const LONGEST_STEM = 60;
 
 function nameOnDevice(name) {
   const [, stem, extension] = name.replace(/[/\\:*?"<>|#%[\]^`{}]/g, '_').match(/^([^]*?)(\.\w{1,10}|)$/);
-  return [...stem].slice(0, LONGEST_STEM).join('') + extension;
+  return fitFileName(stem, extension);
 }
 
 /** Writes `bytes` (a Uint8Array or ArrayBuffer) to the device, and opens the share sheet for them. */

@@ -43,10 +43,11 @@ function Answer({ post, compact }) {
     );
   if (compact) return saved;
   if (!post.publishedAt) return <AnswerOptions post={post} chosen={[]} disabled />;
+  const whyOutside = saved ? 'answer.movedOut' : 'answer.outside';
   return (
     <>
       {saved}
-      <Callout tone="neutral" text={t(isClosed ? 'answer.closed' : 'answer.outside')} />
+      <Callout tone="neutral" text={t(isClosed ? 'answer.closed' : whyOutside)} />
     </>
   );
 }

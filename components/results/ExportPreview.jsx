@@ -1,10 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { columnWidths } from '../../domain/exports';
 import { Text } from '../ui/Text';
+import { useColours } from '../ui/useColours';
 import { useTextScale } from '../ui/useTextScale';
 
-const [LETTER_WIDTH, PADDING, WIDEST_COLUMN] = [8, 28, 220];
+const [LETTER_WIDTH, PADDING, WIDEST_COLUMN] = [8, 28, 180];
 
 function Row({ cells, widths, isHeader }) {
   return (
@@ -25,22 +27,30 @@ function Row({ cells, widths, isHeader }) {
   );
 }
 
-export function ExportPreview({ preview: { header, rows, rowCount } }) {
+/** `isOutdated` marks the preview of earlier choices, shown while the next is on its way. */
+export function ExportPreview({ preview: { header, rows, rowCount }, isOutdated }) {
   const { t } = useTranslation();
   const textScale = useTextScale();
+  const colours = useColours();
+  const [room, setRoom] = useState(Infinity);
   const widths = columnWidths([header, ...rows]).map(
     (letters) => textScale * Math.min(WIDEST_COLUMN, letters * LETTER_WIDTH + PADDING),
   );
+  const overflows = widths.reduce((sum, width) => sum + width) > room;
   return (
     <>
-      <Text role="status" variant="strong" className="px-1">
-        {rowCount > rows.length
-          ? t('exports.firstRows', { shown: rows.length, total: rowCount })
-          : t('exports.rows', { count: rowCount })}
-      </Text>
+      <View className="flex-row items-center gap-2 px-1">
+        <Text role="status" variant="strong" className="shrink">
+          {rowCount > rows.length
+            ? t('exports.firstRows', { shown: rows.length, total: rowCount })
+            : t('exports.rows', { count: rowCount })}
+        </Text>
+        {isOutdated && <ActivityIndicator aria-label={t('common.loading')} color={colours.accent} />}
+      </View>
       <ScrollView
         horizontal
         tabIndex={0}
+        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
         className="rounded-2xl border border-line"
         contentContainerClassName="grow"
       >
@@ -51,6 +61,11 @@ export function ExportPreview({ preview: { header, rows, rowCount } }) {
           ))}
         </View>
       </ScrollView>
+      {overflows && (
+        <Text variant="caption" className="px-1">
+          {t('exports.moreColumns', { columns: header.length })}
+        </Text>
+      )}
     </>
   );
 }

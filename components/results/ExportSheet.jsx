@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useDownload } from '../../context/UploadProgressContext';
-import { tablesOf } from '../../domain/exports';
+import { EXPORT_FORMATS, tablesOf, wordingFor } from '../../domain/exports';
 import { useIsOffline } from '../../store/connection';
 import { useExportPreviewQuery } from '../../store/results';
 import { GroupPicker } from '../groups/GroupPicker';
@@ -10,9 +11,9 @@ import { Toggle } from '../ui/ChoiceRow';
 import { Pills } from '../ui/Pills';
 import { Sheet } from '../ui/Sheet';
 import { QueryState } from '../ui/states';
+import { Text } from '../ui/Text';
 import { Field } from '../ui/TextField';
 import { ExportPreview } from './ExportPreview';
-import { FormatChoice } from './FormatChoice';
 
 export function ExportSheet({ post, initialTable, onClose }) {
   const { t } = useTranslation();
@@ -20,7 +21,6 @@ export function ExportSheet({ post, initialTable, onClose }) {
   const isOffline = useIsOffline();
   const tables = tablesOf(post);
   const [table, setTable] = useState(initialTable ?? tables[0]);
-  const [format, setFormat] = useState('csv');
   const [optionColumns, setOptionColumns] = useState(false);
   // Null stands for every group.
   const [groupIds, setGroupIds] = useState(null);
@@ -30,28 +30,33 @@ export function ExportSheet({ post, initialTable, onClose }) {
   const preview = useExportPreviewQuery({ communityId: post.communityId, postId: post.id, ...params });
   const groups = preview.data?.groups ?? [];
   const lacksGroups = groupIds?.length === 0;
+  const word = wordingFor(t, post);
 
   return (
     <Sheet
       title={t('exports.title')}
       onClose={onClose}
       footer={
-        <Button
-          icon="share-outline"
-          label={t('exports.save')}
-          disabled={isOffline || lacksGroups}
-          onPress={() => download({ url: `/posts/${post.id}/results.${format}`, params })}
-        />
+        <View className="flex-row flex-wrap gap-2">
+          {EXPORT_FORMATS.map((format) => (
+            <Button
+              key={format}
+              small
+              className="grow"
+              icon="share-outline"
+              label={t(`exports.saveAs.${format}`)}
+              disabled={isOffline || lacksGroups}
+              onPress={() => download({ url: `/posts/${post.id}/results.${format}`, params })}
+            />
+          ))}
+        </View>
       }
     >
-      <Field
-        label={t('fields.table')}
-        hint={t(post.anonymous ? 'exports.anonymous' : `exports.details.${table}`)}
-      >
+      <Field label={t('fields.table')} hint={word(post.anonymous ? 'anonymous' : `details.${table}`)}>
         <Pills
           wrap
           label={t('fields.table')}
-          options={tables.map((value) => ({ value, label: t(`exports.tables.${value}`) }))}
+          options={tables.map((value) => ({ value, label: word(`tables.${value}`) }))}
           value={table}
           onChange={setTable}
         />
@@ -73,11 +78,13 @@ export function ExportSheet({ post, initialTable, onClose }) {
         {!lacksGroups && (
           // The last preview stays until the next has come, so that the sheet does not jump.
           <QueryState query={{ ...preview, currentData: preview.isError ? undefined : preview.data }}>
-            {(data) => <ExportPreview preview={data} />}
+            {(data) => <ExportPreview preview={data} isOutdated={!preview.currentData} />}
           </QueryState>
         )}
       </Field>
-      <FormatChoice value={format} onChange={setFormat} />
+      <Text variant="caption" className="px-1">
+        {t('exports.formatHint')}
+      </Text>
     </Sheet>
   );
 }

@@ -66,9 +66,9 @@ export function OpenAnswer({ post, compact }) {
           readOnly={isOffline || answer.isSending}
         />
       )}
-      {isEditing && (
+      {answer.isChanged && (
         <Text variant="label" colour="attention-ink" className="px-1">
-          {t('answer.unsent')}
+          {t(isEditing ? 'answer.unsentChanges' : 'answer.unsent')}
         </Text>
       )}
       {isSettled ? (

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBreakdownQuery, useResultPeopleInfiniteQuery } from '../../store/results';
-import { RemindButton } from '../delivery/RemindButton';
 import { PagedList } from '../ui/List';
 import { Pills } from '../ui/Pills';
 import { EmptyState } from '../ui/states';
@@ -9,6 +8,7 @@ import { Text } from '../ui/Text';
 import { Field } from '../ui/TextField';
 import { GroupResult } from './GroupResult';
 import { PersonResult } from './PersonResult';
+import { RemindOthers } from './RemindOthers';
 import { TallyCard } from './TallyCard';
 
 const PAGE_SIZE = 50;
@@ -17,7 +17,7 @@ const QUESTION_VIEWS = { responses: 'answers', 'non-responders': 'unanswered', b
 const RECRUITMENT_VIEWS = { responses: 'applicants', 'non-responders': 'unapplied', breakdown: 'groups' };
 
 const asOnePage = ({ groups, others }) => ({
-  pages: [{ items: others.audienceSize > 0 ? [...groups, { id: 'others', ...others }] : groups }],
+  pages: [{ items: [...groups, { id: 'others', ...others }].filter(({ audienceSize }) => audienceSize > 0) }],
 });
 
 /** One list serves every view, so that switching keeps the scroll position and the keyboard's focus. */
@@ -44,6 +44,7 @@ export function ResultLists({ post }) {
   const [filter, setFilter] = useState();
   const { query, groupsOverlap } = useRows(post, list, filter);
   const views = post.type === 'recruitment' ? RECRUITMENT_VIEWS : QUESTION_VIEWS;
+  const isFiltered = list === 'responses' && filter !== undefined;
   const isAwaiting = list === 'non-responders' && query.currentData?.pages[0].items.length > 0;
 
   const renderItem = (item, index) =>
@@ -57,10 +58,10 @@ export function ResultLists({ post }) {
       query={query}
       renderItem={renderItem}
       estimatedItemSize={110}
-      empty={<EmptyState icon="people" title={t(`results.empty.${views[list]}`)} />}
+      empty={<EmptyState icon="people" title={t(`results.empty.${isFiltered ? 'matching' : views[list]}`)} />}
       header={
         <>
-          <TallyCard post={post} />
+          <TallyCard standsAlone post={post} />
           <Pills
             wrap
             label={t('results.view')}
@@ -85,7 +86,7 @@ export function ResultLists({ post }) {
               />
             </Field>
           )}
-          {isAwaiting && <RemindButton small post={post} who="unanswered" />}
+          {isAwaiting && <RemindOthers post={post} />}
           {groupsOverlap && (
             <Text variant="caption" className="px-1">
               {t('results.overlap')}

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { itemsOf } from '../../store/api';
 import { useResultPeopleInfiniteQuery } from '../../store/results';
-import { RemindButton } from '../delivery/RemindButton';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { ExportButtons } from './ExportButtons';
+import { RemindOthers } from './RemindOthers';
 import { TallyCard } from './TallyCard';
 import { wordName } from './wording';
 
@@ -59,7 +59,7 @@ export function ResultsSummary({ post }) {
       {(tally) => (
         <>
           {!post.anonymous && <People post={post} tally={tally} />}
-          {tally.responders < tally.audienceSize && <RemindButton small post={post} who="unanswered" />}
+          {tally.responders < tally.audienceSize && <RemindOthers post={post} />}
           <View className="gap-2 border-t border-line pt-4">
             <ExportButtons post={post} />
             {!post.anonymous && (

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { percentOf } from '../../domain/responses';
+import { useIsOffline } from '../../store/connection';
 import { useTallyQuery } from '../../store/results';
+import { PostFacts } from '../posts/PostFacts';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -12,15 +14,20 @@ import { Figure } from './Figure';
 import { Places } from './Places';
 import { wordChosen, wordShare } from './wording';
 
-function Chart({ tally }) {
+function Rate({ post, tally }) {
   const { t } = useTranslation();
-  const { responders, audienceSize, options } = tally;
+  const label = t('results.rate', { context: post.type });
   return (
-    <View className="gap-4">
-      <Figure variant="strong" label={t('results.rate')} value={wordShare(t, tally)}>
-        <ProgressBar tone="success" label={t('results.rate')} fraction={responders / audienceSize} />
-      </Figure>
-      <View className="h-px bg-line" />
+    <Figure variant="strong" label={label} value={wordShare(t, tally)}>
+      <ProgressBar tone="success" label={label} fraction={tally.responders / tally.audienceSize} />
+    </Figure>
+  );
+}
+
+function Chart({ tally: { responders, options } }) {
+  const { t } = useTranslation();
+  return (
+    <View className="mt-1 gap-4 border-t border-line pt-4">
       {options.map(({ id, label, count }) => (
         <Figure key={id} label={label} value={wordChosen(t, count, responders)}>
           <Bar percent={percentOf(count, responders)} />
@@ -30,29 +37,37 @@ function Chart({ tally }) {
   );
 }
 
-/** A post's live figures. `children(tally)` follow them inside the card. */
-export function TallyCard({ post, children }) {
+function Standing({ post }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  if (post.status === 'closed') return <Badge icon="lock-closed" label={t('results.final')} />;
+  if (isOffline) return <Badge tone="attention" icon="pause" label={t('results.paused')} />;
+  return <Badge tone="success" icon="pulse" label={t('results.live')} />;
+}
+
+/**
+ * A post's live figures. `children(tally)` follow them inside the card. Set `standsAlone` away from the post,
+ * which otherwise tells of its audience, deadline and places.
+ */
+export function TallyCard({ post, standsAlone, children }) {
   const { t } = useTranslation();
   const query = useTallyQuery({ communityId: post.communityId, postId: post.id });
   return (
     <QueryState query={query}>
       {(tally) => (
         <Card strip="accent">
-          <View className="flex-row items-center justify-between gap-2">
+          <View className="flex-row flex-wrap items-center justify-between gap-2">
             <Text role="heading" aria-level={2} variant="heading">
               {t('results.title')}
             </Text>
-            {post.status === 'open' ? (
-              <Badge tone="success" icon="pulse" label={t('results.live')} />
-            ) : (
-              <Badge icon="lock-closed" label={t('results.final')} />
-            )}
+            <Standing post={post} />
           </View>
-          {post.type === 'recruitment' ? (
+          {standsAlone && <PostFacts brief post={post} />}
+          {standsAlone && post.type === 'recruitment' && (
             <Places capacity={post.capacity} applicants={tally.responders} />
-          ) : (
-            <Chart tally={tally} />
           )}
+          <Rate post={post} tally={tally} />
+          {tally.options.length > 0 && <Chart tally={tally} />}
           {post.multiSelect && <Text variant="caption">{t('results.multiple')}</Text>}
           {post.anonymous && <Text variant="caption">{t('results.anonymous')}</Text>}
           {tally.invited > 0 && (

@@ -9,10 +9,12 @@ export default {
     apply: 'Apply',
     change: 'Save changes',
     undo: 'Undo changes',
-    unsent: 'Your changes have not been sent yet.',
+    unsent: 'This has not been sent yet.',
+    unsentChanges: 'Your changes have not been sent yet.',
     yours: 'Your answer: {{answer}}',
     closed: 'This post has closed.',
     outside: 'You are not in this post’s audience, so you cannot answer and are not counted.',
+    movedOut: 'You are no longer in this post’s audience. Your answer still counts, but cannot be changed.',
     anonymous:
       'This vote is anonymous: administrators see only the counts. The server keeps the link between you and your ballot so that you can change it.',
     question: {
@@ -35,8 +37,10 @@ export default {
     open: 'See full results',
     none: 'This post has no results to show',
     live: 'Live',
+    paused: 'Not updating',
     final: 'Final',
     rate: 'Response rate',
+    rate_recruitment: 'Application rate',
     share: '{{part, number}} of {{whole, number}} ({{percent}}%)',
     chosen: '{{people, number}} ({{percent}}%)',
     multiple: 'People may choose several options, so these can add up to more than 100%.',
@@ -52,6 +56,7 @@ export default {
     contact: 'Contact details for {{name}}',
     waiting: 'Not answered: {{people, number}}',
     andMore: '{{names}} and {{more, number}} more',
+    remindUnapplied: 'Remind all who have not applied',
     view: 'Show',
     views: {
       answers: 'Answers',
@@ -63,7 +68,8 @@ export default {
     filter: 'Filter answers',
     commented: 'With a comment',
     empty: {
-      answers: 'No answers to show',
+      answers: 'Nobody has answered',
+      matching: 'No answers match',
       applicants: 'Nobody has applied',
       unanswered: 'Everyone has answered',
       unapplied: 'Everyone has applied',

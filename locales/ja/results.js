@@ -9,10 +9,12 @@ export default {
     apply: '応募する',
     change: '変更を送信する',
     undo: '変更をやめる',
-    unsent: '変更はまだ送信されていません。',
+    unsent: 'まだ送信されていません。',
+    unsentChanges: '変更はまだ送信されていません。',
     yours: 'あなたの回答：{{answer}}',
     closed: '受付は終了しました。',
     outside: '配信先に含まれていないため、回答はできません。集計の対象にもなりません。',
+    movedOut: '配信先から外れたため、回答は変更できません。この回答は集計に含まれます。',
     anonymous:
       '匿名投票です。管理者には票数だけが表示されます。あとから変更できるよう、どの票があなたのものかはサーバーに記録されます。',
     question: {
@@ -35,8 +37,10 @@ export default {
     open: '結果を詳しく見る',
     none: 'この投稿に集計結果はありません',
     live: '集計中',
+    paused: '更新停止中',
     final: '確定',
     rate: '回答率',
+    rate_recruitment: '応募率',
     share: '{{whole, number}}人中{{part, number}}人（{{percent}}%）',
     chosen: '{{people, number}}人（{{percent}}%）',
     multiple: '複数選択のため、合計が100%を超えることがあります。',
@@ -50,6 +54,7 @@ export default {
     contact: '{{name}}さんの連絡先',
     waiting: '未回答の方 {{people, number}}人',
     andMore: '{{names}} ほか{{more, number}}人',
+    remindUnapplied: '未応募の人全員に再通知',
     view: '表示する内容',
     views: {
       answers: '回答者',
@@ -61,7 +66,8 @@ export default {
     filter: '回答で絞り込む',
     commented: 'コメントあり',
     empty: {
-      answers: '該当する回答はありません',
+      answers: '回答した方はいません',
+      matching: '該当する回答はありません',
       applicants: '応募した方はいません',
       unanswered: '未回答の方はいません',
       unapplied: '未応募の方はいません',

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FormatChoice } from '../../../components/results/FormatChoice';
 import { PeriodPreview } from '../../../components/results/PeriodPreview';
 import { Button } from '../../../components/ui/Button';
 import { DateField } from '../../../components/ui/DateField';
@@ -9,9 +8,10 @@ import { Pills } from '../../../components/ui/Pills';
 import { Screen } from '../../../components/ui/Screen';
 import { QueryState } from '../../../components/ui/states';
 import { Text } from '../../../components/ui/Text';
+import { Field } from '../../../components/ui/TextField';
 import { useCommunity } from '../../../context/CommunityContext';
 import { useDownload } from '../../../context/UploadProgressContext';
-import { archiveQuery } from '../../../domain/exports';
+import { archiveQuery, EXPORT_FORMATS } from '../../../domain/exports';
 import { fiscalPeriodAround } from '../../../domain/fiscalYear';
 import { issueWording } from '../../../domain/issues';
 import { todayIn } from '../../../domain/time';
@@ -67,7 +67,15 @@ export function ExportPeriod() {
           />
         ))}
       </View>
-      <FormatChoice value={format} onChange={setFormat} />
+      <Field label={t('fields.format')} hint={t('exports.formatHint')}>
+        <Pills
+          wrap
+          label={t('fields.format')}
+          options={EXPORT_FORMATS.map((value) => ({ value, label: t(`exports.formats.${value}`) }))}
+          value={format}
+          onChange={setFormat}
+        />
+      </Field>
       {success && <QueryState query={preview}>{(data) => <PeriodPreview preview={data} />}</QueryState>}
     </Screen>
   );

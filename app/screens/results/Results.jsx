@@ -12,7 +12,7 @@ import { usePost } from '../../../store/posts';
 function Content({ post }) {
   const { t } = useTranslation();
   if (!hasResults(post)) return <EmptyState icon="bar-chart" tone="neutral" title={t('results.none')} />;
-  return post.anonymous ? <TallyCard post={post} /> : <ResultLists key={post.id} post={post} />;
+  return post.anonymous ? <TallyCard standsAlone post={post} /> : <ResultLists key={post.id} post={post} />;
 }
 
 export function Results({ route }) {

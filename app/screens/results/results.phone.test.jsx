@@ -25,6 +25,8 @@ const post = {
   status: 'open',
   publishedAt: '2027-03-31T00:00:00Z',
   anonymous: false,
+  audienceAll: true,
+  attachments: [],
   options,
 };
 
@@ -87,6 +89,24 @@ test('"Send CSV" writes the server’s bytes unchanged, under one byte-order mar
     mimeType: 'text/csv',
     hex: `efbbbf${Buffer.from(ROWS).toString('hex')}`,
   });
+});
+
+test('the sheet shares a workbook, and a long name keeps its date and table', async () => {
+  const name = `${'総会の出欠'.repeat(12)}_2027-04-01_集計表.xlsx`;
+  await openResults({
+    'GET C/posts/p1/results/preview': ({ params }) => ({
+      header: [params.table],
+      rows: [],
+      rowCount: 0,
+      groups: [],
+    }),
+    'GET C/posts/p1/results.xlsx': fileReply(name, 'application/zip', 'PK'),
+  });
+  fireEvent.press(screen.getByRole('button', { name: 'その他の出力' }));
+  fireEvent.press(screen.getByRole('radio', { name: '集計表' }));
+  await screen.findByText('summary');
+  fireEvent.press(screen.getByRole('button', { name: 'Excelで出力' }));
+  expect(await sharedFile()).toMatchObject({ name, hex: '504b' });
 });
 
 test('a write that fails half-way leaves no file and shares nothing', async () => {

@@ -1,7 +1,10 @@
+export const aimedGroupsOf = ({ groups, audienceGroupIds }) =>
+  groups.filter(({ id }) => audienceGroupIds.includes(id));
+
 /** The groups that a post's results are split by: those it was aimed at, or all for a post to everyone. */
-export function splitGroupsOf({ anonymous, groups, audienceAll, audienceGroupIds }) {
-  if (anonymous) return [];
-  return audienceAll ? groups : groups.filter(({ id }) => audienceGroupIds.includes(id));
+export function splitGroupsOf(post) {
+  if (post.anonymous) return [];
+  return post.audienceAll ? post.groups : aimedGroupsOf(post);
 }
 
 /**

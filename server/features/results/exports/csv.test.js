@@ -58,15 +58,17 @@ test('text that a spreadsheet would run is defused in the file, and unchanged on
 });
 
 test('the file is named after the post and the date, in a way that any system can save', async () => {
-  const { admin, publish } = await addSchool(server);
+  const { admin, A, B, publish } = await addSchool(server);
   async function nameFor(title, ending = 'csv') {
     const post = await publish({ type: 'vote', title });
     return nameOf(await admin.get(`C/posts/${post.id}/results.${ending}`));
   }
   assert.match(await nameFor('4/10 総会の出欠'), /^4_10 総会の出欠_\d{4}-\d\d-\d\d\.csv$/);
   assert.match(await nameFor('../"表"\r\n<a>:\u202e?'), /^_\.__表____a_{5}\d{4}/);
-  const long = await nameFor('𠮷'.repeat(100), 'xlsx?table=unanswered');
-  assert.match(long, /^𠮷+_[\d-]+_Non-responders\.xlsx$/u);
+  assert.match(await nameFor('出欠', `csv?groupIds=${B}`), /^出欠_[\d-]+_B\.csv$/);
+  await admin.ok.patch(`C/groups/${A}`, { name: '𠮟'.repeat(30) });
+  const long = await nameFor('𠮷'.repeat(100), `xlsx?table=unanswered&groupIds=${B},${A}`);
+  assert.match(long, /^𠮷+_[\d-]+_Non-responders_𠮟{30} and 1 more\.xlsx$/u);
   assert.ok(Buffer.byteLength(long) <= 255);
 });
 
@@ -87,13 +89,24 @@ test('non-responders can be included or listed alone, with a 1/0 column for each
     `${HEADER.join('|')}|賛成|反対`,
     '青木|A|賛成||TIME|1|0',
     '千葉|A; B|賛成; 反対||TIME|1|1',
-    '山田 会長||Not answered||||',
     '馬場|B|Not answered||||',
+    '山田 会長||Not answered||||',
   ]);
   assert.deepEqual((await lines('table=unanswered')).slice(1), [
-    '山田 会長||Not answered||',
     '馬場|B|Not answered||',
+    '山田 会長||Not answered||',
   ]);
+});
+
+test('non-responders and readers are listed group by group, then by name', async () => {
+  const { admin, inB, addMember, publish, csv } = await addSchool(server);
+  await addMember({ name: 'あべ', groups: ['B'] });
+  await addMember({ name: 'わだ', groups: ['B', 'A'] });
+  const post = await publish({ type: 'survey' });
+  for (const reader of [admin, inB]) await reader.ok.post(`C/posts/${post.id}/read`);
+  const namesIn = async (table) => (await csv(post, `table=${table}`)).slice(1).map(([name]) => name);
+  assert.deepEqual(await namesIn('unanswered'), ['わだ', '青木', 'あべ', '馬場', '山田 会長']);
+  assert.deepEqual(await namesIn('reads'), ['馬場', '山田 会長', 'わだ', '青木', 'あべ']);
 });
 
 test('the summary counts by option and group', async () => {
@@ -114,7 +127,7 @@ test('chosen groups narrow every table, and list each person once', async () => 
   assert.deepEqual(await firstCells(`groupIds=${B}&table=everyone`), ['千葉', '馬場']);
   assert.deepEqual(await firstCells(`groupIds=${B}&table=reads`), ['千葉', '馬場']);
   assert.deepEqual((await lines(`groupIds=${B}&table=summary`)).slice(1), [
-    'Total|2|1|1|50|1|1|0',
+    'Total of these groups|2|1|1|50|1|1|0',
     'B|2|1|1|50|1|1|0',
   ]);
 
@@ -169,11 +182,25 @@ test('the preview is the start of the file, and only real exports are logged', a
   );
 });
 
+test('a recruitment’s tables speak of applying', async () => {
+  const { inA, A, B, publish, csv } = await addSchool(server);
+  const post = await publish({ type: 'recruitment', audienceGroupIds: [A, B] });
+  await choose(inA, post);
+  assert.deepEqual(await csv(post, 'table=unanswered'), [HEADER, ['馬場', 'B', 'Not applied', '', '']]);
+  assert.deepEqual((await csv(post, 'table=summary'))[0].slice(2, 5), [
+    'Applied',
+    'Not applied',
+    'Application rate (%)',
+  ]);
+});
+
 async function longRoll() {
   const { id, admin, publish } = await addSchool(server);
   const post = await publish({ type: 'recruitment' });
   await server.db.run(
-    `WITH added AS (INSERT INTO memberships (community_id, display_name) SELECT $1, generate_series(1, 2500) RETURNING *)
+    `WITH added AS (
+       INSERT INTO memberships (community_id, status, display_name)
+       SELECT $1, 'removed', generate_series(1, 2500) RETURNING *)
      INSERT INTO responses (community_id, post_id, membership_id, comment)
      SELECT $1, $2, id, repeat('あ', 200) FROM added ORDER BY display_name::int`,
     [id, post.id],

@@ -1,3 +1,5 @@
+import { fitFileName } from '../../../../domain/fileNames.js';
+
 export const MIME_TYPES = {
   csv: 'text/csv',
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
@@ -9,11 +11,9 @@ const WRITERS = { csv: () => import('./csv.js'), xlsx: () => import('./xlsx.js')
 
 export const writeTable = async (table, format) => (await WRITERS[format]()).write(table);
 
-// A name may have 255 bytes, a character may take four, and a date and an ending follow the title.
-const LONGEST_PART = 45;
-
-/** Joins `parts` into a name that every system can save. */
+/** Joins the parts into a name that every system can save. Only the first is ever shortened. */
 export function fileName(parts, format) {
-  const stem = parts.map((part) => [...part.trim()].slice(0, LONGEST_PART).join('')).join('_');
-  return `${stem.replace(/^\.|[\\/:*?"<>|\p{Cc}\p{Bidi_Control}]/gu, '_')}.${format}`;
+  const [first, ...rest] = parts.map((part) => part.trim());
+  const name = fitFileName(first, `${['', ...rest].join('_')}.${format}`);
+  return name.replace(/^\.|[\\/:*?"<>|\p{Cc}\p{Bidi_Control}]/gu, '_');
 }

@@ -17,8 +17,11 @@ after(server.close);
 const SEED = 20270401;
 const READERS = { csv: recordsOf, xlsx: cellsOf };
 
-const written = async (rows, format) =>
-  buffer(await writeTable({ header: ['a', 'b', 'c'], items: rows, rowOf: (row) => row }, format));
+const TABLE = { title: '', name: 'Table', scope: [], madeAt: '', header: ['a', 'b', 'c'], proseColumn: 2 };
+const written = async (items, format) =>
+  buffer(await writeTable({ ...TABLE, items, rowOf: (row) => row }, format));
+const partOf = (workbook, name = 'worksheets/sheet1') =>
+  String(Buffer.from(unzipSync(workbook)[`xl/${name}.xml`]));
 
 const awkward = fc.constantFrom(
   ...'",;\r\n\t =+-@＝＋－＠\'<>&\\\ufeff\uffff\x01髙𠮷神',
@@ -62,10 +65,32 @@ test('a workbook keeps text as text and counts as numbers, over many batches', a
   assert.deepEqual((await cellsOf(await written(rows, 'xlsx'))).slice(1), rows);
 });
 
-test('a workbook’s rows are tall enough for their text', async () => {
-  const rows = ['一行', '遅れます\n10時頃', 'あ'.repeat(80)].map((comment) => ['青木', 1, comment]);
-  const sheet = Buffer.from(unzipSync(await written(rows, 'xlsx'))['xl/worksheets/sheet1.xml']);
-  assert.deepEqual(String(sheet).match(/(?<= ht=")\d+/g), ['18', '18', '36', '54']);
+test('a workbook’s rows are tall enough for their text, however late the first long comment comes', async () => {
+  const comments = [...Array(200).fill(null), '一行', '遅れます\n10時頃', 'あ'.repeat(80), 'あ'.repeat(500)];
+  const sheet = partOf(
+    await written(
+      comments.map((comment) => ['青木', 1, comment]),
+      'xlsx',
+    ),
+  );
+  assert.deepEqual(sheet.match(/(?<= width=")\d+/g), ['12', '12', '48']);
+  assert.deepEqual(sheet.match(/(?<= ht=")\d+/g).slice(-4), ['18', '36', '72', '396']);
+});
+
+test('every printed page of a workbook has the header row, and the title and group as they were typed', async () => {
+  const { admin, A, publish } = await addSchool(server);
+  await admin.ok.patch(`C/groups/${A}`, { name: 'R&D' });
+  const post = await publish({ type: 'survey', title: 'Q&A <1>' });
+  const { bytes } = await admin.get(`C/posts/${post.id}/results.xlsx?table=unanswered&groupIds=${A}`);
+  const [, head] = partOf(bytes).match(/<oddHeader>([^<]*)<\/oddHeader>/);
+  assert.equal(
+    head.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code)),
+    '&L&BQ&&A <1>&RNon-responders R&&D',
+  );
+  assert.deepEqual(partOf(bytes, 'workbook').match(/'Non-responders'![^<]+/g), [
+    "'Non-responders'!$A$1:$E$2",
+    "'Non-responders'!$1:$1",
+  ]);
 });
 
 test('timestamps are right in every hour of a year, also where the clocks change', () => {

@@ -13,31 +13,35 @@ const YEAR = 'from=2020-04-01&to=2021-03-31';
 const EVER = 'from=1900-01-01&to=9999-12-31';
 
 test('the zip holds every result of the period, by the community’s calendar', async () => {
-  const { admin, inA, publish, close, csv } = await addSchool(server);
+  const { admin, inA, A, B, publish, close, csv } = await addSchool(server);
   async function publishAt(instant, fields) {
     const post = await publish({ type: 'survey', title: '4/10 出欠', ...fields });
     await server.db.run('UPDATE posts SET published_at = $2 WHERE id = $1', [post.id, instant]);
     return post;
   }
   await publishAt('2020-03-31T14:59:59Z');
-  const first = await publishAt('2020-03-31T15:00:00Z', { body: 'ご回答ください' });
-  const last = await publishAt('2021-03-31T14:59:59Z', { type: 'recruitment' });
+  const first = await publishAt('2020-03-31T15:00:00Z', {
+    body: 'ご回答ください',
+    deadline: '2999-01-01T00:00:00Z',
+  });
+  const last = await publishAt('2021-03-31T14:59:59Z', { type: 'recruitment', audienceGroupIds: [B, A] });
   await publishAt('2021-03-31T15:00:00Z');
   await choose(inA, first, '賛成');
   await close(last);
+  await server.db.run(`UPDATE posts SET closed_at = '2021-04-02T03:00:00Z' WHERE id = $1`, [last.id]);
 
   const files = unzipSync((await admin.get(`C/results.zip?${YEAR}`)).bytes);
   assert.deepEqual(
     Object.fromEntries(Object.entries(files).map(([name, bytes]) => [name, recordsOf(bytes)])),
     {
       '000_Posts.csv': [
-        ['No.', 'Published', 'Type', 'Title', 'Status', 'Audience', 'Answered', 'Text'],
-        ['1', '2020-04-01 00:00:00', 'Survey', '4/10 出欠', 'Open', '3', '1', 'ご回答ください'],
-        ['2', '2021-03-31 23:59:59', 'Recruitment', '4/10 出欠', 'Closed', '3', '0', ''],
-      ],
+        'No.|Published|Type|Title|Sent to|Status|Closing time|Audience|Answered|Text',
+        '1|2020-04-01 00:00:00|Survey|4/10 出欠|Everyone|Open|2999-01-01 09:00:00|3|1|ご回答ください',
+        '2|2021-03-31 23:59:59|Recruitment|4/10 出欠|A; B|Closed|2021-04-02 12:00:00|2|0|',
+      ].map((line) => line.split('|')),
       '001_4_10 出欠_Answers.csv': await csv(first),
       '001_4_10 出欠_Summary.csv': await csv(first, 'table=summary'),
-      '002_4_10 出欠_Answers.csv': await csv(last),
+      '002_4_10 出欠_Applicants.csv': await csv(last),
       '002_4_10 出欠_Summary.csv': await csv(last, 'table=summary'),
     },
   );
@@ -54,6 +58,14 @@ test('the zip holds every result of the period, by the community’s calendar', 
   ]);
   const { posts, postCount } = await admin.ok.get(`C/results/preview?${YEAR}`);
   assert.deepEqual([postCount, posts.map(({ id }) => id)], [2, [first.id, last.id]]);
+});
+
+test('the list of posts says that a vote was anonymous, and whom it was sent to', async () => {
+  const { admin, A, addMembers, publish } = await addSchool(server);
+  await addMembers(2, { groups: ['A'] });
+  await publish({ type: 'vote', anonymous: true, title: '信任', audienceGroupIds: [A] });
+  const files = unzipSync((await admin.get(`C/results.zip?${EVER}`)).bytes);
+  assert.deepEqual(recordsOf(files['000_Posts.csv'])[1].slice(2, 5), ['Anonymous vote', '信任', 'A']);
 });
 
 test('announcements, and scheduled, retracted and other communities’ posts stay out', async () => {

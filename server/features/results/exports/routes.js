@@ -9,7 +9,7 @@ import { bulkClock } from './clock.js';
 import { fileName, MIME_TYPES, writeTable } from './file.js';
 import { filesOfPeriod, postsOfPeriod } from './period.js';
 import { sendWhole } from './sendWhole.js';
-import { gather, TABLES } from './tables.js';
+import { gather, tableOf } from './tables.js';
 
 const PREVIEW_ROWS = 5;
 
@@ -18,7 +18,7 @@ async function askedTable({ db, member, params, query, t }) {
     const found = await findCountedPost(tx, member, params.postId);
     return { post: found, ...(await gather(tx, found, query)) };
   });
-  const table = TABLES[kind](people, { ...query, post, t, clock: bulkClock(member.timeZone) });
+  const table = tableOf(kind, people, { ...query, post, t, clock: bulkClock(member.timeZone) });
   // Sorting a long roll is enough work for one turn.
   await nextTurn();
   return { post, kind, table };
@@ -30,11 +30,11 @@ const fileRoute = (format) => ({
   query: exportQuery,
   produces: MIME_TYPES[format],
   async handle(context) {
-    const { db, member, res, t } = context;
+    const { db, member, res } = context;
     const { post, kind, table } = await askedTable(context);
-    const suffix = kind === 'answers' ? [] : [t(`exports.tables.${kind}`)];
+    const suffix = kind === 'answers' ? [] : [table.name];
     await sendWhole(res, {
-      name: fileName([post.title, todayIn(member.timeZone), ...suffix], format),
+      name: fileName([post.title, todayIn(member.timeZone), ...suffix, ...table.scope], format),
       chunks: await writeTable(table, format),
       beforeSending: () =>
         logAction(db, member, `${kind}_exported`, { title: post.title, format: format.toUpperCase() }),
@@ -73,7 +73,7 @@ export const exportRoutes = [
       const { zipped } = await import('./zip.js');
       await sendWhole(res, {
         name: fileName([t('exports.period.fileName'), from, to], 'zip'),
-        chunks: zipped(filesOfPeriod(posts, { db, member, format, t, clock, onProgress })),
+        chunks: zipped(filesOfPeriod(posts, { db, member, from, to, format, t, clock, onProgress })),
         beforeSending: () => logAction(db, member, 'period_exported', { from, to }),
       });
     },
@@ -85,7 +85,7 @@ export const exportRoutes = [
     async handle({ db, member, query }) {
       const posts = await postsOfPeriod(db, member, query);
       return {
-        posts: posts.slice(0, PREVIEW_ROWS).map(({ body, isOpen, ...post }) => post),
+        posts: posts.slice(0, PREVIEW_ROWS).map(({ body, isOpen, endsAt, ...post }) => post),
         postCount: posts.length,
       };
     },
