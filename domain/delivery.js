@@ -1,4 +1,4 @@
-export const RECIPIENT_FILTERS = ['unread', 'read', 'undelivered', 'all'];
+export const RECIPIENT_FILTERS = ['unread', 'invited', 'read', 'undelivered', 'all'];
 
 export const DELIVERY_STATES = ['queued', 'sent', 'failed', 'opted_out', 'not_sent'];
 

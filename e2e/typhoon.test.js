@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { watchDeliveries } from '../server/features/delivery/testing.js';
-import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
+import { button, checkScreen, eventually, field, radio, startApp, text } from './support/index.js';
 import { sendDraft } from './support/posts.js';
 import { signInWithCode } from './support/signIn.js';
 
@@ -13,7 +13,13 @@ const TITLE = '台風のため本日は休校です';
 const BODY = '暴風警報が出ています。\n登校させず、ご自宅でお過ごしください。';
 
 async function addSchool() {
-  const { admin, addMember } = await app.addCommunity({ groups: [...CLASSES, '6年1組'] });
+  const { admin, groups, addMember } = await app.addCommunity({ groups: [...CLASSES, '6年1組'] });
+  await admin.ok.post('C/invites', {
+    displayName: '新井 翔',
+    destination: '080-1234-5678',
+    role: 'member',
+    groupIds: [groups['2年1組']],
+  });
   return {
     admin,
     mother: await addMember({ name: '髙橋 花子', groups: ['1年1組', '3年1組'] }),
@@ -70,6 +76,10 @@ test('an administrator tells three classes of a typhoon, and learns whom to tele
   await text(page, 'メールが受け付けられませんでした').scrollIntoViewIfNeeded();
   await checkScreen(page, 'follow-up-unread');
 
+  await radio(page, '招待中').click();
+  await button(page, '新井 翔さんに電話する（080-1234-5678）').waitFor();
+  await checkScreen(page, 'follow-up-invited');
+
   await button(page, '未読者を印刷').click();
   const printedRows = page.frameLocator('#print-frame').locator('tbody tr');
   await printedRows.first().waitFor({ state: 'attached' });
@@ -79,6 +89,7 @@ test('an administrator tells three classes of a typhoon, and learns whom to tele
     ),
     [
       ['佐藤 一郎', '1年1組', '090-1234-5678', '送信済み', '□'],
+      ['新井 翔', '2年1組', '080-1234-5678', '招待中', '□'],
       ['（名前未設定）', '3年1組', 'megumi@example.jp', '送信失敗', '□'],
     ],
   );

@@ -3,7 +3,12 @@ import { showsReaders } from '../domain/delivery';
 import { addEndpoints, everyPage, paged } from './api';
 import { onSocketEvent, refetchSoon } from './socket';
 
-const reachTags = (_data, _error, { postId }) => ['Live', 'Members', { type: 'Reach', id: postId }];
+const reachTags = (_data, _error, { postId }) => [
+  'Live',
+  'Members',
+  'Invites',
+  { type: 'Reach', id: postId },
+];
 
 const recipientsRequest = ({ communityId, postId, ...params }) => ({
   communityId,
@@ -18,9 +23,8 @@ export const deliveryApi = addEndpoints(
       providesTags: reachTags,
     }),
     postRecipients: build.infiniteQuery({ ...paged(recipientsRequest), providesTags: reachTags }),
-    fetchAllUnread: build.mutation({
-      queryFn: (scope, _api, _options, request) =>
-        everyPage(request, recipientsRequest({ ...scope, show: 'unread' })),
+    fetchRecipients: build.mutation({
+      queryFn: (scope, _api, _options, request) => everyPage(request, recipientsRequest(scope)),
     }),
     remind: build.mutation({
       query: ({ communityId, postId, who }) => ({
@@ -50,7 +54,7 @@ export const deliveryApi = addEndpoints(
 
 export const {
   usePostRecipientsInfiniteQuery,
-  useFetchAllUnreadMutation,
+  useFetchRecipientsMutation,
   useRemindMutation,
   useNotificationSettingsQuery,
   useSaveNotificationSettingsMutation,

@@ -104,10 +104,14 @@ onSocketEvent('post:new', (post, { dispatch, getState }) => {
 });
 
 onSocketEvent('post:update', (post, { dispatch, getState }) => {
-  // The member's group may just have been added to its audience.
-  const isMissing = post.publishedAt && !selectFromFeed(getState(), post.id);
+  // The viewer's group may just have been added: a member lacks the post, and an administrator its marks.
+  const known = selectFromFeed(getState(), post.id);
+  const mayBeAdded = known
+    ? !known.targeted && known.audienceGroupIds.length < post.audienceGroupIds.length
+    : post.publishedAt;
   dispatch(patchPost(post.id, post));
-  dispatch(refetch(isMissing && 'Posts', post.pinned && 'PinnedPosts'));
+  const stale = mayBeAdded ? ['Posts', { type: 'Post', id: post.id }] : [];
+  dispatch(refetch(...stale, post.pinned && 'PinnedPosts'));
 });
 
 onSocketEvent('post:retract', ({ postId }, { dispatch }) => {
@@ -116,6 +120,7 @@ onSocketEvent('post:retract', ({ postId }, { dispatch }) => {
 });
 
 onSocketEvent('post:read', ({ postId }, { dispatch }) => dispatch(patchPost(postId, { unread: false })));
+onSocketEvent('post:unread', ({ postId }, { dispatch }) => dispatch(patchPost(postId, { unread: true })));
 
 export const useHasNoPosts = (communityId) =>
   useFeedInfiniteQuery(

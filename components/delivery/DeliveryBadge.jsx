@@ -7,6 +7,7 @@ const LOOKS = {
   failed: { tone: 'danger', icon: 'alert-circle' },
   opted_out: { tone: 'neutral', icon: 'notifications-off' },
   not_sent: { tone: 'neutral', icon: 'remove-circle' },
+  invited: { tone: 'attention', icon: 'person-add' },
 };
 
 export function DeliveryBadge({ state, count }) {

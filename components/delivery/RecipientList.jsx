@@ -21,6 +21,9 @@ export function RecipientList({ post, reach, onExport }) {
   const { t } = useTranslation();
   const [show, setShow] = useState('unread');
   const [groupId, setGroupId] = useState();
+  // A closed post keeps only the number of those who were invited then.
+  const hasInvitees = post.status === 'open' && reach.invited > 0;
+  const filters = RECIPIENT_FILTERS.filter((name) => name !== 'invited' || hasInvitees || name === show);
   const query = usePostRecipientsInfiniteQuery({
     communityId: post.communityId,
     postId: post.id,
@@ -40,12 +43,12 @@ export function RecipientList({ post, reach, onExport }) {
           </ReachCard>
           <GroupReach groups={reach.groups} chosenId={groupId} onChoose={setGroupId} />
           <View className="flex-row flex-wrap gap-2">
-            <PrintUnreadButton post={post} groupId={groupId} {...TOOL} />
+            <PrintUnreadButton post={post} groupId={groupId} withInvitees={hasInvitees} {...TOOL} />
             <Button icon="download" label={t('exports.readList')} onPress={onExport} {...TOOL} />
           </View>
           <Pills
             label={t('fields.show')}
-            options={RECIPIENT_FILTERS.map((value) => ({ value, label: t(`followUp.show.${value}`) }))}
+            options={filters.map((value) => ({ value, label: t(`followUp.show.${value}`) }))}
             value={show}
             onChange={setShow}
           />

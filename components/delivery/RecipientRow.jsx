@@ -35,7 +35,7 @@ export function RecipientRow({ person }) {
         {readAt ? (
           <Badge tone="success" icon="checkmark" label={t('followUp.readAt', { time: dateTime(readAt) })} />
         ) : (
-          <Badge tone="attention" label={t('followUp.show.unread')} />
+          state !== 'invited' && <Badge tone="attention" label={t('followUp.show.unread')} />
         )}
         <DeliveryBadge state={state} />
       </View>
@@ -44,7 +44,7 @@ export function RecipientRow({ person }) {
           {t(`undeliverable.${failure}`)}
         </Text>
       )}
-      {['opted_out', 'not_sent'].includes(state) && (
+      {['opted_out', 'not_sent', 'invited'].includes(state) && (
         <Text variant="caption">{t(`followUp.explanations.${state}`)}</Text>
       )}
     </View>

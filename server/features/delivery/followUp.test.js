@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { NO_GROUP } from '../../../domain/groups.js';
 import { newNumber } from '../../testing/destinations.js';
 import { assertRefused, startTestServer } from '../../testing/index.js';
 import { queueEmptied } from '../../testing/queue.js';
@@ -152,4 +153,54 @@ test('an anonymous vote reminds those who have not voted, and nothing says who t
 
   const later = await publish();
   assert.equal((await socket.waitFor('reach:update')).postId, later.id);
+});
+
+test('people of the audience who have not joined are listed apart, with their number or address', async () => {
+  const { A, B, admin, publish } = await addSchool(server);
+  const phone = newNumber();
+  for (const [displayName, destination, groupIds] of [
+    ['Abe', phone, [A, B]],
+    ['Baba', 'baba@example.jp', [B]],
+    ['Chiba', 'chiba@example.jp', []],
+  ])
+    await admin.ok.post('C/invites', { displayName, destination, groupIds, role: 'member' });
+  const [toA, toAll] = [await publish({ audienceGroupIds: [A] }), await publish()];
+  const show = 'invited';
+
+  const { items } = await admin.ok.get(`C/posts/${toA.id}/recipients?show=invited`);
+  assert.deepEqual(
+    items.map(({ id, ...person }) => person),
+    [{ displayName: 'Abe', groupNames: ['A', 'B'], state: 'invited', email: null, phone }],
+  );
+  assert.deepEqual(await namesIn(admin, toA), ['青木']);
+  assert.deepEqual(await namesIn(admin, toAll, { show }), ['Abe', 'Baba', 'Chiba']);
+  assert.deepEqual(await namesIn(admin, toAll, { show, groupId: B }), ['Abe', 'Baba']);
+  assert.deepEqual(await namesIn(admin, toAll, { show, groupId: NO_GROUP }), ['Chiba']);
+});
+
+test('a correction that notifies again is unread for those who read only the earlier words', async () => {
+  const { inA, inB, admin, publish } = await addSchool(server);
+  const post = await publish({ body: '通常どおり登校' });
+  const correct = (changes) => admin.ok.patch(`C/posts/${post.id}`, changes);
+  const unread = () => namesIn(admin, post, { show: 'unread' });
+  const sockets = await Promise.all([inA.connect(), inB.connect()]);
+  await read(inA, post);
+  await correct({ notifyAgain: true });
+  await correct({ body: '休校' });
+  assert.deepEqual(await unread(), ['馬場']);
+
+  await read(inB, post);
+  await correct({ notifyAgain: true });
+  assert.deepEqual(await unread(), ['青木']);
+  assert.equal((await inA.ok.get(`C/posts/${post.id}`)).unread, true);
+  await Promise.all(sockets.map((socket) => socket.settle()));
+  assert.deepEqual(
+    sockets.map((socket) => socket.close().payloads('post:unread').length),
+    [1, 0],
+  );
+
+  await read(inA, post);
+  assert.deepEqual(await unread(), []);
+  await correct({ body: '10時に登校', notifyAgain: true });
+  assert.deepEqual(await unread(), ['青木', '馬場']);
 });

@@ -4,6 +4,7 @@ import { pageByName } from '../../platform/paging.js';
 import { countInvitees } from '../invites/pending.js';
 import { findCountedPost, requireNamed } from '../results/countedPost.js';
 import { rollOf } from '../results/roll.js';
+import { listInvitees } from './invitees.js';
 
 // The planner expects one row for a new post, and with a plain join would scan them all for each person.
 const ownRowIn = (table) =>
@@ -65,5 +66,6 @@ const recipientsSql = (show) => `
 
 export async function listRecipients({ db, member, params, query }) {
   const post = requireNamed(await findCountedPost(db, member, params.postId));
+  if (query.show === 'invited') return listInvitees(db, post, query);
   return pageByName(query, (page) => db.rows(recipientsSql(query.show), [post.id, ...page, query.groupId]));
 }

@@ -8,6 +8,7 @@ import { setAttachments } from './attachments.js';
 import { emitUpdate, lockPost } from './changes.js';
 import { CONTENT_COLUMNS, contentValues } from './publish.js';
 import { findPost, readPost } from './read.js';
+import { forgetOutdatedReads } from './readMarks.js';
 import { requireEnoughVoters } from './recipients.js';
 import { release } from './schedule.js';
 
@@ -91,6 +92,7 @@ export function editPost(context) {
     const post = await readPost(tx, before.id);
     if (isOut) {
       await logCorrection(tx, member, post, { reworded, addedGroupIds, notifyAgain, changes });
+      if (notifyAgain) await forgetOutdatedReads(context, tx, post.id);
       await context.announce(tx, 'postEdited', { post, notifyAgain, addedGroupIds });
       emitUpdate(context, tx, post);
     } else {

@@ -21,3 +21,17 @@ export async function markRead({ db, realtime, member, params: { postId } }) {
   realtime.emit([rooms.member(member.id)], 'post:read', payload);
   if (!anonymous) realtime.emit([rooms.admins(member.communityId)], 'reach:update', payload);
 }
+
+/** Makes a post unread for those who read it before its last edit, so that follow-up is about the correction. */
+export async function forgetOutdatedReads({ realtime, member: editor }, tx, postId) {
+  const readerIds = await tx.column(
+    `DELETE FROM post_reads r USING posts p, memberships m
+     WHERE p.id = $1 AND r.post_id = p.id AND m.id = r.membership_id AND m.id <> $2
+       AND r.read_at <= p.edited_at AND ${isTargeted('p', 'm')}
+     RETURNING m.id`,
+    [postId, editor.id],
+  );
+  tx.afterCommit(() =>
+    realtime.emit(readerIds.map(rooms.member), 'post:unread', { communityId: editor.communityId, postId }),
+  );
+}
