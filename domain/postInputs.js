@@ -70,3 +70,6 @@ export const feedQuery = pageQuery.extend({
   pinned: flag.optional(),
   search: text(LIMITS.title).optional(),
 });
+
+/** `small` asks for a photo's lighter copy, where it has one. */
+export const attachmentQuery = z.object({ small: flag.optional() });

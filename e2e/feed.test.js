@@ -92,6 +92,61 @@ test('a new post waits behind a button while the reader is further down, and old
   await eventually(async () => (await card(page, '続報').boundingBox())?.y > 0);
 });
 
+test('what is being read stays still when an older post appears or is retracted above it', async () => {
+  const { admin, inA, A, B, publish } = await addSchool(app);
+  for (let number = 1; number <= 9; number++) await publish({ title: `第${number}報` });
+  const other = await publish({ title: 'B組へ', audienceGroupIds: [B], pinned: true });
+  await publish({ title: '最新' });
+  const page = await app.open(inA, 'C');
+  const pins = control(page, 'group', '固定された投稿');
+  const top = async () => Math.round((await card(page, '第8報').boundingBox()).y);
+  await card(page, '最新').hover();
+  await page.mouse.wheel(0, (await top()) - 300);
+  await eventually(async () => (await top()) === 300);
+
+  await admin.ok.patch(`C/posts/${other.id}`, { audienceGroupIds: [A, B] });
+  await Promise.all([pins.waitFor(), card(page, 'B組へ').waitFor()]);
+  await eventually(async () => Math.abs((await top()) - 300) <= 1);
+  await admin.ok.delete(`C/posts/${other.id}`);
+  await pins.waitFor({ state: 'detached' });
+  await eventually(async () => Math.abs((await top()) - 300) <= 1);
+});
+
+test('a correction is unread until it is opened, also where the post was left on screen', async () => {
+  const { admin, inA, publish } = await addSchool(app);
+  const post = await publish({ title: '通常どおり登校' });
+  const isRead = async () => (await titlesFor(inA, { unread: true })).length === 0;
+  const page = await app.open(inA, 'C');
+  await button(page, '詳しく見る').click();
+  await eventually(isRead);
+  await admin.ok.patch(`C/posts/${post.id}`, { title: '休校', notifyAgain: true });
+  await control(page, 'heading', '休校').first().waitFor();
+  await page.goBack();
+  await card(page, '休校').getByText('未読').waitFor();
+  assert.equal(await isRead(), false);
+  await button(page, '詳しく見る').click();
+  await eventually(isRead);
+});
+
+test("an administrator's card leads straight to its readers or its answers", async () => {
+  const page = await app.open((await addBusySchool()).admin, 'C');
+  await button(card(page, '本日は休校です'), '既読状況').click();
+  await page.waitForURL('**/follow-up');
+  await page.goBack();
+  await button(card(page, '総会の出欠'), '回答状況').click();
+  await page.waitForURL('**/results');
+});
+
+test('an administrator whose group a colleague adds can answer from the open feed', async () => {
+  const { admin, A, B, addMember, publish } = await addSchool(app);
+  const post = await publish({ type: 'survey', audienceGroupIds: [A] });
+  const page = await app.open(await addMember({ role: 'admin', groups: ['B'] }), 'C');
+  await admin.ok.patch(`C/posts/${post.id}`, { title: '総会の出欠' });
+  await card(page, '総会の出欠').waitFor();
+  await admin.ok.patch(`C/posts/${post.id}`, { audienceGroupIds: [A, B] });
+  await control(card(page, '総会の出欠'), 'radio', '賛成').waitFor();
+});
+
 test('composing is off while offline, and a reconnect catches up on what was missed', async () => {
   const { admin, publish } = await addSchool(app);
   const [edited, retracted] = [await publish({ title: '訂正前' }), await publish({ title: '誤配信' })];

@@ -6,8 +6,8 @@ import { PHOTO_WIDTH, UNKNOWN_TYPE } from '../domain/storage';
 import { localRefusal } from './localRefusal';
 
 /** Gives `{uri, name, mimeType, sizeBytes}` for `useUpload`, or null when the user backs out. */
-export async function pickDocument() {
-  const { assets } = await getDocumentAsync({ base64: false });
+export async function pickDocument(type) {
+  const { assets } = await getDocumentAsync({ type, base64: false });
   if (!assets?.length) return null;
   const [{ uri, name, mimeType, size }] = assets;
   if (size > LIMITS.fileBytes) throw localRefusal('file_too_large', { max: LIMITS.fileBytes / MB });
@@ -24,14 +24,23 @@ async function shrink(uri, format) {
   return saved.uri;
 }
 
-async function choosePhoto(launch) {
-  const { assets } = await launch({ mediaTypes: ['images'] });
-  if (!assets?.length) return null;
-  const [{ uri, fileName, mimeType }] = assets;
+async function fitPhoto({ uri, fileName, mimeType }) {
   // As a JPEG, a transparent background would turn black.
   const [format, extension] = /png|gif/.test(mimeType) ? [SaveFormat.PNG, 'png'] : [SaveFormat.JPEG, 'jpg'];
   const name = `${fileName?.replace(/\.\w+$/, '') || 'photo'}.${extension}`;
   return { uri: await shrink(uri, format), name, mimeType: `image/${format}` };
+}
+
+async function choosePhotos(launch, options) {
+  try {
+    const { assets } = await launch({ mediaTypes: ['images'], ...options });
+    const photos = [];
+    // One at a time, since each is decoded at its full size.
+    for (const asset of assets ?? []) photos.push(await fitPhoto(asset));
+    return photos;
+  } catch (error) {
+    throw localRefusal(/PERMISSION/.test(error.code) ? 'permission_denied' : 'photo_unreadable');
+  }
 }
 
 /**
@@ -42,7 +51,16 @@ export async function pickPhoto(source = 'library') {
   // The system's photo picker hands over the chosen photo alone, so there is no need to ask for the whole library.
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
     throw localRefusal('permission_denied');
-  return choosePhoto(source === 'camera' ? launchCameraAsync : launchImageLibraryAsync).catch((error) => {
-    throw localRefusal(/PERMISSION/.test(error.code) ? 'permission_denied' : 'photo_unreadable');
-  });
+  const [photo = null] = await choosePhotos(
+    source === 'camera' ? launchCameraAsync : launchImageLibraryAsync,
+  );
+  return photo;
 }
+
+/** Gives several such pictures from the library. Phones allow up to `selectionLimit`, and browsers any number. */
+export const pickPhotos = (selectionLimit) =>
+  choosePhotos(launchImageLibraryAsync, {
+    allowsMultipleSelection: true,
+    orderedSelection: true,
+    selectionLimit,
+  });

@@ -3,21 +3,32 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUpload } from '../../context/UploadProgressContext';
 import { LIMITS } from '../../domain/limits';
-import { isShownInline, sizeInWords } from '../../domain/storage';
+import { sizeInWords } from '../../domain/storage';
 import { useIsOffline } from '../../store/connection';
-import { pickDocument, pickPhoto } from '../../utils/pickFile';
+import { localRefusal } from '../../utils/localRefusal';
+import { pickDocument, pickPhotos } from '../../utils/pickFile';
+import { isPhoto, PostPhoto } from '../posts/PostPhoto';
 import { Button, IconButton } from '../ui/Button';
-import { IconTile } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Field } from '../ui/TextField';
 import { useDiscardUploads } from './useDraft';
+
+const pickPdf = async () => [await pickDocument('application/pdf')].filter(Boolean);
+
+const Thumbnail = ({ file }) => (
+  <View className="h-14 w-14 items-center justify-center overflow-hidden rounded-xl border border-line bg-neutral-tint">
+    {isPhoto(file) ? <PostPhoto file={file} /> : <Icon name="document-text" colour="accent-ink" />}
+  </View>
+);
 
 export function AttachmentsField({ form, isUploading, onUploading }) {
   const { t } = useTranslation();
   const upload = useUpload();
   const discardUploads = useDiscardUploads();
   const files = useWatch({ control: form.control, name: 'attachments' });
-  const isFull = files.length >= LIMITS.attachmentsPerPost;
+  const max = LIMITS.attachmentsPerPost;
+  const isFull = files.length >= max;
   const adding = {
     small: true,
     variant: 'tinted',
@@ -25,12 +36,18 @@ export function AttachmentsField({ form, isUploading, onUploading }) {
     disabled: useIsOffline() || isFull || isUploading,
   };
 
-  async function attach(pick) {
-    const file = await pick();
-    if (!file) return;
+  async function uploadEach(picked) {
+    for (const file of picked) {
+      // A browser's picker cannot be told how many to allow.
+      if (form.getValues('attachments').length >= max) throw localRefusal('attachments_full', { max });
+      const stored = await upload({ url: '/attachments', file });
+      form.setValue('attachments', [...form.getValues('attachments'), stored]);
+    }
+  }
+
+  function attach(picked) {
     onUploading(true);
-    const stored = await upload({ url: '/attachments', file }).finally(() => onUploading(false));
-    form.setValue('attachments', [...form.getValues('attachments'), stored]);
+    return uploadEach(picked).finally(() => onUploading(false));
   }
 
   function remove(file) {
@@ -42,10 +59,10 @@ export function AttachmentsField({ form, isUploading, onUploading }) {
   }
 
   return (
-    <Field hint={isFull && t('composer.attachmentsFull', { max: LIMITS.attachmentsPerPost })}>
+    <Field hint={isFull && t('errors.attachments_full', { max })}>
       {files.map((file) => (
         <View key={file.id} className="flex-row items-center gap-3 pb-1">
-          <IconTile name={isShownInline(file.mimeType) ? 'image' : 'document-text'} />
+          <Thumbnail file={file} />
           <View className="flex-1">
             <Text variant="label">{file.name}</Text>
             <Text variant="caption">{sizeInWords(file.sizeBytes)}</Text>
@@ -59,12 +76,17 @@ export function AttachmentsField({ form, isUploading, onUploading }) {
         </View>
       ))}
       <View className="flex-row flex-wrap gap-2">
-        <Button {...adding} icon="image" label={t('composer.addPhoto')} onPress={() => attach(pickPhoto)} />
+        <Button
+          {...adding}
+          icon="image"
+          label={t('composer.addPhoto')}
+          onPress={() => pickPhotos(max - files.length).then(attach)}
+        />
         <Button
           {...adding}
           icon="document-text"
           label={t('composer.addPdf')}
-          onPress={() => attach(pickDocument)}
+          onPress={() => pickPdf().then(attach)}
         />
       </View>
     </Field>

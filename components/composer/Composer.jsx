@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../store/connection';
 import { showSuccess } from '../../utils/toast';
@@ -7,22 +7,16 @@ import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { FormText } from '../ui/form';
 import { Screen } from '../ui/Screen';
-import { FieldError } from '../ui/TextField';
+import { useLeaveGuard } from '../ui/useLeaveGuard';
 import { AnswerFields } from './AnswerFields';
 import { AttachmentsField } from './AttachmentsField';
 import { AudienceFields } from './AudienceFields';
+import { ComposerFooter } from './ComposerFooter';
 import { PreviewSheet } from './PreviewSheet';
 import { SendingFields } from './SendingFields';
 import { TypeField } from './TypeField';
 import { useDraft } from './useDraft';
 import { useFixedFields } from './useFixedFields';
-
-/** The field at fault may be scrolled out of view. */
-function FaultNotice({ control }) {
-  const { t } = useTranslation();
-  const { errors } = useFormState({ control });
-  return <FieldError error={Object.keys(errors).length > 0 && t('composer.checkFields')} />;
-}
 
 /** Writes a new post, or edits `post`. `onSent` receives the saved post. */
 export function Composer({ post, isAnswered, onSent }) {
@@ -36,6 +30,8 @@ export function Composer({ post, isAnswered, onSent }) {
   const { control } = form;
   const [type, attachments] = useWatch({ control, name: ['type', 'attachments'] });
   useFixedFields(form, sent, isAnswered);
+  // The draft keeps everything but files that are still on their way.
+  useLeaveGuard(isUploading);
 
   async function finish(choices) {
     const saved = await send({ ...previewed, ...choices });
@@ -45,12 +41,7 @@ export function Composer({ post, isAnswered, onSent }) {
     onSent(saved);
   }
 
-  const footer = (
-    <>
-      <FaultNotice control={control} />
-      <Button label={t('composer.review')} disabled={isOffline || isUploading} onPress={form.submit} />
-    </>
-  );
+  const footer = <ComposerFooter form={form} showsAudience={!isOut} disabled={isOffline || isUploading} />;
   return (
     <Screen title={t(post ? 'composer.editTitle' : 'composer.title')} footer={footer}>
       {isResumed && (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
 import { useIsOffline } from '../../store/connection';
 import { PostArticle } from '../posts/PostArticle';
+import { useAudienceName } from '../posts/useAudienceName';
 import { Button } from '../ui/Button';
 import { ChoiceRow, Toggle } from '../ui/ChoiceRow';
 import { Sheet } from '../ui/Sheet';
@@ -10,10 +11,12 @@ import { Text } from '../ui/Text';
 import { Recipients } from './Recipients';
 
 const DOUBLE_TAP_MS = 500;
+const GROUPS_NAMED = 12;
 
 export function PreviewSheet({ post, onSend, onClose }) {
   const { t } = useTranslation();
   const { profile } = useCommunity();
+  const audienceName = useAudienceName(post, GROUPS_NAMED);
   const [notifyAgain, setNotifyAgain] = useState(false);
 
   // "Send" appears where "Preview" was, so the second half of a double tap would send the post unseen.
@@ -26,7 +29,12 @@ export function PreviewSheet({ post, onSend, onClose }) {
 
   const send = post.publishedAt ? (
     <>
-      <Toggle label={t('fields.notifyAgain')} value={notifyAgain} onChange={setNotifyAgain} />
+      <Toggle
+        label={t('fields.notifyAgain')}
+        detail={t('composer.notifyAgainDetail')}
+        value={notifyAgain}
+        onChange={setNotifyAgain}
+      />
       <Button label={t('common.save')} disabled={disabled} onPress={() => onSend({ notifyAgain })} />
     </>
   ) : (
@@ -40,7 +48,13 @@ export function PreviewSheet({ post, onSend, onClose }) {
   );
   return (
     <Sheet title={t('composer.preview')} onClose={onClose} footer={send}>
-      <Recipients audienceAll={post.audienceAll} audienceGroupIds={post.audienceGroupIds} />
+      {(!post.publishedAt || notifyAgain) && (
+        <Recipients
+          name={audienceName}
+          audienceAll={post.audienceAll}
+          audienceGroupIds={post.audienceGroupIds}
+        />
+      )}
       <PostArticle post={{ authorName: profile.displayName, ...post }}>
         {post.options.map(({ label }) => (
           <ChoiceRow key={label} disabled label={label} multiple={post.multiSelect} />

@@ -4,10 +4,10 @@ import { Pressable, View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
 import { itemsOf } from '../../store/api';
 import { useGroups } from '../../store/groups';
-import { useAudiencePreviewInfiniteQuery } from '../../store/posts';
 import { Icon } from '../ui/Icon';
 import { ShowMore } from '../ui/ShowMore';
 import { Text } from '../ui/Text';
+import { useRecipients } from './useRecipients';
 
 function Names({ query }) {
   const { t } = useTranslation();
@@ -28,27 +28,24 @@ function Names({ query }) {
 }
 
 /** How many people an audience holds right now. It opens to show who they are. */
-export function Recipients({ audienceAll, audienceGroupIds }) {
+export function Recipients({ name, ...audience }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const query = useAudiencePreviewInfiniteQuery({
-    communityId: useCommunity().communityId,
-    ...(audienceAll ? { audienceAll } : { audienceGroupIds: [...audienceGroupIds].sort() }),
-  });
-  const counts = query.currentData?.pages[0];
-  const uncounted = query.isError ? 'composer.notCounted' : 'composer.counting';
+  const { query, counts, summary } = useRecipients(audience);
+  const tone = counts?.recipients === 0 ? 'attention' : 'accent';
   return (
-    <View className="rounded-2xl bg-accent-tint">
+    <View className={`rounded-2xl bg-${tone}-tint`}>
       <Pressable
         role="button"
         aria-expanded={isOpen}
         onPress={() => (query.isError ? query.refetch() : setIsOpen(!isOpen))}
         className="min-h-[54px] flex-row items-center gap-3 px-4 py-2 active:opacity-70"
       >
-        <Icon name="people" colour="accent-ink" />
+        <Icon name="people" colour={`${tone}-ink`} />
         <View aria-live="polite" className="flex-1">
-          <Text variant="strong" colour="accent-ink">
-            {counts ? t('composer.reach', { count: counts.recipients }) : t(uncounted)}
+          {name ? <Text variant="label">{name}</Text> : null}
+          <Text variant="strong" colour={`${tone}-ink`}>
+            {summary}
           </Text>
           {counts?.invitees > 0 && (
             <Text variant="caption" colour="attention-ink">
@@ -56,7 +53,7 @@ export function Recipients({ audienceAll, audienceGroupIds }) {
             </Text>
           )}
         </View>
-        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} colour="accent-ink" />
+        <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} colour={`${tone}-ink`} />
       </Pressable>
       {isOpen && counts?.recipients > 0 && <Names query={query} />}
     </View>

@@ -49,6 +49,8 @@ export function Feed({ filters, header, empty }) {
         header={header}
         empty={empty}
         onScroll={follow}
+        // An older post can still come or go above the reader, through a change of groups or a retraction.
+        maintainVisibleContentPosition={{ data: shownUntil !== null }}
       />
       <View aria-live="polite" pointerEvents="box-none" className="absolute inset-x-0 top-1 items-center">
         {waiting.length > 0 && (

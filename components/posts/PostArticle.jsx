@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import { Attachment } from '../files/Attachment';
 import { Card } from '../ui/Card';
 import { LinkedText } from './LinkedText';
+import { PostAttachments } from './PostAttachments';
 import { PostFacts } from './PostFacts';
 import { PostHead } from './PostHead';
 import { stripTone } from './postLook';
@@ -12,9 +12,7 @@ export function PostArticle({ post, children }) {
     <Card strip={stripTone(post)}>
       <PostHead post={post} />
       {post.body ? <LinkedText selectable text={post.body} className="leading-7" /> : null}
-      {post.attachments.map((file) => (
-        <Attachment key={file.id} url={`/attachments/${file.id}`} file={file} />
-      ))}
+      <PostAttachments files={post.attachments} />
       {children}
       <View className="border-t border-line pt-3">
         <PostFacts post={post} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
+import { isPhoto } from './PostPhoto';
 import { useAudienceName } from './useAudienceName';
 
 const GROUPS_NAMED_IN_BRIEF = 3;
@@ -24,7 +25,7 @@ export function PostFacts({ post, brief }) {
   const { t } = useTranslation();
   const { dateTime } = useDates();
   const audience = useAudienceName(post, brief ? GROUPS_NAMED_IN_BRIEF : undefined);
-  const count = post.attachments.length;
+  const [pdf, ...others] = post.attachments.filter((file) => !isPhoto(file));
   return (
     <View className="gap-1">
       <Fact icon="people-outline" text={t('posts.to', { audience })} />
@@ -38,7 +39,12 @@ export function PostFacts({ post, brief }) {
           text={t('posts.deadline', { when: dateTime(post.deadline) })}
         />
       )}
-      {brief && count > 0 && <Fact icon="attach" text={t('posts.attachments', { count })} />}
+      {brief && pdf && (
+        <Fact
+          icon="attach"
+          text={others.length > 0 ? t('posts.andMore', { names: pdf.name, count: others.length }) : pdf.name}
+        />
+      )}
     </View>
   );
 }

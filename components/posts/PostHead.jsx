@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
-import { TYPE_LOOKS } from './postLook';
+import { stripTone, TYPE_LOOKS } from './postLook';
 
 function Badges({ post }) {
   const { t } = useTranslation();
@@ -21,35 +21,64 @@ function Badges({ post }) {
           label={t(post.heldBecause ? 'posts.held.badge' : 'posts.scheduled')}
         />
       )}
-      {post.unread && (
-        <View className="ml-auto flex-row items-center gap-1.5">
-          <View className="h-2.5 w-2.5 rounded-full bg-accent" />
-          <Text variant="tag" colour="accent-ink">
-            {t('posts.unread')}
-          </Text>
-        </View>
-      )}
     </View>
   );
 }
 
-/** A post's badges, title and byline. */
+function UnreadMark() {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <View className="h-2.5 w-2.5 rounded-full bg-accent" />
+      <Text variant="label" colour="accent-ink">
+        {t('posts.unread')}
+      </Text>
+    </View>
+  );
+}
+
+function Byline({ post, brief }) {
+  const { t } = useTranslation();
+  const { dateTime } = useDates();
+  const name = post.authorName || t('common.formerMember');
+  const [initial] = name;
+  const tone = stripTone(post);
+  const times = [post.publishedAt && dateTime(post.publishedAt), brief && post.editedAt && t('posts.edited')];
+  return (
+    <View className="flex-row items-center gap-3">
+      <View
+        aria-hidden
+        className={`min-h-10 min-w-10 items-center justify-center rounded-full px-2 bg-${tone}-fill`}
+      >
+        <Text variant="strong" colour="inverse">
+          {initial}
+        </Text>
+      </View>
+      <View className="flex-1">
+        <View className="flex-row items-start gap-2">
+          <Text variant="label" className="flex-1">
+            {name}
+          </Text>
+          {brief && post.unread && <UnreadMark />}
+        </View>
+        {post.publishedAt && <Text variant="caption">{times.filter(Boolean).join(' · ')}</Text>}
+      </View>
+    </View>
+  );
+}
+
+/** A post's author, badges and title. */
 export function PostHead({ post, brief }) {
   const { t } = useTranslation();
   const { dateTime } = useDates();
-  const byline = [
-    post.authorName || t('common.formerMember'),
-    post.publishedAt && dateTime(post.publishedAt),
-    brief && post.editedAt && t('posts.edited'),
-  ];
   return (
     <View className="gap-3">
-      <Badges post={post} />
-      <View className="gap-1">
+      <Byline post={post} brief={brief} />
+      <View className="gap-2">
+        <Badges post={post} />
         <Text role="heading" aria-level={2} variant={brief ? 'heading' : 'title'}>
           {post.title}
         </Text>
-        <Text variant="caption">{byline.filter(Boolean).join(' · ')}</Text>
         {!brief && post.editedAt && (
           <Text variant="caption">{t('posts.editedAt', { when: dateTime(post.editedAt) })}</Text>
         )}

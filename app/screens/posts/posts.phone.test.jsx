@@ -1,5 +1,6 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { Photo } from '../../../components/files/Attachment';
 import { contentOf } from '../../../domain/posts';
 import { COMMUNITY_ID, layOutLists, listOf, openApp, socket } from '../../testing';
 
@@ -79,4 +80,20 @@ test('a card opens its post and marks it read, a link goes to the browser, and a
 
   act(() => void socket.receive('post:retract', { communityId: COMMUNITY_ID, postId: POST_ID }));
   expect(screen.getByText('この投稿は表示できません')).toBeOnTheScreen();
+});
+
+test("a post shows a photo's light copy, and fetches all of it only to enlarge it", async () => {
+  const attachments = [{ id: 'f1', name: '学年だより.jpg', mimeType: 'image/jpeg', sizeBytes: 500_000 }];
+  await openApp(`C/posts/${POST_ID}`, {
+    role: 'member',
+    routes: { [`GET C/posts/${POST_ID}`]: { ...published({ title: '10月号' }), attachments } },
+  });
+  const shownPaths = () =>
+    screen.UNSAFE_getAllByType(Photo).map(({ props }) => props.source.uri.split(COMMUNITY_ID)[1]);
+  const enlarge = await screen.findByText('大きく見る');
+  expect(shownPaths()).toEqual(['/attachments/f1?small=true']);
+  fireEvent.press(enlarge);
+  fireEvent.press(await button('拡大する'));
+  await button('全体を表示');
+  expect(shownPaths()).toEqual(['/attachments/f1?small=true', '/attachments/f1']);
 });

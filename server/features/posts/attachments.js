@@ -1,8 +1,10 @@
+import { attachmentQuery } from '../../../domain/postInputs.js';
 import { isShownInline, UNKNOWN_TYPE } from '../../../domain/storage.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { lockSpace, receiveUpload } from '../../platform/storage/index.js';
 import { lockRoll } from '../members/changes.js';
 import { canSee } from './audience.js';
+import { keepSmallPhoto, makeSmallPhoto, readSmallPhoto } from './smallPhotos.js';
 
 const UNUSED = `f.kind = 'post' AND NOT EXISTS (SELECT FROM post_attachments WHERE file_id = f.id)`;
 const ABANDONED = `${UNUSED} AND f.created_at < now() - interval '7 days'`;
@@ -49,13 +51,17 @@ export const attachmentRoutes = [
     path: '/attachments',
     access: 'admin',
     summary: "Upload a photo or PDF, to be named in a post's attachmentIds within 7 days",
-    readBody: receiveUpload('file'),
+    readBody: receiveUpload('file', { prepare: makeSmallPhoto }),
     upload: 'file',
     status: 201,
     handle({ db, storage, member, req: { upload } }) {
       if (upload.mimeType !== 'application/pdf' && !isShownInline(upload.mimeType))
         throw new Refusal(400, 'attachment_kind');
-      return db.transaction((tx) => storage.keep(tx, member, 'post', upload));
+      return db.transaction(async (tx) => {
+        const file = await storage.keep(tx, member, 'post', upload);
+        await keepSmallPhoto(tx, upload);
+        return file;
+      });
     },
   },
   {
@@ -63,8 +69,9 @@ export const attachmentRoutes = [
     path: '/attachments/:attachmentId',
     access: 'member',
     summary: "Download an attachment of a post that the caller can see, or the caller's own unused upload",
+    query: attachmentQuery,
     produces: UNKNOWN_TYPE,
-    async handle({ db, storage, member, params, res }) {
+    async handle({ db, storage, member, params, query, res }) {
       const fileId = await db.value(
         `SELECT f.id FROM stored_files f JOIN memberships m USING (community_id)
          LEFT JOIN post_attachments a ON a.file_id = f.id LEFT JOIN posts p ON p.id = a.post_id
@@ -72,7 +79,9 @@ export const attachmentRoutes = [
            AND CASE WHEN p.id IS NULL THEN f.uploader_id = m.id ELSE ${canSee('p', 'm')} END`,
         [params.attachmentId, member.id],
       );
-      return storage.send(res, member.communityId, found(fileId));
+      found(fileId);
+      const smallPhoto = query.small && (await readSmallPhoto(db, fileId));
+      return smallPhoto ? res.type('webp').send(smallPhoto) : storage.send(res, member.communityId, fileId);
     },
   },
   {

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import sharp from 'sharp';
 import { assertRefused, startTestServer } from '../../testing/index.js';
+import { blankPhoto, photoWithLocation, PLACE } from '../../testing/photos.js';
+import { tablesHolding } from '../../testing/tables.js';
 import { filesOnDisk, formWith } from '../../testing/uploads.js';
 import { sweepUnusedUploads } from './attachments.js';
 import { addSchool, inHours, postOf, titlesFor } from './testing.js';
@@ -94,4 +97,30 @@ test('space is counted on upload, and freed by an edit, a retraction, a discard 
   await admin.ok.delete(`C/posts/${post.id}`);
   await assertStored(admin, []);
   assert.deepEqual(await statusesFor(kept, [admin]), [404]);
+});
+
+const uploadPhoto = (admin, bytes) =>
+  admin.ok.post('C/attachments', formWith(bytes, { name: '写真.jpg', type: 'image/jpeg' }));
+const getSmall = (person, file) => person.get(`C/attachments/${file.id}?small=true`);
+
+test("a photo's lighter copy is upright, has no location, is for the audience alone, and goes with it", async () => {
+  const { admin, inA, inB, B, publish } = await addSchool(server);
+  const file = await uploadPhoto(admin, await photoWithLocation().resize(1600, 1000).toBuffer());
+  const post = await publish({ audienceGroupIds: [B], attachmentIds: [file.id] });
+  const { bytes, headers } = await getSmall(inB, file);
+  const { width, height } = await sharp(bytes).metadata();
+  assert.deepEqual([headers.get('Content-Type'), width, height], ['image/webp', 800, 1280]);
+  assert.ok(!bytes.includes(PLACE));
+  assert.equal((await inB.get(`C/attachments/${file.id}`)).bytes.length, file.sizeBytes);
+  assertRefused(await getSmall(inA, file), 404, 'not_found');
+
+  await admin.ok.delete(`C/posts/${post.id}`);
+  assert.deepEqual(await tablesHolding(server.db, file.id), []);
+});
+
+test('a photo that cannot be made lighter is given as it came', async () => {
+  const { admin } = await addSchool(server);
+  const cutShort = (await blankPhoto(1600, 1200).toBuffer()).subarray(0, 2000);
+  const file = await uploadPhoto(admin, cutShort);
+  assert.deepEqual((await getSmall(admin, file)).bytes, cutShort);
 });
