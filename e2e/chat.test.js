@@ -1,11 +1,16 @@
 import assert from 'node:assert/strict';
-import { readFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { say, textsIn } from '../server/features/chat/testing.js';
-import { bubble, goOffline, messageField, untilErased, untilStored, write } from './support/chat.js';
+import { blankPhoto } from '../server/testing/photos.js';
+import { formWith } from '../server/testing/uploads.js';
+import { bubble, goOffline, messageField, stored, untilErased, untilStored, write } from './support/chat.js';
+import { chooseFile } from './support/chooseFile.js';
+import { savedBy } from './support/downloads.js';
 import { button, checkScreen, eventually, startApp, text } from './support/index.js';
 
 const app = await startApp();
+const PAPERS = { name: '令和8年度 総会資料①.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF') };
 
 async function addClub() {
   const club = await app.addCommunity({ groups: ['1年1組', '役員'] });
@@ -39,6 +44,12 @@ test('two people chat live, and "read by" moves when the room is opened', async 
   await bubble(sender, /髙橋 花子.*承知しました/).waitFor();
   await checkScreen(sender, 'chat-room');
   assert.equal(await bubble(reader, /承知しました.*既読/).count(), 0);
+
+  await sender.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await bubble(reader, /承知しました.*既読 1/).waitFor();
 });
 
 test('acceptance 12: a message sent offline shows as pending, then sends on reconnect', async () => {
@@ -51,11 +62,43 @@ test('acceptance 12: a message sent offline shows as pending, then sends on reco
   assert.equal(await button(page, '添付する').isDisabled(), true);
   assert.deepEqual(await textsIn(hanako, id), []);
   await checkScreen(page, 'chat-offline');
+  await button(page, '戻る').click();
+  await button(page, /全員.*送信待ち/).click();
+  await bubble(page, '三つ目').waitFor();
 
   await page.context().setOffline(false);
   await text(page, '送信待ち').waitFor({ state: 'hidden' });
   assert.deepEqual(await textsIn(hanako, id), ['一つ目', '二つ目', '三つ目']);
   await eventually(async () => (await bubble(page, 'つ目').count()) === 3);
+});
+
+test('a message whose acknowledgement was lost shows once, and its repeat hides no later one', async () => {
+  const { id, admin, hanako } = await addClub();
+  const page = await app.open(hanako, 'about:blank');
+  const heldBack = [];
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    const server = socket.connectToServer();
+    socket.onMessage((frame) =>
+      frame.includes('message:send') ? heldBack.push({ server, frame }) : server.send(frame),
+    );
+  });
+  await page.goto(`${app.url}/c/${id}/chat/${id}`);
+  await write(page, '届いていた言葉');
+  const { frame } = await eventually(() => heldBack.pop());
+  await page.goto('about:blank');
+  await say(await hanako.connect(), id, '届いていた言葉', frame.match(/"clientId":"(.+?)"/)[1]);
+  await say(await admin.connect(), id, 'その返事');
+
+  await page.goto(`${app.url}/c/${id}/chat/${id}`);
+  await bubble(page, 'その返事').waitFor();
+  assert.equal(await bubble(page, '届いていた言葉').count(), 1);
+  await button(page, '戻る').click();
+  await eventually(async () => {
+    for (const { server, frame } of heldBack.splice(0)) server.send(frame);
+    return !(await stored(page)).includes('ccn.outbox');
+  });
+  await button(page, /その返事$/).waitFor();
+  assert.deepEqual(await textsIn(hanako, id), ['届いていた言葉', 'その返事']);
 });
 
 test('a refused message says why and keeps its text, and those behind it are still sent', async () => {
@@ -100,6 +143,10 @@ test('Enter sends, unless it confirms an IME conversion or the text is too long'
   await eventually(async () => (await textsIn(hanako, id)).length > 0);
   assert.deepEqual(await textsIn(hanako, id), ['変換\nok']);
   assert.equal(await input.inputValue(), '');
+
+  await write(page, 'ボタンで送る');
+  await page.keyboard.type('next');
+  assert.equal(await input.inputValue(), 'next');
 });
 
 test('a long room opens at its end, follows new messages and pages back', async () => {
@@ -126,28 +173,51 @@ test('a long room opens at its end, follows new messages and pages back', async 
 
 test('an attachment is sent with its words, and downloads under its name', async () => {
   const { id, admin, hanako } = await addClub();
-  const name = '令和8年度 総会資料①.pdf';
   const sender = await app.open(hanako, `C/chat/${id}`);
   await button(sender, '添付する').click();
   await checkScreen(sender, 'chat-attach');
-  const [chooser] = await Promise.all([
-    sender.waitForEvent('filechooser'),
-    button(sender, 'ファイルを選ぶ').click(),
-  ]);
-  await chooser.setFiles({ name, mimeType: 'application/pdf', buffer: Buffer.from('%PDF') });
-  await text(sender, name).waitFor();
+  await chooseFile(button(sender, 'ファイルを選ぶ'), PAPERS);
+  await text(sender, PAPERS.name).waitFor();
   await write(sender, '資料です');
 
   const reader = await app.open(admin, `C/chat/${id}`);
-  const [download] = await Promise.all([
-    reader.waitForEvent('download'),
-    button(bubble(reader, '資料です'), /総会資料/).click(),
-  ]);
-  assert.deepEqual(
-    [download.suggestedFilename(), await readFile(await download.path(), 'utf8')],
-    [name, '%PDF'],
-  );
+  const saved = await savedBy(button(bubble(reader, '資料です'), /総会資料/));
+  assert.deepEqual(saved, { name: PAPERS.name, bytes: PAPERS.buffer });
   await checkScreen(reader, 'chat-attachment');
+});
+
+test('an upload that ends late spares the message begun since', async () => {
+  const { id, hanako } = await addClub();
+  const page = await app.open(hanako, `C/chat/${id}`, { serviceWorkers: 'block' });
+  const uploads = [];
+  await page.route('**/messages', (route) => uploads.push(route));
+  await button(page, '添付する').click();
+  await chooseFile(button(page, 'ファイルを選ぶ'), PAPERS);
+  await button(page, '送信').click();
+  await button(page, '戻る').click();
+  await button(page, /全員/).press('Enter');
+  await messageField(page).fill('書きかけ');
+  await (await eventually(() => uploads[0])).continue();
+  await bubble(page, PAPERS.name).waitFor();
+  assert.equal(await messageField(page).inputValue(), '書きかけ');
+});
+
+test('a photo that could not be fetched appears when the connection returns', async () => {
+  const { id, hanako } = await addClub();
+  const page = await app.open(hanako, `C/chat/${id}`, { serviceWorkers: 'block' });
+  await write(page, '写真を送ります');
+  await page.route('**/attachment', (route) => route.abort());
+  const failure = page.waitForEvent('requestfailed', (request) => request.url().endsWith('/attachment'));
+  const form = formWith(await blankPhoto().toBuffer(), {
+    name: '会場.jpg',
+    fields: { clientId: randomUUID() },
+  });
+  await hanako.ok.post(`C/rooms/${id}/messages`, form);
+  await failure;
+  await goOffline(page);
+  await page.unroute('**/attachment');
+  await page.context().setOffline(false);
+  await page.getByRole('img', { name: '写真：会場.jpg' }).waitFor();
 });
 
 test("an archived group's room can be read but not written in", async () => {

@@ -12,9 +12,9 @@ const patch = (endpointName, arg, change) => (dispatch) => {
   dispatch(api.util.getRunningQueryThunk(endpointName, arg))?.then(apply);
 };
 
-const patchRoom = ({ communityId, roomId }, changes) =>
+const patchRoom = ({ communityId, roomId }, change) =>
   patch('rooms', { communityId }, (rooms) => {
-    for (const room of itemsOf(rooms)) if (room.id === roomId) Object.assign(room, changes);
+    for (const room of itemsOf(rooms)) if (room.id === roomId) change(room);
   });
 
 export const { useRoomsInfiniteQuery, useMessagesInfiniteQuery, useMarkRoomReadMutation } = addEndpoints(
@@ -33,27 +33,31 @@ export const { useRoomsInfiniteQuery, useMessagesInfiniteQuery, useMarkRoomReadM
     }),
     markRoomRead: build.mutation({
       query: ({ communityId, roomId }) => ({ communityId, url: `/rooms/${roomId}/read`, method: 'post' }),
-      onQueryStarted: (room, { dispatch }) => dispatch(patchRoom(room, { unread: false })),
+      onQueryStarted: (opened, { dispatch }) => dispatch(patchRoom(opened, (room) => (room.unread = false))),
     }),
   }),
 );
 
 /** Shows a stored message. One's own arrives twice: as the broadcast and as the acknowledgement. */
 export const receiveMessage = (message) => (dispatch, getState) => {
-  const { communityId, roomId, clientId, text, senderName, senderMembershipId } = message;
+  const { communityId, roomId, clientId, position, text, senderName, senderMembershipId } = message;
   const profile = api.endpoints.profile.select({ communityId })(getState()).data;
   dispatch(
     patch('messages', { communityId, roomId }, (history) => {
       if (itemsOf(history).some(({ id }) => id === message.id)) return;
       const [{ items, nextCursor }] = history.pages;
-      const place = items.findIndex(({ position }) => position < message.position);
+      const place = items.findIndex((other) => other.position < position);
       if (place >= 0) items.splice(place, 0, message);
       // A resent message may belong to a page that is not loaded yet.
       else if (!nextCursor) items.push(message);
     }),
   );
   dispatch(
-    patchRoom(message, { lastMessage: { text, senderName }, unread: senderMembershipId !== profile?.id }),
+    patchRoom(message, (room) => {
+      if (room.lastMessage?.position >= position) return;
+      room.lastMessage = { position, text, senderName };
+      room.unread = senderMembershipId !== profile?.id;
+    }),
   );
   dispatch(messageUnqueued(clientId));
 };

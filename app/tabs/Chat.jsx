@@ -13,10 +13,9 @@ export function Chat({ navigation }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
   const rooms = useRoomsInfiniteQuery({ communityId });
+  const outbox = useSelector(selectOutbox);
   // Shown here too, since the room that refused them may no longer be listed.
-  const refused = useSelector(selectOutbox).filter(
-    (message) => message.refusal && message.communityId === communityId,
-  );
+  const refused = outbox.filter((message) => message.refusal && message.communityId === communityId);
   return (
     <Screen title={t('tabs.Chat')} scroll={false}>
       <PagedList
@@ -31,7 +30,11 @@ export function Chat({ navigation }) {
           )
         }
         renderItem={(room) => (
-          <RoomRow room={room} onPress={() => navigation.navigate('ChatRoom', { roomId: room.id })} />
+          <RoomRow
+            room={room}
+            hasPending={outbox.some(({ roomId, refusal }) => roomId === room.id && !refusal)}
+            onPress={() => navigation.navigate('ChatRoom', { roomId: room.id })}
+          />
         )}
       />
     </Screen>

@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useContext, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, TextInput, View } from 'react-native';
 import { isSendKey } from '../../utils/sendKey';
@@ -18,11 +18,18 @@ export function MessageComposer({ roomId }) {
   const { t } = useTranslation();
   const colours = useColours();
   const typeface = useContext(TypefaceContext);
+  const input = useRef(null);
   const { text, setText, file, attach, error, canSend, send, isUploading } = useMessageDraft(roomId);
 
   function sendOnEnter(event) {
     if (!isSendKey(event.nativeEvent)) return;
     event.preventDefault();
+    send();
+  }
+
+  function sendByButton() {
+    // A browser gives the focus to the button, which would close the keyboard after every message.
+    if (!file) input.current.focus();
     send();
   }
 
@@ -45,6 +52,7 @@ export function MessageComposer({ roomId }) {
       <View className="flex-row items-center gap-2">
         {!file && <AttachButton onPick={attach} />}
         <TextInput
+          ref={input}
           multiline
           aria-label={t('chat.message')}
           aria-invalid={Boolean(error)}
@@ -57,7 +65,12 @@ export function MessageComposer({ roomId }) {
           className={`max-h-36 min-w-0 flex-1 ${fieldBox(error)}`}
           style={{ ...typeface.regular, ...GROWING }}
         />
-        <IconButton icon="send" label={t('chat.send')} disabled={!canSend || isUploading} onPress={send} />
+        <IconButton
+          icon="send"
+          label={t('chat.send')}
+          disabled={!canSend || isUploading}
+          onPress={sendByButton}
+        />
       </View>
       <FieldError error={error} />
     </>

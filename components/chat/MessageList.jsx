@@ -17,8 +17,12 @@ const renderMessage = (message) =>
 export function MessageList({ roomId, query }) {
   const { t } = useTranslation();
   const list = useRef(null);
-  const unsent = useSelector(selectOutbox).filter((message) => message.roomId === roomId);
-  const messages = [...itemsOf(usableData(query)).reverse(), ...unsent];
+  const stored = itemsOf(usableData(query)).reverse();
+  // A message whose acknowledgement was lost is in both until it has been sent again.
+  const unsent = useSelector(selectOutbox).filter(
+    (message) => message.roomId === roomId && !stored.some(({ clientId }) => clientId === message.clientId),
+  );
+  const messages = [...stored, ...unsent];
 
   const justQueued = unsent.at(-1)?.clientId;
   useEffect(() => {

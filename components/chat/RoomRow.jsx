@@ -1,12 +1,20 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../ui/Badge';
 import { MenuRow } from '../ui/MenuRow';
+import { PendingBadge } from './UnsentMessage';
 
 export const roomTitle = (room, t) => (room.groupId ? room.name : t('chat.everyone'));
 
-export function RoomRow({ room, onPress }) {
+function RoomBadge({ room: { archived, unread }, hasPending }) {
   const { t } = useTranslation();
-  const { groupId, archived, unread, lastMessage } = room;
+  if (archived) return <Badge label={t('chat.readOnly')} />;
+  if (hasPending) return <PendingBadge />;
+  return unread ? <Badge filled tone="purple" label={t('chat.unread')} /> : null;
+}
+
+export function RoomRow({ room, hasPending, onPress }) {
+  const { t } = useTranslation();
+  const { groupId, archived, lastMessage } = room;
   const preview =
     lastMessage &&
     t('chat.preview', {
@@ -22,11 +30,7 @@ export function RoomRow({ room, onPress }) {
       detailLines={1}
       onPress={onPress}
     >
-      {archived ? (
-        <Badge label={t('chat.readOnly')} />
-      ) : (
-        unread && <Badge filled tone="purple" label={t('chat.unread')} />
-      )}
+      <RoomBadge room={room} hasPending={hasPending} />
     </MenuRow>
   );
 }

@@ -40,17 +40,17 @@ function Refusal({ message }) {
   );
 }
 
+export function PendingBadge() {
+  const { t } = useTranslation();
+  return <Badge icon="time-outline" label={t('chat.pending')} />;
+}
+
 /** A message in the outbox: waiting, or refused for good. */
 export function UnsentMessage({ message }) {
-  const { t } = useTranslation();
   return (
     <View role="article" className="items-end gap-1">
       <Bubble kind="unsent" text={message.text} />
-      {message.refusal ? (
-        <Refusal message={message} />
-      ) : (
-        <Badge icon="time-outline" label={t('chat.pending')} />
-      )}
+      {message.refusal ? <Refusal message={message} /> : <PendingBadge />}
     </View>
   );
 }

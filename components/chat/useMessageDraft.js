@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useStore } from 'react-redux';
 import { useCommunity, useRemembered } from '../../context/CommunityContext';
 import { useUpload } from '../../context/UploadProgressContext';
 import { messageText } from '../../domain/chat';
 import { issueWording } from '../../domain/issues';
 import { receiveMessage } from '../../store/chat';
+import { selectRemembered } from '../../store/communityMemory';
 import { queueMessage } from '../../store/outboxSender';
 import { newClientId } from '../../utils/clientId';
 import { useAction } from '../ui/useAction';
@@ -15,8 +16,10 @@ export function useMessageDraft(roomId) {
   const { t } = useTranslation();
   const { communityId, profile } = useCommunity();
   const dispatch = useDispatch();
+  const store = useStore();
   const upload = useUpload();
-  const [draft, saveDraft] = useRemembered(`chatDraft.${roomId}`);
+  const draftKey = `chatDraft.${roomId}`;
+  const [draft, saveDraft] = useRemembered(draftKey);
   const [attached, setAttached] = useState(null);
 
   const text = draft ?? '';
@@ -28,7 +31,8 @@ export function useMessageDraft(roomId) {
       receiveMessage(await upload({ url: `/rooms/${roomId}/messages`, file, fields: { clientId, text } })),
     );
     setAttached(null);
-    saveDraft(undefined);
+    // The sender may have come back to the room during the upload, and begun another message.
+    if (selectRemembered(store.getState(), communityId, draftKey) === draft) saveDraft(undefined);
   }
 
   const [send, isUploading] = useAction(() => {

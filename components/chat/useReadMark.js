@@ -6,7 +6,9 @@ import { useCommunity } from '../../context/CommunityContext';
 import { useMarkRoomReadMutation } from '../../store/chat';
 import { useIsOffline } from '../../store/connection';
 
-/** Marks a room read on opening it, on returning to the app and on leaving it, but not for each message. */
+const isAppInSight = () => AppState.currentState !== 'background';
+
+/** Marks a room read when it comes into sight and when it goes out of it, but not for each message. */
 export function useReadMark(roomId) {
   const { communityId } = useCommunity();
   const store = useStore();
@@ -16,13 +18,13 @@ export function useReadMark(roomId) {
 
   useEffect(() => {
     if (!roomId || !isFocused || isOffline) return;
-    const mark = () => AppState.currentState !== 'background' && markRead({ communityId, roomId });
-    mark();
+    const mark = () => markRead({ communityId, roomId });
+    if (isAppInSight()) mark();
     const subscription = AppState.addEventListener('change', mark);
     return () => {
       subscription.remove();
       // Going offline and signing out end up here too.
-      if (store.getState().connection === 'online') mark();
+      if (store.getState().connection === 'online' && isAppInSight()) mark();
     };
   }, [communityId, roomId, isFocused, isOffline, markRead, store]);
 }

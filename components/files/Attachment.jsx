@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { useCommunity } from '../../context/CommunityContext';
 import { useDownload } from '../../context/UploadProgressContext';
 import { isShownInline, sizeInWords } from '../../domain/storage';
+import { useIsOffline } from '../../store/connection';
 import { apiUrl, requestHeaders } from '../../store/request';
 import { selectToken } from '../../store/session';
 import { Icon } from '../ui/Icon';
@@ -26,7 +27,14 @@ export const Photo = ({ label, ...props }) => (
 function StoredPhoto({ url, label }) {
   const { communityId } = useCommunity();
   const token = useSelector(selectToken);
+  const isOffline = useIsOffline();
   const [failed, setFailed] = useState(false);
+  const [wasOffline, setWasOffline] = useState(isOffline);
+  if (isOffline !== wasOffline) {
+    setWasOffline(isOffline);
+    // A picture that could not be fetched gets another try when the connection returns.
+    if (!isOffline) setFailed(false);
+  }
   // The web fetches the picture again for each new source object.
   const source = useMemo(
     () => ({ uri: apiUrl(communityId, url), headers: requestHeaders(token) }),

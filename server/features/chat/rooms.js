@@ -37,6 +37,7 @@ export async function listRooms({ db, member, query: { cursor, limit } }) {
      LEFT JOIN read_marks mark ON mark.membership_id = $2 AND mark.room_id = r.id
      LEFT JOIN LATERAL (
        SELECT position, sender_membership_id, json_build_object(
+         'position', position,
          'text', left(text, ${PREVIEW_LENGTH}),
          'senderName', (SELECT display_name FROM memberships WHERE id = sender_membership_id)) AS preview
        FROM messages WHERE room_id = r.id ORDER BY position DESC LIMIT 1
