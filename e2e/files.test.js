@@ -121,6 +121,18 @@ test('an administrator fills, locks and deletes a folder', async () => {
   await text(page, '空き 100 MB').waitFor();
 });
 
+test('the tab shows the whole tree, and an open folder only what is directly in it', async () => {
+  const { admin } = await app.addCommunity();
+  const year = await addFolder(admin, { name: '令和8年度', parentId: (await addFolder(admin)).id });
+  await addFolder(admin, { name: '議事録', parentId: year.id });
+  const page = await app.open(admin, 'C/files');
+  await button(page, /^議事録/).waitFor();
+  await button(page, /^総会資料/).click();
+  await button(page, '写真を追加').waitFor();
+  await button(page, /^令和8年度/).waitFor();
+  assert.equal(await button(page, /^議事録/).count(), 0);
+});
+
 test('an upload shows its progress and can be stopped', async () => {
   const { admin } = await app.addCommunity();
   const page = await app.open(admin, `C/files/${(await addFolder(admin)).id}`, { serviceWorkers: 'block' });

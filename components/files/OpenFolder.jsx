@@ -61,9 +61,11 @@ export function OpenFolder({ folder, subfolders, access, heading, onRefused }) {
           <Button {...tool} icon="image" label={t('folders.addPhoto')} onPress={() => add(pickPhoto)} />
         </View>
       )}
-      {subfolders.map((subfolder) => (
-        <FolderRow key={subfolder.id} folder={subfolder} />
-      ))}
+      {subfolders
+        .filter(({ depth }) => depth === 0)
+        .map((subfolder) => (
+          <FolderRow key={subfolder.id} folder={subfolder} />
+        ))}
     </>
   );
   const empty = subfolders.length === 0 && (
