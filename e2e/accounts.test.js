@@ -12,14 +12,16 @@ const FISCAL_2025 = 'C/accounts?from=2025-04-01&to=2026-03-31';
 const receipt = {
   name: 'receipt.jpg',
   mimeType: 'image/jpeg',
-  buffer: await blankPhoto(2000, 500).toBuffer(),
+  // Taken sideways: 2,000 px wide once it is upright.
+  buffer: await blankPhoto(500, 2000).withMetadata({ orientation: 6 }).toBuffer(),
 };
 
 /** Presses the button, and gives Chromium's PDF of the page that the app asked it to print. */
 async function printedBy(control) {
   const page = control.page();
   await page.addInitScript(() => {
-    window.print = () => (window.top.printed = window.frameElement.srcdoc);
+    window.print = () =>
+      Object.assign(window.top, { printed: window.frameElement.srcdoc, pdfName: window.top.document.title });
   });
   await control.click();
   const printed = await page.waitForFunction(() => window.printed);
@@ -51,6 +53,9 @@ test('acceptance 11: ¥1,200 and ¥800 with receipts give an A4 PDF whose total 
   await checkScreen(page, 'accounts-english');
 
   const pdf = await printedBy(button(page, 'Generate statement'));
+  assert.match(await page.evaluate(() => window.pdfName), /^Fiscal \d{4} Financial Statement Test Club$/);
+  await page.evaluate(() => frames[0].dispatchEvent(new Event('afterprint')));
+  assert.match(await page.title(), /^Accounts/);
   const words = await wordsIn(pdf);
   assert.match(words, /Test Club[^]*Supplies +¥1,200\s+Events +¥800\s+Total spending +¥2,000/);
   assert.match(
@@ -123,7 +128,8 @@ test('an entry is corrected, moved to another fiscal year and deleted', async ()
   await button(page, /コピー用紙/).click();
   await button(page, 'この支出を削除').click();
   await button(page, '削除').click();
-  await text(page, 'この期間の支出はありません').waitFor();
+  await button(page, /^指定した期間/).waitFor();
+  await button(page, /コピー用紙/).waitFor({ state: 'detached' });
 });
 
 test('a save whose reply is lost keeps the form, and saving again makes one entry', async () => {

@@ -42,9 +42,12 @@ export function ExpenseForm({ expense }) {
     memo = '',
   } = expense ?? {};
 
+  /** Returns to the period that was being read, unless the entry is outside it. */
   function finish(message, day) {
+    const period = navigation.getState().routes.find(({ name }) => name === 'Accounts')?.params;
+    const isInPeriod = period?.from <= day && day <= period.to;
     showSuccess(message);
-    navigation.popTo('Accounts', fiscalPeriodAround(day, community.fiscalStartMonth));
+    navigation.popTo('Accounts', isInPeriod ? period : fiscalPeriodAround(day, community.fiscalStartMonth));
   }
 
   const { control, submit, busy } = useSchemaForm({
