@@ -7,6 +7,7 @@ const STEPS = ['scan', 'signIn', 'ask', 'wait'];
 const styles = html`<style>
   body {
     text-align: center;
+    background: white;
     word-break: auto-phrase;
   }
   p {

@@ -142,7 +142,7 @@ export default {
     selectAll_other: 'Select all {{count, number}}',
     membership: { active: 'Member adding a group', removed: 'Left or was removed before' },
     invited: 'An invited address',
-    invitedAs: 'Invited as {{name}}',
+    invitedAs: 'An invited address: {{name}}',
     approve: 'Approve',
     decline: 'Decline',
     approveChosen_one: 'Approve 1 person',

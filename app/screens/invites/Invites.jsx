@@ -13,7 +13,7 @@ import { PagedList } from '../../../components/ui/List';
 import { Pills } from '../../../components/ui/Pills';
 import { Screen } from '../../../components/ui/Screen';
 import { SearchField } from '../../../components/ui/SearchField';
-import { EmptyState } from '../../../components/ui/states';
+import { EmptyState, LoadingState } from '../../../components/ui/states';
 import { INVITE_STATUSES } from '../../../domain/invites';
 import { useHostQuery } from '../../../store/api';
 
@@ -79,11 +79,16 @@ export function Invites({ navigation }) {
           <InviteRow invite={invite} onReaddress={() => setSheet({ replaces: invite })} />
         )}
         empty={
-          <EmptyState
-            icon="mail"
-            title={t(`invites.${emptiness}Title`)}
-            body={t(`invites.${emptiness}Body`)}
-          />
+          // The first invitations may be on their way.
+          query.isFetching && !search && !status ? (
+            <LoadingState />
+          ) : (
+            <EmptyState
+              icon="mail"
+              title={t(`invites.${emptiness}Title`)}
+              body={t(`invites.${emptiness}Body`)}
+            />
+          )
         }
       />
       {sheet && <InviteSheet {...sheet} onClose={() => setSheet(null)} />}

@@ -64,6 +64,14 @@ const ROSTERS = {
     ['氏名,携帯,保護者氏名,保護者携帯', '太郎,09099990001,花子,09011110001'],
     ['花子|+819011110001'],
   ],
+  "the number after an emergency contact's name": [
+    ['世帯主,電話,緊急連絡先（氏名）,続柄,電話番号', '一郎,0312345678,花子,長女,09099990001'],
+    [LANDLINE],
+  ],
+  "the guardian's own address before the father's": [
+    ['保護者氏名,メール,父メール', '花子,a@example.jp,'],
+    ['花子|a@example.jp'],
+  ],
   'two tables across the page, under their titles': [
     [
       '1班,,,,2班,,',

@@ -2,7 +2,7 @@ import { ROSTER_LIMITS } from '../../../../domain/roster.js';
 import { comparisonKey } from '../../../../domain/text.js';
 import { holdsContact, looksLikeEmail } from './contacts.js';
 import { isTick } from './groupNames.js';
-import { kindOfContact, ownersOf, recency, roleOfHeading, seniority } from './headings.js';
+import { isRelative, kindOfContact, ownersOf, recency, roleOfHeading, seniority } from './headings.js';
 import { mostly } from './table.js';
 
 const SAMPLE_ROWS = 200;
@@ -40,6 +40,21 @@ function chooseNames(columns) {
   );
 }
 
+/** Whether a contact is the child's or a relative's. Where its heading does not say, its place may. */
+function isSomeoneElses(contact, contacts, columns) {
+  const { heading } = contact;
+  if (seniority(heading) !== 0) return seniority(heading) < 0;
+  const isAdults = (column) => seniority(column.heading) > 0;
+  const namesRelative = (column) => isRelative(column.heading) && !column.values.some(holdsContact);
+  const nameBefore = columns
+    .slice(0, columns.indexOf(contact))
+    .findLast((column) => column.values.length > 0 && (column.role === 'name' || namesRelative(column)));
+  // 電話 after 緊急連絡先氏名 is the relative's, and 携帯 before 保護者携帯 is the pupil's.
+  if (nameBefore && namesRelative(nameBefore)) return true;
+  const isTwin = (other) => isAdults(other) && kindOfContact(other.heading) === kindOfContact(heading);
+  return !(nameBefore && isAdults(nameBefore)) && contacts.slice(contacts.indexOf(contact)).some(isTwin);
+}
+
 function chooseContacts(columns) {
   const unnamed = (matches) => columns.filter(({ role, values }) => !role && mostly(values, matches));
   const named = withRole(columns, 'contact');
@@ -48,16 +63,7 @@ function chooseContacts(columns) {
     [...named, ...unnamed(named.length > 0 ? looksLikeEmail : holdsContact)],
     ({ values }) => values.length === 0 || values.some((value) => /[@.\d#]/.test(comparisonKey(value))),
   );
-  // 携帯 before 保護者携帯 is the pupil's own.
-  const isChilds = ({ heading }, index) =>
-    seniority(heading) < 0 ||
-    (seniority(heading) === 0 &&
-      all
-        .slice(index)
-        .some(
-          (other) => seniority(other.heading) > 0 && kindOfContact(other.heading) === kindOfContact(heading),
-        ));
-  return preferring(all, (column, index) => !isChilds(column, index));
+  return preferring(all, (contact) => !isSomeoneElses(contact, all, columns));
 }
 
 /** Of classes for several years, only the latest. */

@@ -55,6 +55,8 @@ export function roleOfHeading(heading) {
   return role !== 'contact' && READING.test(keyOf(heading)) ? 'reading' : role;
 }
 
+export const isRelative = (heading) => /緊急|祖[父母]|emergency/.test(keyOf(heading));
+
 export const isBand = (cell) => BAND.test(subjectOf(cell));
 
 /** 1 for an adult's column, -1 for a child's, and 0 where the heading does not say. */
