@@ -1,3 +1,4 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -8,7 +9,24 @@ import { EmptyState } from '../components/ui/states';
 const DialogContext = createContext(null);
 
 /** Gives `confirm({title, body, confirmLabel, cancelLabel, tone, icon})`, which resolves to true or false. */
-export const useConfirm = () => useContext(DialogContext);
+export function useConfirm() {
+  const show = useContext(DialogContext);
+  const navigation = useContext(NavigationContainerRefContext);
+  return (question) =>
+    new Promise((resolve) => {
+      // The browser's Back, or being removed, can take away the screen that asked.
+      const askedOn = navigation.getCurrentRoute()?.key;
+      const stopWatching = navigation.addListener('state', () => {
+        if (navigation.getCurrentRoute()?.key !== askedOn) onAnswer(false);
+      });
+      function onAnswer(confirmed) {
+        stopWatching();
+        show(null);
+        resolve(confirmed);
+      }
+      show({ ...question, onAnswer });
+    });
+}
 
 /** Gives `confirmDeletion(title, body)`. */
 export function useConfirmDeletion() {
@@ -45,16 +63,11 @@ function Dialog({ title, body, confirmLabel, cancelLabel, tone = 'accent', icon 
 }
 
 export function DialogProvider({ children }) {
-  const [open, setOpen] = useState(null);
-  const confirm = (question) => new Promise((resolve) => setOpen({ question, resolve }));
-  function answer(confirmed) {
-    setOpen(null);
-    open.resolve(confirmed);
-  }
+  const [question, setQuestion] = useState(null);
   return (
-    <DialogContext value={confirm}>
+    <DialogContext value={setQuestion}>
       {children}
-      {open && <Dialog {...open.question} onAnswer={answer} />}
+      {question && <Dialog {...question} />}
     </DialogContext>
   );
 }
