@@ -248,6 +248,11 @@ test("settings are saved and reach a member's open screen", async () => {
   await text(memberPage, 'ロンドン補習校 保護者会').waitFor();
   const { timeZone, fiscalStartMonth } = await admin.ok.get('C');
   assert.deepEqual([timeZone, fiscalStartMonth], ['Europe/London', 9]);
+
+  await admin.ok.patch('C', { fiscalStartMonth: 1 });
+  await page.getByRole('radio', { name: '1月', exact: true, checked: true }).waitFor();
+  await button(page, '戻る').click();
+  await heading(page, 'その他').waitFor();
 });
 
 test('deleting needs the name typed, sends members back to the picker, and can be undone there', async () => {

@@ -120,6 +120,28 @@ test('a member changes name and groups, keeps the assigned one, and leaves', asy
   await page.waitForURL((url) => url.pathname === '/');
 });
 
+test('a name changed on another device is not undone by saving groups', async () => {
+  const { hanako } = await addSchool();
+  const page = await app.open(hanako, 'C/profile');
+  await checkbox(page, '3年2組').click();
+  await hanako.ok.put('C/profile', { displayName: '鈴木 花子' });
+  await eventually(async () => (await field(page, '表示名').inputValue()) === '鈴木 花子');
+  await button(page, '保存').click();
+  await text(page, '保存しました').waitFor();
+  assert.equal((await hanako.ok.get('C/profile')).displayName, '鈴木 花子');
+});
+
+test('a question leaves with the screen that asked it, unanswered', async () => {
+  const { admin, hanako } = await addSchool();
+  const page = await app.open(admin, 'C/members');
+  await button(page, /^髙橋 花子/).click();
+  await button(page, 'このメンバーを退会させる').click();
+  await button(page, '退会させる').waitFor();
+  await page.goBack();
+  await button(page, '退会させる').waitFor({ state: 'detached' });
+  assert.equal((await hanako.get('C/profile')).status, 200);
+});
+
 test('members are found, filtered and moved in bulk, and the log tells of it', async () => {
   const { admin, hanako, maria, groups } = await addSchool();
   const page = await app.open(admin, 'C/members');

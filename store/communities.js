@@ -1,5 +1,5 @@
 import { LIMITS } from '../domain/limits';
-import { addEndpoints, paged } from './api';
+import { addEndpoints, api, onSuccess, paged } from './api';
 import { refetchOn } from './socket';
 
 const params = { limit: LIMITS.maxPageSize };
@@ -30,7 +30,9 @@ export const {
     }),
     changeCommunity: build.mutation({
       query: ({ communityId, ...data }) => ({ method: 'patch', communityId, data }),
-      invalidatesTags: ['Community'],
+      onQueryStarted: onSuccess(({ communityId }, community) =>
+        api.util.updateQueryData('community', { communityId }, () => community),
+      ),
     }),
     deleteCommunity: build.mutation({
       query: ({ communityId, ...data }) => ({ method: 'delete', communityId, data }),

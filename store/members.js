@@ -1,4 +1,4 @@
-import { addEndpoints, paged } from './api';
+import { addEndpoints, api, onSuccess, paged } from './api';
 import { refetchOn } from './socket';
 
 const PAGE_SIZE = 100;
@@ -34,7 +34,12 @@ export const {
     query: ({ communityId, membershipId }) => ({ communityId, url: memberUrl(membershipId) }),
     providesTags: ['Members', 'Live'],
   }),
-  saveProfile: build.mutation(rollChange('put', '/profile')),
+  saveProfile: build.mutation({
+    ...rollChange('put', '/profile'),
+    onQueryStarted: onSuccess(({ communityId }, profile) =>
+      api.util.updateQueryData('profile', { communityId }, () => profile),
+    ),
+  }),
   leaveCommunity: build.mutation({
     query: ({ communityId }) => ({ communityId, url: '/profile', method: 'delete' }),
     invalidatesTags: ['Communities'],

@@ -26,7 +26,7 @@ const SECTIONS = [
   {
     name: 'running',
     tone: 'purple',
-    icons: { CommunitySettings: 'settings', NewYear: 'flower', ActionLog: 'time' },
+    icons: { CommunitySettings: 'settings', NewYear: 'calendar', ActionLog: 'time' },
   },
 ];
 

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCommunity } from '../../context/CommunityContext';
 import { dateFormat } from '../../domain/time';
 import { Pills } from '../ui/Pills';
 import { Field, TextField } from '../ui/TextField';
@@ -9,9 +10,8 @@ const ELSEWHERE = 'elsewhere';
 
 export function TimeZoneField({ value, onChange, error }) {
   const { t } = useTranslation();
-  const [offered] = useState(() => [
-    ...new Set([JAPAN, value, dateFormat('en', {}).resolvedOptions().timeZone]),
-  ]);
+  const { community } = useCommunity();
+  const offered = [...new Set([JAPAN, community.timeZone, dateFormat('en', {}).resolvedOptions().timeZone])];
   const [isTyped, setIsTyped] = useState(false);
   const options = [
     ...offered.map((zone) => ({ value: zone, label: zone === JAPAN ? t('settings.japanTime') : zone })),

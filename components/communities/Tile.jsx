@@ -2,6 +2,7 @@ import { Pressable } from 'react-native';
 import { Checkable } from '../ui/Checkable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useIsWide } from '../ui/useIsWide';
 import { useTextScale } from '../ui/useTextScale';
 
 const WIDEST_LABEL = 112;
@@ -9,7 +10,8 @@ const WIDEST_LABEL = 112;
 /** An icon over its label, sharing a wrapping row. A radio when `checked` is given, and otherwise a button. */
 export function Tile({ icon, tone, label, checked, className = '', onPress }) {
   const textScale = useTextScale();
-  const look = `grow items-center justify-center gap-1 rounded-2xl border-2 px-1 py-2 active:opacity-70 ${checked ? 'border-accent bg-accent-fill' : 'border-line bg-page'} ${className}`;
+  const share = useIsWide() ? 'grow basis-[30%]' : 'grow';
+  const look = `${share} items-center justify-center gap-1 rounded-2xl border-2 px-1 py-2 active:opacity-70 ${checked ? 'border-accent bg-accent-fill' : 'border-line bg-page'} ${className}`;
   const face = (
     <>
       <Icon name={icon} size={24} colour={checked ? 'inverse' : `${tone}-ink`} />

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -65,11 +64,10 @@ export function GroupSheet({ group, onClose }) {
   const isOffline = useIsOffline();
   const [createGroup] = useCreateGroupMutation();
   const [changeGroup] = useChangeGroupMutation();
-  const [asOpened] = useState(group);
 
   async function save(values, message) {
     const saving = group
-      ? changeGroup({ communityId, groupId: group.id, ...changedFields(asOpened, values) })
+      ? changeGroup({ communityId, groupId: group.id, ...changedFields(group, values) })
       : createGroup({ communityId, ...values });
     const { name } = await saving.unwrap();
     onClose();
@@ -90,7 +88,7 @@ export function GroupSheet({ group, onClose }) {
       footer={<Button label={t('common.save')} busy={form.busy} disabled={isOffline} onPress={form.submit} />}
     >
       <GroupFields form={form} autoFocus={!group} />
-      {selfJoin && asOpened?.selfJoin === false && (
+      {selfJoin && group?.selfJoin === false && (
         <Callout tone="attention" icon="warning" text={t('groups.openingWarning')} />
       )}
       {group && (

@@ -4,6 +4,7 @@ import { profileInput } from '../../domain/members';
 import { useGroups } from '../../store/groups';
 import { useSaveProfileMutation } from '../../store/members';
 import { useSchemaForm } from '../ui/form';
+import { useFollowSaved } from '../ui/useFollowSaved';
 import { useGroupEdits } from './useGroupEdits';
 
 /** The caller's profile form, with the groups they can choose and those that were assigned to them. */
@@ -15,15 +16,17 @@ export function useProfileForm(onSaved) {
   const choices = groups.filter((group) => group.selfJoin || (isAdmin && !assigned.includes(group)));
   const edits = useGroupEdits(choices, profile.groupIds);
 
+  const saved = { displayName: profile.displayName };
   const form = useSchemaForm({
     schema: profileInput,
-    defaultValues: { displayName: profile.displayName },
+    defaultValues: saved,
     async onSubmit({ displayName }) {
       const groupIds = edits.isChanged ? edits.groupIds : undefined;
       await saveProfile({ communityId, displayName, groupIds }).unwrap();
       onSaved?.();
     },
   });
+  useFollowSaved(form, saved);
   const typedName = useWatch({ control: form.control, name: 'displayName' });
   const isChanged = edits.isChanged || typedName !== profile.displayName;
   return { form, edits, assigned, choices, query, isChanged };

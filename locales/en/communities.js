@@ -10,7 +10,7 @@ export default {
   },
   picker: {
     title: 'Communities',
-    welcome: 'Welcome. You are not in a community yet.',
+    welcome: 'Welcome. You are not in any community.',
     join: {
       title: 'Joining one?',
       body: 'Open the invite link from its administrator, or scan its QR code with your camera.',

@@ -8,6 +8,7 @@ import { Button } from '../../../components/ui/Button';
 import { FormControl, useSchemaForm } from '../../../components/ui/form';
 import { MenuRow } from '../../../components/ui/MenuRow';
 import { Screen } from '../../../components/ui/Screen';
+import { useFollowSaved } from '../../../components/ui/useFollowSaved';
 import { useLeaveGuard } from '../../../components/ui/useLeaveGuard';
 import { useCommunity } from '../../../context/CommunityContext';
 import { communitySettings, RESTORE_DAYS } from '../../../domain/communities';
@@ -28,17 +29,20 @@ export function CommunitySettings() {
   const { communityId, community } = useCommunity();
   const isOffline = useIsOffline();
   const [changeCommunity] = useChangeCommunityMutation();
-  const [saved, setSaved] = useState(settingsOf(community));
   const [isDeleting, setIsDeleting] = useState(false);
-  const { control, submit, busy } = useSchemaForm({
+  const saved = settingsOf(community);
+  const form = useSchemaForm({
     schema: communitySettings,
     defaultValues: saved,
     async onSubmit(values) {
-      await changeCommunity({ communityId, ...changedFields(saved, values) }).unwrap();
-      setSaved(values);
+      const { timeZone } = await changeCommunity({ communityId, ...changedFields(saved, values) }).unwrap();
+      // The server corrects its spelling.
+      form.setValue('timeZone', timeZone);
       showSuccess(t('common.saved'));
     },
   });
+  const { control, submit, busy } = form;
+  useFollowSaved(form, saved);
   useLeaveGuard(Object.keys(changedFields(saved, useWatch({ control }))).length > 0);
   return (
     <Screen

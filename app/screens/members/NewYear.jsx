@@ -58,7 +58,7 @@ export function NewYear({ navigation }) {
       body: t('newYear.confirmBody', { archived: archivedGroups.length, removed: leavers.length }),
       confirmLabel: t('newYear.confirm'),
       tone: 'attention',
-      icon: 'flower',
+      icon: 'calendar',
     });
     if (!isSure) return;
     const { error } = await startNewYear({ communityId, ...plan, previewKey });
