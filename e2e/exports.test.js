@@ -125,6 +125,10 @@ test('an announcement exports its read list, in the administrator’s language',
   await button(page, 'Export the read list').click();
   await text(page, '2 rows').waitFor();
   await checkScreen(page, 'export-reads');
+  const clipped = await page
+    .getByRole('columnheader')
+    .evaluateAll((all) => all.map(({ firstChild }) => firstChild.scrollWidth > firstChild.clientWidth));
+  assert.deepEqual(clipped, [false, false, false, false]);
   const { name, bytes } = await savedBy(button(page, 'Export CSV'));
   assert.match(name, /^Sports day_[\d-]+_Read list\.csv$/);
   assert.deepEqual(linesOf(recordsOf(bytes)), ['馬場|B|Read|TIME', '青木|A|Unread|']);

@@ -6,7 +6,8 @@ import { Text } from '../ui/Text';
 import { useColours } from '../ui/useColours';
 import { useTextScale } from '../ui/useTextScale';
 
-const [LETTER_WIDTH, PADDING, WIDEST_COLUMN] = [8, 28, 180];
+// The padding allows for a short word of wide, bold letters, such as "Name".
+const [LETTER_WIDTH, PADDING, WIDEST_COLUMN] = [8, 38, 180];
 
 function Row({ cells, widths, isHeader }) {
   return (
