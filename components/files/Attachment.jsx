@@ -1,17 +1,14 @@
 import { Image } from 'expo-image';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { useCommunity } from '../../context/CommunityContext';
 import { useDownload } from '../../context/UploadProgressContext';
 import { isShownInline, sizeInWords } from '../../domain/storage';
 import { useIsOffline } from '../../store/connection';
-import { apiUrl, requestHeaders } from '../../store/request';
-import { selectToken } from '../../store/session';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useAction } from '../ui/useAction';
+import { useStoredSource } from './useStoredSource';
 
 /** Kept out of the disk cache, which would outlive a sign-out. */
 export const Photo = ({ label, ...props }) => (
@@ -25,8 +22,7 @@ export const Photo = ({ label, ...props }) => (
 );
 
 function StoredPhoto({ url, label }) {
-  const { communityId } = useCommunity();
-  const token = useSelector(selectToken);
+  const source = useStoredSource(url);
   const isOffline = useIsOffline();
   const [failed, setFailed] = useState(false);
   const [wasOffline, setWasOffline] = useState(isOffline);
@@ -35,11 +31,6 @@ function StoredPhoto({ url, label }) {
     // A picture that could not be fetched gets another try when the connection returns.
     if (!isOffline) setFailed(false);
   }
-  // The web fetches the picture again for each new source object.
-  const source = useMemo(
-    () => ({ uri: apiUrl(communityId, url), headers: requestHeaders(token) }),
-    [communityId, url, token],
-  );
   return failed ? null : <Photo label={label} source={source} onError={() => setFailed(true)} />;
 }
 
