@@ -47,7 +47,7 @@ export function TextField({ label, hideLabel, hint, error, className, ...props }
         aria-invalid={Boolean(error)}
         placeholderTextColor={colours.quiet}
         textAlignVertical={props.multiline ? 'top' : 'center'}
-        className={`${fieldBox(error)} ${props.multiline && !props.rows ? 'h-40' : ''}`}
+        className={`${fieldBox(error)} ${props.multiline && !props.rows ? 'h-40 web:h-auto web:max-h-96 web:min-h-40 web:[field-sizing:content]' : ''}`}
         style={typeface.regular}
         {...props}
       />
