@@ -27,7 +27,7 @@ export const hooks = {
   // An audience is first recorded just before it can change, which keeps publishing quick.
   async membershipsWillChange(services, tx, { communityId }) {
     const unrecorded = await tx.column(
-      `SELECT id FROM posts p WHERE community_id = $1 AND status = 'open' AND anonymous
+      `SELECT id FROM posts p WHERE community_id = $1 AND status = 'open' AND type = 'vote' AND anonymous
          AND NOT EXISTS (SELECT 1 FROM anonymous_audiences WHERE post_id = p.id)`,
       [communityId],
     );
