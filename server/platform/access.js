@@ -1,4 +1,3 @@
-import DataLoader from 'dataloader';
 import { id } from '../../domain/fields.js';
 import { LIMITS } from '../../domain/limits.js';
 import { prepared } from './database/queries.js';
@@ -22,19 +21,10 @@ const FIND_CALLERS = prepared(`
     WHERE s.token_hash = claim->>0 AND ${sessionIsLive('s')} LIMIT 1
   ) caller ON true ORDER BY place`);
 
-const loaders = new WeakMap();
-
-/** Requests that arrive together share one query. Nothing is cached, so a removal holds at once. */
-function findCaller(db, tokenHash, communityId) {
-  if (!loaders.has(db)) {
-    const findAll = (claims) => db.rows(FIND_CALLERS, [JSON.stringify(claims)]);
-    loaders.set(
-      db,
-      new DataLoader(findAll, { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100 }),
-    );
-  }
-  return loaders.get(db).load([tokenHash, communityId]);
-}
+const findCaller = (db, tokenHash, communityId) =>
+  db.batched('callers', [tokenHash, communityId], (claims) =>
+    db.rows(FIND_CALLERS, [JSON.stringify(claims)]),
+  );
 
 /** Gives the new session's token; only its hash is stored. */
 export async function openSession(db, userId) {

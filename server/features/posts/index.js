@@ -19,7 +19,7 @@ export default {
       access: 'member',
       summary: 'List the posts that the caller can see, newest first',
       query: feedQuery,
-      handle: async ({ db, member, query, res }) => res.type('json').send(await readFeed(db, member, query)),
+      handle: ({ db, member, query }) => readFeed(db, member, query),
     },
     {
       method: 'post',

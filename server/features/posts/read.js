@@ -40,13 +40,19 @@ const myResponse = (columns) =>
 export const UNANSWERED = `(p.type IN (${QUESTION_TYPES.map((type) => `'${type}'`)}) AND ${isOpen('p')}
   AND ${myResponse('true')} IS NULL AND ${TARGETED})`;
 
-/** Post `p` as JSON for membership `m`, who must be able to see it. */
-export const VIEWED_POST = `(SELECT row_to_json(viewed) FROM (
-  SELECT ${POST_COLUMNS}, ${TARGETED} AS targeted, ${awaitsReading('p', 'm')} AND ${TARGETED} AS unread,
-    ${UNANSWERED} AS unanswered,
-    CASE WHEN p.type <> 'announcement'
-      THEN ${myResponse(`json_build_object('optionIds', option_ids, 'comment', comment)`)}
-    END AS "myResponse") viewed)`;
+/** What differs between viewers, for membership `m`, who must be able to see post `p`. */
+export const VIEWER_COLUMNS = `${TARGETED} AS targeted, ${awaitsReading('p', 'm')} AND ${TARGETED} AS unread,
+  ${UNANSWERED} AS unanswered,
+  CASE WHEN p.type <> 'announcement'
+    THEN ${myResponse(`jsonb_build_object('optionIds', option_ids, 'comment', comment)`)}
+  END AS "myResponse"`;
+
+export const VIEWER_COLUMN_NAMES = 'targeted, unread, unanswered, "myResponse"';
+
+export const postJson = (viewerColumns) =>
+  `(SELECT row_to_json(viewed) FROM (SELECT ${POST_COLUMNS}, ${viewerColumns}) viewed)`;
+
+export const VIEWED_POST = postJson(VIEWER_COLUMNS);
 
 const FIND_POST = prepared(
   `SELECT ${VIEWED_POST} FROM posts p, memberships m WHERE p.id = $1 AND m.id = $2 AND ${canSee('p', 'm')}`,

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { HostError } from '../hostError.js';
+import { createBatching } from './batching.js';
 import { postgresEngine } from './postgres.js';
 import { queriesOn } from './queries.js';
 
@@ -53,6 +54,7 @@ export async function openDatabase(config, log) {
     ...queriesOn(pool),
     engine,
     transaction,
+    batched: createBatching(),
     /** Several reads that see the same moment. */
     snapshot: (work) => transaction(work, 'ISOLATION LEVEL REPEATABLE READ READ ONLY'),
     async close() {

@@ -1,4 +1,3 @@
-import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { errorReply } from '../errorReply.js';
@@ -24,8 +23,6 @@ function securityHeaders({ PUBLIC_URL, SENTRY_DSN }) {
   });
 }
 
-const isJson = (req, res) => /^application\/json/.test(res.getHeader('Content-Type'));
-
 const notFound = (req, res, next) => next(new Refusal(404, 'not_found'));
 
 export function createHttpApp(routes, services) {
@@ -35,8 +32,6 @@ export function createHttpApp(routes, services) {
     res.setHeader('Cache-Control', 'no-store');
     next();
   });
-  // A long roster's preview shrinks tenfold; on an ordinary page the work would cost more than it saves.
-  app.use('/api', compression({ threshold: '128kb', filter: isJson }));
   for (const route of routes) mountRoute(app, route, services);
   app.use('/api', notFound);
   app.use(webApp(), notFound);

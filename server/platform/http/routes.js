@@ -6,6 +6,7 @@ import { authorize } from '../access.js';
 import { found } from '../refusal.js';
 import { translator } from '../translate.js';
 import { validate } from '../validate.js';
+import { sendJson } from './sendJson.js';
 
 const readJson = express.json({ limit: LIMITS.jsonBytes });
 
@@ -48,20 +49,11 @@ export function mountRoute(app, route, services) {
     const params = checkedParams(req.params);
     const query = route.query && validate(route.query, req.query, t);
     const body = route.body && validate(route.body, req.body ?? {}, t);
-    const result = await route.handle({
-      ...services,
-      ...req.caller,
-      params,
-      query,
-      body,
-      language,
-      t,
-      req,
-      res,
-    });
+    const context = Object.assign({ params, query, body, language, t, req, res }, services, req.caller);
+    const result = await route.handle(context);
     if (res.headersSent || res.destroyed) return;
     if (result === undefined) res.status(204).end();
-    else res.status(route.status ?? 200).json(result);
+    else sendJson(req, res, route.status ?? 200, result);
   }
 
   // An upload may take minutes, in which its sender may be removed or demoted.
