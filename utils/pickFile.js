@@ -1,9 +1,9 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 import { LIMITS, MB } from '../domain/limits';
-import { PHOTO_WIDTH, UNKNOWN_TYPE } from '../domain/storage';
+import { UNKNOWN_TYPE } from '../domain/storage';
 import { localRefusal } from './localRefusal';
+import { shrinkPhoto } from './shrinkPhoto';
 
 /** Gives `{uri, name, mimeType, sizeBytes}` for `useUpload`, or null when the user backs out. */
 export async function pickDocument(type) {
@@ -14,21 +14,11 @@ export async function pickDocument(type) {
   return { uri, name, mimeType: mimeType || UNKNOWN_TYPE, sizeBytes: size };
 }
 
-async function shrink(uri, format) {
-  const context = ImageManipulator.manipulate(uri);
-  const original = await context.renderAsync();
-  const fitted =
-    original.width > PHOTO_WIDTH ? await context.resize({ width: PHOTO_WIDTH }).renderAsync() : original;
-  const saved = await fitted.saveAsync({ format, compress: 0.8 });
-  for (const bitmap of new Set([context, original, fitted])) bitmap.release();
-  return saved.uri;
-}
-
 async function fitPhoto({ uri, fileName, mimeType }) {
   // As a JPEG, a transparent background would turn black.
-  const [format, extension] = /png|gif/.test(mimeType) ? [SaveFormat.PNG, 'png'] : [SaveFormat.JPEG, 'jpg'];
+  const [format, extension] = /png|gif/.test(mimeType) ? ['png', 'png'] : ['jpeg', 'jpg'];
   const name = `${fileName?.replace(/\.\w+$/, '') || 'photo'}.${extension}`;
-  return { uri: await shrink(uri, format), name, mimeType: `image/${format}` };
+  return { uri: await shrinkPhoto(uri, { format, quality: 0.8 }), name, mimeType: `image/${format}` };
 }
 
 async function choosePhotos(launch, options) {
