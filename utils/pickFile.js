@@ -21,9 +21,10 @@ async function fitPhoto({ uri, fileName, mimeType }) {
   return { uri: await shrinkPhoto(uri, { format, quality: 0.8 }), name, mimeType: `image/${format}` };
 }
 
-async function choosePhotos(launch, options) {
+async function choosePhotos(launch, onChosen, options) {
   try {
     const { assets } = await launch({ mediaTypes: ['images'], ...options });
+    onChosen?.();
     const photos = [];
     // One at a time, since each is decoded at its full size.
     for (const asset of assets ?? []) photos.push(await fitPhoto(asset));
@@ -36,20 +37,22 @@ async function choosePhotos(launch, options) {
 /**
  * Gives a picture of at most `PHOTO_WIDTH` from the `library` or the `camera`, as `{uri, name, mimeType}`,
  * or null when the user backs out. Rejects with the code `permission_denied` when access is refused.
+ * `onChosen` is called when the picker closes and the shrinking starts.
  */
-export async function pickPhoto(source = 'library') {
+export async function pickPhoto(source = 'library', onChosen) {
   // The system's photo picker hands over the chosen photo alone, so there is no need to ask for the whole library.
   if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
     throw localRefusal('permission_denied');
   const [photo = null] = await choosePhotos(
     source === 'camera' ? launchCameraAsync : launchImageLibraryAsync,
+    onChosen,
   );
   return photo;
 }
 
 /** Gives several such pictures from the library. Phones allow up to `selectionLimit`, and browsers any number. */
-export const pickPhotos = (selectionLimit) =>
-  choosePhotos(launchImageLibraryAsync, {
+export const pickPhotos = (selectionLimit, onChosen) =>
+  choosePhotos(launchImageLibraryAsync, onChosen, {
     allowsMultipleSelection: true,
     orderedSelection: true,
     selectionLimit,

@@ -34,6 +34,7 @@ export function ExpenseForm({ expense }) {
   const [clientId] = useState(newClientId);
   // Undefined leaves the receipt as it is, and null removes it.
   const [newReceipt, setNewReceipt] = useState();
+  const [isPreparingReceipt, setIsPreparingReceipt] = useState(false);
   const {
     id: expenseId,
     date = todayIn(community.timeZone),
@@ -86,7 +87,14 @@ export function ExpenseForm({ expense }) {
           />
         )
       }
-      footer={<Button label={t('common.save')} busy={busy} disabled={isOffline} onPress={submit} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          busy={busy}
+          disabled={isOffline || isPreparingReceipt}
+          onPress={submit}
+        />
+      }
     >
       <FormText control={control} name="amount" label={t('fields.amount')} inputMode="numeric" />
       <View className="gap-2">
@@ -105,6 +113,7 @@ export function ExpenseForm({ expense }) {
         expense={expense}
         value={newReceipt === undefined ? expense?.receipt : newReceipt}
         onChange={setNewReceipt}
+        onPreparing={setIsPreparingReceipt}
       />
     </Screen>
   );

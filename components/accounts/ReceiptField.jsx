@@ -23,19 +23,21 @@ function Preview({ receipt, expense }) {
 }
 
 /** `value` is the saved receipt of `expense`, a photo just picked (which has a `uri`), or null. */
-export function ReceiptField({ expense, value, onChange }) {
+export function ReceiptField({ expense, value, onChange, onPreparing }) {
   const { t } = useTranslation();
   const [isDenied, setIsDenied] = useState(false);
 
   function choose(source) {
     setIsDenied(false);
-    return pickPhoto(source).then(
-      (photo) => photo && onChange(photo),
-      (error) => {
-        if (error.code !== 'permission_denied') throw error;
-        setIsDenied(true);
-      },
-    );
+    return pickPhoto(source, () => onPreparing(true))
+      .finally(() => onPreparing(false))
+      .then(
+        (photo) => photo && onChange(photo),
+        (error) => {
+          if (error.code !== 'permission_denied') throw error;
+          setIsDenied(true);
+        },
+      );
   }
 
   const look = { small: true, variant: 'tinted', className: 'grow' };

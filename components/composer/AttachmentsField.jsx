@@ -37,6 +37,7 @@ export function AttachmentsField({ form, isUploading, onUploading }) {
   };
 
   async function uploadEach(picked) {
+    onUploading(true);
     for (const file of picked) {
       // A browser's picker cannot be told how many to allow.
       if (form.getValues('attachments').length >= max) throw localRefusal('attachments_full', { max });
@@ -45,10 +46,7 @@ export function AttachmentsField({ form, isUploading, onUploading }) {
     }
   }
 
-  function attach(picked) {
-    onUploading(true);
-    return uploadEach(picked).finally(() => onUploading(false));
-  }
+  const attach = (picking) => picking.then(uploadEach).finally(() => onUploading(false));
 
   function remove(file) {
     form.setValue(
@@ -80,13 +78,13 @@ export function AttachmentsField({ form, isUploading, onUploading }) {
           {...adding}
           icon="image"
           label={t('composer.addPhoto')}
-          onPress={() => pickPhotos(max - files.length).then(attach)}
+          onPress={() => attach(pickPhotos(max - files.length, () => onUploading(true)))}
         />
         <Button
           {...adding}
           icon="document-text"
           label={t('composer.addPdf')}
-          onPress={() => pickPdf().then(attach)}
+          onPress={() => attach(pickPdf())}
         />
       </View>
     </Field>

@@ -104,3 +104,11 @@ test('the statement is printed to an A4 PDF and shared under its own name', asyn
   expect(decodeURIComponent(uri)).toMatch(/\/2026年度 会計報告書 さくら小学校PTA\.pdf$/);
   expect([mimeType, await new File(uri).text(), printed.exists]).toEqual(['application/pdf', '%PDF', false]);
 });
+
+test('an entry cannot be saved while its receipt is still being shrunk', async () => {
+  offerPhoto(launchImageLibraryAsync, 4032);
+  ImageManipulator.manipulate.mockReturnValue({ renderAsync: () => new Promise(() => {}) });
+  await openApp('C/accounts/new', { routes });
+  await press('写真から選ぶ');
+  await waitFor(() => expect(screen.getByRole('button', { name: '保存' })).toBeDisabled());
+});
