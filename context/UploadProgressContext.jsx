@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 import { TransferProgress } from '../components/files/TransferProgress';
+import { AboveModalsContext } from '../components/ui/aboveModals';
 import { fetchFile, sendFile } from '../store/transfers';
 import { forgetSavedFiles, saveFile } from '../utils/saveFile';
 import { useCommunity } from './CommunityContext';
@@ -30,10 +31,11 @@ export function UploadProgressProvider({ children }) {
     );
   }
 
+  const progress = transfers.length > 0 && <TransferProgress transfers={transfers} />;
   return (
     <UploadProgressContext value={track}>
-      {children}
-      {transfers.length > 0 && <TransferProgress transfers={transfers} />}
+      <AboveModalsContext value={progress}>{children}</AboveModalsContext>
+      {progress}
     </UploadProgressContext>
   );
 }

@@ -1,7 +1,8 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { resumeToast } from '../../utils/toast';
+import { AboveModalsContext } from './aboveModals';
 import { Toasts } from './Toasts';
 
 /** iOS refuses to present a modal while another is open or still closing, so this is drawn on the window itself. */
@@ -25,10 +26,12 @@ const PresentedLayer = ({ label, onClose, children }) => (
 /** It covers the root's toasts, so it shows its own, and hands the last one back as it closes. */
 export function ModalLayer({ overSheets, children, ...props }) {
   const Layer = overSheets && Platform.OS === 'ios' ? WindowLayer : PresentedLayer;
+  const above = useContext(AboveModalsContext);
   useEffect(() => resumeToast, []);
   return (
     <Layer {...props}>
       {children}
+      {above}
       <Toasts />
     </Layer>
   );

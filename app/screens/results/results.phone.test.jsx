@@ -1,7 +1,8 @@
 import { Buffer } from 'node:buffer';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Modal } from 'react-native';
 import { COMMUNITY_ID, fileReply, layOutLists, listOf, openApp, socket } from '../../testing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -137,4 +138,15 @@ test('a period’s zip shows how far the server has come, and is then shared', a
   await screen.findByText('ダウンロード中… 45%');
   await act(async () => finish(fileReply('集計結果.zip', 'application/zip', 'PK')));
   expect(await sharedFile()).toEqual({ name: '集計結果.zip', mimeType: 'application/zip', hex: '504b' });
+});
+
+test('an export from the sheet shows its progress over the sheet', async () => {
+  await openResults({
+    'GET C/posts/p1/results/preview': { header: ['名前'], rows: [], rowCount: 0, groups: [] },
+    'GET C/posts/p1/results.xlsx': () => new Promise(() => {}),
+  });
+  fireEvent.press(screen.getByRole('button', { name: 'その他の出力' }));
+  await screen.findByText('名前');
+  fireEvent.press(screen.getByRole('button', { name: 'Excelで出力' }));
+  expect(await within(screen.UNSAFE_getByType(Modal)).findByText('ダウンロード中… 0%')).toBeOnTheScreen();
 });
