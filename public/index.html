@@ -43,6 +43,9 @@
         outline: 3px solid var(--accent);
         outline-offset: -2px;
       }
+      body :is(input, textarea)[aria-invalid='true']:focus-within {
+        outline-color: var(--danger);
+      }
       body h1:focus-visible {
         outline: none;
       }
