@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { GroupFields } from '../groups/GroupFields';
 import { useGroupForm } from '../groups/useGroupForm';
 import { Button } from '../ui/Button';
-import { Sheet } from '../ui/Sheet';
+import { FormSheet } from '../ui/form';
 
 /** Edits a group that is not saved yet. `onSave` gets it, or null to remove it. */
 export function StarterGroupSheet({ group, others, onSave, onClose }) {
@@ -10,7 +10,8 @@ export function StarterGroupSheet({ group, others, onSave, onClose }) {
   const isNew = group.name === '';
   const form = useGroupForm({ group, others, onSubmit: onSave });
   return (
-    <Sheet
+    <FormSheet
+      control={form.control}
       title={t(isNew ? 'starter.add' : 'groups.edit')}
       onClose={onClose}
       footer={<Button label={t('common.ok')} onPress={form.submit} />}
@@ -26,6 +27,6 @@ export function StarterGroupSheet({ group, others, onSave, onClose }) {
           onPress={() => onSave(null)}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -8,8 +8,7 @@ import { useSaveFolderMutation } from '../../store/files';
 import { showSuccess } from '../../utils/toast';
 import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
-import { FormControl, FormText, useSchemaForm } from '../ui/form';
-import { Sheet } from '../ui/Sheet';
+import { FormControl, FormSheet, FormText, useSchemaForm } from '../ui/form';
 import { Field } from '../ui/TextField';
 
 function AccessField({ value, onChange, hint }) {
@@ -50,7 +49,8 @@ export function FolderSheet({ folder, parentId = folder?.parentId, onClose, chil
   const access = useWatch({ control, name: 'access' });
 
   return (
-    <Sheet
+    <FormSheet
+      control={control}
       title={t(folder ? 'folders.settings' : 'folders.create')}
       onClose={onClose}
       footer={<Button label={t('common.save')} busy={busy} disabled={isOffline} onPress={submit} />}
@@ -75,6 +75,6 @@ export function FolderSheet({ folder, parentId = folder?.parentId, onClose, chil
         />
       )}
       {children}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -10,8 +10,8 @@ import { changedFields } from '../../utils/changedFields';
 import { showSuccess } from '../../utils/toast';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
+import { FormSheet } from '../ui/form';
 import { MenuRow } from '../ui/MenuRow';
-import { Sheet } from '../ui/Sheet';
 import { GroupFields } from './GroupFields';
 import { useGroupForm } from './useGroupForm';
 
@@ -82,7 +82,8 @@ export function GroupSheet({ group, onClose }) {
   const selfJoin = useWatch({ control: form.control, name: 'selfJoin' });
 
   return (
-    <Sheet
+    <FormSheet
+      control={form.control}
       title={t(group ? 'groups.edit' : 'groups.create')}
       onClose={onClose}
       footer={<Button label={t('common.save')} busy={form.busy} disabled={isOffline} onPress={form.submit} />}
@@ -98,6 +99,6 @@ export function GroupSheet({ group, onClose }) {
           onArchive={() => save({ archived: true }, 'groups.wasArchived')}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

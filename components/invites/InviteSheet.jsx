@@ -11,9 +11,8 @@ import { useInviteMutation, useRevokeInviteMutation } from '../../store/invites'
 import { showSuccess } from '../../utils/toast';
 import { GroupPicker } from '../groups/GroupPicker';
 import { Button } from '../ui/Button';
-import { FormControl, FormText, useSchemaForm } from '../ui/form';
+import { FormControl, FormSheet, FormText, useSchemaForm } from '../ui/form';
 import { Pills } from '../ui/Pills';
-import { Sheet } from '../ui/Sheet';
 import { Field } from '../ui/TextField';
 
 const BLANK = { destination: '', role: 'member', displayName: '', groupIds: [] };
@@ -41,7 +40,8 @@ export function InviteSheet({ replaces, onClose }) {
   const optional = (key) => t('common.optional', { label: t(key) });
 
   return (
-    <Sheet
+    <FormSheet
+      control={control}
       title={t(replaces ? 'invites.readdress' : 'invites.one')}
       onClose={onClose}
       footer={
@@ -83,6 +83,6 @@ export function InviteSheet({ replaces, onClose }) {
           groups={groups}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { get, useController, useForm } from 'react-hook-form';
+import { get, useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { issueWording } from '../../domain/issues';
+import { Sheet } from './Sheet';
 import { TextField } from './TextField';
 import { useAction } from './useAction';
 
@@ -27,6 +28,12 @@ export function useSchemaForm({ schema, defaultValues, onSubmit }) {
       .catch(markFields),
   );
   return { ...form, submit, busy };
+}
+
+/** A `Sheet` that asks before closing drops what was entered. */
+export function FormSheet({ control, ...props }) {
+  const { isDirty } = useFormState({ control });
+  return <Sheet hasUnsavedInput={isDirty} {...props} />;
 }
 
 export function FormText({ control, name, ...props }) {

@@ -41,6 +41,8 @@ export function EmptyState({ icon, tone, title, body, children }) {
 
 export function ErrorState({ error, onRetry }) {
   const { t } = useTranslation();
+  if (error.status === 404)
+    return <EmptyState icon="eye-off" tone="neutral" title={t('common.gone')} body={t('common.goneBody')} />;
   return (
     <EmptyState icon="alert-circle" tone="attention" title={t('common.loadFailed')} body={messageOf(error)}>
       <Button small variant="tinted" icon="refresh" label={t('common.retry')} onPress={onRetry} />

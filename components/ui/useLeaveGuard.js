@@ -1,22 +1,16 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../context/DialogContext';
+import { useEffect } from 'react';
+import { askBeforeUnload } from '../../utils/unload';
+import { useConfirmDiscard } from './useConfirmDiscard';
 
 const GOING_BACK = ['GO_BACK', 'POP', 'RESET'];
 
-/** Asks before going back drops what was typed. The app's own moves, such as `popTo` after a save, go through. */
+/** Asks before Back or a reload drops what was typed. The app's own moves, such as `popTo` after a save, go through. */
 export function useLeaveGuard(hasUnsavedInput) {
-  const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   usePreventRemove(hasUnsavedInput, async ({ data: { action } }) => {
-    const question = {
-      icon: 'trash',
-      tone: 'danger',
-      title: t('leaveGuard.title'),
-      confirmLabel: t('leaveGuard.discard'),
-      cancelLabel: t('leaveGuard.stay'),
-    };
-    if (!GOING_BACK.includes(action.type) || (await confirm(question))) navigation.dispatch(action);
+    if (!GOING_BACK.includes(action.type) || (await confirmDiscard())) navigation.dispatch(action);
   });
+  useEffect(() => (hasUnsavedInput ? askBeforeUnload() : undefined), [hasUnsavedInput]);
 }

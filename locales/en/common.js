@@ -22,6 +22,8 @@ export default {
     people_other: '{{count, number}} people',
     separator: ', ',
     formerMember: 'Former member',
+    gone: 'This is no longer here',
+    goneBody: 'It may have been deleted, or the person may have left.',
     loadFailed: 'This could not be loaded',
     offline: 'Offline',
     offlineDetail: 'Showing what was saved on this device.',
@@ -30,6 +32,7 @@ export default {
     missingBody: 'The address may be wrong, or the page may be for administrators.',
   },
   actions: { host_appointed: "The server's host made {{subject}} an administrator" },
+  leaveGuard: { title: 'Discard what you have typed?', discard: 'Discard', stay: 'Keep editing' },
   roles: { admin: 'Administrator', member: 'Member' },
   tabs: { label: 'Main menu', Home: 'Home', Chat: 'Chat', Contact: 'Contact', Files: 'Files', More: 'More' },
   fields: {

@@ -37,7 +37,6 @@ export default {
     byPerson: 'By person',
     nobody: 'Nobody is named in this period.',
   },
-  leaveGuard: { title: 'Discard what you have typed?', discard: 'Discard', stay: 'Keep editing' },
   errors: { too_many_notices: 'You can send at most {{max, number}} notices a day.' },
   fields: { reason: 'Reason', targetName: 'Person’s name', time: 'Time', note: 'Note', checked: 'Checked' },
 };

@@ -21,6 +21,8 @@ export default {
     people_other: '{{count, number}}人',
     separator: '、',
     formerMember: '退会したメンバー',
+    gone: '見つかりませんでした',
+    goneBody: '削除や退会などにより、表示できなくなった可能性があります。',
     loadFailed: '読み込めませんでした',
     offline: 'オフライン',
     offlineDetail: 'この端末に保存した内容を表示しています。',
@@ -29,6 +31,7 @@ export default {
     missingBody: 'アドレスが違うか、管理者専用のページです。',
   },
   actions: { host_appointed: 'サーバーの運営者が{{subject}}さんを管理者にしました' },
+  leaveGuard: { title: '入力した内容を破棄しますか？', discard: '破棄する', stay: '入力を続ける' },
   roles: { admin: '管理者', member: 'メンバー' },
   tabs: {
     label: 'メインメニュー',

@@ -37,7 +37,6 @@ export default {
     byPerson: '対象者別',
     nobody: 'この期間に該当する方はいません。',
   },
-  leaveGuard: { title: '入力した内容を破棄しますか？', discard: '破棄する', stay: '入力を続ける' },
   errors: { too_many_notices: '連絡は1日{{max, number}}件までです。' },
   fields: { reason: '理由', targetName: '対象者の名前', time: '時刻', note: '連絡事項', checked: '確認済み' },
 };
