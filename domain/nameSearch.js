@@ -16,7 +16,7 @@ function formsOf(character) {
 export const namePattern = (search) =>
   Array.from(comparisonKey(search), (character) => {
     const forms = formsOf(character);
-    return forms ? `[${forms}]` : character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
+    return forms ? `(${[...forms].join('|')})` : character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
   }).join('');
 
 /** The digits to look for, if `search` could be part of a number: `090-…` finds the stored `+8190…`. */

@@ -5,8 +5,6 @@ import { pageOf, readCursor } from '../../platform/paging.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { found } from '../../platform/refusal.js';
 
-const PREVIEW_LENGTH = 80;
-
 /**
  * SQL that is true when `r`, a room or a message in it, is open to a member of its community.
  * Being an administrator does not help.
@@ -38,7 +36,7 @@ export async function listRooms({ db, member, query: { cursor, limit } }) {
      LEFT JOIN LATERAL (
        SELECT position, sender_membership_id, json_build_object(
          'position', position,
-         'text', left(text, ${PREVIEW_LENGTH}),
+         'text', text,
          'senderName', (SELECT display_name FROM memberships WHERE id = sender_membership_id)) AS preview
        FROM messages WHERE room_id = r.id ORDER BY position DESC LIMIT 1
      ) latest ON true

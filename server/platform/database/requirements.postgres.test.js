@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { say } from '../../features/chat/testing.js';
 import { ccn } from '../../testing/host.js';
+import { startTestServer } from '../../testing/index.js';
 import { administer, createSite, freePort } from '../../testing/site.js';
 
 async function assertTurnedAway(env, reason) {
@@ -26,4 +28,19 @@ test('a user who may not create tables is refused at the start', async (t) => {
     { ...site.env, DATABASE_URL: url.href },
     /DATABASE_URL must name a user who may create/,
   );
+});
+
+test('SQL_ASCII, which a machine with no locale gets, cuts no character in half', async (t) => {
+  const site = await createSite(undefined, `TEMPLATE template0 ENCODING 'SQL_ASCII' LOCALE 'C'`);
+  const server = await startTestServer(site.env);
+  t.after(() => server.close().then(site.remove));
+  const { id, admin, addMember } = await server.addCommunity();
+  for (const name of ['髙橋 はなこ', '佐藤 いちろう']) await addMember({ name });
+  const found = await admin.ok.get('C/members?search=ハナ');
+  assert.deepEqual(
+    found.items.map(({ displayName }) => displayName),
+    ['髙橋 はなこ'],
+  );
+  await say(await admin.connect(), id, 'あ'.repeat(100));
+  assert.match((await admin.ok.get('C/rooms')).items[0].lastMessage.text, /^あ+$/);
 });
