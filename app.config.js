@@ -2,7 +2,8 @@ const { withProjectBuildGradle } = require('expo/config-plugins');
 const { version } = require('./package.json');
 const { light } = require('./tailwind.palette');
 
-const server = new URL(process.env.PUBLIC_URL || 'http://localhost:3000');
+const server = URL.parse(process.env.PUBLIC_URL || 'http://localhost:3000');
+if (!server?.protocol.startsWith('http')) throw new Error('PUBLIC_URL must start with http:// or https://');
 const appId = process.env.APP_ID || 'org.example.contactnetwork';
 const opensWebLinks = server.protocol === 'https:';
 
