@@ -62,8 +62,11 @@ export const clockTime = z
   )
   .refine((value) => /^([01]\d|2[0-3]):[0-5]\d$/.test(value), problem('validation.time'));
 
-export const instant = z.iso
-  .datetime({ offset: true, abort: true })
+/** ISO 8601 with its offset, and with or without seconds. */
+export const instant = z
+  .string()
+  .overwrite((value) => value.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00'))
+  .check(z.iso.datetime({ offset: true, abort: true }))
   .refine((value) => value >= '1900' && value < '9999', { ...problem('validation.date'), abort: true })
   .overwrite((value) => new Date(value).toISOString());
 

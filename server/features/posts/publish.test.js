@@ -35,6 +35,12 @@ test('a safety check has default options, and fields that a type does not use ar
   assert.deepEqual((await publish({ options: labelled('a', 'b') })).options, []);
 });
 
+test('a deadline may leave out its seconds', async () => {
+  const { publish } = await addSchool(server);
+  for (const deadline of ['2099-04-10T09:00+09:00', '2099-04-10T00:00Z', '2099-04-10T09:00:00+09:00'])
+    assert.equal((await publish({ deadline })).deadline, '2099-04-10T00:00:00.000Z');
+});
+
 test('bad input is refused beside its field, and nothing is saved', async () => {
   const { admin, publish } = await addSchool(server);
   const many = (count) => labelled(...Array.from({ length: count }, (_, index) => `案${index}`));
