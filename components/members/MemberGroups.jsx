@@ -10,14 +10,14 @@ import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
-import { GroupMoves } from './GroupMoves';
+import { PendingMoves } from './GroupMoves';
 import { useGroupEdits } from './useGroupEdits';
 import { useMemberWording } from './useMemberWording';
 
 function GroupsSheet({ member, title, onClose }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
-  const { groups, groupName } = useGroups(communityId);
+  const { groups } = useGroups(communityId);
   const isOffline = useIsOffline();
   const [regroupMembers] = useRegroupMembersMutation();
   const { groupIds, change, isChanged, choose } = useGroupEdits(groups, member.groupIds);
@@ -34,11 +34,7 @@ function GroupsSheet({ member, title, onClose }) {
       onClose={onClose}
       footer={
         <>
-          <GroupMoves
-            joinedGroups={change.addGroupIds.map(groupName)}
-            leftGroups={change.removeGroupIds.map(groupName)}
-            numberOfLines={2}
-          />
+          <PendingMoves change={change} />
           <Button label={t('members.saveGroups')} disabled={isOffline || !isChanged} onPress={save} />
         </>
       }

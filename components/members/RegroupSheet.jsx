@@ -9,14 +9,14 @@ import { GroupPicker } from '../groups/GroupPicker';
 import { Button } from '../ui/Button';
 import { Pills } from '../ui/Pills';
 import { Sheet } from '../ui/Sheet';
-import { GroupMoves } from './GroupMoves';
+import { PendingMoves } from './GroupMoves';
 
 const SIDES = ['addGroupIds', 'removeGroupIds'];
 
 export function RegroupSheet({ membershipIds, onClose, onDone }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
-  const { groups, groupName } = useGroups(communityId);
+  const { groups } = useGroups(communityId);
   const isOffline = useIsOffline();
   const [regroupMembers] = useRegroupMembersMutation();
   const [side, setSide] = useState(SIDES[0]);
@@ -39,11 +39,7 @@ export function RegroupSheet({ membershipIds, onClose, onDone }) {
       onClose={onClose}
       footer={
         <>
-          <GroupMoves
-            joinedGroups={change.addGroupIds.map(groupName)}
-            leftGroups={change.removeGroupIds.map(groupName)}
-            numberOfLines={2}
-          />
+          <PendingMoves change={change} />
           <Button
             label={t('common.save')}
             disabled={isOffline || SIDES.every((each) => change[each].length === 0)}
