@@ -158,7 +158,8 @@ test('a sheet keeps the focus, outlives an Escape meant for the IME, and hands t
   const groupName = field(page, 'グループ名');
   await untilFocused(groupName);
   for (const next of [
-    dialog(page).getByRole('switch'),
+    radio(dialog(page), 'メンバーが自分で選ぶ'),
+    radio(dialog(page), '管理者が割り当てる'),
     button(page, 'OK'),
     button(page, '閉じる'),
     groupName,
@@ -171,6 +172,8 @@ test('a sheet keeps the focus, outlives an Escape meant for the IME, and hands t
   await groupName.dispatchEvent('keydown', { key: 'Escape', isComposing: true });
   await page.keyboard.up('Escape');
   assert.equal(await groupName.inputValue(), '会計');
+  assert.equal(await button(page, '破棄する').count(), 0);
   await page.keyboard.press('Escape');
+  await byKeyboard.press(button(page, '破棄する'));
   await untilFocused(button(page, '追加'));
 });
