@@ -8,18 +8,15 @@ import { FRESH_EXPIRY } from './links.js';
 import { IS_WORTH_RESENDING, readInvite, STATUS } from './list.js';
 import { queueInvites, signalInvites } from './sending.js';
 
-/** Adds groups to the open invites of `people`, each `{destination, groupIds}`. */
-export const addInvitedGroups = (tx, communityId, people) =>
+/** Adds groups to `invites`, each `{id, groupIds}`. */
+export const addInvitedGroups = (tx, communityId, invites) =>
   tx.run(
     `INSERT INTO invite_groups (community_id, invite_id, group_id)
-     SELECT $1, (SELECT id FROM invites
-       WHERE destination = given.destination AND community_id = $1 AND accepted_by IS NULL), given.group_id
-     FROM unnest($2::text[], $3::uuid[]) AS given (destination, group_id)
-     ON CONFLICT DO NOTHING`,
+     SELECT $1, * FROM unnest($2::uuid[], $3::uuid[]) ON CONFLICT DO NOTHING`,
     [
       communityId,
-      people.flatMap(({ destination, groupIds }) => groupIds.map(() => destination)),
-      people.flatMap(({ groupIds }) => groupIds),
+      invites.flatMap(({ id, groupIds }) => groupIds.map(() => id)),
+      invites.flatMap(({ groupIds }) => groupIds),
     ],
   );
 
@@ -52,7 +49,9 @@ export async function invitePeople(context, tx, role, people) {
       ids,
     ],
   );
-  await addInvitedGroups(tx, member.communityId, people);
+  const groupsOf = new Map(people.map(({ destination, groupIds }) => [destination, groupIds]));
+  const grouped = invites.map(({ id, destination }) => ({ id, groupIds: groupsOf.get(destination) }));
+  await addInvitedGroups(tx, member.communityId, grouped);
   await queueInvites(context, tx, invites);
   return invites;
 }

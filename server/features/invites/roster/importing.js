@@ -61,10 +61,7 @@ const applyRoster = asAdmin(async (context, tx) => {
   await addInvitedGroups(
     tx,
     communityId,
-    invitees.map(({ known, missingGroups }) => ({
-      destination: known.contacts[0],
-      groupIds: idsOf(missingGroups),
-    })),
+    invitees.map(({ known, missingGroups }) => ({ id: known.id, groupIds: idsOf(missingGroups) })),
   );
   await invitePeople(
     context,
