@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { say } from '../../features/chat/testing.js';
-import { ccn } from '../../testing/host.js';
-import { startTestServer } from '../../testing/index.js';
-import { administer, createSite, freePort } from '../../testing/site.js';
+import { say } from '../features/chat/testing.js';
+import { ccn } from '../testing/host.js';
+import { startTestServer } from '../testing/index.js';
+import { administer, createSite, freePort } from '../testing/site.js';
 
 async function assertTurnedAway(env, reason) {
   for (const command of ['doctor', 'serve'])
