@@ -3,14 +3,13 @@ import { NO_GROUP } from '../../../domain/groups.js';
 import { pageByName } from '../../platform/paging.js';
 import { countInvitees } from '../invites/pending.js';
 import { findCountedPost, requireNamed } from '../results/countedPost.js';
-import { rollOf } from '../results/roll.js';
+import { POST_ROLL, rollOf } from '../results/roll.js';
 import { listInvitees } from './invitees.js';
 
-// The planner expects one row for a new post, and with a plain join would scan them all for each person.
 const ownRowIn = (table) =>
   `LATERAL (SELECT * FROM ${table} WHERE post_id = $1 AND membership_id = roll.membership_id LIMIT 1)`;
 
-const ROLL = `posts p JOIN LATERAL ${rollOf('p')} roll ON p.id = $1
+const ROLL = `${POST_ROLL}
   LEFT JOIN ${ownRowIn('post_reads')} r ON true LEFT JOIN ${ownRowIn('deliveries')} d ON true`;
 
 // Until the first round has been worked out, everyone counts as queued.

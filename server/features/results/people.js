@@ -1,10 +1,6 @@
 import { z } from 'zod';
 import { pageByName, pageOf, readCursor } from '../../platform/paging.js';
-import { rollOf } from './roll.js';
-
-/** Post $1 as `p`, its roll as `roll` and each person's answer, if any, as `r`. Screens and exports both read this. */
-export const ROLL_WITH_ANSWERS = `posts p JOIN LATERAL ${rollOf('p')} roll ON p.id = $1
-  LEFT JOIN responses r ON r.post_id = $1 AND r.membership_id = roll.membership_id`;
+import { POST_ROLL, rollOf } from './roll.js';
 
 // Groups are looked up after paging, for the people on the page alone.
 const withPeople = (page, order, columns = []) => `
@@ -22,8 +18,9 @@ const RESPONSES = withPeople(
 
 // Whoever is counted without having answered is active, or was when the post closed.
 const NON_RESPONDERS = withPeople(
-  `SELECT roll.membership_id, roll.name_key FROM ${ROLL_WITH_ANSWERS}
-   WHERE r.membership_id IS NULL AND ($2::text IS NULL OR (roll.name_key, roll.membership_id) > ($2, $3::uuid))`,
+  `SELECT roll.membership_id, roll.name_key FROM ${POST_ROLL}
+   WHERE roll.membership_id NOT IN (SELECT membership_id FROM responses WHERE post_id = $1)
+     AND ($2::text IS NULL OR (roll.name_key, roll.membership_id) > ($2, $3::uuid))`,
   'name_key, membership_id',
   [
     'p.community_id',

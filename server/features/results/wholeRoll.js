@@ -1,38 +1,31 @@
 import { memoize } from './memoize.js';
-import { ROLL_WITH_ANSWERS } from './people.js';
-
-// The embedded engine works on the server's own thread, so a long roll is read in short turns.
-const ROWS_PER_FETCH = 1024;
+import { POST_ROLL } from './roll.js';
 
 // Arrays and instants come as text and milliseconds: the driver's parsers would take longer than the query.
 const inMilliseconds = (column) => `round(date_part('epoch', ${column}) * 1000)`;
 
 const SORT_KEY = `roll.name_key || ' ' || roll.membership_id`;
 
+// Whoever has answered is on the roll, and a full join is never run as a nested loop.
 const WITH_ANSWERS = `
   SELECT roll.display_name, roll.group_ids::text, CASE WHEN r.arrival IS NULL THEN ${SORT_KEY} END AS sort_key,
     r.arrival, r.option_ids::text, r.comment, ${inMilliseconds('r.updated_at')} AS updated_at
-  FROM ${ROLL_WITH_ANSWERS}`;
+  FROM ${POST_ROLL} FULL JOIN (SELECT * FROM responses WHERE post_id = $1) r USING (membership_id)`;
 
 const WITH_READS = `
   SELECT roll.display_name, roll.group_ids::text, ${SORT_KEY} AS sort_key,
-    ${inMilliseconds('seen.read_at')} AS read_at
-  FROM ${ROLL_WITH_ANSWERS}
-  LEFT JOIN post_reads seen ON seen.post_id = $1 AND seen.membership_id = roll.membership_id`;
+    (SELECT ${inMilliseconds('read_at')} FROM post_reads WHERE post_id = $1 AND membership_id = roll.membership_id)
+      AS read_at
+  FROM ${POST_ROLL}`;
 
 async function readAll(tx, sql, post) {
-  await tx.run(`DECLARE whole_roll NO SCROLL CURSOR FOR ${sql}`, [post.id]);
-  const people = [];
+  const people = await tx.manyRows(sql, [post.id]);
   const idsIn = memoize((array) => (array === '{}' ? [] : array.slice(1, -1).split(',')));
-  for (;;) {
-    const rows = await tx.rows(`FETCH ${ROWS_PER_FETCH} FROM whole_roll`);
-    for (const person of rows) {
-      person.groupIds = idsIn(person.groupIds);
-      person.optionIds &&= idsIn(person.optionIds);
-      people.push(person);
-    }
-    if (rows.length < ROWS_PER_FETCH) return people;
+  for (const person of people) {
+    person.groupIds = idsIn(person.groupIds);
+    person.optionIds &&= idsIn(person.optionIds);
   }
+  return people;
 }
 
 /**

@@ -8,6 +8,7 @@ import { lockDirectory } from './directoryLock.js';
 import { PLANNER_OPTIONS } from './postgres.js';
 
 const TERMINATE_MESSAGE = 'X'.charCodeAt(0);
+const ROWS_PER_TURN = 1024;
 const DISK_ADVICE = 'Check that the disk of DATA_DIR has space, and that this user may write there.';
 
 /** Made aside and then moved, so that a kill during the first start leaves no half-made database. */
@@ -28,6 +29,8 @@ async function openDurably(directory) {
       ...['-c', 'fsync=on', '-c', 'wal_sync_method=fsync'],
       // The default 128 MB is all resident from the start, and the system caches the same files anyway.
       ...['-c', 'shared_buffers=32MB'],
+      // Our cursors are read to the end.
+      ...['-c', 'cursor_tuple_fraction=1'],
       ...PLANNER_OPTIONS.split(' '),
     ],
   }).catch((error) => {
@@ -108,6 +111,15 @@ export async function openEmbeddedEngine(dataDirectory) {
         await client.query('ROLLBACK');
         await client.query('DISCARD ALL');
       },
+    },
+    /** The engine works on the server's own thread, so a long result is read in short turns. */
+    async manyRows(tx, sql, values) {
+      await tx.run(`DECLARE many_rows NO SCROLL CURSOR FOR ${sql}`, values);
+      const turns = [];
+      do turns.push(await tx.rows(`FETCH ${ROWS_PER_TURN} FROM many_rows`));
+      while (turns.at(-1).length === ROWS_PER_TURN);
+      await tx.run('CLOSE many_rows');
+      return turns.flat();
     },
     // These run in the caller's transaction, as the engine's only session is the one that it holds.
     async copyOut(tx, table, file) {

@@ -29,10 +29,15 @@ export async function openDatabase(config, log) {
   async function transaction(work, mode = '') {
     const client = await pool.connect();
     const followUps = [];
+    const tx = {
+      ...queriesOn(client),
+      manyRows: (sql, values) => engine.manyRows(tx, sql, values),
+      afterCommit: (followUp) => followUps.push(followUp),
+    };
     let result;
     try {
       await client.query(`BEGIN ${mode}`);
-      result = await work({ ...queriesOn(client), afterCommit: (followUp) => followUps.push(followUp) });
+      result = await work(tx);
       const { command } = await client.query('COMMIT');
       if (command !== 'COMMIT') throw new Error('The transaction went on after a failed query.');
       client.release();
