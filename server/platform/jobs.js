@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
+import { prepared } from './database/queries.js';
 import { RETRIES, retryUpkeep } from './jobRetries.js';
 import { startPeriodicTasks } from './periodic.js';
 
@@ -86,7 +87,9 @@ export async function openJobs(db, log) {
         ...RETRIES,
         ...options,
       }));
-      await boss.insert(jobs, { db: bossConnection(tx) });
+      await boss.insert(jobs, {
+        db: { executeSql: (sql, values) => tx.connection.query(prepared(sql), values) },
+      });
       // While the planner takes the queue for empty, it reads the whole backlog to find each job.
       if (jobs.length >= LARGE_BATCH)
         tx.afterCommit(() => db.run('ANALYZE (SKIP_LOCKED) pgboss.job (name, state)'));
