@@ -34,6 +34,15 @@
       #root {
         display: flex;
       }
+      /* On a slow connection the app takes seconds to arrive, and a blank page looks broken. */
+      #root:empty::before {
+        content: '';
+        width: 80px;
+        height: 80px;
+        margin: auto;
+        border-radius: 24px;
+        background: url('/icon-192.png') center / cover;
+      }
       /* Inside the control, where no scrolling row or card can cut it off. */
       body :focus-visible {
         outline: 3px solid var(--ink);
