@@ -129,6 +129,8 @@ export default {
   errors: {
     registration_limited:
       'Only people named by this server’s host can register a community. Please ask the host.',
+    already_registered:
+      '“{{name}}” was already registered, without your latest changes. Go back to open it, and change its settings and groups there.',
     too_many_registrations: 'You can register at most {{max, number}} communities a day.',
     unknown_time_zone: 'Please enter a zone name, such as Asia/Tokyo.',
     wrong_community_name: 'This is not the community’s name.',

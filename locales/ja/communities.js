@@ -123,6 +123,8 @@ export default {
   errors: {
     registration_limited:
       'このサーバーでは、許可された方のみコミュニティを登録できます。サーバーの運営者にお問い合わせください。',
+    already_registered:
+      '「{{name}}」は、変更前の内容ですでに登録されています。一覧に戻って開き、設定やグループを変更してください。',
     too_many_registrations: 'コミュニティの登録は1日{{max, number}}件までです。',
     unknown_time_zone: 'Asia/Tokyo のような地域名を入力してください。',
     wrong_community_name: 'コミュニティ名が一致しません。',

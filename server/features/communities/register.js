@@ -23,22 +23,30 @@ export async function mayRegister(context) {
   );
 }
 
+/** A form that was changed after a lost reply must not pass for saved. */
+async function findEarlierTry(tx, key, contentDigest) {
+  const { id, name, wasChanged } = await tx.one(
+    'SELECT id, name, registration_digest <> $2 AS was_changed FROM communities WHERE registration_key = $1',
+    [key, contentDigest],
+  );
+  if (wasChanged) throw new Refusal(409, 'already_registered', { name });
+  return id;
+}
+
 export async function registerCommunity(context) {
   const { db, rateLimits, body } = context;
   const { userId } = context.session;
   if (!(await mayRegister(context))) throw new Refusal(403, 'registration_limited');
   const key = body.clientId && digest(`${userId} ${body.clientId}`);
+  const contentDigest = key && digest(JSON.stringify(body));
 
   return db.transaction(async (tx) => {
     const communityId = await tx.value(
-      `INSERT INTO communities (name, type, registration_key) VALUES ($1, $2, $3)
+      `INSERT INTO communities (name, type, registration_key, registration_digest) VALUES ($1, $2, $3, $4)
        ON CONFLICT (registration_key) DO NOTHING RETURNING id`,
-      [body.name, body.type, key],
+      [body.name, body.type, key, contentDigest],
     );
-    if (!communityId) {
-      const earlierId = await tx.value('SELECT id FROM communities WHERE registration_key = $1', [key]);
-      return readCommunity(tx, earlierId, userId);
-    }
+    if (!communityId) return readCommunity(tx, await findEarlierTry(tx, key, contentDigest), userId);
     await rateLimits.spend(tx, REGISTRATIONS, userId);
     const [founder] = await admitMembers(context, tx, communityId, [{ userId, role: 'admin' }]);
     await createGroups(tx, communityId, body.groups);

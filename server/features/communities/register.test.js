@@ -66,6 +66,17 @@ test("a double tap or a retry makes one community, and another person's id makes
   assert.notEqual(theirs.body.id, community.id);
 });
 
+test('a retry with a changed form is refused by the name that was registered', async () => {
+  const founder = await server.addUser();
+  await register(founder, { clientId: 'lost-reply' });
+  for (const changes of [{ name: 'Best Club' }, { type: 'pta' }, { groups: [{ name: 'Aチーム' }] }]) {
+    const reply = await register(founder, { clientId: 'lost-reply', ...changes });
+    assertRefused(reply, 409, 'already_registered');
+    assert.match(reply.body.error.message, /Test Club/);
+  }
+  assert.equal((await communitiesOf(founder)).length, 1);
+});
+
 test('a refused registration saves nothing, and can be corrected under the same id', async () => {
   const founder = await server.addUser();
   const tooManyGroups = Array.from({ length: 201 }, (_, index) => ({ name: `${index}班` }));
