@@ -76,7 +76,7 @@ for (const { name, open, press, choose, type, dismiss, look } of [byKeyboard, wi
   test(`${name}: ask chosen groups, answer as a member, and remind whoever has not read`, async () => {
     const { admin, mother } = await addSchool();
     const page = await open(app, admin, 'C');
-    await press(button(page, '投稿する'));
+    await press(button(page, '最初の投稿を作成'));
     await choose(radio(page, 'アンケート'));
     await type(field(page, 'タイトル'), TITLE);
     await look(page, 'compose');

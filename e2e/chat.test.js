@@ -42,7 +42,11 @@ test('two people chat live, and "read by" moves when the room is opened', async 
   await text(sender, '既読 1').waitFor();
   await write(reader, '承知しました');
   await bubble(sender, /髙橋 花子.*承知しました/).waitFor();
+  await write(reader, '地図はhttps://example.jp/map です');
+  for (const page of [sender, reader])
+    assert.equal(await bubble(page, /地図/).getByRole('link').getAttribute('href'), 'https://example.jp/map');
   await checkScreen(sender, 'chat-room');
+  await checkScreen(reader, 'chat-link');
   assert.equal(await bubble(reader, /承知しました.*既読/).count(), 0);
 
   await sender.evaluate(() => {

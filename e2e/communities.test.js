@@ -35,7 +35,7 @@ test('acceptance 1: a new user registers "Test Club", is its administrator, and 
   await button(page, /first post/).waitFor();
   await text(page, 'Invite members').waitFor();
   await checkScreen(page, 'setup-checklist');
-  const { y: fold } = await button(page, 'New post').boundingBox();
+  const { y: fold } = await page.getByRole('tablist').boundingBox();
   for (const name of ['E-mail or SMS', /first post/]) {
     const { y, height } = await button(page, name).boundingBox();
     assert.ok(y + height <= fold, `${name} needs no scrolling`);

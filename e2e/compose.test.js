@@ -20,7 +20,7 @@ test('acceptance 2: an announcement to group B does not reach a member of A', as
   const [page, pageA, pageB] = await Promise.all([admin, inA, inB].map((person) => app.open(person, 'C')));
   await button(page, '最初の投稿を作成').waitFor();
   await checkScreen(page, 'home-empty');
-  await button(page, '投稿する').click();
+  await button(page, '最初の投稿を作成').click();
   await field(page, 'タイトル').fill('B組の遠足');
   await field(page, '本文').fill('8時に正門前に集合してください。');
   await control(page, 'radio', 'グループを選ぶ').click();
@@ -52,7 +52,7 @@ test('each kind of question is composed with its own fields', async () => {
   const { admin } = await addSchool(app);
   const page = await app.open(admin, 'C');
   async function compose(type, fill) {
-    await button(page, '投稿する').click();
+    await button(page, /最初の投稿を作成|投稿する/).click();
     await control(page, 'radio', type).click();
     if (type !== '安否確認') await field(page, 'タイトル').fill(type);
     await fill?.();

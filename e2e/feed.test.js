@@ -36,7 +36,7 @@ async function addBusySchool() {
 test('the feed narrows by type, by "unanswered" and by words', async () => {
   const page = await app.open((await addBusySchool()).inA, 'C');
   await shows(page, '本日は休校です', '総会の出欠', '年間行事予定');
-  await button(control(page, 'group', '固定された投稿'), '年間行事予定').waitFor();
+  await button(control(page, 'group', '固定された投稿'), '年間行事予定 未読').waitFor();
   await checkScreen(page, 'home');
 
   await control(page, 'radio', 'お知らせ').click();
@@ -67,6 +67,7 @@ test('a post is read by opening it, or from its card when all of it shows', asyn
   await button(card(page, '年間行事予定'), 'Open').click();
   await eventually(async () => (await titlesFor(inA, { unread: true })).length === 1);
   await page.goBack();
+  await button(page, /^年間行事予定$/).waitFor();
   await control(page, 'checkbox', 'Unread only').click();
   await shows(page, '総会の出欠');
 });

@@ -31,7 +31,7 @@ async function addSchool() {
 }
 
 async function tellThreeClasses(page) {
-  await button(page, '投稿する').click();
+  await button(page, '最初の投稿を作成').click();
   await field(page, 'タイトル').fill(TITLE);
   await field(page, '本文').fill(BODY);
   await page.getByRole('radio', { name: 'グループを選ぶ' }).click();

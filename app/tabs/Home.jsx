@@ -80,7 +80,8 @@ export function Home({ navigation }) {
         />
       }
       floatingAction={
-        isAdmin && {
+        isAdmin &&
+        !isBlank && {
           label: t('posts.create'),
           disabled: isOffline,
           onPress: () => navigation.navigate('Compose'),

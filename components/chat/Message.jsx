@@ -2,22 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
 import { Attachment } from '../files/Attachment';
+import { LinkedText } from '../ui/LinkedText';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
 
 const BUBBLES = {
   theirs: { className: 'rounded-tl-md bg-neutral-tint', colour: 'ink' },
-  mine: { className: 'rounded-br-md bg-purple-fill', colour: 'inverse' },
+  mine: { className: 'rounded-br-md bg-purple-fill', colour: 'inverse', linkColour: 'inverse' },
   unsent: { className: 'rounded-br-md bg-purple-tint', colour: 'ink' },
 };
 
 export function Bubble({ kind, text }) {
-  const { className, colour } = BUBBLES[kind];
+  const { className, ...colours } = BUBBLES[kind];
   return (
     <View className={`max-w-[85%] rounded-[20px] px-4 py-2.5 ${className}`}>
-      <Text selectable colour={colour} className="web:[word-break:normal]">
-        {text}
-      </Text>
+      <LinkedText selectable text={text} {...colours} className="web:[word-break:normal]" />
     </View>
   );
 }

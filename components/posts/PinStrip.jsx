@@ -6,6 +6,7 @@ import { usePinnedPostsQuery } from '../../store/posts';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useIsWide } from '../ui/useIsWide';
+import { UnreadMark } from './UnreadMark';
 
 function Pin({ post, className }) {
   const navigation = useNavigation();
@@ -19,7 +20,7 @@ function Pin({ post, className }) {
       <Text variant="label" colour="amber-ink" numberOfLines={2} className="shrink grow">
         {post.title}
       </Text>
-      <Icon name="chevron-forward" size={16} colour="amber-ink" />
+      {post.unread ? <UnreadMark /> : <Icon name="chevron-forward" size={16} colour="amber-ink" />}
     </Pressable>
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Card } from '../ui/Card';
-import { LinkedText } from './LinkedText';
+import { LinkedText } from '../ui/LinkedText';
 import { PostAttachments } from './PostAttachments';
 import { PostFacts } from './PostFacts';
 import { PostHead } from './PostHead';

@@ -4,6 +4,7 @@ import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
 import { stripTone, TYPE_LOOKS } from './postLook';
+import { UnreadMark } from './UnreadMark';
 
 function Badges({ post }) {
   const { t } = useTranslation();
@@ -21,18 +22,6 @@ function Badges({ post }) {
           label={t(post.heldBecause ? 'posts.held.badge' : 'posts.scheduled')}
         />
       )}
-    </View>
-  );
-}
-
-function UnreadMark() {
-  const { t } = useTranslation();
-  return (
-    <View className="flex-row items-center gap-1.5">
-      <View className="h-2.5 w-2.5 rounded-full bg-accent" />
-      <Text variant="label" colour="accent-ink">
-        {t('posts.unread')}
-      </Text>
     </View>
   );
 }

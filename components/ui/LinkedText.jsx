@@ -1,25 +1,25 @@
 import { Linking } from 'react-native';
 import { splitLinks } from '../../domain/links';
 import { showError } from '../../utils/toast';
-import { Text } from '../ui/Text';
+import { Text } from './Text';
 
-function WebLink({ url }) {
+function WebLink({ url, colour }) {
   function open(event) {
     event.preventDefault();
     Linking.openURL(url).catch(showError);
   }
   return (
-    <Text role="link" href={url} onPress={open} colour="accent-ink" className="underline">
+    <Text role="link" href={url} onPress={open} colour={colour} className="underline">
       {url}
     </Text>
   );
 }
 
-export function LinkedText({ text, ...props }) {
+export function LinkedText({ text, linkColour = 'accent-ink', ...props }) {
   return (
     <Text {...props}>
       {splitLinks(text).map((part, index) =>
-        part.isLink ? <WebLink key={index} url={part.text} /> : part.text,
+        part.isLink ? <WebLink key={index} url={part.text} colour={linkColour} /> : part.text,
       )}
     </Text>
   );
