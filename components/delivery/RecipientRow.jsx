@@ -20,7 +20,7 @@ export function RecipientRow({ person }) {
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="strong">{name}</Text>
-          {groupNames.length > 0 && <Text variant="caption">{groupNames.join(' / ')}</Text>}
+          {groupNames.length > 0 && <Text variant="caption">{groupNames.join(t('common.separator'))}</Text>}
           {address && <Text selectable>{address}</Text>}
         </View>
         {address && (

@@ -4,7 +4,7 @@ import { addressOf, nameOf } from './recipientWording';
 
 const COLUMN_WIDTHS = { name: 20, groups: 17, contact: 30, state: 12, notes: 21 };
 
-const groupsOf = (person) => person.groupNames.join(' / ');
+const groupsOf = (person) => person.groupNames.join(i18n.t('common.separator'));
 
 /** A sheet to telephone from. Each group's people stand together, so that callers can share it out. */
 export function unreadSheet({ post, communityName, people, time }) {
