@@ -1,13 +1,17 @@
-import { stringify } from 'csv-stringify/sync';
+import Papa from 'papaparse';
 import { batchesOf } from './batches.js';
 
-// Text is always quoted, as some spreadsheets also split on semicolons and tabs.
-const OPTIONS = { record_delimiter: 'windows', quoted_string: true, escape_formulas: true };
+const OPTIONS = {
+  // Text is always quoted, as some spreadsheets also split on semicolons and tabs.
+  quotes: (cell) => typeof cell === 'string',
+  // The library's own pattern misses full-width signs, and any cell of several lines.
+  escapeFormulae: /^[=+\-@\t\r＝＋－＠]/,
+};
 
 export function* write(table) {
-  let bom = true;
+  let start = Papa.BYTE_ORDER_MARK;
   for (const rows of batchesOf(table)) {
-    yield Buffer.from(stringify(rows, { ...OPTIONS, bom }));
-    bom = false;
+    yield Buffer.from(`${start}${Papa.unparse(rows, OPTIONS)}\r\n`);
+    start = '';
   }
 }
