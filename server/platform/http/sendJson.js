@@ -1,7 +1,7 @@
 import compression from 'compression';
 
-// A long roster's preview shrinks tenfold; on an ordinary page the work would cost more than it saves.
-const COMPRESS_FROM_BYTES = 128 * 1024;
+// A long list shrinks severalfold; on a short one the work would cost more than it saves.
+const COMPRESS_FROM_BYTES = 32 * 1024;
 const compress = compression();
 
 /** A Buffer is taken to hold JSON already. */
