@@ -246,6 +246,20 @@ test('with 10,000 members only the rows in view are drawn, and the last can be f
     return button(page, /^p0[3-9]/).count();
   }, 60_000);
   assert.ok((await button(page, /^p\d/).count()) < 60);
+
+  // Rows are reused for other people as the list scrolls.
+  await button(page, '選択').click();
+  const [name] = (
+    await checkbox(page, /^p0[3-9]/)
+      .first()
+      .innerText()
+  ).match(/p\d{4}/);
+  await checkbox(page, new RegExp(name)).click();
+  await button(page, '退会させる').click();
+  await button(dialog(page), '退会させる').click();
+  const removed = `SELECT string_agg(display_name, ' ') FROM memberships WHERE community_id = $1 AND status = 'removed'`;
+  assert.equal(await eventually(() => app.db.value(removed, [id])), name);
+
   await field(page, '名前・連絡先で検索').fill('ｐ９９９９');
   await button(page, /^p9999/).waitFor();
 });

@@ -53,6 +53,7 @@ export function Members({ route, navigation }) {
     >
       <PagedList
         key={JSON.stringify(filter)}
+        recycleItems
         query={query}
         header={
           total > 0 && (
