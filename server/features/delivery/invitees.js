@@ -1,14 +1,14 @@
 import { NO_GROUP } from '../../../domain/groups.js';
 import { pageByName } from '../../platform/paging.js';
 import { invitedGroups } from '../invites/list.js';
-import { awaitsNewcomer } from '../invites/pending.js';
+import { AWAITED_IN_AUDIENCE } from '../invites/pending.js';
 
 const INVITEES = `
   SELECT i.id, i.name_key, i.display_name, ${invitedGroups('name')} AS group_names, 'invited' AS state,
     CASE WHEN i.destination LIKE '%@%' THEN i.destination END AS email,
     CASE WHEN i.destination NOT LIKE '%@%' THEN i.destination END AS phone
   FROM invites i, LATERAL (SELECT array_agg(group_id) AS ids FROM invite_groups WHERE invite_id = i.id) placed
-  WHERE i.community_id = $1 AND ${awaitsNewcomer('i')} AND ($2 OR placed.ids && $3)
+  WHERE ${AWAITED_IN_AUDIENCE}
     AND ($4::text IS NULL OR $4 = ANY(coalesce(placed.ids::text[], '{${NO_GROUP}}')))
     AND ($5::text IS NULL OR (i.name_key, i.id) > ($5, $6::uuid))
   ORDER BY i.name_key, i.id LIMIT $7`;
