@@ -23,15 +23,17 @@ async function openSheets({ bytes, text = '' }) {
   return [{ name: '', read: () => readDelimited(bytes ? decodeText(bytes) : text) }];
 }
 
-/** The index of the first sheet that holds a contact, or else anything. */
-async function likeliestSheet(sheets) {
+/** The sheets asked for, or else the first that holds a contact, or else the first that holds anything. */
+async function chooseSheets(sheets, asked) {
+  if (asked) return { chosenSheets: asked, chosen: sheets.filter((_, index) => asked.includes(index)) };
   let firstFilled;
-  for (const [index, { read }] of sheets.entries()) {
+  for (const [index, { name, read }] of sheets.entries()) {
     const rows = await read();
-    if (rows.some(({ cells }) => cells.some(holdsContact))) return index;
-    if (rows.length > 0) firstFilled ??= index;
+    const choice = { chosenSheets: [index], chosen: [{ name, read: () => rows }] };
+    if (sheets.length === 1 || rows.some(({ cells }) => cells.some(holdsContact))) return choice;
+    if (rows.length > 0) firstFilled ??= choice;
   }
-  return firstFilled;
+  return firstFilled ?? { chosen: [] };
 }
 
 /** Reads sheets that have the same headings as one table of `{headings, people}`. */
@@ -67,8 +69,7 @@ function inColumns(table, { speller, t }) {
  */
 export async function readRoster(source, context) {
   const sheets = await openSheets(source);
-  const chosenSheets = source.sheets ?? [sheets.length > 1 ? await likeliestSheet(sheets) : 0];
-  const chosen = sheets.filter((_, index) => chosenSheets.includes(index));
+  const { chosenSheets, chosen } = await chooseSheets(sheets, source.sheets);
   const { people, columns: guessed } = inColumns(await readTable(chosen, context.speller), context);
   const columns = [...guessed, ...titleColumn(people, guessed, context.t)].map((column, index) =>
     source.columns ? { ...column, role: source.columns[index] ?? 'ignore' } : column,
