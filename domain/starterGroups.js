@@ -60,12 +60,14 @@ export function starterGroups({ edits, ...plan }, t) {
   return Array.from(byKey, ([key, group]) => ({ key, ...group }));
 }
 
-/** The plan with the first class that `grade` lacks, or null if it has them all. */
-export function withAnotherClass(plan, grade, t) {
-  const groups = starterGroups(plan, t);
-  const missing = classNames(grade, t).find(
+export const firstMissingClass = (groups, grade, t) =>
+  classNames(grade, t).find(
     (name) => !groups.some((group) => group.key === name || isSameText(group.name, name)),
   );
+
+/** The plan with the first class that `grade` lacks, or null if it has them all. */
+export function withAnotherClass(plan, grade, t) {
+  const missing = firstMissingClass(starterGroups(plan, t), grade, t);
   if (!missing) return null;
   const edits = Object.fromEntries(Object.entries(plan.edits).filter(([key]) => key !== missing));
   return { ...plan, edits, extraClasses: [...plan.extraClasses, missing] };

@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { gradesOf, LARGEST_COUNTS, withAnotherClass } from '../../domain/starterGroups';
+import { firstMissingClass, gradesOf, LARGEST_COUNTS, withAnotherClass } from '../../domain/starterGroups';
 import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Toggle } from '../ui/ChoiceRow';
@@ -28,17 +28,16 @@ function GroupChip({ group: { name, selfJoin }, className = '', onPress }) {
 }
 
 /** Grades differ in size, so each has its own row, and its own button for one more class. */
-function GradeRow({ grade, plan, onChange, children }) {
+function GradeRow({ grade, plan, groups, onChange, children }) {
   const { t } = useTranslation();
-  const enlarged = withAnotherClass(plan, grade, t);
   return (
     <View className="flex-row gap-1.5">
       <View className="flex-1 flex-row flex-wrap gap-1.5">{children}</View>
       <IconButton
         icon="add"
         label={t('starter.anotherClass', { grade })}
-        disabled={!enlarged}
-        onPress={() => onChange(enlarged)}
+        disabled={!firstMissingClass(groups, grade, t)}
+        onPress={() => onChange(withAnotherClass(plan, grade, t))}
       />
     </View>
   );
@@ -83,7 +82,7 @@ export function StarterGroups({ plan, groups, onChange }) {
           <View className="gap-2 border-t border-line pt-3">
             <Text variant="caption">{t('starter.editHint')}</Text>
             {grades.map((grade) => (
-              <GradeRow key={grade} grade={grade} plan={plan} onChange={onChange}>
+              <GradeRow key={grade} grade={grade} plan={plan} groups={groups} onChange={onChange}>
                 {chips((group) => group.grade === grade, 'min-w-target grow px-1.5')}
               </GradeRow>
             ))}
