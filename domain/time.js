@@ -1,13 +1,12 @@
+import { memoize } from './memoize.js';
+
 export const DAY_MS = 86_400_000;
 
-const formats = new Map();
-
 /** Building a format costs far more than using one. */
-export function dateFormat(locale, options) {
-  const key = locale + JSON.stringify(options);
-  if (!formats.has(key)) formats.set(key, new Intl.DateTimeFormat(locale, options));
-  return formats.get(key);
-}
+export const dateFormat = memoize(
+  (locale, options) => new Intl.DateTimeFormat(locale, options),
+  (locale, options) => locale + JSON.stringify(options),
+);
 
 /** Gives a function that writes an instant as `YYYY-MM-DD HH:mm:ss` on the zone's clocks. */
 export function wallClock(timeZone) {

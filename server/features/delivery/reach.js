@@ -3,11 +3,8 @@ import { NO_GROUP } from '../../../domain/groups.js';
 import { pageByName } from '../../platform/paging.js';
 import { countInvitees } from '../invites/pending.js';
 import { findCountedPost, requireNamed } from '../results/countedPost.js';
-import { POST_ROLL, rollOf } from '../results/roll.js';
+import { ownRowIn, POST_ROLL, rollOf } from '../results/roll.js';
 import { listInvitees } from './invitees.js';
-
-const ownRowIn = (table) =>
-  `LATERAL (SELECT * FROM ${table} WHERE post_id = $1 AND membership_id = roll.membership_id LIMIT 1)`;
 
 const ROLL = `${POST_ROLL}
   LEFT JOIN ${ownRowIn('post_reads')} r ON true LEFT JOIN ${ownRowIn('deliveries')} d ON true`;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../../../domain/limits.js';
+import { memoize } from '../../../domain/memoize.js';
 import { searchWords } from '../../../domain/posts.js';
 import { prepared } from '../../platform/database/queries.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
@@ -14,7 +15,6 @@ const FLAGS = {
 };
 
 const position = z.int();
-const statements = new Map();
 
 // A row is a post's JSON, written once for all those among the memberships in $1 who see it alike.
 const feedsSql = (role, filter, rowCount) => `
@@ -36,11 +36,10 @@ const feedsSql = (role, filter, rowCount) => `
   ) alike ORDER BY feed_position DESC`;
 
 // A statement for each role and mix of filters lets each keep the plan and index that suit it.
-function statementFor(...shape) {
-  const key = shape.join();
-  if (!statements.has(key)) statements.set(key, prepared(feedsSql(...shape)));
-  return statements.get(key);
-}
+const statementFor = memoize(
+  (...shape) => prepared(feedsSql(...shape)),
+  (...shape) => shape.join(),
+);
 
 const containing = (word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 

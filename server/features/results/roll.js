@@ -38,11 +38,15 @@ export const rollOf = (post) => `(${liveRoll(post)} AND ${post}.status = 'open'
   SELECT membership_id, display_name, name_key, group_ids, group_names, role, joined_at
   FROM frozen_rolls WHERE post_id = ${post}.id AND ${post}.status = 'closed')`;
 
-/**
- * Post $1 as `p`, with its roll as `roll`. Do not LEFT JOIN its answers or reads to it: the planner expects
- * one row for a new post, and would scan them all for each person.
- */
+/** Post $1 as `p`, with its roll as `roll`. */
 export const POST_ROLL = `posts p JOIN LATERAL ${rollOf('p')} roll ON p.id = $1`;
+
+/**
+ * Each person's row for the post, to LEFT JOIN to `POST_ROLL`. The planner expects one row for a new post,
+ * and with a plain join would scan them all for each person.
+ */
+export const ownRowIn = (table) =>
+  `LATERAL (SELECT * FROM ${table} WHERE post_id = $1 AND membership_id = roll.membership_id LIMIT 1)`;
 
 /** The `[{id, name}]` of every group that an open post's roll may mention. */
 export const liveRollGroups = (post) => `(

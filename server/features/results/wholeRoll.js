@@ -1,5 +1,5 @@
-import { memoize } from './memoize.js';
-import { POST_ROLL } from './roll.js';
+import { memoize } from '../../../domain/memoize.js';
+import { ownRowIn, POST_ROLL } from './roll.js';
 
 // Arrays and instants come as text and milliseconds: the driver's parsers would take longer than the query.
 const inMilliseconds = (column) => `round(date_part('epoch', ${column}) * 1000)`;
@@ -13,10 +13,8 @@ const WITH_ANSWERS = `
   FROM ${POST_ROLL} FULL JOIN (SELECT * FROM responses WHERE post_id = $1) r USING (membership_id)`;
 
 const WITH_READS = `
-  SELECT roll.display_name, roll.group_ids::text, ${SORT_KEY} AS sort_key,
-    (SELECT ${inMilliseconds('read_at')} FROM post_reads WHERE post_id = $1 AND membership_id = roll.membership_id)
-      AS read_at
-  FROM ${POST_ROLL}`;
+  SELECT roll.display_name, roll.group_ids::text, ${SORT_KEY} AS sort_key, ${inMilliseconds('seen.read_at')} AS read_at
+  FROM ${POST_ROLL} LEFT JOIN ${ownRowIn('post_reads')} seen ON true`;
 
 async function readAll(tx, sql, post) {
   const people = await tx.manyRows(sql, [post.id]);

@@ -1,15 +1,7 @@
+import { memoize } from '../../../domain/memoize.js';
 import { digest } from '../secrets.js';
 
-const camelNames = new Map();
-
-function camelCase(column) {
-  if (!camelNames.has(column))
-    camelNames.set(
-      column,
-      column.replace(/_(.)/g, (_, letter) => letter.toUpperCase()),
-    );
-  return camelNames.get(column);
-}
+const camelCase = memoize((column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase()));
 
 function toObjects({ fields, rows }) {
   const names = fields.map((field) => camelCase(field.name));
@@ -23,7 +15,7 @@ function toObjects({ fields, rows }) {
 }
 
 /** Marks SQL on a hot path, so that each connection plans it once. */
-export const prepared = (text) => ({ name: digest(text), text });
+export const prepared = memoize((text) => ({ name: digest(text), text }));
 
 /** The query methods of the pool and of a transaction. Rows come back with camelCase keys. */
 export function queriesOn(connection) {

@@ -1,5 +1,6 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { LIMITS } from '../../../../domain/limits.js';
+import { memoize } from '../../../../domain/memoize.js';
 import { ROSTER_LIMITS } from '../../../../domain/roster.js';
 import { codePointLength } from '../../../../domain/text.js';
 import { adultsOfARow } from './adults.js';
@@ -49,7 +50,6 @@ function textProblem(words, typed) {
 /** Gives `groupsOf(values)`. A whole class writes the same cells, so each combination is read once. */
 function groupReader(columns, speller) {
   const indexes = [...columns.keys()].filter((index) => GROUP_ROLES.includes(columns[index].role));
-  const known = new Map();
 
   function read(values) {
     const cells = indexes.map((index) => ({ ...columns[index], value: values[index] }));
@@ -62,11 +62,7 @@ function groupReader(columns, speller) {
     };
   }
 
-  return (values) => {
-    const key = JSON.stringify(indexes.map((index) => values[index]));
-    if (!known.has(key)) known.set(key, read(values));
-    return known.get(key);
-  };
+  return memoize(read, (values) => JSON.stringify(indexes.map((index) => values[index])));
 }
 
 function readAdult(adult, { row, values, groups }, context) {

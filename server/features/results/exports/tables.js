@@ -1,9 +1,9 @@
 import { tablesOf, wordingFor } from '../../../../domain/exports.js';
+import { memoize } from '../../../../domain/memoize.js';
 import { labelsOf, percentOf } from '../../../../domain/responses.js';
 import { Refusal } from '../../../platform/refusal.js';
 import { breakDown, splitGroupsOf } from '../breakdown.js';
 import { requireNamed } from '../countedPost.js';
-import { memoize } from '../memoize.js';
 import { readAnswers, readReaders } from '../wholeRoll.js';
 
 // A table is `{header, items, rowOf}`. Rows are worded only as they are written, which keeps memory flat.
