@@ -3,10 +3,10 @@ import { after, afterEach } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import axe from 'axe-core';
 import catalogue from '../../locales/ja/index.js';
-import { startTestServer } from '../../server/testing/index.js';
+import { eventually, startTestServer } from '../../server/testing/index.js';
 import { launchBrowser } from './browser.js';
 
-export { eventually } from '../../server/testing/index.js';
+export { eventually };
 
 const SCREENSHOTS = fileURLToPath(new URL('../screenshots', import.meta.url));
 // Chromium logs every refused or offline request; those are the server's answers, not faults in the app.
@@ -34,6 +34,20 @@ async function accessFindings(page) {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`);
 }
+
+const opacitiesOn = (page) =>
+  page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    return [...document.querySelectorAll('[style*=opacity]')].map(({ style }) => style.opacity).join();
+  });
+
+/** A fading toast has less contrast than at rest, so findings made during a fade are checked again. */
+const findingsAtRest = (page) =>
+  eventually(async () => {
+    const before = await opacitiesOn(page);
+    const findings = await accessFindings(page);
+    return (findings.length === 0 || before === (await opacitiesOn(page))) && findings;
+  });
 
 /** Each text, label and placeholder in the page, one to a line. */
 const wordsOn = (page) =>
@@ -70,7 +84,7 @@ async function photograph(page, name) {
  */
 export async function checkScreen(page, name) {
   if (process.env.SCREENSHOTS) await photograph(page, name);
-  assert.deepEqual(await accessFindings(page), [], `accessibility of ${name}`);
+  assert.deepEqual(await findingsAtRest(page), [], `accessibility of ${name}`);
   const unworded = (await wordsOn(page)).match(UNWORDED);
   assert.equal(unworded, null, `${name} shows ${unworded}`);
 }
