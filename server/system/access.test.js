@@ -3,7 +3,8 @@ import { after, test } from 'node:test';
 import { routes, socketEvents } from '../features/index.js';
 import { startTestServer } from '../testing/index.js';
 import { freshScene, keyOf, requestFor, send } from '../testing/routeTable/index.js';
-import { OK, ROWS } from '../testing/routeTable/rows.js';
+import { OK } from '../testing/routeTable/rowParts.js';
+import { ROWS } from '../testing/routeTable/rows.js';
 import { FOR_ADMINS, FOR_AUDIENCE } from '../testing/routeTable/scene.js';
 
 const ID = /[\da-f]{8}-[-\da-f]{27}/;

@@ -1,0 +1,9 @@
+import { newAddress } from '../../destinations.js';
+import { ADMINS } from '../rowParts.js';
+
+const roster = () => ({ file: `氏名,メールアドレス,クラス\n髙橋 花子,${newAddress()},1年1組\n` });
+
+export default {
+  'POST C/roster/preview': [ADMINS, roster],
+  'POST C/roster/import': [ADMINS, roster],
+};
