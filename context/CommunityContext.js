@@ -4,7 +4,7 @@ import { remembered, selectRemembered } from '../store/communityMemory';
 
 export const CommunityContext = createContext(null);
 
-/** Gives `{communityId, community, profile, isAdmin}` on a community's screens, and null elsewhere. */
+/** Gives `{communityId, community, profile, can}` on a community's screens, and null elsewhere. */
 export const useCommunity = () => useContext(CommunityContext);
 
 /** Like `useState`, but kept on this device for the open community until sign-out. */

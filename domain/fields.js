@@ -70,6 +70,9 @@ export const instant = z
   .refine((value) => value >= '1900' && value < '9999', { ...problem('validation.date'), abort: true })
   .overwrite((value) => new Date(value).toISOString());
 
+/** Which revision of a record a save was made from. Multipart bodies and queries send it as text. */
+export const revision = z.coerce.number().int().min(1).optional();
+
 /** A yes-or-no in a query string. */
 export const flag = z.stringbool();
 

@@ -80,7 +80,7 @@ const screens = [
   ...[...registry.matchAll(/name: '(\w+)',\s+path: '(.*?)'([^}]*)/g)].map(([, name, path, flags]) => ({
     name,
     path,
-    adminOnly: flags.includes('adminOnly'),
+    adminOnly: flags.includes('needs'),
     personal: flags.includes('personal'),
   })),
 ];

@@ -55,7 +55,7 @@ export function CommunityGate({ route, navigation }) {
     );
   }
   return (
-    <CommunityContext value={{ communityId, community, profile, isAdmin: profile.role === 'admin' }}>
+    <CommunityContext value={{ communityId, community, profile, can: profile.can }}>
       {profile.profileComplete ? <CommunityNavigator key={communityId} /> : <ProfileSetup />}
     </CommunityContext>
   );

@@ -50,12 +50,12 @@ function RailLayout({ state, navigation, children }) {
 }
 
 export function CommunityNavigator() {
-  const { isAdmin } = useCommunity();
+  const { can } = useCommunity();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }} layout={(props) => <RailLayout {...props} />}>
       <Stack.Screen name="Tabs" component={Tabs} />
-      {communityScreens.map(({ name, component, adminOnly }) => (
-        <Stack.Screen key={name} name={name} component={adminOnly && !isAdmin ? NotFound : component} />
+      {communityScreens.map(({ name, component, needs }) => (
+        <Stack.Screen key={name} name={name} component={needs && !can[needs] ? NotFound : component} />
       ))}
     </Stack.Navigator>
   );

@@ -15,18 +15,18 @@ const FILTERS = { all: {}, unchecked: { unchecked: true }, mine: { mine: true } 
 /** An administrator's inbox, or the notices that a member has sent. */
 export function Contact({ navigation }) {
   const { t } = useTranslation();
-  const { communityId, isAdmin } = useCommunity();
+  const { communityId, can } = useCommunity();
   const isOffline = useIsOffline();
   const [filter, setFilter] = useState('all');
-  const notices = useNoticesInfiniteQuery({ communityId, ...FILTERS[isAdmin ? filter : 'mine'] });
-  const wording = isAdmin ? 'notices.inbox' : 'notices.own';
+  const notices = useNoticesInfiniteQuery({ communityId, ...FILTERS[can.reviewNotices ? filter : 'mine'] });
+  const wording = can.reviewNotices ? 'notices.inbox' : 'notices.own';
 
   return (
     <Screen
       title={t(`${wording}.title`)}
       scroll={false}
       actions={
-        isAdmin && (
+        can.reviewNotices && (
           <Button
             small
             variant="tinted"
@@ -37,7 +37,7 @@ export function Contact({ navigation }) {
         )
       }
       toolbar={
-        isAdmin && (
+        can.reviewNotices && (
           <Pills
             label={t('notices.filter')}
             options={Object.keys(FILTERS).map((value) => ({ value, label: t(`notices.filters.${value}`) }))}

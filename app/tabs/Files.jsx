@@ -15,7 +15,7 @@ import { useFoldersQuery } from '../../store/files';
 
 export function Files({ navigation }) {
   const { t } = useTranslation();
-  const { communityId, isAdmin } = useCommunity();
+  const { communityId, can } = useCommunity();
   const isOffline = useIsOffline();
   const query = useFoldersQuery({ communityId });
   const tree = foldersBelow(usableData(query) ?? [], null);
@@ -24,7 +24,7 @@ export function Files({ navigation }) {
 
   const meter = (
     <StorageMeter>
-      {isAdmin && (
+      {can.manageFiles && (
         <Button
           small
           variant="tinted"
@@ -39,7 +39,7 @@ export function Files({ navigation }) {
       icon="folder-open"
       tone="amber"
       title={t('folders.none')}
-      body={t(isAdmin ? 'folders.noneAdmin' : 'folders.emptyMember')}
+      body={t(can.manageFiles ? 'folders.noneAdmin' : 'folders.emptyMember')}
     />
   );
   return (
@@ -47,7 +47,11 @@ export function Files({ navigation }) {
       title={t('tabs.Files')}
       scroll={false}
       floatingAction={
-        isAdmin && { label: t('folders.create'), disabled: isOffline, onPress: () => setIsCreating(true) }
+        can.manageFiles && {
+          label: t('folders.create'),
+          disabled: isOffline,
+          onPress: () => setIsCreating(true),
+        }
       }
     >
       <List

@@ -18,7 +18,7 @@ import { useHasNoPosts } from '../../store/posts';
 
 export function Home({ navigation }) {
   const { t } = useTranslation();
-  const { communityId, isAdmin } = useCommunity();
+  const { communityId, can } = useCommunity();
   const isOffline = useIsOffline();
   const [filters, setFilters] = useState({});
   const [isSearching, setIsSearching] = useState(false);
@@ -61,7 +61,7 @@ export function Home({ navigation }) {
           <SetupChecklist hasPosts={!isBlank} />
           {!isBlank && <NotificationHint />}
           <WaitingApplicants />
-          {isAdmin && <ScheduledRow />}
+          {can.post && <ScheduledRow />}
           <PinStrip />
         </>
       )}
@@ -80,7 +80,7 @@ export function Home({ navigation }) {
         />
       }
       floatingAction={
-        isAdmin &&
+        can.post &&
         !isBlank && {
           label: t('posts.create'),
           disabled: isOffline,

@@ -9,7 +9,7 @@ import { STAY_ON_PICKER } from '../../domain/picker';
 
 export function More({ navigation }) {
   const { t } = useTranslation();
-  const { profile, isAdmin } = useCommunity();
+  const { profile, can } = useCommunity();
   return (
     <Screen title={t('tabs.More')}>
       <Section title={t('more.sections.mine')}>
@@ -33,7 +33,7 @@ export function More({ navigation }) {
           onPress={() => navigation.navigate('Account')}
         />
       </Section>
-      {isAdmin && <AdminMenu />}
+      {can.manageCommunity && <AdminMenu />}
       <ExitRow way="signOut" />
     </Screen>
   );

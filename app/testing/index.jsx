@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { ScrollView } from 'react-native';
+import { communityPowers } from '../../domain/policy';
 import { forgetToken, saveToken } from '../../utils/token';
 import { Root } from '../Root';
 import '../screens/later';
@@ -44,6 +45,7 @@ const usualRoutes = (role) => ({
     displayName: '髙橋 花子',
     groupIds: [],
     profileComplete: true,
+    can: communityPowers({ isAdmin: role === 'admin', leadsGroupIds: [] }),
     role,
   },
   'GET C/groups': listOf(),

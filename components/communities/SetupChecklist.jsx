@@ -47,8 +47,8 @@ function Step({ name, isDone, icons }) {
 /** Stays until there is both a post and someone invited to read it. */
 export function SetupChecklist({ hasPosts }) {
   const { t } = useTranslation();
-  const { communityId, isAdmin } = useCommunity();
-  const setup = useSetupQuery({ communityId }, { skip: !isAdmin }).currentData;
+  const { communityId, can } = useCommunity();
+  const setup = useSetupQuery({ communityId }, { skip: !can.manageCommunity }).currentData;
   if (!setup || (hasPosts && setup.hasInvited)) return null;
   const steps = [
     { name: 'register', isDone: true },

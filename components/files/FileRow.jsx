@@ -41,7 +41,7 @@ const FACE = 'min-h-[64px] flex-1 flex-row items-center gap-3 py-2 pl-4';
 /** A stored file, which administrators may delete. `origin` says where it belongs. */
 export function FileRow({ file, icon, tone, origin, onDownload }) {
   const { t } = useTranslation();
-  const { isAdmin } = useCommunity();
+  const { can } = useCommunity();
   const { dateTime } = useDates();
   const [download, downloading] = useAction(onDownload);
   const face = (
@@ -69,7 +69,7 @@ export function FileRow({ file, icon, tone, origin, onDownload }) {
       ) : (
         <View className={FACE}>{face}</View>
       )}
-      {isAdmin && <DeleteButton file={file} />}
+      {can.manageFiles && <DeleteButton file={file} />}
     </View>
   );
 }

@@ -22,7 +22,7 @@ import { FolderSheet } from './FolderSheet';
 /** A folder's subfolders and files. `access` is the strictest on the way down to it. */
 export function OpenFolder({ folder, subfolders, access, heading, onRefused }) {
   const { t } = useTranslation();
-  const { communityId, isAdmin } = useCommunity();
+  const { communityId, can } = useCommunity();
   const isOffline = useIsOffline();
   const upload = useUpload();
   const download = useDownload();
@@ -55,7 +55,7 @@ export function OpenFolder({ folder, subfolders, access, heading, onRefused }) {
       <View className="flex-row">
         <Badge {...ACCESS_LOOKS[access]} label={t(`folders.access.${access}.label`)} />
       </View>
-      {isAdmin && (
+      {can.manageFiles && (
         <View className="flex-row flex-wrap gap-2">
           <Button {...tool} icon="folder" label={t('folders.create')} onPress={() => setIsCreating(true)} />
           <Button {...tool} icon="image" label={t('folders.addPhoto')} onPress={() => add(pickPhoto)} />
@@ -72,7 +72,9 @@ export function OpenFolder({ folder, subfolders, access, heading, onRefused }) {
     <EmptyState
       icon="document-text"
       title={t('folders.noFiles')}
-      body={t(isAdmin ? 'folders.noFilesAdmin' : 'folders.emptyMember', { max: LIMITS.fileBytes / MB })}
+      body={t(can.manageFiles ? 'folders.noFilesAdmin' : 'folders.emptyMember', {
+        max: LIMITS.fileBytes / MB,
+      })}
     />
   );
 
@@ -80,9 +82,9 @@ export function OpenFolder({ folder, subfolders, access, heading, onRefused }) {
     <Screen
       {...heading}
       scroll={false}
-      actions={isAdmin && <FolderSettings folder={folder} subfolders={subfolders} />}
+      actions={can.manageFiles && <FolderSettings folder={folder} subfolders={subfolders} />}
       floatingAction={
-        isAdmin && {
+        can.manageFiles && {
           icon: 'cloud-upload',
           label: t('folders.upload'),
           disabled: isOffline,

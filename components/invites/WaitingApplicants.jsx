@@ -8,8 +8,9 @@ import { MenuRow } from '../ui/MenuRow';
 export function WaitingApplicants() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { communityId, isAdmin } = useCommunity();
-  const count = useJoinRequestSummaryQuery({ communityId }, { skip: !isAdmin }).currentData?.waiting;
+  const { communityId, can } = useCommunity();
+  const count = useJoinRequestSummaryQuery({ communityId }, { skip: !can.manageDirectory }).currentData
+    ?.waiting;
   if (!count) return null;
   return (
     <MenuRow

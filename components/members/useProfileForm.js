@@ -9,11 +9,13 @@ import { useGroupEdits } from './useGroupEdits';
 
 /** The caller's profile form, with the groups they can choose and those that were assigned to them. */
 export function useProfileForm(onSaved) {
-  const { communityId, profile, isAdmin } = useCommunity();
+  const { communityId, profile, can } = useCommunity();
   const { groups, query } = useGroups(communityId);
   const [saveProfile] = useSaveProfileMutation();
   const assigned = groups.filter((group) => !group.selfJoin && profile.groupIds.includes(group.id));
-  const choices = groups.filter((group) => group.selfJoin || (isAdmin && !assigned.includes(group)));
+  const choices = groups.filter(
+    (group) => group.selfJoin || (can.manageDirectory && !assigned.includes(group)),
+  );
   const edits = useGroupEdits(choices, profile.groupIds);
 
   const saved = { displayName: profile.displayName };

@@ -31,14 +31,16 @@ function CheckedMark({ notice: { communityId, id, checked } }) {
 export function NoticeCard({ notice }) {
   const { reason, targetName, date, time, note, checked, senderName, createdAt } = notice;
   const { t } = useTranslation();
-  const { isAdmin } = useCommunity();
+  const { can } = useCommunity();
   const dates = useDates();
   return (
     <Card role="article" strip={REASON_TONES[reason]}>
       <View className="flex-row flex-wrap justify-between gap-2">
         <Badge tone={REASON_TONES[reason]} label={t(`notices.reasons.${reason}`)} />
         {!checked && <Badge label={t('notices.unchecked')} />}
-        {checked && !isAdmin && <Badge tone="success" icon="checkmark" label={t('notices.checked')} />}
+        {checked && !can.reviewNotices && (
+          <Badge tone="success" icon="checkmark" label={t('notices.checked')} />
+        )}
       </View>
       <View>
         {targetName.trim() !== '' && <Text variant="heading">{targetName}</Text>}
@@ -51,7 +53,7 @@ export function NoticeCard({ notice }) {
           when: dates.dateTime(createdAt),
         })}
       </Text>
-      {isAdmin && <CheckedMark notice={notice} />}
+      {can.reviewNotices && <CheckedMark notice={notice} />}
     </Card>
   );
 }

@@ -42,13 +42,13 @@ function ProgressButton({ post }) {
 /** The foot of a card. `isWhole` says that the card shows all there is to read. */
 export function CardActions({ post, isWhole, onOpen }) {
   const { t } = useTranslation();
-  const { isAdmin } = useCommunity();
+  const { can } = useCommunity();
   return (
     <View className="-mb-2 flex-row flex-wrap gap-2 border-t border-line pt-3">
       {post.unread && isWhole ? (
         <MarkReadButton post={post} />
       ) : (
-        isAdmin && showsReaders(post) && <ProgressButton post={post} />
+        can.postToAnyone && showsReaders(post) && <ProgressButton post={post} />
       )}
       <Button
         small

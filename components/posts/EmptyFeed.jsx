@@ -9,16 +9,16 @@ import { EmptyState } from '../ui/states';
 export function EmptyFeed() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isAdmin } = useCommunity();
+  const { can } = useCommunity();
   const isOffline = useIsOffline();
   return (
     <>
       <EmptyState
         icon="megaphone"
         title={t('posts.empty.title')}
-        body={t(isAdmin ? 'posts.empty.admin' : 'posts.empty.member')}
+        body={t(can.post ? 'posts.empty.admin' : 'posts.empty.member')}
       >
-        {isAdmin && (
+        {can.post && (
           <Button
             icon="add"
             label={t('posts.empty.create')}

@@ -70,6 +70,7 @@ export default {
     not_member: 'You are not a member of this community.',
     not_signed_in: 'Please sign in again.',
     server_error: 'Something went wrong on the server. Please try again shortly.',
+    stale: 'Someone changed this while you had it open. Please check it, and try again.',
     unexpected: 'That did not work. Please try again.',
     unreachable: 'The server cannot be reached. Please check your connection and try again.',
   },

@@ -1,5 +1,6 @@
 import { id } from '../../domain/fields.js';
 import { LIMITS } from '../../domain/limits.js';
+import { hasStanding } from '../../domain/policy.js';
 import { prepared } from './database/queries.js';
 import { Refusal } from './refusal.js';
 import { digest, mintToken } from './secrets.js';
@@ -11,11 +12,25 @@ export const sessionIsLive = (session) =>
 export const ACTIVE_MEMBERSHIPS = `(memberships m JOIN communities c
   ON c.id = m.community_id AND m.status = 'active' AND c.deleted_at IS NULL)`;
 
+const MEMBER_COLUMNS = `m.id, m.community_id, m.role = 'admin' AS is_admin, m.household_id, c.time_zone,
+  ARRAY(SELECT group_id FROM group_leaders WHERE membership_id = m.id) AS leads_group_ids`;
+
+const READ_MEMBER = prepared(`SELECT ${MEMBER_COLUMNS} FROM ${ACTIVE_MEMBERSHIPS} WHERE m.id = $1`);
+
+/** An active member as `domain/policy.js` takes them, or nothing. */
+export const readMember = (db, membershipId) => db.one(READ_MEMBER, [membershipId]);
+
+export function requireStanding(member, access) {
+  if (!member?.id) throw new Refusal(403, 'not_member');
+  if (!hasStanding(member, access)) throw new Refusal(403, 'admin_only');
+  return member;
+}
+
 const FIND_CALLERS = prepared(`
   SELECT caller.* FROM json_array_elements($1) WITH ORDINALITY AS asked (claim, place)
   LEFT JOIN LATERAL (
     SELECT s.id AS session_id, s.user_id, s.last_used_at < now() - interval '10 minutes' AS needs_renewal,
-      m.id AS membership_id, m.community_id, m.role, c.time_zone
+      ${MEMBER_COLUMNS}
     FROM sessions s
     LEFT JOIN ${ACTIVE_MEMBERSHIPS} ON m.user_id = s.user_id AND m.community_id = (claim->>1)::uuid
     WHERE s.token_hash = claim->>0 AND ${sessionIsLive('s')} LIMIT 1
@@ -33,22 +48,14 @@ export async function openSession(db, userId) {
   return token;
 }
 
-/** The one check of session, membership and role. `access` is `user`, `member` or `admin`. */
+/** The one check of session, membership and standing. `access` is `user`, `member`, `leader` or `admin`. */
 export async function authorize(db, { token, access, communityId }) {
-  const caller =
+  const { sessionId, userId, needsRenewal, ...member } =
     typeof token === 'string' &&
     (await findCaller(db, digest(token), communityId ? id.safeParse(communityId).data : null));
-  if (!caller.sessionId) throw new Refusal(401, 'not_signed_in');
-  if (caller.needsRenewal)
-    await db.run('UPDATE sessions SET last_used_at = now() WHERE id = $1', [caller.sessionId]);
+  if (!sessionId) throw new Refusal(401, 'not_signed_in');
+  if (needsRenewal) await db.run('UPDATE sessions SET last_used_at = now() WHERE id = $1', [sessionId]);
 
-  const session = { id: caller.sessionId, userId: caller.userId };
-  if (access === 'user') return { session };
-  if (!caller.membershipId) throw new Refusal(403, 'not_member');
-  const isAdmin = caller.role === 'admin';
-  if (access === 'admin' && !isAdmin) throw new Refusal(403, 'admin_only');
-  return {
-    session,
-    member: { id: caller.membershipId, communityId: caller.communityId, isAdmin, timeZone: caller.timeZone },
-  };
+  const session = { id: sessionId, userId };
+  return access === 'user' ? { session } : { session, member: requireStanding(member, access) };
 }

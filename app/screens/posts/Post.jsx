@@ -35,7 +35,8 @@ function Sections({ post, isAdmin }) {
 
 export function Post({ route }) {
   const { t } = useTranslation();
-  const { communityId, isAdmin } = useCommunity();
+  const { communityId, can } = useCommunity();
+  const isAdmin = can.postToAnyone;
   const isOffline = useIsOffline();
   const [isManaging, setIsManaging] = useState(false);
   const query = usePost(communityId, route.params.postId);

@@ -1,5 +1,5 @@
 import { Refusal } from '../../platform/refusal.js';
-import { lockRoll } from '../members/changes.js';
+import { lockCommunity } from '../../platform/communityLock.js';
 import { removeMembers } from '../members/roll.js';
 
 // Always in this order, so that two people who leave at once cannot each hold a lock that the other needs.
@@ -23,7 +23,7 @@ export async function deleteAccount(context) {
   const { db, announce, realtime } = context;
   const { userId } = context.session;
   await db.transaction(async (tx) => {
-    for (const { communityId } of await membershipsOf(tx, userId)) await lockRoll(tx, communityId);
+    for (const { communityId } of await membershipsOf(tx, userId)) await lockCommunity(tx, communityId);
     // From here on no membership can be added, so the second reading is complete.
     await tx.run('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
     const memberships = await membershipsOf(tx, userId);

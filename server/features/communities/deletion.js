@@ -8,7 +8,7 @@ import { rooms } from '../../platform/realtime/rooms.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { translator } from '../../platform/translate.js';
 import { logAction } from '../members/actionLog.js';
-import { lockRoll } from '../members/changes.js';
+import { lockCommunity } from '../../platform/communityLock.js';
 import { readCommunity } from './read.js';
 
 const PURGE_AT = `c.deleted_at + interval '${RESTORE_DAYS} days'`;
@@ -83,7 +83,7 @@ export function restoreCommunity(context) {
   const { communityId } = context.params;
   const { userId } = context.session;
   return context.db.transaction(async (tx) => {
-    await lockRoll(tx, communityId);
+    await lockCommunity(tx, communityId);
     const admin = await tx.one(
       `SELECT m.id, m.community_id FROM ${RESTORERS} WHERE c.id = $1 AND m.user_id = $2`,
       [communityId, userId],
@@ -97,7 +97,7 @@ export async function purgeDeletedCommunities({ db, storage }) {
   const DUE = `SELECT id FROM communities c WHERE c.deleted_at IS NOT NULL AND ${PURGE_AT} <= now()`;
   for (const communityId of await db.column(DUE)) {
     await db.transaction(async (tx) => {
-      await lockRoll(tx, communityId);
+      await lockCommunity(tx, communityId);
       // It may have been restored, or purged by another process, while we waited.
       if (!(await tx.value(`${DUE} AND id = $1`, [communityId]))) return;
       await storage.removeCommunity(tx, communityId);

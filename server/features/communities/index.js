@@ -1,6 +1,6 @@
 import { communityDeletion, communitySettings, registration } from '../../../domain/communities.js';
 import { pageQuery } from '../../../domain/fields.js';
-import { asAdmin } from '../members/changes.js';
+import { asAdmin } from '../../platform/communityLock.js';
 import {
   deleteCommunity,
   listDeletedCommunities,

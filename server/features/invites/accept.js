@@ -1,7 +1,7 @@
 import { pageByInstant } from '../../platform/paging.js';
 import { Refusal } from '../../platform/refusal.js';
 import { digest } from '../../platform/secrets.js';
-import { lockRoll } from '../members/changes.js';
+import { lockCommunity } from '../../platform/communityLock.js';
 import { admitPeople } from './admit.js';
 import { INVITE_COLUMNS } from './list.js';
 import { signalInvites } from './sending.js';
@@ -54,7 +54,7 @@ export async function lookUpInvite({ db, session, body }) {
 const withMyInvite = ({ db, session }, choice, work) =>
   db.transaction(async (tx) => {
     const { communityId } = await findMyInvite(tx, session.userId, choice);
-    await lockRoll(tx, communityId);
+    await lockCommunity(tx, communityId);
     // It may have been used, changed or revoked while this waited for the lock.
     const invite = await findMyInvite(tx, session.userId, choice);
     if (invite.status === 'accepted') throw new Refusal(409, 'invite_used');

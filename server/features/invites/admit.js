@@ -12,7 +12,7 @@ export const signalRequests = ({ realtime }, tx, communityId, userIds) =>
   );
 
 /**
- * Lets in `people`, each `{userId, role, inviteId?, displayName?, groupIds?}`, under `lockRoll`. Whichever way
+ * Lets in `people`, each `{userId, role, inviteId?, displayName?, groupIds?}`, under `lockCommunity`. Whichever way
  * they came, the member invites to their addresses are used up and give their groups, so that someone on
  * the roster who scans the QR code instead still gets their class's posts.
  */

@@ -7,7 +7,7 @@ import {
   revokeInput,
   tokenInput,
 } from '../../../domain/invites.js';
-import { asAdmin } from '../members/changes.js';
+import { asAdmin } from '../../platform/communityLock.js';
 import { acceptInvite, declineInvite, listMyInvites, lookUpInvite } from './accept.js';
 import { listInvites, readInvite, summariseInvites } from './list.js';
 import { inviteOne, resendInvites, revokeInvites } from './manage.js';

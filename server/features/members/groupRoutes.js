@@ -5,7 +5,8 @@ import { comparisonKey } from '../../../domain/text.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
 import { found } from '../../platform/refusal.js';
 import { logAction } from './actionLog.js';
-import { asAdmin, changeMemberships } from './changes.js';
+import { asAdmin } from '../../platform/communityLock.js';
+import { changeMemberships } from './changes.js';
 import {
   COUNTED_GROUP_COLUMNS,
   createGroups,

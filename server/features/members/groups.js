@@ -2,7 +2,7 @@ import { LIMITS } from '../../../domain/limits.js';
 import { comparisonKey } from '../../../domain/text.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { Refusal } from '../../platform/refusal.js';
-import { lockRoll } from './changes.js';
+import { lockCommunity } from '../../platform/communityLock.js';
 import { isNotAmong } from './membership.js';
 
 export const GROUP_COLUMNS = `g.id, g.community_id, g.name, g.self_join, g.position,
@@ -50,7 +50,7 @@ export function requireRoomFor(names, others) {
 
 /** Adds groups at the end of the community's order. */
 export async function createGroups(tx, communityId, groups) {
-  await lockRoll(tx, communityId);
+  await lockCommunity(tx, communityId);
   const names = groups.map((group) => group.name);
   requireRoomFor(names, await readLiveGroups(tx, communityId));
   return tx.rows(

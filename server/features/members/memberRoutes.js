@@ -1,7 +1,8 @@
 import { pageQuery } from '../../../domain/fields.js';
 import { bulkRegrouping, memberChange, memberFilter, memberSelection } from '../../../domain/members.js';
 import { found } from '../../platform/refusal.js';
-import { asAdmin, changeMemberships } from './changes.js';
+import { asAdmin } from '../../platform/communityLock.js';
+import { changeMemberships } from './changes.js';
 import { listMemberIds, listMembers, readMember } from './directory.js';
 import { readLiveGroups, requireLiveGroups } from './groups.js';
 import { readMembership } from './membership.js';

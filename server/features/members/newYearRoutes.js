@@ -3,7 +3,8 @@ import { postInput } from '../../../domain/postInputs.js';
 import { Refusal } from '../../platform/refusal.js';
 import { createPost } from '../posts/publish.js';
 import { logAction } from './actionLog.js';
-import { changeMemberships, lockRollAsMember } from './changes.js';
+import { lockAs } from '../../platform/communityLock.js';
+import { changeMemberships } from './changes.js';
 import { createGroups, orderGroups, readLiveGroups, setArchived, tellGroupsChanged } from './groups.js';
 import { previewNewYear } from './newYearPreview.js';
 import { removeMembers, setRole } from './roll.js';
@@ -66,13 +67,13 @@ function startNewYear(context) {
   const { previewKey, ...plan } = context.body;
   const key = [member.communityId, member.id, previewKey];
   return db.transaction(async (tx) => {
-    const role = await lockRollAsMember(tx, member);
+    const caller = await lockAs(tx, member, 'member');
     const earlier = await tx.value(
       'SELECT outcome FROM new_years WHERE community_id = $1 AND actor_id = $2 AND preview_key = $3',
       key,
     );
     if (earlier) return earlier;
-    if (role !== 'admin') throw new Refusal(403, 'admin_only');
+    if (!caller.isAdmin) throw new Refusal(403, 'admin_only');
 
     const preview = await previewNewYear(tx, member, plan);
     if (preview.previewKey !== previewKey) throw new Refusal(409, 'preview_outdated');

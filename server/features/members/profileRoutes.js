@@ -1,11 +1,18 @@
 import { profileInput } from '../../../domain/members.js';
+import { communityPowers } from '../../../domain/policy.js';
 import { comparisonKey } from '../../../domain/text.js';
 import { Refusal } from '../../platform/refusal.js';
-import { changeMemberships, lockRollAsMember } from './changes.js';
+import { lockAs } from '../../platform/communityLock.js';
+import { changeMemberships } from './changes.js';
 import { readLiveGroups, requireLiveGroups } from './groups.js';
 import { readMembership } from './membership.js';
 import { replaceGroups } from './placements.js';
 import { removeMembers } from './roll.js';
+
+const readProfile = async (db, member) => ({
+  ...(await readMembership(db, member.id)),
+  can: communityPowers(member),
+});
 
 /** Assigned and archived groups stay whatever is sent. Only an administrator can add an assigned one. */
 async function chooseGroups(tx, member, groupIds) {
@@ -28,7 +35,7 @@ async function chooseGroups(tx, member, groupIds) {
 function saveProfile(context) {
   const { db, member, body } = context;
   return db.transaction(async (tx) => {
-    await lockRollAsMember(tx, member);
+    await lockAs(tx, member, 'member');
     await changeMemberships(context, tx, member.communityId, async () => {
       if (body.groupIds) await chooseGroups(tx, member, body.groupIds);
       await tx.run(
@@ -38,7 +45,7 @@ function saveProfile(context) {
       );
       return [member.id];
     });
-    return readMembership(tx, member.id);
+    return readProfile(tx, member);
   });
 }
 
@@ -53,7 +60,7 @@ export const profileRoutes = [
     path: '/profile',
     access: 'member',
     summary: "Read the caller's membership",
-    handle: ({ db, member }) => readMembership(db, member.id),
+    handle: ({ db, member }) => readProfile(db, member),
   },
   {
     method: 'put',

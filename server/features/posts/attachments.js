@@ -2,7 +2,7 @@ import { attachmentQuery } from '../../../domain/postInputs.js';
 import { isShownInline, UNKNOWN_TYPE } from '../../../domain/storage.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { lockSpace, receiveUpload } from '../../platform/storage/index.js';
-import { lockRoll } from '../members/changes.js';
+import { lockCommunity } from '../../platform/communityLock.js';
 import { canSee } from './audience.js';
 import { keepSmallPhoto, makeSmallPhoto, readSmallPhoto } from './smallPhotos.js';
 
@@ -30,7 +30,7 @@ export async function setAttachments({ storage, member }, tx, postId, fileIds) {
 const removeUploads = ({ db, storage }, communityId, condition, values = []) =>
   db.transaction(async (tx) => {
     // Posts take their attachments under this lock.
-    await lockRoll(tx, communityId);
+    await lockCommunity(tx, communityId);
     const fileIds = await tx.column(
       `SELECT id FROM stored_files f WHERE community_id = $1 AND ${condition}`,
       [communityId, ...values],

@@ -1,6 +1,6 @@
 import { Refusal } from '../../platform/refusal.js';
 import { logAction } from '../members/actionLog.js';
-import { lockRoll } from '../members/changes.js';
+import { lockCommunity } from '../../platform/communityLock.js';
 import { isOut } from './audience.js';
 import { emitUpdate, lockPost } from './changes.js';
 import { findPost, POST_COLUMNS } from './read.js';
@@ -18,7 +18,7 @@ async function closeWhere(services, tx, condition, values) {
   for (const post of posts) emitUpdate(services, tx, post);
 }
 
-/** The caller holds `lockRoll`. */
+/** The caller holds `lockCommunity`. */
 export const closeOverdueIn = (services, tx, { communityId }) =>
   closeWhere(services, tx, `p.community_id = $1 AND ${OVERDUE}`, [communityId]);
 
@@ -26,7 +26,7 @@ export async function closeOverduePosts(services) {
   const { db } = services;
   for (const communityId of await db.column(`SELECT DISTINCT community_id FROM posts p WHERE ${OVERDUE}`)) {
     await db.transaction(async (tx) => {
-      await lockRoll(tx, communityId);
+      await lockCommunity(tx, communityId);
       await closeOverdueIn(services, tx, { communityId });
     });
   }

@@ -7,7 +7,7 @@ import { Refusal } from '../../platform/refusal.js';
 import { digest } from '../../platform/secrets.js';
 import { validate } from '../../platform/validate.js';
 import { logAction } from '../members/actionLog.js';
-import { lockRoll } from '../members/changes.js';
+import { lockCommunity } from '../../platform/communityLock.js';
 import { requireLiveGroups } from '../members/groups.js';
 import { setAttachments } from './attachments.js';
 import { audienceRooms } from './audience.js';
@@ -95,7 +95,7 @@ export async function createPost(context, tx, member, body) {
   const { attachmentIds, audienceGroupIds, scheduledFor, title } = content;
   const contentDigest = body.clientId && digest(JSON.stringify(content));
 
-  await lockRoll(tx, member.communityId);
+  await lockCommunity(tx, member.communityId);
   const origin = [member.communityId, member.id, body.clientId, contentDigest];
   const saved = await tx.one(INSERT_POST, [...contentValues(content), ...origin, audienceGroupIds]);
   if (!saved) return findEarlierTry(tx, member, body.clientId, contentDigest);

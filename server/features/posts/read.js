@@ -35,7 +35,7 @@ export const POST_COLUMNS = `p.id, p.community_id AS "communityId", p.type, p.ti
 export const TARGETED = `(m.role <> 'admin' OR (${isOut('p')} AND ${isTargeted('p', 'm')}))`;
 
 const myResponse = (columns) =>
-  `(SELECT ${columns} FROM responses WHERE post_id = p.id AND membership_id = m.id)`;
+  `(SELECT ${columns} FROM responses WHERE post_id = p.id AND respondent_id = m.id)`;
 
 export const UNANSWERED = `(p.type IN (${QUESTION_TYPES.map((type) => `'${type}'`)}) AND ${isOpen('p')}
   AND ${myResponse('true')} IS NULL AND ${TARGETED})`;

@@ -1,5 +1,5 @@
 import { pageByInstant } from '../../platform/paging.js';
-import { lockRoll } from '../members/changes.js';
+import { lockCommunity } from '../../platform/communityLock.js';
 import { canSee, isTargeted } from './audience.js';
 import { emitUpdate } from './changes.js';
 import { announcePublished } from './publish.js';
@@ -9,7 +9,7 @@ import { hasTooFewVoters } from './recipients.js';
 const DUE = `p.scheduled_for <= statement_timestamp() AND p.retracted_at IS NULL AND p.held_because IS NULL
   AND (SELECT deleted_at IS NULL FROM communities WHERE id = p.community_id)`;
 
-/** Sends a scheduled post now. The caller holds `lockRoll`. */
+/** Sends a scheduled post now. The caller holds `lockCommunity`. */
 export async function release(services, tx, postId) {
   await tx.run(
     `WITH p AS (
@@ -45,7 +45,7 @@ export async function releaseDuePosts(services) {
   for (const post of due) {
     await db
       .transaction(async (tx) => {
-        await lockRoll(tx, post.communityId);
+        await lockCommunity(tx, post.communityId);
         await releaseOrHold(services, tx, post.id);
       })
       // One post's fault must not hold up the others.

@@ -1,7 +1,7 @@
 import { responseInput } from '../../../domain/responseInput.js';
 import { prepared } from '../../platform/database/queries.js';
 import { found, Refusal } from '../../platform/refusal.js';
-import { lockRoll, ROLL_LOCK } from '../members/changes.js';
+import { lockCommunity } from '../../platform/communityLock.js';
 import { canSee, isOut, isTargeted } from '../posts/audience.js';
 import { answersChanged } from './liveTally.js';
 
@@ -18,7 +18,7 @@ const REFUSAL_STATUS = {
   full: 409,
 };
 
-// Each write is one statement, on $1 community, $2 post and $3 membership. Sharing the lock of `lockRoll`
+// Each write is one statement, on $1 community, $2 post and $3 membership. Sharing the lock of `lockCommunity`
 // queues it behind a close, edit or removal; the row locks then make it read what that change wrote.
 const verdict = (furtherChecks = '') => `verdict AS (
   SELECT p.anonymous, CASE
@@ -29,7 +29,7 @@ const verdict = (furtherChecks = '') => `verdict AS (
     WHEN p.status = 'closed' OR p.deadline <= clock_timestamp() THEN 'answers_closed'
     ${furtherChecks}
   END AS obstacle
-  FROM pg_advisory_xact_lock_shared(${ROLL_LOCK}), posts p, memberships m
+  FROM pg_advisory_xact_lock_shared(hashtextextended($1::uuid::text, 0)), posts p, memberships m
   WHERE p.community_id = $1 AND p.id = $2 AND m.id = $3
   FOR SHARE OF p, m)`;
 
@@ -48,7 +48,7 @@ const SAVE = prepared(`
   saved AS (
     INSERT INTO responses (community_id, post_id, membership_id, option_ids, comment)
     SELECT $1, $2, $3, $4, CASE WHEN NOT anonymous THEN $5 END FROM verdict WHERE obstacle IS NULL
-    ON CONFLICT (post_id, membership_id) DO UPDATE
+    ON CONFLICT (post_id, respondent_id) DO UPDATE
     SET option_ids = excluded.option_ids, comment = excluded.comment, updated_at = excluded.updated_at
     RETURNING ${RESPONSE_COLUMNS}),
   marked_read AS (
@@ -75,7 +75,7 @@ async function saveResponse(db, member, postId, { optionIds, comment }) {
   if (outcome?.obstacle !== 'needs_turn') return accepted(outcome);
   // Where places are limited, applicants take turns, so that each counts all those before.
   return db.transaction(async (tx) => {
-    await lockRoll(tx, member.communityId);
+    await lockCommunity(tx, member.communityId);
     return accepted(await tx.one(SAVE, [...values, true]));
   });
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { assertRefused, eventually, startTestServer } from '../../testing/index.js';
-import { lockRoll } from '../members/changes.js';
+import { lockCommunity } from '../../platform/communityLock.js';
 import { inHours, labelled } from '../posts/testing.js';
 import { addSchool, choose } from './testing.js';
 
@@ -144,7 +144,7 @@ test('an answer that was waiting on a close, an edit or a removal obeys it', asy
     const { id, inA, publish } = await addSchool(server);
     const post = await publish({ type: 'vote' });
     const { reply } = await server.db.transaction(async (tx) => {
-      await lockRoll(tx, id);
+      await lockCommunity(tx, id);
       const pending = choose(inA, post, '賛成');
       // The embedded engine has one connection, so there the answer waits for that instead.
       if (server.services.config.DATABASE_URL)

@@ -38,7 +38,7 @@ test('the audience is the targeted members and anyone who answered, each once, w
 
   await choose(inA, post, '賛成');
   await choose(inBoth, post, '反対');
-  const { profileComplete, askedToRegroup, ...membership } = await inB.ok.get('C/profile');
+  const { profileComplete, askedToRegroup, can, ...membership } = await inB.ok.get('C/profile');
   assert.deepEqual((await read(post, 'non-responders')).items, [{ ...membership, groupNames: ['B'] }]);
   await move(inA, []);
   await remove(inBoth);

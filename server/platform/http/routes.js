@@ -13,7 +13,7 @@ const readJson = express.json({ limit: LIMITS.jsonBytes });
 export const languageOf = (req) => req.acceptsLanguages(...LANGUAGES) || LANGUAGES[0];
 
 export const fullPath = ({ access, path }) =>
-  access === 'member' || access === 'admin' ? `/api/communities/:communityId${path}` : `/api${path}`;
+  access === 'public' || access === 'user' ? `/api${path}` : `/api/communities/:communityId${path}`;
 
 /** A parameter named `…Id` that is not an id can match nothing. */
 const checkedParams = (params) =>
@@ -26,7 +26,7 @@ const checkedParams = (params) =>
 
 /**
  * Mounts `{method, path, access, summary, query, body, readBody, status, handle}`.
- * `access` is `public`, `user`, `member` or `admin`; the last two put the path under the community.
+ * `access` is `public`, `user`, `member`, `leader` or `admin`; the last three put the path under the community.
  * `readBody` is middleware for bodies other than JSON. What `handle` returns is sent as JSON, nothing
  * as 204, unless it has answered through `res` itself.
  */

@@ -1,7 +1,7 @@
 import { pageByInstant } from '../../../platform/paging.js';
 import { DAY } from '../../../platform/rateLimits.js';
 import { found, Refusal } from '../../../platform/refusal.js';
-import { lockRoll } from '../../members/changes.js';
+import { lockCommunity } from '../../../platform/communityLock.js';
 import { signalRequests } from '../admit.js';
 import { LINKS } from './joinLinks.js';
 
@@ -63,7 +63,7 @@ export const askToJoin = (context) =>
     const { userId } = context.session;
     const { token, displayName } = context.body;
     const { communityId } = await findLink(tx, userId, token);
-    await lockRoll(tx, communityId);
+    await lockCommunity(tx, communityId);
     const link = await findLink(tx, userId, token);
     if (link.joined) throw new Refusal(409, 'join_already_member');
     if (link.expired) throw new Refusal(409, 'join_link_expired');

@@ -1,7 +1,7 @@
 import { pageByInstant } from '../../../platform/paging.js';
 import { Refusal } from '../../../platform/refusal.js';
 import { logAction, logForEach } from '../../members/actionLog.js';
-import { asAdmin } from '../../members/changes.js';
+import { asAdmin } from '../../../platform/communityLock.js';
 import { admitPeople, signalRequests } from '../admit.js';
 import { REQUEST_COLUMNS } from './applying.js';
 import { queueForMembers } from './messages.js';

@@ -2,7 +2,7 @@ import { pageByInstant } from '../../../platform/paging.js';
 import { found } from '../../../platform/refusal.js';
 import { mintToken } from '../../../platform/secrets.js';
 import { logAction } from '../../members/actionLog.js';
-import { asAdmin } from '../../members/changes.js';
+import { asAdmin } from '../../../platform/communityLock.js';
 import { requireLiveGroups } from '../../members/groups.js';
 import { FRESH_EXPIRY, linkTo } from '../links.js';
 

@@ -1,7 +1,8 @@
 import { planImport } from '../../../../domain/roster.js';
 import { Refusal } from '../../../platform/refusal.js';
 import { logAction } from '../../members/actionLog.js';
-import { asAdmin, changeMemberships } from '../../members/changes.js';
+import { asAdmin } from '../../../platform/communityLock.js';
+import { changeMemberships } from '../../members/changes.js';
 import { createGroups, readLiveGroups, tellGroupsChanged } from '../../members/groups.js';
 import { placeInGroups } from '../../members/placements.js';
 import { requireRoomOnRoll } from '../../members/roll.js';

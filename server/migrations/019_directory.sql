@@ -1,0 +1,115 @@
+-- Households, children and memberships are never deleted while their community lives: results refer to them.
+-- A household counts while it has an active adult.
+CREATE TABLE households (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  community_id uuid NOT NULL REFERENCES communities ON DELETE CASCADE,
+  -- Empty while it goes by the name of its first adult.
+  name text NOT NULL DEFAULT '',
+  -- What the community's own roster calls it, such as 101.
+  number text NOT NULL DEFAULT '',
+  revision integer NOT NULL DEFAULT 1,
+  UNIQUE (community_id, id)
+);
+
+-- An active membership without a user is someone who is listed: invited, or on paper.
+ALTER TABLE memberships
+  ADD COLUMN household_id uuid NOT NULL DEFAULT gen_random_uuid(),
+  ADD COLUMN reading text NOT NULL DEFAULT '',
+  ADD COLUMN reading_key text NOT NULL DEFAULT '',
+  ADD COLUMN sort_key text GENERATED ALWAYS AS (coalesce(nullif(reading_key, ''), name_key)) STORED,
+  ADD COLUMN listing_order bigserial,
+  ADD COLUMN revision integer NOT NULL DEFAULT 1,
+  DROP CONSTRAINT memberships_status_check,
+  ADD CHECK (status IN ('active', 'removed', 'declined'));
+INSERT INTO households (id, community_id) SELECT household_id, community_id FROM memberships;
+ALTER TABLE memberships
+  ALTER COLUMN household_id DROP DEFAULT,
+  ADD FOREIGN KEY (community_id, household_id) REFERENCES households (community_id, id) ON DELETE CASCADE;
+CREATE INDEX ON memberships (household_id);
+CREATE INDEX memberships_by_reading ON memberships (community_id, sort_key, id) WHERE status = 'active';
+
+CREATE FUNCTION give_own_household() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO households (community_id) VALUES (NEW.community_id) RETURNING id INTO NEW.household_id;
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER give_own_household BEFORE INSERT ON memberships
+FOR EACH ROW WHEN (NEW.household_id IS NULL) EXECUTE FUNCTION give_own_household();
+
+CREATE TABLE children (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  community_id uuid NOT NULL,
+  household_id uuid NOT NULL,
+  status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'removed')),
+  name text NOT NULL,
+  name_key text NOT NULL,
+  reading text NOT NULL DEFAULT '',
+  reading_key text NOT NULL DEFAULT '',
+  sort_key text GENERATED ALWAYS AS (coalesce(nullif(reading_key, ''), name_key)) STORED,
+  -- Their number in the class.
+  number integer CHECK (number > 0),
+  revision integer NOT NULL DEFAULT 1,
+  UNIQUE (community_id, id),
+  FOREIGN KEY (community_id, household_id) REFERENCES households (community_id, id) ON DELETE CASCADE
+);
+CREATE INDEX ON children (household_id);
+CREATE INDEX children_by_reading ON children (community_id, sort_key, id) WHERE status = 'active';
+
+CREATE TABLE child_groups (
+  community_id uuid NOT NULL,
+  child_id uuid NOT NULL,
+  group_id uuid NOT NULL,
+  -- A roster gave it, so a later roster may replace it.
+  imported boolean NOT NULL DEFAULT false,
+  PRIMARY KEY (child_id, group_id),
+  FOREIGN KEY (community_id, child_id) REFERENCES children (community_id, id) ON DELETE CASCADE,
+  FOREIGN KEY (community_id, group_id) REFERENCES groups (community_id, id) ON DELETE CASCADE
+);
+CREATE INDEX ON child_groups (group_id, child_id);
+
+-- An adult has a row for each of their children's groups too, so that audiences and rooms read one table.
+ALTER TABLE membership_groups
+  -- False when they are in the group only through a child.
+  ADD COLUMN own boolean NOT NULL DEFAULT true,
+  ADD COLUMN imported boolean NOT NULL DEFAULT false;
+
+-- Only those who lead now: removal and archiving delete rows here, and leaving the group cascades.
+CREATE TABLE group_leaders (
+  community_id uuid NOT NULL,
+  membership_id uuid NOT NULL,
+  group_id uuid NOT NULL,
+  PRIMARY KEY (membership_id, group_id),
+  FOREIGN KEY (membership_id, group_id) REFERENCES membership_groups ON DELETE CASCADE,
+  FOREIGN KEY (community_id, group_id) REFERENCES groups (community_id, id) ON DELETE CASCADE
+);
+CREATE INDEX ON group_leaders (group_id);
+
+ALTER TABLE communities ADD COLUMN leaders_see_contacts boolean NOT NULL DEFAULT false;
+
+CREATE TABLE extra_columns (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  community_id uuid NOT NULL REFERENCES communities ON DELETE CASCADE,
+  name text NOT NULL,
+  name_key text NOT NULL,
+  position integer NOT NULL,
+  UNIQUE (community_id, name_key),
+  UNIQUE (community_id, id)
+);
+
+CREATE TABLE extra_values (
+  community_id uuid NOT NULL,
+  membership_id uuid NOT NULL,
+  column_id uuid NOT NULL,
+  value text NOT NULL,
+  PRIMARY KEY (membership_id, column_id),
+  FOREIGN KEY (community_id, membership_id) REFERENCES memberships (community_id, id) ON DELETE CASCADE,
+  FOREIGN KEY (community_id, column_id) REFERENCES extra_columns (community_id, id) ON DELETE CASCADE
+);
+CREATE INDEX ON extra_values (column_id);
+
+-- The listed member whom accepting attaches the account to; null for a bare invitation.
+ALTER TABLE invites
+  ADD COLUMN membership_id uuid,
+  ADD FOREIGN KEY (community_id, membership_id) REFERENCES memberships (community_id, id) ON DELETE CASCADE;
+CREATE INDEX ON invites (membership_id) WHERE membership_id IS NOT NULL;

@@ -1,0 +1,20 @@
+-- A response belongs to its respondent: a member, a household or a child, as the post's `answer_per` says.
+ALTER TABLE responses DROP CONSTRAINT responses_pkey;
+ALTER TABLE responses
+  ALTER COLUMN membership_id DROP NOT NULL,
+  ADD COLUMN household_id uuid,
+  ADD COLUMN child_id uuid,
+  ADD COLUMN respondent_id uuid GENERATED ALWAYS AS (coalesce(membership_id, household_id, child_id)) STORED,
+  -- {questionId: number or text}. Choices are all in `option_ids`, as no two questions share an option.
+  ADD COLUMN written jsonb NOT NULL DEFAULT '{}',
+  -- The member who last saved it; null where that is the respondent.
+  ADD COLUMN saved_by uuid,
+  ADD COLUMN via text NOT NULL DEFAULT 'app' CHECK (via IN ('app', 'link', 'entered')),
+  ADD CHECK (num_nonnulls(membership_id, household_id, child_id) = 1),
+  ADD PRIMARY KEY (post_id, respondent_id),
+  ADD FOREIGN KEY (community_id, household_id) REFERENCES households (community_id, id) ON DELETE CASCADE,
+  ADD FOREIGN KEY (community_id, child_id) REFERENCES children (community_id, id) ON DELETE CASCADE,
+  ADD FOREIGN KEY (community_id, saved_by) REFERENCES memberships (community_id, id) ON DELETE CASCADE;
+CREATE INDEX ON responses (household_id) WHERE household_id IS NOT NULL;
+CREATE INDEX ON responses (child_id) WHERE child_id IS NOT NULL;
+CREATE INDEX ON responses (saved_by) WHERE saved_by IS NOT NULL;
