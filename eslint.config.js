@@ -32,7 +32,9 @@ module.exports = defineConfig([
             barred('locales', 'server', 'app', 'components', 'context', 'store', 'utils', 'domain'),
             barred('server', 'app', 'components', 'context', 'store', 'utils'),
             barred('server/features', 'server/host'),
-            barred('server/platform', 'server/features', 'server/host'),
+            barred('server/platform', 'server/features', 'server/host', 'server/roster'),
+            // Files in, households out: the reader knows no database.
+            barred('server/roster', 'server/features', 'server/host', 'server/platform/database'),
             { ...barred('components/ui', 'components'), except: ['./ui'] },
           ],
         },

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getDocumentProxy } from 'unpdf';
-import { fixturePath, sheetData, workbookOf } from '../server/features/invites/roster/testing.js';
+import { fixturePath, sheetData, workbookOf } from '../server/roster/testing.js';
 import { letDaysPass, sendInvite, tokenIn } from '../server/features/invites/testing.js';
 import { queueEmptied } from '../server/testing/queue.js';
 import { chooseFile } from './support/chooseFile.js';

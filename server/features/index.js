@@ -10,6 +10,7 @@ import members from './members/index.js';
 import notices from './notices/index.js';
 import posts from './posts/index.js';
 import results from './results/index.js';
+import roster from './roster/index.js';
 
 // Express tries routes in order, so the busiest features come first. Hooks run in this order too.
 const features = [
@@ -21,6 +22,7 @@ const features = [
   communities,
   members,
   invites,
+  roster,
   notices,
   files,
   accounts,

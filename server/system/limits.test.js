@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { MB } from '../../domain/limits.js';
-import { workbookOf } from '../features/invites/roster/testing.js';
+import { workbookOf } from '../roster/testing.js';
 import { labelled, postOf } from '../features/posts/testing.js';
 import { assertRefused } from '../testing/client.js';
 import { spawnServer } from '../testing/process.js';

@@ -3,12 +3,11 @@ import { announceWaitingRequests, sendApproval, sendWaitingCount } from './joini
 import { joiningRoutes } from './joining/routes.js';
 import { voidInvites } from './manage.js';
 import { forgetStaleInvites } from './retention.js';
-import { rosterRoutes } from './roster/routes.js';
 import { inviteRoutes } from './routes.js';
 import { sendInvite } from './sending.js';
 
 export default {
-  routes: [...inviteRoutes, ...rosterRoutes, ...joiningRoutes],
+  routes: [...inviteRoutes, ...joiningRoutes],
   jobHandlers: { sendInvite, sendApproval, sendWaitingCount },
   periodicTasks: [
     { everyMs: 5 * 60_000, run: announceWaitingRequests },

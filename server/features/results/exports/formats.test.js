@@ -7,8 +7,8 @@ import { wallClock } from '../../../../domain/time.js';
 import { startTestServer } from '../../../testing/index.js';
 import { labelled } from '../../posts/testing.js';
 import { addSchool, cellsOf, choose, recordsOf } from '../testing.js';
-import { bulkClock } from './clock.js';
-import { writeTable } from './file.js';
+import { bulkClock } from '../../../platform/tables/clock.js';
+import { writeTable } from '../../../platform/tables/file.js';
 
 const server = await startTestServer();
 after(server.close);

@@ -5,8 +5,8 @@ import { isOpen } from '../../posts/read.js';
 import { aimedGroupsOf } from '../breakdown.js';
 import { findCountedPost } from '../countedPost.js';
 import { readAnswers } from '../wholeRoll.js';
-import { midnightOf } from './clock.js';
-import { fileName, writeTable } from './file.js';
+import { midnightOf } from '../../../platform/tables/clock.js';
+import { fileName, writeTable } from '../../../platform/tables/file.js';
 import { headings, SEPARATOR, tableOf } from './tables.js';
 
 /** The posts with results that were published between two dates of the community's calendar, oldest first. */

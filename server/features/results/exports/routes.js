@@ -5,10 +5,10 @@ import { rooms } from '../../../platform/realtime/rooms.js';
 import { logAction } from '../../members/actionLog.js';
 import { splitGroupsOf } from '../breakdown.js';
 import { findCountedPost } from '../countedPost.js';
-import { bulkClock } from './clock.js';
-import { fileName, MIME_TYPES, writeTable } from './file.js';
+import { bulkClock } from '../../../platform/tables/clock.js';
+import { fileName, MIME_TYPES, writeTable } from '../../../platform/tables/file.js';
 import { filesOfPeriod, postsOfPeriod } from './period.js';
-import { sendWhole } from './sendWhole.js';
+import { sendWhole } from '../../../platform/tables/sendWhole.js';
 import { gather, tableOf } from './tables.js';
 
 const PREVIEW_ROWS = 5;
@@ -70,7 +70,7 @@ export const exportRoutes = [
       const onProgress = (progress) =>
         transferId &&
         realtime.emit([rooms.user(session.userId)], 'export:progress', { transferId, progress });
-      const { zipped } = await import('./zip.js');
+      const { zipped } = await import('../../../platform/tables/zip.js');
       await sendWhole(res, {
         name: fileName([t('exports.period.fileName'), from, to], 'zip'),
         chunks: zipped(filesOfPeriod(posts, { db, member, from, to, format, t, clock, onProgress })),

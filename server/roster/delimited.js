@@ -1,7 +1,7 @@
 import Encoding from 'encoding-japanese';
 import Papa from 'papaparse';
-import { ROSTER_LIMITS } from '../../../../domain/roster.js';
-import { Refusal } from '../../../platform/refusal.js';
+import { ROSTER_LIMITS } from '../../domain/roster.js';
+import { Refusal } from '../platform/refusal.js';
 import { entriesOnLine } from './plainList.js';
 import { createTable } from './table.js';
 

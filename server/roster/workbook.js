@@ -1,7 +1,7 @@
 import path from 'node:path/posix';
 import { decode } from 'saxen';
-import { LIMITS } from '../../../../domain/limits.js';
-import { ROSTER_LIMITS } from '../../../../domain/roster.js';
+import { LIMITS } from '../../domain/limits.js';
+import { ROSTER_LIMITS } from '../../domain/roster.js';
 import { unpack, unreadable, walkXml } from './archive.js';
 import { createTable, tooManyRows } from './table.js';
 

@@ -1,14 +1,14 @@
-import { planImport } from '../../../../domain/roster.js';
-import { Refusal } from '../../../platform/refusal.js';
-import { logAction } from '../../members/actionLog.js';
-import { asAdmin } from '../../../platform/communityLock.js';
-import { changeMemberships } from '../../members/changes.js';
-import { createGroups, readLiveGroups, tellGroupsChanged } from '../../members/groups.js';
-import { placeInGroups } from '../../members/placements.js';
-import { requireRoomOnRoll } from '../../members/roll.js';
-import { addInvitedGroups, invitePeople } from '../manage.js';
-import { createSpeller } from './groupSpelling.js';
-import { readRoster } from './reader.js';
+import { planImport } from '../../../domain/roster.js';
+import { Refusal } from '../../platform/refusal.js';
+import { logAction } from '../members/actionLog.js';
+import { asAdmin } from '../../platform/communityLock.js';
+import { changeMemberships } from '../members/changes.js';
+import { createGroups, readLiveGroups, tellGroupsChanged } from '../members/groups.js';
+import { placeInGroups } from '../members/placements.js';
+import { requireRoomOnRoll } from '../members/roll.js';
+import { addInvitedGroups, invitePeople } from '../invites/manage.js';
+import { createSpeller } from '../../roster/groupSpelling.js';
+import { readRoster } from '../../roster/reader.js';
 import { compareWithCommunity } from './standing.js';
 
 async function readSent({ db, member, body, req, config, messenger, t }) {

@@ -1,8 +1,8 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { Unzip, UnzipInflate } from 'fflate';
 import { decode, Parser } from 'saxen';
-import { LIMITS, MB } from '../../../../domain/limits.js';
-import { Refusal } from '../../../platform/refusal.js';
+import { LIMITS, MB } from '../../domain/limits.js';
+import { Refusal } from '../platform/refusal.js';
 
 // Deflate packs about a thousand to one, so one step unpacks to 8 MB at most.
 const PACKED_STEP = 8 * 1024;

@@ -1,4 +1,4 @@
-import { comparisonKey } from '../../../../domain/text.js';
+import { comparisonKey } from '../../domain/text.js';
 import { holdsContact } from './contacts.js';
 import { isNumberedGroup } from './groupSpelling.js';
 

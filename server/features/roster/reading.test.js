@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import fc from 'fast-check';
-import { LIMITS } from '../../../../domain/limits.js';
-import { assertRefused, startTestServer } from '../../../testing/index.js';
-import { formWith } from '../../../testing/uploads.js';
-import { fixture, peopleIn, sheetData, workbookOf } from './testing.js';
+import { LIMITS } from '../../../domain/limits.js';
+import { assertRefused, startTestServer } from '../../testing/index.js';
+import { formWith } from '../../testing/uploads.js';
+import { fixture, peopleIn, sheetData, workbookOf } from '../../roster/testing.js';
 
 const server = await startTestServer();
 after(server.close);

@@ -1,8 +1,8 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { LIMITS } from '../../../../domain/limits.js';
-import { memoize } from '../../../../domain/memoize.js';
-import { ROSTER_LIMITS } from '../../../../domain/roster.js';
-import { codePointLength } from '../../../../domain/text.js';
+import { LIMITS } from '../../domain/limits.js';
+import { memoize } from '../../domain/memoize.js';
+import { ROSTER_LIMITS } from '../../domain/roster.js';
+import { codePointLength } from '../../domain/text.js';
 import { adultsOfARow } from './adults.js';
 import { GROUP_ROLES } from './columns.js';
 import { readContacts } from './contacts.js';

@@ -1,6 +1,6 @@
-import { LIMITS } from '../../../../domain/limits.js';
-import { ROSTER_LIMITS } from '../../../../domain/roster.js';
-import { codePointLength, comparisonKey } from '../../../../domain/text.js';
+import { LIMITS } from '../../domain/limits.js';
+import { ROSTER_LIMITS } from '../../domain/roster.js';
+import { codePointLength, comparisonKey } from '../../domain/text.js';
 import { isWholeClass } from './groupSpelling.js';
 
 const SEPARATOR = /[、､,，;；/／|\n]/;

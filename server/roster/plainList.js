@@ -1,5 +1,5 @@
-import { LIMITS } from '../../../../domain/limits.js';
-import { ROSTER_LIMITS } from '../../../../domain/roster.js';
+import { LIMITS } from '../../domain/limits.js';
+import { ROSTER_LIMITS } from '../../domain/roster.js';
 import { CONTACT_IN_TEXT, holdsContact, looksLikeEmail } from './contacts.js';
 import { isNumberedGroup } from './groupSpelling.js';
 import { mostly, tooManyRows } from './table.js';

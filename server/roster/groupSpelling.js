@@ -1,4 +1,4 @@
-import { comparisonKey, plainDigits } from '../../../../domain/text.js';
+import { comparisonKey, plainDigits } from '../../domain/text.js';
 
 const KANJI_DIGITS = '一二三四五六七八九';
 

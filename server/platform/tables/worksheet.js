@@ -1,5 +1,5 @@
-import { columnWidths } from '../../../../domain/exports.js';
-import { widthOf } from '../../../../domain/text.js';
+import { columnWidths } from '../../../domain/exports.js';
+import { widthOf } from '../../../domain/text.js';
 import { batchesOf } from './batches.js';
 
 export const SCHEMAS = 'http://schemas.openxmlformats.org';

@@ -1,6 +1,6 @@
-import { LIMITS } from '../../../../domain/limits.js';
-import { ROSTER_LIMITS } from '../../../../domain/roster.js';
-import { Refusal } from '../../../platform/refusal.js';
+import { LIMITS } from '../../domain/limits.js';
+import { ROSTER_LIMITS } from '../../domain/roster.js';
+import { Refusal } from '../platform/refusal.js';
 
 /** Titles, notes and headings may take this many rows above the people. */
 export const ROWS_ABOVE_PEOPLE = 30;

@@ -1,5 +1,5 @@
-import { plainDigits } from '../../../../domain/text.js';
-import { readDestination } from '../../../platform/destination.js';
+import { plainDigits } from '../../domain/text.js';
+import { readDestination } from '../platform/destination.js';
 
 const ADDRESS =
   /(?<![^\s<>＜＞()（）:：、，；;])[^\s<>＜＞()（）:：、，；;]+[@＠][^\s<>＜＞()（）、，；;]*[^\s<>＜＞()（）、，；;,。]/;

@@ -1,7 +1,7 @@
 import multer from 'multer';
-import { LIMITS } from '../../../../domain/limits.js';
-import { rosterInput } from '../../../../domain/roster.js';
-import { formReader } from '../../../platform/storage/upload.js';
+import { LIMITS } from '../../../domain/limits.js';
+import { rosterInput } from '../../../domain/roster.js';
+import { formReader } from '../../platform/storage/upload.js';
 
 // A roster is full of addresses, so it is held in memory and never written to disk.
 const readForm = formReader(multer.memoryStorage(), 'file', LIMITS.rosterBytes);

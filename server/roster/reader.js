@@ -1,7 +1,7 @@
-import { LIMITS } from '../../../../domain/limits.js';
-import { ROSTER_LIMITS } from '../../../../domain/roster.js';
-import { isSameText } from '../../../../domain/text.js';
-import { Refusal } from '../../../platform/refusal.js';
+import { LIMITS } from '../../domain/limits.js';
+import { ROSTER_LIMITS } from '../../domain/roster.js';
+import { isSameText } from '../../domain/text.js';
+import { Refusal } from '../platform/refusal.js';
 import { guessColumns } from './columns.js';
 import { holdsContact } from './contacts.js';
 import { decodeText, readDelimited } from './delimited.js';

@@ -1,4 +1,4 @@
-import { fitFileName } from '../../../../domain/fileNames.js';
+import { fitFileName } from '../../../domain/fileNames.js';
 
 export const MIME_TYPES = {
   csv: 'text/csv',

@@ -1,5 +1,5 @@
-import { asDialled, comparisonKey } from '../../../../domain/text.js';
-import { channelOf } from '../../../platform/destination.js';
+import { asDialled, comparisonKey } from '../../domain/text.js';
+import { channelOf } from '../platform/destination.js';
 
 const isEmail = (contact) => channelOf(contact) === 'email';
 const distinct = (values) => [...new Set(values)];

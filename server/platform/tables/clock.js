@@ -1,5 +1,5 @@
-import { memoize } from '../../../../domain/memoize.js';
-import { DAY_MS, instantAt, offsetAt, wallClock } from '../../../../domain/time.js';
+import { memoize } from '../../../domain/memoize.js';
+import { DAY_MS, instantAt, offsetAt, wallClock } from '../../../domain/time.js';
 
 // Zones are applied here, as the database may not know every one that a community can choose.
 

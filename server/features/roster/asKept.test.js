@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { assertRefused, startTestServer } from '../../../testing/index.js';
-import { formWith } from '../../../testing/uploads.js';
-import { peopleIn, sheetData, workbookOf } from './testing.js';
+import { assertRefused, startTestServer } from '../../testing/index.js';
+import { formWith } from '../../testing/uploads.js';
+import { peopleIn, sheetData, workbookOf } from '../../roster/testing.js';
 
 // Rosters as schools, clubs and neighbourhood associations lay them out.
 

@@ -1,5 +1,5 @@
-import { ROSTER_LIMITS } from '../../../../domain/roster.js';
-import { comparisonKey } from '../../../../domain/text.js';
+import { ROSTER_LIMITS } from '../../domain/roster.js';
+import { comparisonKey } from '../../domain/text.js';
 import { holdsContact, looksLikeEmail } from './contacts.js';
 import { isTick } from './groupNames.js';
 import { isRelative, kindOfContact, ownersOf, recency, roleOfHeading, seniority } from './headings.js';

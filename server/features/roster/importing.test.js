@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { assertRefused, startTestServer } from '../../../testing/index.js';
-import { queueEmptied } from '../../../testing/queue.js';
-import { formWith } from '../../../testing/uploads.js';
-import { tokenIn } from '../testing.js';
-import { fixture } from './testing.js';
+import { assertRefused, startTestServer } from '../../testing/index.js';
+import { queueEmptied } from '../../testing/queue.js';
+import { formWith } from '../../testing/uploads.js';
+import { tokenIn } from '../invites/testing.js';
+import { fixture } from '../../roster/testing.js';
 
 // An account may send 10 invites a day.
 const server = await startTestServer({ RATE_LIMIT_SCALE: '0.002' });

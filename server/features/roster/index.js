@@ -1,0 +1,3 @@
+import { rosterRoutes } from './routes.js';
+
+export default { routes: rosterRoutes };
