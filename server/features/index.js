@@ -1,4 +1,5 @@
 import accounts from './accounts/index.js';
+import answers from './answers/index.js';
 import auth from './auth/index.js';
 import chat from './chat/index.js';
 import communities from './communities/index.js';
@@ -15,6 +16,7 @@ import roster from './roster/index.js';
 // Express tries routes in order, so the busiest features come first. Hooks run in this order too.
 const features = [
   posts,
+  answers,
   results,
   delivery,
   chat,

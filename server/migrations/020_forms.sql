@@ -8,12 +8,26 @@ ALTER TABLE posts
   ADD COLUMN leaders_help boolean NOT NULL DEFAULT false,
   -- After the close, the audience may see the counts.
   ADD COLUMN counts_shown boolean NOT NULL DEFAULT false,
-  ADD COLUMN revision integer NOT NULL DEFAULT 1;
+  -- It has rows in `post_members`.
+  ADD COLUMN to_chosen_people boolean NOT NULL DEFAULT false,
+  -- {date, time, endTime, place}, on the community's clocks.
+  ADD COLUMN event jsonb,
+  ADD COLUMN language text,
+  ADD COLUMN remind_before_deadline boolean NOT NULL DEFAULT false,
+  ADD COLUMN revision integer NOT NULL DEFAULT 1,
+  DROP CONSTRAINT posts_held_because_check,
+  ADD CHECK (held_because IN ('deadline_passed', 'too_few_voters', 'group_archived', 'nobody_addressed', 'author_not_allowed'));
+CREATE INDEX posts_by_event ON posts (community_id, (event->>'date')) WHERE event IS NOT NULL;
 
 UPDATE posts SET questions = jsonb_build_array(jsonb_build_object(
   'id', gen_random_uuid(), 'label', '', 'kind', CASE WHEN multi_select THEN 'multiple' ELSE 'single' END,
-  'required', true, 'options', options))
+  'required', true, 'options', (
+    SELECT jsonb_agg(listed.option || '{"capacity": null, "needsHelp": false}' ORDER BY place)
+    FROM jsonb_array_elements(options) WITH ORDINALITY AS listed (option, place))))
 WHERE options <> '[]';
+
+ALTER TABLE posts DROP COLUMN options, DROP COLUMN multi_select;
+ALTER TABLE posts ADD COLUMN options jsonb GENERATED ALWAYS AS (coalesce(questions->0->'options', '[]')) STORED;
 
 -- The people whom a post was addressed to by name.
 CREATE TABLE post_members (

@@ -15,7 +15,7 @@ import { emitUpdate } from './changes.js';
 import { findPost, POST_COLUMNS, readPost } from './read.js';
 import { requireEnoughVoters } from './recipients.js';
 
-export const CONTENT_COLUMNS = `type, title, body, audience_all, options, multi_select, anonymous, capacity,
+export const CONTENT_COLUMNS = `type, title, body, audience_all, questions, answer_per, anonymous, capacity,
   deadline, urgent, pinned, scheduled_for, search_key`;
 
 /** A reworded option gets a new id, so that an answer from a screen showing the old words is refused. */
@@ -27,8 +27,20 @@ export const contentValues = (content, earlierOptions = []) => [
   content.title,
   content.body,
   content.audienceAll,
-  JSON.stringify(withIds(content.options, earlierOptions)),
-  content.multiSelect,
+  JSON.stringify(
+    content.options.length === 0
+      ? []
+      : [
+          {
+            id: randomUUID(),
+            label: '',
+            kind: content.multiSelect ? 'multiple' : 'single',
+            required: true,
+            options: withIds(content.options, earlierOptions),
+          },
+        ],
+  ),
+  'member',
   content.anonymous,
   content.capacity,
   content.deadline,

@@ -18,7 +18,9 @@ export const POST_COLUMNS = `p.id, p.community_id AS "communityId", p.type, p.ti
   CASE WHEN p.audience_all THEN '{}'
     ELSE ARRAY(SELECT group_id FROM post_groups WHERE post_id = p.id ORDER BY group_id)
   END AS "audienceGroupIds",
-  p.options, p.multi_select AS "multiSelect", p.anonymous, p.capacity, ${iso('p.deadline')} AS deadline,
+  p.questions, p.revision, p.answer_per AS "answerPer", p.quorum, p.by_leader AS "byLeader",
+  p.leaders_help AS "leadersHelp", p.counts_shown AS "countsShown", '{}'::uuid[] AS "audienceMemberIds",
+  p.options, coalesce(p.questions->0->>'kind' = 'multiple', false) AS "multiSelect", p.anonymous, p.capacity, ${iso('p.deadline')} AS deadline,
   CASE WHEN ${isOpen('p')} OR p.published_at IS NULL THEN 'open' ELSE 'closed' END AS status,
   p.urgent, p.pinned, p.author_id AS "authorId",
   (SELECT display_name FROM memberships WHERE id = p.author_id) AS "authorName",

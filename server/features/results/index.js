@@ -1,11 +1,10 @@
-import { answerRoutes } from './answers.js';
 import { exportRoutes } from './exports/routes.js';
 import { hooks } from './hooks.js';
 import { tallyTask } from './liveTally.js';
 import { resultRoutes } from './resultRoutes.js';
 
 export default {
-  routes: [...answerRoutes, ...resultRoutes, ...exportRoutes],
+  routes: [...resultRoutes, ...exportRoutes],
   hooks,
   periodicTasks: [tallyTask],
 };

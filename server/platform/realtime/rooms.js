@@ -7,22 +7,28 @@ export const rooms = {
   community: (communityId) => `community:${communityId}`,
   admins: (communityId) => `admins:${communityId}`,
   group: (groupId) => `group:${groupId}`,
+  leaders: (groupId) => `leaders:${groupId}`,
+  /** Whoever leads any of the community's groups. */
+  allLeaders: (communityId) => `all-leaders:${communityId}`,
 };
 
 const STANDINGS = `
   SELECT s.id, (
     SELECT coalesce(json_agg(json_build_object(
       'id', m.id, 'communityId', m.community_id, 'role', m.role,
-      'groupIds', ARRAY(SELECT group_id FROM membership_groups WHERE membership_id = m.id))), '[]')
+      'groupIds', ARRAY(SELECT group_id FROM membership_groups WHERE membership_id = m.id),
+      'leadsGroupIds', ARRAY(SELECT group_id FROM group_leaders WHERE membership_id = m.id))), '[]')
     FROM ${ACTIVE_MEMBERSHIPS} WHERE m.user_id = s.user_id
   ) AS memberships
   FROM sessions s WHERE s.id = ANY($1) AND ${sessionIsLive('s')}`;
 
-const roomsOf = ({ id, communityId, role, groupIds }) => [
+const roomsOf = ({ id, communityId, role, groupIds, leadsGroupIds }) => [
   rooms.member(id),
   rooms.community(communityId),
   ...(role === 'admin' ? [rooms.admins(communityId)] : []),
   ...groupIds.map(rooms.group),
+  ...(leadsGroupIds.length > 0 ? [rooms.allLeaders(communityId)] : []),
+  ...leadsGroupIds.map(rooms.leaders),
 ];
 
 function seat(socket, memberships) {

@@ -3,7 +3,7 @@ import { prepared } from '../../platform/database/queries.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { lockCommunity } from '../../platform/communityLock.js';
 import { canSee, isOut, isTargeted } from '../posts/audience.js';
-import { answersChanged } from './liveTally.js';
+import { answersChanged } from '../results/liveTally.js';
 
 const REFUSAL_STATUS = {
   not_member: 403,
@@ -39,7 +39,7 @@ const SAVE = prepared(`
   WITH ${verdict(`
     WHEN NOT ${isTargeted('p', 'm')} THEN 'outside_audience'
     WHEN NOT jsonb_path_query_array(p.options, '$[*].id') @> to_jsonb($4::uuid[]) THEN 'unknown_option'
-    WHEN p.type <> 'recruitment' AND NOT p.multi_select AND cardinality($4) <> 1 THEN 'choose_one'
+    WHEN p.type <> 'recruitment' AND p.questions->0->>'kind' = 'single' AND cardinality($4) <> 1 THEN 'choose_one'
     WHEN p.type <> 'recruitment' AND cardinality($4) = 0 THEN 'choose_some'
     WHEN p.capacity IS NULL THEN NULL
     WHEN p.capacity <= (SELECT count(*) FROM responses WHERE post_id = $2)

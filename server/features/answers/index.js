@@ -1,0 +1,3 @@
+import { answerRoutes } from './answers.js';
+
+export default { routes: answerRoutes };

@@ -1,0 +1,83 @@
+-- Whom a post is addressed to, whom it counts and who can see it, written once for every query to use.
+-- The planner inlines these functions, so they cost no more than the same SQL written out.
+
+CREATE FUNCTION is_out(published_at timestamptz, retracted_at timestamptz) RETURNS boolean
+LANGUAGE sql IMMUTABLE AS $$ SELECT published_at IS NOT NULL AND retracted_at IS NULL $$;
+
+-- A post is closed from its deadline on, even before the closing task has come round.
+CREATE FUNCTION is_open(status text, deadline timestamptz) RETURNS boolean
+LANGUAGE sql STABLE AS $$ SELECT status = 'open' AND (deadline IS NULL OR deadline > statement_timestamp()) $$;
+
+-- Every post beside every active member of its community.
+-- OFFSET 0 keeps each test a lookup: without it the planner may first collect every post that a group ever had.
+CREATE VIEW post_member_pairs AS
+SELECT p.id AS post_id, p.community_id, p.type, p.answer_per, p.anonymous, p.by_leader, p.pinned, p.event,
+  p.status, p.deadline, p.scheduled_for, p.published_at, p.retracted_at, p.feed_position, p.search_key,
+  m.id AS membership_id, m.household_id, m.role, m.joined_at, m.user_id IS NOT NULL AS has_account,
+  p.audience_all
+    OR EXISTS (
+      SELECT FROM post_groups WHERE post_id = p.id
+        AND group_id = ANY(ARRAY(SELECT group_id FROM membership_groups WHERE membership_id = m.id)) OFFSET 0)
+    OR p.to_chosen_people AND EXISTS (
+      SELECT FROM post_members WHERE post_id = p.id AND membership_id = m.id OFFSET 0) AS addressed
+FROM posts p JOIN memberships m ON m.community_id = p.community_id AND m.status = 'active';
+
+-- Those to whom a post is addressed. It is sent to the ones with an account.
+CREATE FUNCTION post_audience(post uuid) RETURNS TABLE (membership_id uuid, household_id uuid, has_account boolean)
+LANGUAGE sql STABLE AS $$
+  SELECT membership_id, household_id, has_account FROM post_member_pairs WHERE post_id = post AND addressed
+$$;
+
+-- Those whom a post asks now: members, households or children. Nobody can cast another's secret ballot,
+-- so an anonymous vote asks only where there is an account.
+CREATE FUNCTION post_respondents(post uuid) RETURNS TABLE (respondent_id uuid, household_id uuid)
+LANGUAGE sql STABLE AS $$
+  SELECT membership_id, household_id FROM post_member_pairs
+  WHERE post_id = post AND answer_per = 'member' AND addressed AND (has_account OR NOT anonymous)
+  UNION ALL
+  SELECT DISTINCT household_id, household_id FROM post_member_pairs
+  WHERE post_id = post AND answer_per = 'household' AND addressed AND (has_account OR NOT anonymous)
+  UNION ALL
+  SELECT c.id, c.household_id FROM posts p JOIN children c ON c.community_id = p.community_id AND c.status = 'active'
+  WHERE p.id = post AND p.answer_per = 'child' AND EXISTS (
+    SELECT FROM memberships adult
+    WHERE adult.household_id = c.household_id AND adult.status = 'active'
+      AND (adult.user_id IS NOT NULL OR NOT p.anonymous)
+      AND (p.audience_all
+        OR EXISTS (SELECT FROM child_groups JOIN post_groups USING (group_id) WHERE child_id = c.id AND post_id = p.id OFFSET 0)
+        OR EXISTS (SELECT FROM post_members WHERE post_id = p.id AND membership_id = adult.id OFFSET 0))
+    OFFSET 0)
+$$;
+
+CREATE INDEX memberships_by_household ON memberships (community_id, household_id) WHERE status = 'active';
+CREATE INDEX children_by_household ON children (community_id, household_id) WHERE status = 'active';
+
+-- The posts that each member can see, and how each stands with them. Administrators see those addressed to
+-- others too, and leaders the scheduled ones that are theirs to manage.
+-- Reads and responses are looked up by scalar subqueries, as NOT EXISTS may be planned as a scan of them all.
+CREATE VIEW member_posts AS
+SELECT post_id, membership_id, community_id, household_id, type, answer_per, pinned, event, scheduled_for,
+  feed_position, search_key, targeted,
+  -- A newcomer is asked to read the last month's posts, not the archive.
+  targeted AND published_at > joined_at - interval '30 days' AND (
+    SELECT true FROM post_reads WHERE post_id = pair.post_id AND membership_id = pair.membership_id
+  ) IS NULL AS unread,
+  type IN ('survey', 'vote', 'safety') AND is_open(status, deadline) AND targeted AND CASE answer_per
+    WHEN 'child' THEN EXISTS (
+      SELECT FROM post_respondents(pair.post_id) child WHERE child.household_id = pair.household_id
+        AND (SELECT true FROM responses WHERE post_id = pair.post_id AND respondent_id = child.respondent_id) IS NULL
+      OFFSET 0)
+    ELSE (
+      SELECT true FROM responses WHERE post_id = pair.post_id
+        AND respondent_id = CASE answer_per WHEN 'member' THEN pair.membership_id ELSE pair.household_id END
+    ) IS NULL
+  END AS unanswered
+FROM post_member_pairs pair,
+  -- Whoever else can see a post that is out is in its audience, so only administrators need a second look.
+  LATERAL (SELECT published_at IS NOT NULL AND (role <> 'admin' OR addressed) AS targeted) standing
+WHERE retracted_at IS NULL AND CASE
+  WHEN role = 'admin' THEN true
+  WHEN published_at IS NOT NULL THEN addressed
+  ELSE by_leader AND ARRAY(SELECT group_id FROM post_groups WHERE post_id = pair.post_id)
+    <@ ARRAY(SELECT group_id FROM group_leaders WHERE membership_id = pair.membership_id)
+END;
