@@ -1,3 +1,4 @@
+import { restoreBackup } from '../host/backup/restore.js';
 import { readConfig } from '../platform/config.js';
 import { startServer } from '../server.js';
 import { withDatabase } from '../services.js';
@@ -10,12 +11,13 @@ import { createSite, freePort } from './site.js';
 export { assertRefused, createClient } from './client.js';
 export { eventually } from './wait.js';
 
-/** The real server on an empty database, with its own mail server and SMS gateway. */
-export async function startTestServer(settings = {}) {
+/** The real server on an empty database, or on a restored `backup`, with its own mail server and SMS gateway. */
+export async function startTestServer(settings = {}, backup) {
   const [site, gateways] = await Promise.all([createSite(), startGateways()]);
   const PORT = await freePort();
   const url = `http://127.0.0.1:${PORT}`;
   const config = readConfig({ ...site.env, ...gateways.env, PORT, PUBLIC_URL: url, ...settings });
+  if (backup) await withDatabase(config, (services) => restoreBackup(services, backup));
   let running;
 
   async function start() {
