@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { calendarDate, problem, requiredText, text } from './fields.js';
+import { calendarDate, id, problem, requiredText, revision, text } from './fields.js';
 import { plainDigits } from './text.js';
 
 const LARGEST_AMOUNT = 999_999_999;
@@ -20,11 +20,14 @@ const expense = z.object({
   amount,
   category: requiredText(30),
   memo: text(500).nullish(),
+  receiptClientId: id.optional().describe('Tells a receipt that is sent again from a new one'),
 });
 
 /** Sending the same `clientId` again corrects the entry that it made, so a retry never adds a second. */
 export const expenseInput = expense.extend({ clientId: requiredText(64).optional() });
 
-export const expenseChanges = expense.extend({ removeReceipt: z.boolean() }).partial();
+export const expenseChanges = expense.extend({ removeReceipt: z.boolean(), revision }).partial();
+
+export const expenseDeletion = z.object({ revision });
 
 export const inYen = (yen) => `¥${String(yen).replace(/\B(?=(\d{3})+$)/g, ',')}`;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, problem, requiredText } from './fields.js';
+import { id, problem, requiredText, revision } from './fields.js';
 import { codePointLength } from './text.js';
 
 /** From the most open to the strictest. */
@@ -17,19 +17,31 @@ const isGoodPassword = (typed) =>
 const badPassword = problem('folders.passwordRule', PASSWORD_LENGTH, ['password']);
 
 export const folderInput = z
-  .object({ name, parentId: id.nullish(), access: access.optional(), password: password.nullish() })
+  .object({
+    name,
+    parentId: id.nullish(),
+    access: access.optional(),
+    password: password.nullish(),
+    clientId: id.optional(),
+  })
   .overwrite((folder) => ({ ...folder, access: folder.access ?? (folder.password ? 'password' : 'all') }))
   .refine((folder) => folder.access !== 'password' || isGoodPassword(folder.password ?? ''), badPassword);
 
 /** What is left out stays as it is, and so does the password when it is empty. */
 export const folderChanges = z
-  .object({ name, access, password: password.nullable() })
+  .object({ name, access, password: password.nullable(), revision })
   .partial()
   .refine(
     (changes) =>
       (changes.access ?? 'password') !== 'password' || !changes.password || isGoodPassword(changes.password),
     badPassword,
   );
+
+/** The folder as its deletion was confirmed: anything changed or added since stops it. */
+export const folderDeletion = z.object({ revision, contentRevision: revision });
+
+/** Sending the same `clientId` again gives the file that it stored. */
+export const fileInput = z.object({ clientId: id.optional() });
 
 export const unlockInput = z.object({ password: password.min(1) });
 

@@ -145,3 +145,18 @@ test('a save whose reply is lost keeps the form, and saving again makes one entr
   await button(page, /^お茶代 ¥550/).waitFor();
   assert.equal((await admin.ok.get('C/expenses')).items.length, 1);
 });
+
+test("a stale save shows the other administrator's correction, keeps what was typed, and then works", async () => {
+  const { admin } = await app.addCommunity();
+  const { id } = await admin.ok.post('C/expenses', { date: '2025-04-01', amount: 800, category: '雑費' });
+  const page = await app.open(admin, FISCAL_2025);
+  await button(page, /^雑費 ¥800/).click();
+  await field(page, /^メモ/).fill('切手');
+  await admin.ok.patch(`C/expenses/${id}`, { amount: 8000 });
+  await button(page, '保存').click();
+  await text(page, '変更後の金額（円）：¥8,000').waitFor();
+  assert.equal(await field(page, '金額（円）').inputValue(), '8000');
+  await checkScreen(page, 'accounts-stale');
+  await button(page, '保存').click();
+  await button(page, /^雑費 ¥8,000 切手/).waitFor();
+});

@@ -172,3 +172,26 @@ test('an administrator finds a large chat attachment and frees its space', async
   await text(page, '空き 99 MB').waitFor();
   await text(page, 'ファイルはまだありません').waitFor();
 });
+
+test('a stale screen neither reopens a folder nor deletes a file that it did not show', async () => {
+  const { admin } = await app.addCommunity();
+  const folder = await addFolder(admin);
+  const page = await app.open(admin, 'C/files');
+  await button(page, /^総会資料/).click();
+  await button(page, 'フォルダーの設定').click();
+  await field(page, 'フォルダー名').fill('議事録');
+  await admin.ok.patch(`C/folders/${folder.id}`, { access: 'admin_only' });
+  await button(page, '保存').click();
+  await text(page, /^変更後の.*：管理者のみ/).waitFor();
+  await checkScreen(page, 'files-stale');
+  await button(page, '保存').click();
+  await page.getByRole('heading', { name: '議事録' }).waitFor();
+  assert.equal((await admin.ok.get('C/folders')).items[0].access, 'admin_only');
+
+  await button(page, 'フォルダーの設定').click();
+  await button(page, /フォルダーを削除/).click();
+  await folder.upload('議案', { name: PAPERS });
+  await button(page, '削除').click();
+  await text(page, '削除していません').waitFor();
+  await button(page, new RegExp(`^ダウンロード ${PAPERS}`)).waitFor();
+});

@@ -1,4 +1,5 @@
 import { addEndpoints } from './api';
+import { DELETION } from './request';
 
 /** Where an entry is saved: a new one has no `expenseId`. */
 export const expenseRoute = (expenseId) =>
@@ -7,7 +8,6 @@ export const expenseRoute = (expenseId) =>
 // Entries share the tag `Storage`, since an upload or freeing space changes their receipts.
 export const { useExpenseQuery, useStatementQuery, useSaveExpenseMutation, useDeleteExpenseMutation } =
   addEndpoints((build) => ({
-    // Never cached: a form that started from an old copy would undo a later correction.
     expense: build.query({
       query: ({ communityId, expenseId }) => ({
         communityId,
@@ -24,9 +24,10 @@ export const { useExpenseQuery, useStatementQuery, useSaveExpenseMutation, useDe
       invalidatesTags: ['Storage'],
     }),
     deleteExpense: build.mutation({
-      query: ({ communityId, expenseId }) => ({
+      query: ({ communityId, expenseId, ...params }) => ({
+        ...DELETION,
         communityId,
-        method: 'delete',
+        params,
         url: `/expenses/${expenseId}`,
       }),
       invalidatesTags: ['Storage'],

@@ -1,5 +1,6 @@
 import { addEndpoints, everyPage, paged } from './api';
 import { remembered, selectRemembered } from './communityMemory';
+import { DELETION } from './request';
 
 const grantsIn = (state, communityId) => selectRemembered(state, communityId, 'folderGrants') ?? {};
 
@@ -42,7 +43,12 @@ export const {
     invalidatesTags: ['Storage'],
   }),
   deleteFolder: build.mutation({
-    query: ({ communityId, folderId }) => ({ communityId, method: 'delete', url: `/folders/${folderId}` }),
+    query: ({ communityId, folderId, ...params }) => ({
+      ...DELETION,
+      communityId,
+      url: `/folders/${folderId}`,
+      params,
+    }),
     invalidatesTags: ['Storage'],
   }),
   unlockFolder: build.mutation({
@@ -66,7 +72,7 @@ export const {
     providesTags: ['Storage'],
   }),
   deleteStoredFile: build.mutation({
-    query: ({ communityId, fileId }) => ({ communityId, method: 'delete', url: `/files/${fileId}` }),
+    query: ({ communityId, fileId }) => ({ ...DELETION, communityId, url: `/files/${fileId}` }),
     invalidatesTags: ['Storage', 'Live', 'Posts', 'Post'],
   }),
 }));

@@ -14,6 +14,9 @@ export const requestHeaders = (token) => ({
   ...(token && { Authorization: `Bearer ${token}` }),
 });
 
+/** Options for a deletion. What is already gone counts as deleted: the reply to an earlier try may have been lost. */
+export const DELETION = { method: 'delete', validateStatus: (status) => status < 300 || status === 404 };
+
 function refusalIn(response) {
   if (!response?.headers['content-type']?.startsWith('application/json')) return undefined;
   const { data, config } = response;

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
@@ -15,14 +14,16 @@ import { newClientId } from '../../utils/clientId';
 import { showSuccess } from '../../utils/toast';
 import { Button, IconButton } from '../ui/Button';
 import { DateField } from '../ui/DateField';
-import { FormControl, FormText, useSchemaForm } from '../ui/form';
+import { FormControl, FormText } from '../ui/form';
 import { Pills } from '../ui/Pills';
+import { ChangedMeanwhile, useRecordForm } from '../ui/recordForm';
 import { Screen } from '../ui/Screen';
+import { useDates } from '../ui/useDates';
 import { useLeaveGuard } from '../ui/useLeaveGuard';
 import { ReceiptField } from './ReceiptField';
 
 /** Corrects `expense`, or without one records a new entry. */
-export function ExpenseForm({ expense }) {
+export function ExpenseForm({ expense, refetch }) {
   const { t } = useTranslation();
   const { communityId, community } = useCommunity();
   const navigation = useNavigation();
@@ -35,13 +36,8 @@ export function ExpenseForm({ expense }) {
   // Undefined leaves the receipt as it is, and null removes it.
   const [newReceipt, setNewReceipt] = useState();
   const [isPreparingReceipt, setIsPreparingReceipt] = useState(false);
-  const {
-    id: expenseId,
-    date = todayIn(community.timeZone),
-    amount = '',
-    category = '',
-    memo = '',
-  } = expense ?? {};
+  const dates = useDates();
+  const expenseId = expense?.id;
 
   /** Returns to the period that was being read, unless the entry is outside it. */
   function finish(message, day) {
@@ -51,24 +47,41 @@ export function ExpenseForm({ expense }) {
     navigation.popTo('Accounts', isInPeriod ? period : fiscalPeriodAround(day, community.fiscalStartMonth));
   }
 
-  const { control, submit, busy } = useSchemaForm({
+  const { control, submit, busy, isDirty, changedMeanwhile } = useRecordForm({
     schema: expenseInput,
-    defaultValues: { date, amount: String(amount), category, memo, clientId },
-    async onSubmit(fields) {
+    record: expense,
+    valuesOf: ({
+      date = todayIn(community.timeZone),
+      amount = '',
+      category = '',
+      memo = '',
+      receiptKey,
+    } = {}) => ({
+      date,
+      amount: String(amount),
+      category,
+      memo,
+      receiptKey,
+    }),
+    refetch,
+    async onSave(changes, { date }) {
+      const fields = { ...changes, ...(!expense && { clientId }), receiptClientId: newReceipt?.clientId };
       if (newReceipt)
         await upload({ ...expenseRoute(expenseId), field: 'receipt', file: newReceipt, fields });
       else
         await saveExpense({ communityId, expenseId, ...fields, removeReceipt: newReceipt === null }).unwrap();
-      finish(t('common.saved'), fields.date);
+      finish(t('common.saved'), date);
     },
   });
-  const { isDirty } = useFormState({ control });
   useLeaveGuard(isDirty || newReceipt !== undefined);
 
   async function remove() {
+    const { date, category, amount, revision } = expense;
     const body = t('accounts.deleteBody', { category, amount: inYen(amount) });
     if (!(await confirmDeletion(t('accounts.deleteTitle'), body))) return;
-    await deleteExpense({ communityId, expenseId }).unwrap();
+    const { error } = await deleteExpense({ communityId, expenseId, revision });
+    if (error?.code === 'stale') await refetch();
+    if (error) throw error;
     finish(t('accounts.deleted'), date);
   }
 
@@ -96,6 +109,14 @@ export function ExpenseForm({ expense }) {
         />
       }
     >
+      <ChangedMeanwhile
+        changes={changedMeanwhile}
+        fields={{
+          amount: { word: inYen },
+          date: { word: dates.date },
+          receiptKey: { label: t('accounts.receipt'), word: (key) => key && expense.receipt?.name },
+        }}
+      />
       <FormText control={control} name="amount" label={t('fields.amount')} inputMode="numeric" />
       <View className="gap-2">
         <FormText control={control} name="category" label={t('fields.category')} />
@@ -112,7 +133,7 @@ export function ExpenseForm({ expense }) {
       <ReceiptField
         expense={expense}
         value={newReceipt === undefined ? expense?.receipt : newReceipt}
-        onChange={setNewReceipt}
+        onChange={(photo) => setNewReceipt(photo && { ...photo, clientId: newClientId() })}
         onPreparing={setIsPreparingReceipt}
       />
     </Screen>

@@ -23,7 +23,10 @@ export function FolderSettings({ folder, subfolders }) {
     const files = [folder, ...subfolders].reduce((sum, { fileCount }) => sum + fileCount, 0);
     const body = t('folders.deleteBody', { files, folders: subfolders.length });
     if (!(await confirmDeletion(t('storage.deleteTitle', { name: folder.name }), body))) return;
-    await deleteFolder({ communityId, folderId: folder.id }).unwrap();
+    const { id: folderId, revision, contentRevision } = folder;
+    const { error } = await deleteFolder({ communityId, folderId, revision, contentRevision });
+    if (error)
+      throw error.code === 'stale' ? { ...error, message: t('folders.changedBeforeDeletion') } : error;
     navigation.popTo('Tabs', { screen: 'Files' });
     showSuccess(t('folders.deleted'));
   }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -5,10 +6,12 @@ import { useCommunity } from '../../context/CommunityContext';
 import { FOLDER_ACCESS, folderChanges, folderInput, PASSWORD_LENGTH } from '../../domain/folders';
 import { useIsOffline } from '../../store/connection';
 import { useSaveFolderMutation } from '../../store/files';
+import { newClientId } from '../../utils/clientId';
 import { showSuccess } from '../../utils/toast';
 import { Button } from '../ui/Button';
 import { ChoiceRow } from '../ui/ChoiceRow';
-import { FormControl, FormSheet, FormText, useSchemaForm } from '../ui/form';
+import { FormControl, FormSheet, FormText } from '../ui/form';
+import { ChangedMeanwhile, useRecordForm } from '../ui/recordForm';
 import { Field } from '../ui/TextField';
 
 function AccessField({ value, onChange, hint }) {
@@ -30,6 +33,8 @@ function AccessField({ value, onChange, hint }) {
   );
 }
 
+const valuesOf = ({ name = '', access = 'all' } = {}) => ({ name, access, password: '' });
+
 /** Changes `folder`, or without one makes a new folder under `parentId`. */
 export function FolderSheet({ folder, parentId = folder?.parentId, onClose, children }) {
   const { t } = useTranslation();
@@ -37,11 +42,16 @@ export function FolderSheet({ folder, parentId = folder?.parentId, onClose, chil
   const isOffline = useIsOffline();
   const [saveFolder] = useSaveFolderMutation();
   const hasPassword = folder?.access === 'password';
-  const { control, submit, busy } = useSchemaForm({
+  const [clientId] = useState(newClientId);
+  const { control, submit, busy, changedMeanwhile } = useRecordForm({
     schema: hasPassword ? folderChanges : folderInput,
-    defaultValues: { name: folder?.name ?? '', access: folder?.access ?? 'all', password: '' },
-    async onSubmit(values) {
-      await saveFolder({ communityId, folderId: folder?.id, ...values, parentId }).unwrap();
+    record: folder,
+    valuesOf,
+    async onSave(changes, { access, password }) {
+      const place = folder ? { folderId: folder.id } : { parentId, clientId };
+      // A password may have been typed before another access was chosen.
+      const fields = { ...changes, password: access === 'password' ? password : undefined };
+      await saveFolder({ communityId, ...place, ...fields }).unwrap();
       onClose();
       showSuccess(t('common.saved'));
     },
@@ -55,6 +65,13 @@ export function FolderSheet({ folder, parentId = folder?.parentId, onClose, chil
       onClose={onClose}
       footer={<Button label={t('common.save')} busy={busy} disabled={isOffline} onPress={submit} />}
     >
+      <ChangedMeanwhile
+        changes={changedMeanwhile}
+        fields={{
+          name: { label: t('folders.name') },
+          access: { word: (level) => t(`folders.access.${level}.label`) },
+        }}
+      />
       <FormText control={control} name="name" label={t('folders.name')} />
       <FormControl
         as={AccessField}

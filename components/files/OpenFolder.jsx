@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -7,6 +7,7 @@ import { useDownload, useUpload } from '../../context/UploadProgressContext';
 import { LIMITS, MB } from '../../domain/limits';
 import { useIsOffline } from '../../store/connection';
 import { selectGrants, useFolderFilesInfiniteQuery } from '../../store/files';
+import { newClientId } from '../../utils/clientId';
 import { pickDocument, pickPhoto } from '../../utils/pickFile';
 import { showSuccess } from '../../utils/toast';
 import { Badge } from '../ui/Badge';
@@ -36,10 +37,17 @@ export function OpenFolder({ folder, subfolders, access, heading, onRefused }) {
     if (isLockedAgain) onRefused();
   }, [isLockedAgain, onRefused]);
 
+  // A file that is picked again after a failure keeps its id, since the failed upload may have been stored.
+  const unconfirmedIds = useRef(new Map());
+
   async function add(pick) {
     const file = await pick();
     if (!file) return;
-    const { name } = await upload({ url: `/folders/${folder.id}/files`, file });
+    const key = `${file.sizeBytes} ${file.name}`;
+    const clientId = unconfirmedIds.current.get(key) ?? newClientId();
+    unconfirmedIds.current.set(key, clientId);
+    const { name } = await upload({ url: `/folders/${folder.id}/files`, file, fields: { clientId } });
+    unconfirmedIds.current.delete(key);
     showSuccess(t('folders.uploaded', { name }));
   }
 

@@ -6,7 +6,6 @@ import { useCommunity } from '../../context/CommunityContext';
 import { useConfirm } from '../../context/DialogContext';
 import { useIsOffline } from '../../store/connection';
 import { useChangeGroupMutation, useCreateGroupMutation, useGroups } from '../../store/groups';
-import { changedFields } from '../../utils/changedFields';
 import { showSuccess } from '../../utils/toast';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -67,7 +66,7 @@ export function GroupSheet({ group, onClose }) {
 
   async function save(values, message) {
     const saving = group
-      ? changeGroup({ communityId, groupId: group.id, ...changedFields(group, values) })
+      ? changeGroup({ communityId, groupId: group.id, ...values })
       : createGroup({ communityId, ...values });
     const { name } = await saving.unwrap();
     onClose();
@@ -77,7 +76,7 @@ export function GroupSheet({ group, onClose }) {
   const form = useGroupForm({
     group,
     others: groups.filter(({ id }) => id !== group?.id),
-    onSubmit: (values) => save(values, group ? 'common.saved' : 'groups.created'),
+    onSubmit: (_, changes) => save(changes, group ? 'common.saved' : 'groups.created'),
   });
   const selfJoin = useWatch({ control: form.control, name: 'selfJoin' });
 

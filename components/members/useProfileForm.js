@@ -1,10 +1,8 @@
-import { useWatch } from 'react-hook-form';
 import { useCommunity } from '../../context/CommunityContext';
 import { profileInput } from '../../domain/members';
 import { useGroups } from '../../store/groups';
 import { useSaveProfileMutation } from '../../store/members';
-import { useSchemaForm } from '../ui/form';
-import { useFollowSaved } from '../ui/useFollowSaved';
+import { useRecordForm } from '../ui/recordForm';
 import { useGroupEdits } from './useGroupEdits';
 
 /** The caller's profile form, with the groups they can choose and those that were assigned to them. */
@@ -18,18 +16,16 @@ export function useProfileForm(onSaved) {
   );
   const edits = useGroupEdits(choices, profile.groupIds);
 
-  const saved = { displayName: profile.displayName };
-  const form = useSchemaForm({
+  const form = useRecordForm({
     schema: profileInput,
-    defaultValues: saved,
-    async onSubmit({ displayName }) {
+    record: profile,
+    valuesOf: ({ displayName }) => ({ displayName }),
+    async onSave(_, { displayName }) {
       const groupIds = edits.isChanged ? edits.groupIds : undefined;
       await saveProfile({ communityId, displayName, groupIds }).unwrap();
       onSaved?.();
     },
   });
-  useFollowSaved(form, saved);
-  const typedName = useWatch({ control: form.control, name: 'displayName' });
-  const isChanged = edits.isChanged || typedName !== profile.displayName;
+  const isChanged = edits.isChanged || form.isDirty;
   return { form, edits, assigned, choices, query, isChanged };
 }

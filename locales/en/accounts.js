@@ -43,6 +43,10 @@ export default {
       'Corrected an expense: {{date}}, {{category}}, ¥{{amount, number}} (was ¥{{earlier, number}})',
     expense_deleted: 'Deleted an expense: {{date}}, {{category}}, ¥{{amount, number}}',
   },
-  errors: { receipt_too_large: 'A receipt photo may be up to {{max}} megapixels.' },
+  errors: {
+    expense_already_recorded:
+      'This expense is already recorded, and has been corrected since. Please open it from the list.',
+    receipt_too_large: 'A receipt photo may be up to {{max}} megapixels.',
+  },
   fields: { amount: 'Amount in yen', category: 'Category', memo: 'Memo' },
 };

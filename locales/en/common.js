@@ -32,6 +32,10 @@ export default {
     missingBody: 'The address may be wrong, or the page may be for administrators.',
   },
   actions: { host_appointed: "The server's host made {{subject}} an administrator" },
+  changedMeanwhile: {
+    title: 'Someone changed this while you had it open. What you typed is kept: check it, then save.',
+    field: '{{label}} is now: {{value}}',
+  },
   leaveGuard: { title: 'Discard what you have typed?', discard: 'Discard', stay: 'Keep editing' },
   roles: { admin: 'Administrator', member: 'Member' },
   tabs: { label: 'Main menu', Home: 'Home', Chat: 'Chat', Contact: 'Contact', Files: 'Files', More: 'More' },

@@ -38,6 +38,8 @@ export default {
     missingBody: 'It may have been deleted, or be inside a folder whose password you have yet to enter.',
     toList: 'See all folders',
     delete: 'Delete this folder',
+    changedBeforeDeletion:
+      'Someone has just changed this folder or added to it, so it was not deleted. Please check it first.',
     deleteBody:
       'Everything in it is deleted too (files: {{files, number}}, folders: {{folders, number}}). This cannot be undone.',
     deleted: 'Folder deleted.',

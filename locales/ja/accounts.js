@@ -43,6 +43,10 @@ export default {
       '支出を修正しました：{{date}} {{category}} ¥{{amount, number}}（修正前 ¥{{earlier, number}}）',
     expense_deleted: '支出を削除しました：{{date}} {{category}} ¥{{amount, number}}',
   },
-  errors: { receipt_too_large: '領収書の写真は{{max}}メガピクセルまでです。' },
+  errors: {
+    expense_already_recorded:
+      'この支出は登録済みで、その後に修正されています。一覧から開いて確認してください。',
+    receipt_too_large: '領収書の写真は{{max}}メガピクセルまでです。',
+  },
   fields: { amount: '金額（円）', category: '費目', memo: 'メモ' },
 };

@@ -31,6 +31,11 @@ export default {
     missingBody: 'アドレスが違うか、管理者専用のページです。',
   },
   actions: { host_appointed: 'サーバーの運営者が{{subject}}さんを管理者にしました' },
+  changedMeanwhile: {
+    title:
+      '開いている間に、ほかの人が変更しました。入力した内容は残っています。確認してから保存してください。',
+    field: '変更後の{{label}}：{{value}}',
+  },
   leaveGuard: { title: '入力した内容を破棄しますか？', discard: '破棄する', stay: '入力を続ける' },
   roles: { admin: '管理者', member: 'メンバー' },
   tabs: {

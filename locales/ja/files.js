@@ -37,6 +37,8 @@ export default {
     missingBody: '削除されたか、パスワードを入力していないフォルダーの中にある可能性があります。',
     toList: 'フォルダー一覧へ',
     delete: 'このフォルダーを削除',
+    changedBeforeDeletion:
+      'ほかの人がこのフォルダーを変更したか、中身を追加したため、削除していません。内容を確認してください。',
     deleteBody:
       '中のファイル{{files, number}}件とフォルダー{{folders, number}}件も削除されます。元に戻せません。',
     deleted: 'フォルダーを削除しました。',

@@ -9,7 +9,7 @@ export function Expense({ route }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
   const query = useExpenseQuery({ communityId, expenseId: route.params.expenseId });
-  if (query.currentData) return <ExpenseForm expense={query.currentData} />;
+  if (query.currentData) return <ExpenseForm expense={query.currentData} refetch={query.refetch} />;
   return (
     <Screen title={t('accounts.correct')}>
       <QueryState query={query} />

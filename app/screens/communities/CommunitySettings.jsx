@@ -1,20 +1,18 @@
 import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { CommunityFields } from '../../../components/communities/CommunityFields';
 import { DeleteCommunitySheet } from '../../../components/communities/DeleteCommunitySheet';
 import { FiscalStartField, TimeZoneField } from '../../../components/communities/SettingsFields';
 import { Button } from '../../../components/ui/Button';
-import { FormControl, useSchemaForm } from '../../../components/ui/form';
+import { FormControl } from '../../../components/ui/form';
 import { MenuRow } from '../../../components/ui/MenuRow';
+import { ChangedMeanwhile, useRecordForm } from '../../../components/ui/recordForm';
 import { Screen } from '../../../components/ui/Screen';
-import { useFollowSaved } from '../../../components/ui/useFollowSaved';
 import { useLeaveGuard } from '../../../components/ui/useLeaveGuard';
 import { useCommunity } from '../../../context/CommunityContext';
 import { communitySettings, RESTORE_DAYS } from '../../../domain/communities';
 import { useChangeCommunityMutation } from '../../../store/communities';
 import { useIsOffline } from '../../../store/connection';
-import { changedFields } from '../../../utils/changedFields';
 import { showSuccess } from '../../../utils/toast';
 
 const settingsOf = ({ name, type, timeZone, fiscalStartMonth }) => ({
@@ -30,25 +28,26 @@ export function CommunitySettings() {
   const isOffline = useIsOffline();
   const [changeCommunity] = useChangeCommunityMutation();
   const [isDeleting, setIsDeleting] = useState(false);
-  const saved = settingsOf(community);
-  const form = useSchemaForm({
+  const { control, submit, busy, isDirty, changedMeanwhile } = useRecordForm({
     schema: communitySettings,
-    defaultValues: saved,
-    async onSubmit(values) {
-      const { timeZone } = await changeCommunity({ communityId, ...changedFields(saved, values) }).unwrap();
-      // The server corrects its spelling.
-      form.setValue('timeZone', timeZone);
+    record: community,
+    valuesOf: settingsOf,
+    async onSave(changes) {
+      const saved = await changeCommunity({ communityId, ...changes }).unwrap();
       showSuccess(t('common.saved'));
+      return saved;
     },
   });
-  const { control, submit, busy } = form;
-  useFollowSaved(form, saved);
-  useLeaveGuard(Object.keys(changedFields(saved, useWatch({ control }))).length > 0);
+  useLeaveGuard(isDirty);
   return (
     <Screen
       title={t('settings.title')}
       footer={<Button label={t('common.save')} busy={busy} disabled={isOffline} onPress={submit} />}
     >
+      <ChangedMeanwhile
+        changes={changedMeanwhile}
+        fields={{ type: { word: (type) => t(`communityTypes.${type}`) } }}
+      />
       <CommunityFields control={control} />
       <FormControl as={TimeZoneField} control={control} name="timeZone" />
       <FormControl as={FiscalStartField} control={control} name="fiscalStartMonth" />

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
 import { assertRefused, startTestServer } from '../../testing/index.js';
@@ -103,7 +104,7 @@ test('a correction changes only what it names, and removing a receipt or entry f
   const { admin } = await server.addCommunity();
   const expense = await admin.ok.post('C/expenses', withReceipt(photo));
   const path = `C/expenses/${expense.id}`;
-  assert.deepEqual(await admin.ok.patch(path, { amount: 1500 }), { ...expense, amount: 1500 });
+  assert.deepEqual(await admin.ok.patch(path, { amount: 1500 }), { ...expense, amount: 1500, revision: 2 });
   assert.equal((await admin.ok.patch(path, { removeReceipt: true })).receipt, null);
   assertRefused(await admin.get(`${path}/receipt`), 404, 'not_found');
   assert.equal(await usedBytes(admin), 0);
@@ -167,4 +168,27 @@ test("entries and receipts are for their own community's administrators", async 
     assertRefused(await member.get(list), 403, 'admin_only');
   for (const door of ['files', 'attachments'])
     assertRefused(await member.get(`C/${door}/${expense.receiptKey}`), 404, 'not_found');
+});
+
+test('nothing from an older revision undoes a correction', async () => {
+  const { admin } = await server.addCommunity();
+  const entry = { ...ENTRY, amount: 800, clientId: 'first' };
+  const { id, revision } = await admin.ok.post('C/expenses', entry);
+  const url = `C/expenses/${id}`;
+  const corrected = await admin.ok.patch(url, { amount: 8000, revision });
+  assert.deepEqual(await admin.ok.patch(url, { amount: 8000, revision }), corrected);
+  assertRefused(await admin.patch(url, { memo: '追記', revision }), 409, 'stale');
+  assertRefused(await admin.patch(url, withReceipt(photo, { amount: 8000, revision })), 409, 'stale');
+  assertRefused(await admin.delete(`${url}?revision=${revision}`), 409, 'stale');
+  assertRefused(await admin.post('C/expenses', entry), 409, 'expense_already_recorded');
+  assert.deepEqual(await entriesOf(admin), [corrected]);
+});
+
+test('a receipt that is sent again is no further change', async () => {
+  const { admin } = await server.addCommunity();
+  const { id, revision } = await admin.ok.post('C/expenses', ENTRY);
+  const form = withReceipt(photo, { revision, receiptClientId: randomUUID() });
+  const saved = await admin.ok.patch(`C/expenses/${id}`, form);
+  assert.deepEqual(await admin.ok.patch(`C/expenses/${id}`, form), saved);
+  assert.equal(await usedBytes(admin), saved.receipt.sizeBytes);
 });

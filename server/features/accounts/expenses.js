@@ -1,15 +1,17 @@
 import { z } from 'zod';
 import { calendarDate, id, instant } from '../../../domain/fields.js';
 import { comparisonKey } from '../../../domain/text.js';
+import { asAdmin } from '../../platform/communityLock.js';
 import { pageOf, readCursor } from '../../platform/paging.js';
-import { found } from '../../platform/refusal.js';
-import { fileSummary, lockSpace } from '../../platform/storage/index.js';
+import { found, Refusal } from '../../platform/refusal.js';
+import { changesTo, requireRevision } from '../../platform/revision.js';
+import { fileSummary } from '../../platform/storage/index.js';
 import { logAction } from '../members/actionLog.js';
 
 const latestFirst = z.tuple([calendarDate, instant, id]);
 
 const EXPENSE_COLUMNS = `id, community_id, date, amount, category, memo, receipt_key, created_by, created_at,
-  ${fileSummary('receipt_key')} AS receipt`;
+  revision,  ${fileSummary('receipt_key')} AS receipt`;
 
 export const findExpense = async (db, { member, params }) =>
   found(
@@ -53,37 +55,59 @@ export async function readStatement({ db, member, query: { from, to } }) {
   return { from, to, categories, total: categories.reduce((sum, { subtotal }) => sum + subtotal, 0) };
 }
 
-/** Entries change one at a time, under the lock that their receipts need anyway. */
-const changingAccounts = (change) => (context) =>
-  context.db.transaction(async (tx) => {
-    await lockSpace(tx, context.member.communityId);
-    return change(tx, context);
-  });
+const keepReceipt = ({ storage, member, body, req: { upload } }, tx) =>
+  upload && storage.keep(tx, member, 'receipt', { ...upload, clientId: body.receiptClientId });
 
-async function correct(tx, { storage, member, body, req: { upload } }, expense) {
-  const { date, amount, category, memo } = { ...expense, ...body };
-  // The old receipt goes first, so that its space counts for the new one.
-  if (expense.receiptKey && (upload || body.removeReceipt))
-    await storage.remove(tx, member.communityId, [expense.receiptKey]);
-  const receipt = upload && (await storage.keep(tx, member, 'receipt', upload));
+/** Whether the request brings another receipt than the one that `expense` has, or takes that one away. */
+async function changesReceipt({ body, req }, tx, { receiptKey }) {
+  if (!req.upload) return Boolean(receiptKey && body.removeReceipt);
+  return !(await tx.one('SELECT id FROM stored_files WHERE id = $1 AND client_id = $2', [
+    receiptKey,
+    body.receiptClientId,
+  ]));
+}
+
+async function correct(context, tx, expense) {
+  const { storage, member, body } = context;
+  const { removeReceipt, receiptClientId, clientId, ...fields } = body;
+  const changes = changesTo(expense, { ...fields, ...(fields.memo === null && { memo: '' }) });
+  let { receiptKey } = expense;
+  if (await changesReceipt(context, tx, expense)) {
+    requireRevision(expense, body.revision);
+    // The old receipt goes first, so that its space counts for the new one.
+    if (receiptKey) await storage.remove(tx, member.communityId, [receiptKey]);
+    receiptKey = (await keepReceipt(context, tx))?.id;
+  } else if (Object.keys(changes).length === 0) return expense;
+
+  const { date, amount, category, memo } = { ...expense, ...changes };
   await logAction(tx, member, 'expense_corrected', { date, category, amount, earlier: expense.amount });
   return tx.one(
-    `UPDATE expenses SET date = $2, amount = $3, category = $4, memo = $5, receipt_key = coalesce($6, receipt_key)
+    `UPDATE expenses SET date = $2, amount = $3, category = $4, memo = $5, receipt_key = $6,
+       revision = revision + 1,
+       client_revision = CASE WHEN client_id = $7 THEN revision + 1 ELSE client_revision END
      WHERE id = $1 RETURNING ${EXPENSE_COLUMNS}`,
-    [expense.id, date, amount, category, memo ?? '', receipt?.id],
+    [expense.id, date, amount, category, memo, receiptKey, clientId],
   );
 }
 
-export const addExpense = changingAccounts(async (tx, context) => {
-  const { storage, member, body, req } = context;
+/** A request that is sent again may bring corrections of its own, but undoes nobody else's. */
+function recordAgain(context, tx, { clientRevision, ...expense }) {
+  const body = { memo: '', ...context.body, removeReceipt: true, revision: clientRevision };
+  return correct({ ...context, body }, tx, expense).catch((error) => {
+    throw error.code === 'stale' ? new Refusal(409, 'expense_already_recorded') : error;
+  });
+}
+
+export const addExpense = asAdmin(async (context, tx) => {
+  const { member, body } = context;
   const { clientId, date, amount, category, memo } = body;
   const sentBefore = await tx.one(
-    'SELECT id, amount, receipt_key FROM expenses WHERE created_by = $1 AND client_id = $2',
+    `SELECT ${EXPENSE_COLUMNS}, client_revision FROM expenses WHERE created_by = $1 AND client_id = $2`,
     [member.id, clientId],
   );
-  if (sentBefore) return correct(tx, { ...context, body: { ...body, removeReceipt: true } }, sentBefore);
+  if (sentBefore) return recordAgain(context, tx, sentBefore);
 
-  const receipt = req.upload && (await storage.keep(tx, member, 'receipt', req.upload));
+  const receipt = await keepReceipt(context, tx);
   await logAction(tx, member, 'expense_added', { date, category, amount });
   return tx.one(
     `INSERT INTO expenses (community_id, created_by, client_id, date, amount, category, memo, receipt_key)
@@ -92,15 +116,16 @@ export const addExpense = changingAccounts(async (tx, context) => {
   );
 });
 
-export const correctExpense = changingAccounts(async (tx, context) =>
-  correct(tx, context, await findExpense(tx, context)),
+export const correctExpense = asAdmin(async (context, tx) =>
+  correct(context, tx, await findExpense(tx, context)),
 );
 
-export const deleteExpense = changingAccounts(async (tx, context) => {
-  const { storage, member } = context;
+export const deleteExpense = asAdmin(async (context, tx) => {
+  const { storage, member, query } = context;
   const { date, category, amount, ...expense } = await findExpense(tx, context);
-  await tx.run('DELETE FROM expenses WHERE id = $1', [expense.id]);
+  requireRevision(expense, query.revision);
   if (expense.receiptKey) await storage.remove(tx, member.communityId, [expense.receiptKey]);
+  await tx.run('DELETE FROM expenses WHERE id = $1', [expense.id]);
   await logAction(tx, member, 'expense_deleted', { date, category, amount });
 });
 

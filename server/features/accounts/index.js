@@ -1,4 +1,4 @@
-import { expenseChanges, expenseInput } from '../../../domain/accounts.js';
+import { expenseChanges, expenseDeletion, expenseInput } from '../../../domain/accounts.js';
 import { calendarDate, dateRange, pageQuery } from '../../../domain/fields.js';
 import {
   addExpense,
@@ -54,6 +54,7 @@ export default {
       path: '/expenses/:expenseId',
       access: 'admin',
       summary: 'Delete an expense and its receipt',
+      query: expenseDeletion,
       handle: deleteExpense,
     },
     {

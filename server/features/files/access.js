@@ -18,7 +18,7 @@ export const readLineage = (db, communityId, folderId) =>
        SELECT *, 0 AS height FROM folders WHERE community_id = $1 AND id = $2
        UNION ALL
        SELECT parent.*, height + 1 FROM folders parent JOIN lineage ON parent.id = lineage.parent_id)
-     SELECT id, name, access, password_hash FROM lineage ORDER BY height`,
+     SELECT id, name, access, password_hash, revision, content_revision FROM lineage ORDER BY height`,
     [communityId, folderId],
   );
 
@@ -28,6 +28,12 @@ export async function findFolder(db, context, folderId) {
   const lineage = await readLineage(db, context.member.communityId, folderId);
   return { ...found(!lineage.some(isHidden) && lineage[0]), locked: lineage.some(isLocked) };
 }
+
+/** Tells a deletion that was confirmed earlier, of any of these folders, that they now hold more. */
+export const noteAddition = (tx, lineage) =>
+  tx.run('UPDATE folders SET content_revision = content_revision + 1 WHERE id = ANY($1)', [
+    lineage.map((folder) => folder.id),
+  ]);
 
 export async function requireOpenFolder(db, context, folderId) {
   const { locked } = await findFolder(db, context, folderId);

@@ -1,8 +1,9 @@
+import { asAdmin } from '../../platform/communityLock.js';
 import { pageByInstant } from '../../platform/paging.js';
 import { found } from '../../platform/refusal.js';
-import { fileColumns, lockSpace } from '../../platform/storage/index.js';
+import { fileColumns } from '../../platform/storage/index.js';
 import { logAction } from '../members/actionLog.js';
-import { requireOpenFolder } from './access.js';
+import { noteAddition, readLineage, requireOpenFolder } from './access.js';
 
 export async function listFiles(context) {
   const { db, params, query } = context;
@@ -18,21 +19,27 @@ export async function listFiles(context) {
   );
 }
 
-export function addFile(context) {
-  const { db, storage, member, params, req } = context;
-  return db.transaction(async (tx) => {
-    // Deleting a folder takes the same lock, so a file never lands in one that is going.
-    await lockSpace(tx, member.communityId);
-    await requireOpenFolder(tx, context, params.folderId);
-    const file = await storage.keep(tx, member, 'file', req.upload);
-    await tx.run('INSERT INTO folder_files (community_id, folder_id, file_id) VALUES ($1, $2, $3)', [
-      member.communityId,
-      params.folderId,
-      file.id,
-    ]);
-    return { ...file, folderId: params.folderId, storageKey: file.id };
-  });
-}
+export const addFile = asAdmin(
+  async ({ storage, member, params: { folderId }, body: { clientId }, req }, tx) => {
+    const lineage = await readLineage(tx, member.communityId, folderId);
+    found(lineage[0]);
+    let file = await tx.one(
+      `SELECT ${fileColumns('f')} FROM folder_files JOIN stored_files f ON f.id = file_id
+     WHERE folder_id = $1 AND f.uploader_id = $2 AND f.client_id = $3`,
+      [folderId, member.id, clientId],
+    );
+    if (!file) {
+      file = await storage.keep(tx, member, 'file', { ...req.upload, clientId });
+      await tx.run('INSERT INTO folder_files (community_id, folder_id, file_id) VALUES ($1, $2, $3)', [
+        member.communityId,
+        folderId,
+        file.id,
+      ]);
+      await noteAddition(tx, lineage);
+    }
+    return { ...file, folderId, storageKey: file.id };
+  },
+);
 
 export async function downloadFile(context) {
   const { db, storage, member, params, res } = context;
@@ -41,11 +48,10 @@ export async function downloadFile(context) {
   await storage.send(res, member.communityId, params.fileId);
 }
 
-export const deleteFile = ({ db, storage, member, params }) =>
-  db.transaction(async (tx) => {
-    const [removed] = await storage.remove(tx, member.communityId, [params.fileId]);
-    const { kind, name } = found(removed);
-    // Every administrator reads the log, but not every chat room.
-    if (kind === 'chat') await logAction(tx, member, 'chat_file_deleted');
-    else await logAction(tx, member, 'file_deleted', { name });
-  });
+export const deleteFile = asAdmin(async ({ storage, member, params }, tx) => {
+  const [removed] = await storage.remove(tx, member.communityId, [params.fileId]);
+  const { kind, name } = found(removed);
+  // Every administrator reads the log, but not every chat room.
+  if (kind === 'chat') await logAction(tx, member, 'chat_file_deleted');
+  else await logAction(tx, member, 'file_deleted', { name });
+});

@@ -83,6 +83,8 @@ test('a member needs the password of every folder on the way down, and an admini
       parentId: null,
       name: 'a',
       access: 'password',
+      revision: 1,
+      contentRevision: null,
       locked: true,
       fileCount: null,
     },
@@ -254,4 +256,53 @@ test('the log records who changed or deleted what', async () => {
     ['file_deleted', { name: '資料.pdf' }],
     ['folder_deleted', { name: '名簿', files: 0 }],
   ]);
+});
+
+test('a save from an older revision is refused, and a repeat of one changes nothing', async () => {
+  const { admin, member } = await setUp();
+  const { id, revision } = await addFolder(admin);
+  const url = `C/folders/${id}`;
+  const locked = await admin.ok.patch(url, { ...LOCKED, revision });
+  const grant = await grantOf(member, { id });
+  assert.deepEqual(await admin.ok.patch(url, { ...LOCKED, revision }), locked);
+  await member.ok.get(`${url}/files`, ...holding(grant));
+
+  for (const change of [{ name: '議事録' }, { access: 'all' }, { password: 'momiji2027' }])
+    assertRefused(await admin.patch(url, { ...change, revision }), 409, 'stale');
+  const renamed = await admin.ok.patch(url, { name: '議事録', revision: locked.revision });
+  assert.deepEqual([renamed.access, renamed.revision], ['password', 3]);
+});
+
+test('a deletion holds only for what the folder held when it was confirmed', async () => {
+  const { admin } = await setUp();
+  const top = await addFolder(admin);
+  const inner = await addFolder(admin, { parentId: top.id });
+  async function deletionAsShown() {
+    const shown = (await admin.ok.get('C/folders')).items.find(({ id }) => id === top.id);
+    return `C/folders/${top.id}?revision=${shown.revision}&contentRevision=${shown.contentRevision}`;
+  }
+  const { body: earlier } = await inner.upload('古い会則');
+  for (const meanwhile of [
+    () => admin.ok.delete(`C/files/${earlier.id}`).then(() => inner.upload('新しい会則')),
+    () => addFolder(admin, { parentId: inner.id }),
+    () => admin.ok.patch(`C/folders/${top.id}`, { name: '残す資料' }),
+  ]) {
+    const deletion = await deletionAsShown();
+    await meanwhile();
+    assertRefused(await admin.delete(deletion), 409, 'stale');
+  }
+  assert.equal((await admin.ok.get(inner.files)).items.length, 1);
+  await admin.ok.delete(await deletionAsShown());
+  assert.deepEqual(await namesSeen(admin), []);
+});
+
+test('a folder or a file that is sent again is stored once', async () => {
+  const { admin } = await setUp();
+  const fields = { clientId: randomUUID() };
+  const [folder, again] = await Promise.all([1, 2].map(() => addFolder(admin, { ...LOCKED, ...fields })));
+  assert.deepEqual([again.id, again.revision], [folder.id, 1]);
+  const [first, second] = await Promise.all([1, 2].map(() => folder.upload('minutes', { fields })));
+  assert.deepEqual([first.status, second.body], [201, first.body]);
+  assert.equal(await usedBytes(admin), 'minutes'.length);
+  assert.deepEqual(await loggedBy(admin), [['folder_created', { name: '総会資料' }]]);
 });

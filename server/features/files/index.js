@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { pageQuery } from '../../../domain/fields.js';
-import { folderChanges, folderInput, unlockInput } from '../../../domain/folders.js';
+import {
+  fileInput,
+  folderChanges,
+  folderDeletion,
+  folderInput,
+  unlockInput,
+} from '../../../domain/folders.js';
 import { STORED_KINDS, UNKNOWN_TYPE } from '../../../domain/storage.js';
 import { receiveUpload } from '../../platform/storage/index.js';
 import { addFile, deleteFile, downloadFile, listFiles } from './files.js';
@@ -42,6 +48,7 @@ export default {
       path: '/folders/:folderId',
       access: 'admin',
       summary: 'Delete a folder with everything in it',
+      query: folderDeletion,
       handle: deleteFolder,
     },
     {
@@ -65,6 +72,7 @@ export default {
       path: '/folders/:folderId/files',
       access: 'admin',
       summary: 'Upload a file into a folder',
+      body: fileInput,
       readBody: receiveUpload('file'),
       upload: 'file',
       status: 201,

@@ -49,7 +49,7 @@ export function createStorage({ config, db, log }) {
     receive: (field, options) => uploadMiddleware({ disk, looseFiles, tidying, log }, field, options),
 
     /** Counts the upload against the member's community, and gives its `stored_files` row. */
-    async keep(tx, member, kind, { id, name, mimeType, sizeBytes }) {
+    async keep(tx, member, kind, { id, name, mimeType, sizeBytes, clientId }) {
       const remaining = await lockSpace(tx, member.communityId);
       if (sizeBytes > remaining)
         throw new Refusal(413, 'storage_full', { remaining: sizeInWords(remaining) });
@@ -57,9 +57,9 @@ export function createStorage({ config, db, log }) {
       return tx.one(
         `WITH counted AS (
            UPDATE communities SET storage_used_bytes = storage_used_bytes + $6::integer WHERE id = $2)
-         INSERT INTO stored_files AS f (id, community_id, kind, name, mime_type, size_bytes, uploader_id)
-         VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING ${fileColumns('f')}`,
-        [id, member.communityId, kind, name, mimeType, sizeBytes, member.id],
+         INSERT INTO stored_files AS f (id, community_id, kind, name, mime_type, size_bytes, uploader_id, client_id)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8) RETURNING ${fileColumns('f')}`,
+        [id, member.communityId, kind, name, mimeType, sizeBytes, member.id, clientId],
       );
     },
 
