@@ -93,6 +93,8 @@ export default {
       'The server cannot read this file just now. If this goes on, please tell whoever runs it.',
     permission_denied:
       'This app may not use the camera or photos. You can allow it in your device’s settings.',
+    video_unreadable:
+      'This video is damaged, so its location cannot be removed. Please save or export it again, and upload that.',
     photo_unreadable: 'This photo could not be read. Please try a JPEG or PNG.',
     storage_full: 'There is not enough storage for this file: {{remaining}} remaining.',
     storage_unavailable:

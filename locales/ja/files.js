@@ -87,6 +87,8 @@ export default {
     file_too_large: 'ファイルは1つにつき{{max}} MBまでです。',
     file_unavailable: '現在このファイルを読み込めません。続く場合はサーバーの運営者にご連絡ください。',
     permission_denied: 'カメラまたは写真へのアクセスが許可されていません。端末の設定から許可できます。',
+    video_unreadable:
+      '動画が壊れているため、位置情報を削除できません。保存または書き出しをやり直してから、アップロードしてください。',
     photo_unreadable: 'この写真を読み込めませんでした。JPEGまたはPNGの写真でお試しください。',
     storage_full: '保存容量が足りません（残り {{remaining}}）。',
     storage_unavailable:

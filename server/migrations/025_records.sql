@@ -12,3 +12,8 @@ ALTER TABLE expenses
 
 ALTER TABLE stored_files ADD client_id uuid;
 CREATE INDEX ON stored_files (uploader_id, client_id) WHERE client_id IS NOT NULL;
+
+-- Videos that are already stored still hold their position. The server goes through these files once.
+ALTER TABLE stored_files ADD may_hold_location boolean NOT NULL DEFAULT true;
+ALTER TABLE stored_files ALTER may_hold_location SET DEFAULT false;
+CREATE INDEX ON stored_files (id) WHERE may_hold_location;

@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { isShownInline, PHOTO_WIDTH } from '../../../domain/storage.js';
 import { Refusal } from '../../platform/refusal.js';
 import { receiveUpload } from '../../platform/storage/index.js';
-import { inTurn } from '../../platform/storage/photos.js';
+import { oneAtATime } from '../../platform/storage/media.js';
 
 const MOST_MEGAPIXELS = 64;
 
@@ -21,7 +21,7 @@ async function fitReceipt({ path, name, mimeType }) {
     throw new Refusal(413, 'receipt_too_large', { max: MOST_MEGAPIXELS });
   if (width <= PHOTO_WIDTH) return {};
   const fitted = photo.autoOrient().resize(PHOTO_WIDTH).flatten({ background: 'white' }).jpeg();
-  await writeFile(path, await inTurn(() => fitted.toBuffer()).catch(refuseUnreadable));
+  await writeFile(path, await oneAtATime(() => fitted.toBuffer()).catch(refuseUnreadable));
   return { name: `${name.replace(/\.\w+$/, '')}.jpg`, mimeType: 'image/jpeg' };
 }
 

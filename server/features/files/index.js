@@ -15,6 +15,7 @@ import { unlockFolder } from './unlock.js';
 import { listStoredFiles, readUsage } from './usage.js';
 
 const sweepStorage = ({ storage }) => storage.sweep();
+const removeStoredLocations = ({ storage }) => storage.removeStoredLocations();
 
 export default {
   routes: [
@@ -109,5 +110,8 @@ export default {
       handle: listStoredFiles,
     },
   ],
-  periodicTasks: [{ everyMs: 5 * 60_000, run: sweepStorage }],
+  periodicTasks: [
+    { everyMs: 5 * 60_000, run: sweepStorage },
+    { everyMs: 10_000, run: removeStoredLocations },
+  ],
 };

@@ -1,5 +1,5 @@
 import { isShownInline } from '../../../domain/storage.js';
-import { inTurn } from '../../platform/storage/photos.js';
+import { oneAtATime } from '../../platform/storage/media.js';
 
 const FIT = { width: 800, height: 1600, fit: 'inside', withoutEnlargement: true };
 const MOST_PIXELS = 25e6;
@@ -10,7 +10,7 @@ export async function makeSmallPhoto({ path, mimeType }) {
   const { default: sharp } = await import('sharp');
   sharp.cache(false);
   const small = sharp(path, { limitInputPixels: MOST_PIXELS }).autoOrient().resize(FIT).webp({ quality: 70 });
-  return { smallPhoto: await inTurn(() => small.toBuffer()).catch(() => null) };
+  return { smallPhoto: await oneAtATime(() => small.toBuffer()).catch(() => null) };
 }
 
 /** Copies are not counted as storage, so only one that is lighter than its photo is kept. */

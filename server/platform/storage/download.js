@@ -7,11 +7,13 @@ import { found, Refusal } from '../refusal.js';
 const INERT_TYPE =
   /^((image|audio|video)\/[\w.-]+|application\/(pdf|zip|msword|vnd\.[\w.-]+)|text\/(plain|csv))$/;
 
+export const refuseUnavailable = (log, file) => (err) => {
+  log.error({ err, fileId: file.id }, 'a stored file cannot be read');
+  throw new Refusal(503, 'file_unavailable');
+};
+
 export async function sendFile({ disk, log }, res, file) {
-  const handle = await open(disk.pathOf(found(file))).catch((err) => {
-    log.error({ err, fileId: file.id }, 'a stored file cannot be read');
-    throw new Refusal(503, 'file_unavailable');
-  });
+  const handle = await open(disk.pathOf(found(file))).catch(refuseUnavailable(log, file));
   try {
     const { size } = await handle.stat();
     res.attachment(file.name);

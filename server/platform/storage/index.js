@@ -1,8 +1,9 @@
 import { sizeInWords } from '../../../domain/storage.js';
 import { Refusal } from '../refusal.js';
 import { createDisk } from './disk.js';
-import { sendFile } from './download.js';
+import { refuseUnavailable, sendFile } from './download.js';
 import { createLooseFiles } from './looseFiles.js';
+import { removeLocation } from './media.js';
 import { uploadMiddleware } from './upload.js';
 
 /** SQL for the columns of a stored file that clients see. */
@@ -34,6 +35,7 @@ export function createStorage({ config, db, log }) {
   const disk = createDisk(config.DATA_DIR);
   const looseFiles = createLooseFiles(db, disk);
   const tidying = new Set();
+  let lastCleanedId = '00000000-0000-0000-0000-000000000000';
 
   async function removeWhere(tx, communityId, condition, values) {
     await lockSpace(tx, communityId);
@@ -43,6 +45,12 @@ export function createStorage({ config, db, log }) {
     );
     tx.afterCommit(() => looseFiles.erase(removed.map(({ id }) => id)));
     return removed;
+  }
+
+  /** For a file stored before videos lost their position. It is not sent until this has succeeded. */
+  async function removeStoredLocation(file) {
+    await removeLocation(disk.pathOf(file));
+    await db.run('UPDATE stored_files SET may_hold_location = false WHERE id = $1', [file.id]);
   }
 
   return {
@@ -66,9 +74,11 @@ export function createStorage({ config, db, log }) {
     /** Answers with the file's bytes. The caller has checked who may see it, and holds no transaction. */
     async send(res, communityId, fileId) {
       const file = await db.one(
-        'SELECT id, community_id, name, mime_type FROM stored_files WHERE community_id = $1 AND id = $2',
+        `SELECT id, community_id, name, mime_type, may_hold_location FROM stored_files
+         WHERE community_id = $1 AND id = $2`,
         [communityId, fileId],
       );
+      if (file?.mayHoldLocation) await removeStoredLocation(file).catch(refuseUnavailable(log, file));
       await sendFile({ disk, log }, res, file);
     },
 
@@ -84,6 +94,20 @@ export function createStorage({ config, db, log }) {
     async sweep() {
       await looseFiles.eraseDue();
       await disk.eraseAbandoned();
+    },
+
+    /** Takes the next few of those files, so that in time the disk and its backups hold no position either. */
+    async removeStoredLocations() {
+      const files = await db.rows(
+        'SELECT id, community_id FROM stored_files WHERE may_hold_location AND id > $1 ORDER BY id LIMIT 20',
+        [lastCleanedId],
+      );
+      for (const file of files) {
+        lastCleanedId = file.id;
+        await removeStoredLocation(file).catch((err) =>
+          log.warn({ err, fileId: file.id }, 'a stored file cannot be cleared of its location'),
+        );
+      }
     },
 
     /** Uploads are tidied up after their reply, which still needs the database. */

@@ -7,8 +7,8 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 import { Refusal } from '../refusal.js';
 import { PLACE, photoWithLocation } from '../../testing/photos.js';
-import { blankLocation } from './location.js';
-import { photoTypeOf, removeLocation } from './photos.js';
+import { blankPhotoLocation } from './photoLocation.js';
+import { removeLocation } from './media.js';
 
 const directory = await mkdtemp(path.join(tmpdir(), 'ccn-photos-'));
 after(() => rm(directory, { recursive: true }));
@@ -24,8 +24,7 @@ for (const format of ['jpeg', 'png', 'webp', 'avif']) {
 
     const file = path.join(directory, format);
     await writeFile(file, original);
-    assert.equal(await photoTypeOf(file), `image/${format}`);
-    await removeLocation(file, `image/${format}`);
+    assert.equal(await removeLocation(file), `image/${format}`);
 
     const cleaned = await readFile(file);
     const { exif, xmp, orientation } = await sharp(cleaned).metadata();
@@ -39,7 +38,10 @@ for (const format of ['jpeg', 'png', 'webp', 'avif']) {
 
 test('the video at the end of a motion photo loses its position', async () => {
   const video = Buffer.from('\0\0\0\x1e\xa9xyz\0\x12\x15\xc7+35.6812+139.7671/', 'latin1');
-  const cleaned = blankLocation(Buffer.concat([await photoWithLocation().toBuffer(), video]), 'image/jpeg');
+  const cleaned = blankPhotoLocation(
+    Buffer.concat([await photoWithLocation().toBuffer(), video]),
+    'image/jpeg',
+  );
   assert.ok(cleaned.toString('latin1').endsWith('+00.0000+000.0000/'));
 });
 
@@ -55,7 +57,7 @@ for (const format of ['jpeg', 'png']) {
         for (const [at, value] of damage) bytes[at] = value;
         try {
           return (
-            blankLocation(bytes.subarray(0, bytes.length - cut), `image/${format}`).length ===
+            blankPhotoLocation(bytes.subarray(0, bytes.length - cut), `image/${format}`).length ===
             bytes.length - cut
           );
         } catch (error) {
@@ -66,3 +68,13 @@ for (const format of ['jpeg', 'png']) {
     fc.assert(holds, { seed: 1, numRuns: 2000 });
   });
 }
+
+test('a text that begins like a picture or a video is left alone, and a TIFF is known however it is laid out', async () => {
+  const file = path.join(directory, 'any');
+  for (const words of ['GIFT,PRICE\n', 'The free lunch', 'The wide road', 'BMI,name\n', 'PK\x03\x04', '']) {
+    await writeFile(file, words);
+    assert.equal(await removeLocation(file), undefined, words);
+  }
+  await photoWithLocation().resize(2000).tiff({ compression: 'none' }).toFile(file);
+  assert.equal(await removeLocation(file), 'image/tiff');
+});

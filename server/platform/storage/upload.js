@@ -7,7 +7,7 @@ import { LIMITS, MB } from '../../../domain/limits.js';
 import { isShownInline, UNKNOWN_TYPE } from '../../../domain/storage.js';
 import { codePointLength } from '../../../domain/text.js';
 import { Refusal } from '../refusal.js';
-import { photoTypeOf, removeLocation } from './photos.js';
+import { removeLocation } from './media.js';
 
 const LONGEST_NAME = 255;
 const FORM_LIMITS = { files: 1, fields: 20, fieldSize: 65_536, fieldNestingDepth: 0 };
@@ -46,10 +46,9 @@ export function uploadMiddleware({ disk, looseFiles, tidying, log }, field, { op
   async function take({ file, body, caller }, id) {
     // React Native percent-encodes the name inside the part, so the app sends it in a field as well.
     const name = checkedName(body.fileName ?? file.originalname);
-    const photoType = await photoTypeOf(file.path);
-    if (photoType) await removeLocation(file.path, photoType);
+    const provenType = await removeLocation(file.path);
     const { communityId } = caller.member;
-    const upload = { id, communityId, name, mimeType: photoType ?? claimedType(file.mimetype) };
+    const upload = { id, communityId, name, mimeType: provenType ?? claimedType(file.mimetype) };
     Object.assign(upload, await prepare?.({ ...upload, path: file.path }));
     upload.sizeBytes = (await stat(file.path)).size;
     await looseFiles.note(upload);

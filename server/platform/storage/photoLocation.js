@@ -2,7 +2,10 @@
 // take hundreds of megabytes for a large one, and fail for HEIC, which sharp cannot decode.
 import { crc32 } from 'node:zlib';
 import { Refusal } from '../refusal.js';
+import { blankEmbeddedVideos } from './videoLocation.js';
 
+// The last two begin Olympus's and Panasonic's raw files.
+const TIFF_HEADERS = ['II*\0', 'MM\0*', 'IIRO', 'IIU\0'];
 const GPS_TAG = 0x8825;
 const IPTC_TAGS = [0x83bb, 0x8649];
 const TYPE_BYTES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
@@ -22,7 +25,7 @@ function placesOf(bytes, mark) {
 }
 
 /** The stretches of an Exif block, which starts with its TIFF header, that hold location. */
-function exifLocation(tiff) {
+function exifLocation(tiff, isAllLocation) {
   const read = (at, size) =>
     at + size > tiff.length ? 0 : tiff[tiff[0] === 0x49 ? 'readUIntLE' : 'readUIntBE'](at, size);
 
@@ -37,7 +40,9 @@ function exifLocation(tiff) {
 
   const stretch = (start, size) => tiff.subarray(start, start + size);
   const entries = entriesAt(read(4, 4));
-  const pointer = entries.find(({ tag, size }) => tag === GPS_TAG && size === 4);
+  const pointer = isAllLocation
+    ? { start: 4 }
+    : entries.find(({ tag, size }) => tag === GPS_TAG && size === 4);
   const gps = pointer ? entriesAt(read(pointer.start, 4)) : [];
   const placeNames = entries.filter(({ tag }) => IPTC_TAGS.includes(tag));
   return [
@@ -50,8 +55,10 @@ function exifLocation(tiff) {
 /** Searches the whole file, since previews and further frames carry Exif blocks of their own. */
 function blankExif(bytes) {
   let blanked = 0;
-  for (const header of [...placesOf(bytes, 'II*\0'), ...placesOf(bytes, 'MM\0*')]) {
-    for (const stretch of exifLocation(bytes.subarray(header))) {
+  for (const header of TIFF_HEADERS.flatMap((mark) => placesOf(bytes, mark))) {
+    // Canon's raw format keeps the position in a block of its own.
+    const isAllLocation = bytes.toString('latin1', header - 4, header) === 'CMT4';
+    for (const stretch of exifLocation(bytes.subarray(header), isAllLocation)) {
       if ((blanked += stretch.length) > bytes.length) throw unreadable();
       stretch.fill(0);
     }
@@ -68,8 +75,14 @@ function blankXmp(bytes) {
   }
 }
 
-/** A motion photo ends with a short video, which has its own position. */
+/** A motion photo holds a short video, which has its own position. */
 function blankVideoPosition(bytes) {
+  const starts = placesOf(bytes, 'ftyp').map((mark) => mark - 4);
+  blankEmbeddedVideos(
+    bytes,
+    starts.filter((start) => start > 0),
+  );
+  // What is left of a video that was cut short.
   for (const box of placesOf(bytes, '\xa9xyz')) {
     const [position] = bytes.toString('latin1', box + 8, box + 64).match(/^[+-][\d.]+[+-][\d.+-]+/) ?? [];
     if (position) bytes.write(position.replace(/\d/g, '0'), box + 8, 'latin1');
@@ -112,7 +125,7 @@ function blankPngChunks(bytes) {
 }
 
 /** Changes `bytes` in place. The picture, its orientation and the file's length stay as they are. */
-export function blankLocation(bytes, mimeType) {
+export function blankPhotoLocation(bytes, mimeType) {
   if (mimeType === 'image/jpeg') blankJpegSegments(bytes);
   blankExif(bytes);
   blankXmp(bytes);
