@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idList, problem, requiredText, text } from './fields.js';
+import { idList, problem, requiredText, revision, text } from './fields.js';
 import { groupIdList, groupOrNone } from './groups.js';
 import { LIMITS } from './limits.js';
 
@@ -13,7 +13,9 @@ export const searchText = text(254).default('');
 
 export const profileInput = z.object({
   displayName: requiredText(LIMITS.displayName),
+  reading: text(LIMITS.reading).optional(),
   groupIds: groupIdList.optional(),
+  revision,
 });
 
 export const memberFilter = z.object({

@@ -6,6 +6,8 @@ const KANJI_FORMS =
     ' ',
   );
 
+const literally = (character) => character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
+
 function formsOf(character) {
   const [hiragana, katakana] = [inHiragana(character), inKatakana(character)];
   if (hiragana !== katakana) return hiragana + katakana;
@@ -16,8 +18,23 @@ function formsOf(character) {
 export const namePattern = (search) =>
   Array.from(comparisonKey(search), (character) => {
     const forms = formsOf(character);
-    return forms ? `(${[...forms].join('|')})` : character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
+    return forms ? `(${[...forms].join('|')})` : literally(character);
   }).join('');
+
+const SMALL_KANA = 'ぁぃぅぇぉっゃゅょゎ';
+const inFullSize = (kana) => String.fromCharCode(kana.charCodeAt(0) + 1);
+
+/**
+ * Orders readings as a class list does: either kana alike, voicing marks and small kana aside, and with one space
+ * after the family name, so that もり comes before もりた.
+ */
+export const readingKey = (reading) =>
+  inHiragana(reading.split(/\s/).map(comparisonKey).filter(Boolean).join(' '))
+    .replace(/[ぁ-ゖ]/g, (kana) => kana.normalize('NFD')[0])
+    .replace(new RegExp(`[${SMALL_KANA}]`, 'g'), inFullSize);
+
+/** Like `namePattern`, for a reading's key. */
+export const readingPattern = (search) => Array.from(readingKey(comparisonKey(search)), literally).join(' ?');
 
 /** The digits to look for, if `search` could be part of a number: `090-…` finds the stored `+8190…`. */
 export const numberPart = (search) =>

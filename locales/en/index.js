@@ -6,6 +6,7 @@ import common from './common.js';
 import communities from './communities.js';
 import composer from './composer.js';
 import delivery from './delivery.js';
+import directory from './directory.js';
 import exporting from './exports.js';
 import files from './files.js';
 import groups from './groups.js';
@@ -24,6 +25,7 @@ export default joinParts([
   communities,
   composer,
   delivery,
+  directory,
   exporting,
   files,
   groups,

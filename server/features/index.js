@@ -8,6 +8,7 @@ import files from './files/index.js';
 import host from './host/index.js';
 import invites from './invites/index.js';
 import members from './members/index.js';
+import newYear from './newYear/index.js';
 import notices from './notices/index.js';
 import posts from './posts/index.js';
 import results from './results/index.js';
@@ -23,6 +24,7 @@ const features = [
   auth,
   communities,
   members,
+  newYear,
   invites,
   roster,
   notices,

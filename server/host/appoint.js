@@ -1,6 +1,6 @@
 import { ensureAccount } from '../features/auth/account.js';
 import { logAction } from '../features/members/actionLog.js';
-import { admitMembers } from '../features/members/roll.js';
+import { admitMembers } from '../features/members/admission.js';
 import { requireDestination } from '../platform/destination.js';
 import { HostError } from '../platform/hostError.js';
 import { Refusal } from '../platform/refusal.js';

@@ -8,8 +8,11 @@ CREATE TABLE households (
   -- What the community's own roster calls it, such as 101.
   number text NOT NULL DEFAULT '',
   revision integer NOT NULL DEFAULT 1,
+  -- Closed results may still name an entry that was merged away, so erasing has to find it.
+  merged_into uuid,
   UNIQUE (community_id, id)
 );
+CREATE INDEX ON households (merged_into) WHERE merged_into IS NOT NULL;
 
 -- An active membership without a user is someone who is listed: invited, or on paper.
 ALTER TABLE memberships
@@ -19,13 +22,23 @@ ALTER TABLE memberships
   ADD COLUMN sort_key text GENERATED ALWAYS AS (coalesce(nullif(reading_key, ''), name_key)) STORED,
   ADD COLUMN listing_order bigserial,
   ADD COLUMN revision integer NOT NULL DEFAULT 1,
+  -- The contacts that the community wrote down. Nobody has confirmed them, and they outlive any invitation.
+  ADD COLUMN listed_email text,
+  ADD COLUMN listed_phone text,
+  ADD COLUMN removal_reason text CHECK (removal_reason IN ('removed', 'left', 'graduated')),
+  ADD COLUMN merged_into uuid,
   DROP CONSTRAINT memberships_status_check,
-  ADD CHECK (status IN ('active', 'removed', 'declined'));
+  ADD CHECK (status IN ('active', 'removed', 'declined')),
+  ADD CONSTRAINT admins_have_accounts CHECK (role = 'member' OR user_id IS NOT NULL OR status = 'removed');
 INSERT INTO households (id, community_id) SELECT household_id, community_id FROM memberships;
 ALTER TABLE memberships
   ALTER COLUMN household_id DROP DEFAULT,
   ADD FOREIGN KEY (community_id, household_id) REFERENCES households (community_id, id) ON DELETE CASCADE;
 CREATE INDEX ON memberships (household_id);
+CREATE INDEX adults_by_household ON memberships (household_id, listing_order) WHERE status = 'active';
+CREATE INDEX ON memberships (listed_email) WHERE listed_email IS NOT NULL;
+CREATE INDEX ON memberships (listed_phone) WHERE listed_phone IS NOT NULL;
+CREATE INDEX ON memberships (merged_into) WHERE merged_into IS NOT NULL;
 CREATE INDEX memberships_by_reading ON memberships (community_id, sort_key, id) WHERE status = 'active';
 
 CREATE FUNCTION give_own_household() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -41,7 +54,8 @@ CREATE TABLE children (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   community_id uuid NOT NULL,
   household_id uuid NOT NULL,
-  status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'removed')),
+  -- Declined while their household's only adults have declined: they count again if one of those comes back.
+  status text NOT NULL DEFAULT 'active' CHECK (status IN ('active', 'removed', 'declined')),
   name text NOT NULL,
   name_key text NOT NULL,
   reading text NOT NULL DEFAULT '',
@@ -49,11 +63,14 @@ CREATE TABLE children (
   sort_key text GENERATED ALWAYS AS (coalesce(nullif(reading_key, ''), name_key)) STORED,
   -- Their number in the class.
   number integer CHECK (number > 0),
+  merged_into uuid,
   revision integer NOT NULL DEFAULT 1,
   UNIQUE (community_id, id),
   FOREIGN KEY (community_id, household_id) REFERENCES households (community_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON children (household_id);
+CREATE INDEX active_children_by_household ON children (household_id) WHERE status = 'active';
+CREATE INDEX ON children (merged_into) WHERE merged_into IS NOT NULL;
 CREATE INDEX children_by_reading ON children (community_id, sort_key, id) WHERE status = 'active';
 
 CREATE TABLE child_groups (
@@ -85,7 +102,22 @@ CREATE TABLE group_leaders (
 );
 CREATE INDEX ON group_leaders (group_id);
 
-ALTER TABLE communities ADD COLUMN leaders_see_contacts boolean NOT NULL DEFAULT false;
+ALTER TABLE groups ADD COLUMN revision integer NOT NULL DEFAULT 1;
+
+-- Leading also ends by cascade, and a screen that still shows the leader must not be able to save them back.
+CREATE FUNCTION revise_for_leader() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE groups SET revision = revision + 1 WHERE id = coalesce(NEW.group_id, OLD.group_id);
+  UPDATE memberships SET revision = revision + 1 WHERE id = coalesce(NEW.membership_id, OLD.membership_id);
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER revise_for_leader AFTER INSERT OR DELETE ON group_leaders
+FOR EACH ROW EXECUTE FUNCTION revise_for_leader();
+
+ALTER TABLE communities
+  ADD COLUMN leaders_see_contacts boolean NOT NULL DEFAULT false,
+  ADD COLUMN revision integer NOT NULL DEFAULT 1;
 
 CREATE TABLE extra_columns (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -93,6 +125,7 @@ CREATE TABLE extra_columns (
   name text NOT NULL,
   name_key text NOT NULL,
   position integer NOT NULL,
+  revision integer NOT NULL DEFAULT 1,
   UNIQUE (community_id, name_key),
   UNIQUE (community_id, id)
 );
@@ -113,3 +146,20 @@ ALTER TABLE invites
   ADD COLUMN membership_id uuid,
   ADD FOREIGN KEY (community_id, membership_id) REFERENCES memberships (community_id, id) ON DELETE CASCADE;
 CREATE INDEX ON invites (membership_id) WHERE membership_id IS NOT NULL;
+
+-- A revoked link is kept for a while, so that whoever asked through it can still see their request there.
+ALTER TABLE join_links
+  ADD COLUMN revoked_at timestamptz(3),
+  DROP CONSTRAINT join_links_community_id_group_id_key;
+CREATE INDEX ON join_links (community_id);
+CREATE UNIQUE INDEX join_links_one_each ON join_links (community_id, group_id) NULLS NOT DISTINCT
+  WHERE revoked_at IS NULL;
+
+-- Apart from the request, which its applicant may dismiss or replace.
+CREATE TABLE declined_applicants (
+  community_id uuid NOT NULL REFERENCES communities ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  declined_at timestamptz(3) NOT NULL DEFAULT now(),
+  PRIMARY KEY (user_id, community_id)
+);
+INSERT INTO declined_applicants SELECT community_id, user_id, created_at FROM join_requests WHERE status = 'declined';

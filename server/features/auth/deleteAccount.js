@@ -1,20 +1,31 @@
-import { Refusal } from '../../platform/refusal.js';
 import { lockCommunity } from '../../platform/communityLock.js';
-import { removeMembers } from '../members/roll.js';
+import { Refusal } from '../../platform/refusal.js';
+import { changeDirectory } from '../members/changes.js';
+import { erasePeople } from '../members/erasing.js';
 
-// Always in this order, so that two people who leave at once cannot each hold a lock that the other needs.
-const membershipsOf = (tx, userId) =>
-  tx.rows(
-    `SELECT m.id, m.community_id, m.status, c.name FROM memberships m JOIN communities c ON c.id = m.community_id
-     WHERE m.user_id = $1 ORDER BY m.community_id`,
-    [userId],
-  );
+// An account's entries are its memberships, and the listed members who were invited at its addresses and have not
+// answered or have declined. Always in this order, so that two people who leave at once cannot each hold a lock that
+// the other needs.
+const READ_ENTRIES = `
+  WITH addresses AS (SELECT unnest(ARRAY[email, phone]) AS address FROM users WHERE id = $1), entries AS (
+    SELECT id FROM memberships WHERE user_id = $1
+    UNION SELECT membership_id FROM invites WHERE destination IN (TABLE addresses) AND accepted_by IS NULL
+    UNION SELECT id FROM memberships, addresses WHERE address IN (listed_email, listed_phone) AND status = 'declined'
+  )
+  SELECT m.id, m.community_id, c.name FROM entries JOIN memberships m USING (id)
+  JOIN communities c ON c.id = m.community_id ORDER BY m.community_id, m.id`;
 
-async function leave(services, tx, membership) {
+// Someone else may share the address, so they stay, on paper.
+const FORGET_ADDRESSES = `
+  UPDATE memberships m SET listed_email = nullif(listed_email, u.email), listed_phone = nullif(listed_phone, u.phone),
+    revision = revision + 1
+  FROM users u WHERE u.id = $1 AND (m.listed_email = u.email OR m.listed_phone = u.phone)`;
+
+async function erase(services, tx, entry) {
   try {
-    await removeMembers(services, tx, membership, [membership.id]);
+    await changeDirectory(services, tx, entry, (change) => erasePeople(change, [entry.id]));
   } catch (error) {
-    throw error.code === 'last_admin' ? new Refusal(409, 'last_admin_of', { name: membership.name }) : error;
+    throw error.code === 'last_admin' ? new Refusal(409, 'last_admin_of', { name: entry.name }) : error;
   }
 }
 
@@ -23,15 +34,13 @@ export async function deleteAccount(context) {
   const { db, announce, realtime } = context;
   const { userId } = context.session;
   await db.transaction(async (tx) => {
-    for (const { communityId } of await membershipsOf(tx, userId)) await lockCommunity(tx, communityId);
+    for (const { communityId } of await tx.rows(READ_ENTRIES, [userId])) await lockCommunity(tx, communityId);
     // From here on no membership can be added, so the second reading is complete.
     await tx.run('SELECT FROM users WHERE id = $1 FOR UPDATE', [userId]);
-    const memberships = await membershipsOf(tx, userId);
-    for (const membership of memberships) {
-      if (membership.status === 'active') await leave(context, tx, membership);
-    }
-    await announce(tx, 'accountWillBeDeleted', { userId, membershipIds: memberships.map(({ id }) => id) });
-    await tx.run(`UPDATE memberships SET display_name = '', name_key = '' WHERE user_id = $1`, [userId]);
+    const entries = await tx.rows(READ_ENTRIES, [userId]);
+    for (const entry of entries) await erase(context, tx, entry);
+    await tx.run(FORGET_ADDRESSES, [userId]);
+    await announce(tx, 'accountWillBeDeleted', { userId, membershipIds: entries.map(({ id }) => id) });
     await tx.run('DELETE FROM users WHERE id = $1', [userId]);
     tx.afterCommit(() => realtime.recheck([userId]));
   });

@@ -6,7 +6,7 @@ import { digest } from '../../platform/secrets.js';
 import { readAccount } from '../auth/account.js';
 import { logAction } from '../members/actionLog.js';
 import { createGroups } from '../members/groups.js';
-import { admitMembers } from '../members/roll.js';
+import { admitMembers } from '../members/admission.js';
 import { readCommunity } from './read.js';
 
 // Each community brings its own storage and SMS allowance.

@@ -1,6 +1,6 @@
 import { rooms } from '../../platform/realtime/rooms.js';
-import { admitMembers } from '../members/roll.js';
-import { invitedGroups } from './list.js';
+import { admitMembers } from '../members/admission.js';
+import { columnsOf } from '../members/changes.js';
 import { signalInvites } from './sending.js';
 
 /** Has the administrators' lists and these applicants' screens fetch again. */
@@ -11,29 +11,55 @@ export const signalRequests = ({ realtime }, tx, communityId, userIds) =>
     }),
   );
 
+const READ_THEIR_INVITES = `
+  SELECT i.id, i.role, i.destination, i.display_name, i.membership_id, u.id AS user_id,
+    ARRAY(SELECT group_id FROM invite_groups WHERE invite_id = i.id) AS group_ids,
+    (SELECT status FROM memberships WHERE user_id = u.id AND community_id = $1) = 'active' AS is_member
+  FROM users u, unnest(ARRAY[u.email, u.phone]) AS address, LATERAL (
+    SELECT * FROM invites WHERE destination = address AND community_id = $1 AND accepted_by IS NULL LIMIT 1) i
+  WHERE u.id = ANY($2) ORDER BY i.id = ANY($3) DESC, i.created_at, i.id`;
+
 /**
- * Lets in `people`, each `{userId, role, inviteId?, displayName?, groupIds?}`, under `lockCommunity`. Whichever way
- * they came, the member invites to their addresses are used up and give their groups, so that someone on
- * the roster who scans the QR code instead still gets their class's posts.
+ * Whichever way someone came, the member invitations to their addresses are used up, so that a parent on the roster
+ * who scans the QR code instead still gets their class's posts. But nobody chose to be merged with a second entry.
  */
+function usesUp(person, invite, takenIds) {
+  if (invite.id === person.inviteId) return true;
+  if (invite.role !== 'member') return false;
+  if (!invite.membershipId || invite.membershipId === person.listedId) return true;
+  return !person.listedId && !invite.isMember && !takenIds.has(invite.membershipId);
+}
+
+/** Lets in `people`, each `{userId, role, inviteId?, listedId?, displayName?, groupIds?}`, under `lockCommunity`. */
 export async function admitPeople(services, tx, communityId, people) {
-  const byUser = new Map(
-    people.map((person) => [person.userId, { displayName: '', groupIds: [], ...person }]),
-  );
+  const byUser = new Map(people.map((person) => [person.userId, { groupIds: [], ...person }]));
   const userIds = [...byUser.keys()];
-  const invites = await tx.rows(
-    `UPDATE invites i SET accepted_by = u.id
-     FROM users u, unnest(ARRAY[u.email, u.phone]) AS address
-     WHERE u.id = ANY($2) AND i.destination = address AND i.community_id = $1 AND i.accepted_by IS NULL
-       AND (i.id = ANY($3) OR i.role = 'member')
-     RETURNING u.id AS user_id, i.destination, i.display_name, ${invitedGroups('id')} AS group_ids`,
-    [communityId, userIds, people.flatMap(({ inviteId }) => inviteId ?? [])],
-  );
-  for (const { userId, displayName, groupIds } of invites) {
-    const person = byUser.get(userId);
-    person.displayName ||= displayName;
-    person.groupIds = [...new Set([...person.groupIds, ...groupIds])];
+  const chosenIds = people.flatMap(({ inviteId }) => inviteId ?? []);
+  const listedIds = new Set(people.flatMap(({ listedId }) => listedId ?? []));
+  const used = [];
+  for (const invite of await tx.rows(READ_THEIR_INVITES, [communityId, userIds, chosenIds])) {
+    const person = byUser.get(invite.userId);
+    if (!usesUp(person, invite, listedIds)) continue;
+    used.push(invite);
+    person.listedId ??= invite.membershipId;
+    person.displayName ||= invite.displayName;
+    person.groupIds = [...person.groupIds, ...invite.groupIds];
   }
+  await tx.run(
+    `UPDATE invites i SET accepted_by = used.user_id
+     FROM unnest($1::uuid[], $2::uuid[]) AS used (id, user_id) WHERE i.id = used.id`,
+    columnsOf(used, 'id', 'userId'),
+  );
+  // A link that went to another address must not hand the member to a second account.
+  const dropped = await tx.rows(
+    'DELETE FROM invites WHERE membership_id = ANY($1) AND accepted_by IS NULL RETURNING destination',
+    [[...byUser.values()].map(({ listedId }) => listedId)],
+  );
+  const invites = [...used, ...dropped];
+  await tx.run('DELETE FROM declined_applicants WHERE community_id = $1 AND user_id = ANY($2)', [
+    communityId,
+    userIds,
+  ]);
   const memberships = await admitMembers(services, tx, communityId, [...byUser.values()]);
 
   // A request stays only while it asks for a group that its applicant still lacks.

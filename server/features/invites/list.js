@@ -15,11 +15,18 @@ const IS_SENDING = '(i.queued AND i.accepted_by IS NULL AND i.expires_at > now()
 
 export const IS_WORTH_RESENDING = `NOT ${IS_SENDING} AND ${awaitsNewcomer('i')}`;
 
+/** A listed member's invitation shows the groups that they are in already, too. */
 export const invitedGroups = (column) => `ARRAY(
-  SELECT g.${column} FROM invite_groups ig JOIN groups g ON g.id = ig.group_id
-  WHERE ig.invite_id = i.id AND g.archived_at IS NULL ORDER BY g.position)`;
+  SELECT g.${column} FROM groups g WHERE g.archived_at IS NULL AND g.id = ANY(ARRAY(
+    SELECT group_id FROM invite_groups WHERE invite_id = i.id
+    UNION ALL SELECT group_id FROM membership_groups WHERE membership_id = i.membership_id))
+  ORDER BY g.position)`;
 
-export const INVITE_COLUMNS = `i.id, i.community_id, i.destination, i.role, i.display_name, i.created_at, i.expires_at,
+const invitedName = (column) =>
+  `coalesce((SELECT nullif(${column}, '') FROM memberships WHERE id = i.membership_id), i.${column})`;
+
+export const INVITE_COLUMNS = `i.id, i.community_id, i.destination, i.role, i.membership_id, i.created_at, i.expires_at,
+  ${invitedName('display_name')} AS display_name,
   CASE WHEN ${IS_BY_EMAIL} THEN 'email' ELSE 'sms' END AS channel,
   ${invitedGroups('id')} AS group_ids, ${invitedGroups('name')} AS group_names`;
 
@@ -37,7 +44,7 @@ export const listInvites = ({ db, member, query: { status, search, ...query } })
       `SELECT ${ADMIN_COLUMNS} FROM invites i
        WHERE i.community_id = $4 AND ($1::timestamptz IS NULL OR (i.created_at, i.id) < ($1, $2))
          AND ($5::text IS NULL OR ${STATUS} = $5)
-         AND (i.name_key ~ $6 OR strpos(i.destination, CASE WHEN ${IS_BY_EMAIL} THEN $7 ELSE $8 END) > 0)
+         AND (${invitedName('name_key')} ~ $6 OR strpos(i.destination, CASE WHEN ${IS_BY_EMAIL} THEN $7 ELSE $8 END) > 0)
        ORDER BY i.created_at DESC, i.id DESC LIMIT $3`,
       [...page, member.communityId, status, namePattern(search), comparisonKey(search), numberPart(search)],
     ),

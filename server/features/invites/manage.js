@@ -20,18 +20,19 @@ export const addInvitedGroups = (tx, communityId, invites) =>
     ],
   );
 
-/** Invites `people`, each `{destination, displayName, groupIds}`. An address's open invite is renewed with this role. */
+/** Invites `people`, each `{destination, displayName?, groupIds?, membershipId?}`. An address's open invite is renewed with this role. */
 export async function invitePeople(context, tx, role, people) {
   const { member, language } = context;
-  const names = people.map(({ displayName }) => displayName);
+  const names = people.map(({ displayName = '' }) => displayName);
   // The list puts invites of one instant in falling order of id, so these keep the roster's order.
   const ids = people
     .map(() => randomUUID())
     .sort()
     .reverse();
   const invites = await tx.rows(
-    `INSERT INTO invites AS i (community_id, inviter_id, role, language, expires_at, destination, display_name, name_key, id)
-     SELECT $1, $2, $3, $4, ${FRESH_EXPIRY}, * FROM unnest($5::text[], $6::text[], $7::text[], $8::uuid[])
+    `INSERT INTO invites AS i (community_id, inviter_id, role, language, expires_at, destination, display_name, name_key, id,
+       membership_id)
+     SELECT $1, $2, $3, $4, ${FRESH_EXPIRY}, * FROM unnest($5::text[], $6::text[], $7::text[], $8::uuid[], $9::uuid[])
      ON CONFLICT (destination, community_id) WHERE accepted_by IS NULL DO UPDATE SET
        inviter_id = $2, role = $3, language = $4, expires_at = excluded.expires_at, created_at = now(),
        display_name = coalesce(nullif(excluded.display_name, ''), i.display_name),
@@ -47,9 +48,10 @@ export async function invitePeople(context, tx, role, people) {
       names,
       names.map(comparisonKey),
       ids,
+      people.map(({ membershipId }) => membershipId),
     ],
   );
-  const groupsOf = new Map(people.map(({ destination, groupIds }) => [destination, groupIds]));
+  const groupsOf = new Map(people.map(({ destination, groupIds = [] }) => [destination, groupIds]));
   const grouped = invites.map(({ id, destination }) => ({ id, groupIds: groupsOf.get(destination) }));
   await addInvitedGroups(tx, member.communityId, grouped);
   await queueInvites(context, tx, invites);
@@ -114,6 +116,7 @@ export async function voidInvites(services, tx, { communityId, membershipIds }) 
        destination = ANY(ARRAY(
          SELECT unnest(ARRAY[u.email, u.phone]) FROM memberships m JOIN users u ON u.id = m.user_id
          WHERE m.id = ANY($2) AND m.status = 'removed'))
+       OR membership_id = ANY(ARRAY(SELECT id FROM memberships WHERE id = ANY($2) AND status = 'removed'))
        OR role = 'admin' AND inviter_id = ANY(ARRAY(
          SELECT id FROM memberships WHERE id = ANY($2) AND (status = 'removed' OR role <> 'admin'))))
      RETURNING destination`,

@@ -2,11 +2,11 @@ import { NO_GROUP } from '../../../domain/groups.js';
 import { namePattern, numberPart } from '../../../domain/nameSearch.js';
 import { comparisonKey } from '../../../domain/text.js';
 import { pageByName } from '../../platform/paging.js';
-import { isNotAmong, MEMBERSHIP_COLUMNS } from './membership.js';
+import { contactsOf, isNotAmong, MEMBERSHIP_COLUMNS } from './membership.js';
 
 // What is read here holds addresses and numbers, so it is for administrators' routes only.
 
-const COLUMNS = `${MEMBERSHIP_COLUMNS}, u.email, u.phone`;
+const COLUMNS = `${MEMBERSHIP_COLUMNS}, ${contactsOf('m')}`;
 
 const IN_A_LIVE_GROUP = `SELECT DISTINCT membership_id FROM membership_groups
   WHERE group_id = ANY(ARRAY(SELECT id FROM groups WHERE community_id = $1 AND archived_at IS NULL))`;
@@ -41,7 +41,7 @@ export async function listMembers(db, communityId, query) {
     return db.rows(
       `SELECT ${COLUMNS}, m.name_key
        FROM (SELECT m.* ${from} ${rest} ORDER BY m.name_key, m.id LIMIT ${bind(limit)}) m
-       JOIN users u ON u.id = m.user_id ORDER BY m.name_key, m.id`,
+       ORDER BY m.name_key, m.id`,
       values,
     );
   });
@@ -55,7 +55,7 @@ export function listMemberIds(db, communityId, filter) {
 
 export const readMember = (db, communityId, membershipId) =>
   db.one(
-    `SELECT ${COLUMNS} FROM memberships m JOIN users u ON u.id = m.user_id
+    `SELECT ${COLUMNS} FROM memberships m
      WHERE m.community_id = $1 AND m.id = $2 AND m.status = 'active'`,
     [communityId, membershipId],
   );

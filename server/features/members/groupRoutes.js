@@ -6,7 +6,7 @@ import { pageOf, readCursor } from '../../platform/paging.js';
 import { found } from '../../platform/refusal.js';
 import { logAction } from './actionLog.js';
 import { asAdmin } from '../../platform/communityLock.js';
-import { changeMemberships } from './changes.js';
+import { changeDirectory } from './changes.js';
 import {
   COUNTED_GROUP_COLUMNS,
   createGroups,
@@ -48,7 +48,7 @@ async function editGroup(context, tx) {
   const others = (await readLiveGroups(tx, communityId)).filter((other) => other.id !== group.id);
   if (!archived || !group.archived) requireRoomFor([name], others);
 
-  await changeMemberships(context, tx, communityId, async () => {
+  await changeDirectory(context, tx, member, async (change) => {
     await tx.run('UPDATE groups SET name = $2, name_key = $3, self_join = $4 WHERE id = $1', [
       group.id,
       name,
@@ -58,16 +58,15 @@ async function editGroup(context, tx) {
     if (name !== group.name) await logAction(tx, member, 'group_renamed', { from: group.name, name });
     if (selfJoin !== group.selfJoin)
       await logAction(tx, member, selfJoin ? 'group_opened' : 'group_restricted', { name });
-    if (archived === group.archived) return [];
+    if (archived === group.archived) return;
 
     await logAction(tx, member, archived ? 'group_archived' : 'group_restored', { name });
-    const membershipIds = await setArchived(tx, [group.id], archived);
+    await setArchived(change, [group.id], archived);
     await orderGroups(
       tx,
       communityId,
       others.map((other) => other.id),
     );
-    return membershipIds;
   });
   tellGroupsChanged(context, tx, communityId);
   return readGroup(tx, communityId, group.id);
@@ -76,10 +75,7 @@ async function editGroup(context, tx) {
 async function reorderGroups(context, tx) {
   const { member, body } = context;
   await requireLiveGroups(tx, member.communityId, body.groupIds);
-  await changeMemberships(context, tx, member.communityId, async () => {
-    await orderGroups(tx, member.communityId, body.groupIds);
-    return [];
-  });
+  await changeDirectory(context, tx, member, () => orderGroups(tx, member.communityId, body.groupIds));
   await logAction(tx, member, 'groups_reordered');
   tellGroupsChanged(context, tx, member.communityId);
 }

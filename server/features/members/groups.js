@@ -5,15 +5,15 @@ import { Refusal } from '../../platform/refusal.js';
 import { lockCommunity } from '../../platform/communityLock.js';
 import { isNotAmong } from './membership.js';
 
-export const GROUP_COLUMNS = `g.id, g.community_id, g.name, g.self_join, g.position,
+export const GROUP_COLUMNS = `g.id, g.community_id, g.name, g.self_join, g.position, g.revision,
   g.archived_at, g.archived_at IS NOT NULL AS archived`;
 
-const REMOVED = `SELECT id FROM memberships WHERE community_id = $1 AND status = 'removed'`;
+const UNCOUNTED = `SELECT id FROM memberships WHERE community_id = $1 AND status <> 'active'`;
 
 /** For a query whose `$1` is the community. Leaving out the few who have gone is far quicker than joining the rest. */
 export const COUNTED_GROUP_COLUMNS = `${GROUP_COLUMNS},
   (SELECT count(*) FROM membership_groups
-   WHERE group_id = g.id AND ${isNotAmong('membership_id', REMOVED)}) AS member_count`;
+   WHERE group_id = g.id AND ${isNotAmong('membership_id', UNCOUNTED)}) AS member_count`;
 
 export const readGroup = (db, communityId, groupId) =>
   db.one(`SELECT ${COUNTED_GROUP_COLUMNS} FROM groups g WHERE g.community_id = $1 AND g.id = $2`, [
@@ -35,6 +35,26 @@ export async function requireLiveGroups(db, communityId, groupIds) {
     [communityId, groupIds],
   );
   if (live < new Set(groupIds).size) throw new Refusal(400, 'unknown_group');
+}
+
+/** Checks that these are live groups, and gives them in the community's order, as replies do. */
+export async function inGroupOrder(db, communityId, groupIds) {
+  await requireLiveGroups(db, communityId, groupIds);
+  return (await readLiveGroups(db, communityId)).map(({ id }) => id).filter((id) => groupIds.includes(id));
+}
+
+/**
+ * The groups held after a member ticks `chosenIds` for themselves or their child, in the community's order.
+ * Assigned groups stay whatever is sent, and only an administrator can add one.
+ */
+export async function chooseGroups(db, { communityId, isAdmin }, heldIds, chosenIds) {
+  await requireLiveGroups(db, communityId, chosenIds);
+  const groups = (await readLiveGroups(db, communityId)).filter(
+    ({ id, selfJoin }) => chosenIds.includes(id) || (!selfJoin && heldIds.includes(id)),
+  );
+  const barred = groups.find(({ id, selfJoin }) => !selfJoin && !heldIds.includes(id));
+  if (barred && !isAdmin) throw new Refusal(403, 'group_is_assigned', { name: barred.name });
+  return groups.map(({ id }) => id);
 }
 
 /** Refuses unless groups of these names can stand beside `others`. */
@@ -75,17 +95,28 @@ export const orderGroups = (tx, communityId, groupIds) =>
     [communityId, groupIds],
   );
 
-/** Archives or restores groups, and gives the ids of their active members. */
-export async function setArchived(tx, groupIds, archived) {
-  await tx.run('UPDATE groups SET archived_at = CASE WHEN $2 THEN now() END WHERE id = ANY($1)', [
-    groupIds,
-    archived,
-  ]);
-  return tx.column(
-    `SELECT DISTINCT m.id FROM membership_groups mg JOIN memberships m ON m.id = mg.membership_id
-     WHERE mg.group_id = ANY($1) AND m.status = 'active'`,
-    [groupIds],
+/** Archives groups, which ends their leading, or restores them. */
+export async function setArchived(change, groupIds, archived) {
+  const { tx } = change;
+  await tx.run(
+    'UPDATE groups SET archived_at = CASE WHEN $2 THEN now() END, revision = revision + 1 WHERE id = ANY($1)',
+    [groupIds, archived],
   );
+  const affected = await tx.column('SELECT membership_id FROM membership_groups WHERE group_id = ANY($1)', [
+    groupIds,
+  ]);
+  change.note({ affected });
+  if (archived) {
+    await tx.run('DELETE FROM group_leaders WHERE group_id = ANY($1)', [groupIds]);
+    await change.announce('groupsArchived', { groupIds });
+  } else {
+    // An adult may have joined one of these children's households since.
+    const households = await tx.column(
+      'SELECT household_id FROM children WHERE id = ANY(ARRAY(SELECT child_id FROM child_groups WHERE group_id = ANY($1)))',
+      [groupIds],
+    );
+    change.note({ households });
+  }
 }
 
 /** Has open screens fetch the groups again once the transaction commits. */

@@ -1,7 +1,6 @@
 import { groupRoutes } from './groupRoutes.js';
 import { logRoutes } from './logRoutes.js';
 import { memberRoutes } from './memberRoutes.js';
-import { newYearRoutes } from './newYearRoutes.js';
 import { profileRoutes } from './profileRoutes.js';
 
-export default { routes: [profileRoutes, groupRoutes, memberRoutes, newYearRoutes, logRoutes].flat() };
+export default { routes: [profileRoutes, groupRoutes, memberRoutes, logRoutes].flat() };

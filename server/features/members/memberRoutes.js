@@ -2,49 +2,48 @@ import { pageQuery } from '../../../domain/fields.js';
 import { bulkRegrouping, memberChange, memberFilter, memberSelection } from '../../../domain/members.js';
 import { found } from '../../platform/refusal.js';
 import { asAdmin } from '../../platform/communityLock.js';
-import { changeMemberships } from './changes.js';
+import { changeDirectory } from './changes.js';
 import { listMemberIds, listMembers, readMember } from './directory.js';
-import { readLiveGroups, requireLiveGroups } from './groups.js';
-import { readMembership } from './membership.js';
-import { regroup, replaceGroups } from './placements.js';
-import { activeAmong, removeMembers, setRole } from './roll.js';
+import { requireLiveGroups } from './groups.js';
+import { activeAmong, readMembership } from './membership.js';
+import { removeMembers, setRole } from './people.js';
+import { movesBetween, ownAmong, pairsOf, placeAdults } from './placements.js';
 
 async function editMember(context, tx) {
   const { member, params, body } = context;
   const { communityId } = member;
-  const { id } = found(await readMember(tx, communityId, params.membershipId));
-  if (body.groupIds) {
-    await requireLiveGroups(tx, communityId, body.groupIds);
-    const groups = await readLiveGroups(tx, communityId);
-    await changeMemberships(context, tx, communityId, () =>
-      replaceGroups(tx, member, id, body.groupIds, groups),
-    );
-  }
-  if (body.role) await setRole(context, tx, member, [id], body.role);
-  return readMember(tx, communityId, id);
+  const person = found(await readMember(tx, communityId, params.membershipId));
+  await changeDirectory(context, tx, member, async (change) => {
+    if (body.groupIds) {
+      await requireLiveGroups(tx, communityId, body.groupIds);
+      await placeAdults(change, movesBetween(person.id, person.ownGroupIds, ownAmong(person, body.groupIds)));
+    }
+    if (body.role) await setRole(change, [person.id], body.role);
+  });
+  return readMember(tx, communityId, person.id);
 }
 
 async function removeOne(context, tx) {
   const { member, params } = context;
   const { id } = found(await readMember(tx, member.communityId, params.membershipId));
-  await removeMembers(context, tx, member, [id]);
+  await changeDirectory(context, tx, member, (change) => removeMembers(change, [id]));
   return readMembership(tx, id);
 }
 
 async function regroupMany(context, tx) {
   const { member, body } = context;
-  const membershipIds = await activeAmong(tx, member.communityId, body.membershipIds);
+  const ids = await activeAmong(tx, member.communityId, body.membershipIds);
   await requireLiveGroups(tx, member.communityId, [...body.addGroupIds, ...body.removeGroupIds]);
-  const changedIds = await changeMemberships(context, tx, member.communityId, () =>
-    regroup(tx, member, { ...body, membershipIds }),
+  const changedIds = await changeDirectory(context, tx, member, (change) =>
+    placeAdults(change, { add: pairsOf(ids, body.addGroupIds), remove: pairsOf(ids, body.removeGroupIds) }),
   );
   return { changed: changedIds.length };
 }
 
 async function removeMany(context, tx) {
   const { member, body } = context;
-  const membershipIds = await activeAmong(tx, member.communityId, body.membershipIds);
-  const removedIds = await removeMembers(context, tx, member, membershipIds);
+  const ids = await activeAmong(tx, member.communityId, body.membershipIds);
+  const removedIds = await changeDirectory(context, tx, member, (change) => removeMembers(change, ids));
   return { removed: removedIds.length };
 }
 

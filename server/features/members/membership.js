@@ -1,13 +1,58 @@
-/** SQL for an array of one column of a membership's live groups, in the community's order. */
+import { readingKey } from '../../../domain/nameSearch.js';
+import { comparisonKey } from '../../../domain/text.js';
+import { Refusal } from '../../platform/refusal.js';
+
+// `membership` and `household` name rows in the caller's SQL.
+
+/** An array of one column of a membership's live groups, in the community's order. */
 export const liveGroups = (membership, column) => `ARRAY(
   SELECT g.${column} FROM membership_groups mg JOIN groups g ON g.id = mg.group_id
   WHERE mg.membership_id = ${membership}.id AND g.archived_at IS NULL ORDER BY g.position)`;
 
+/** `account`, `invited` or `paper`. An invitation that has expired or bounced reaches nobody. */
+export const reachOf = (membership) => `(CASE WHEN ${membership}.user_id IS NOT NULL THEN 'account'
+  WHEN (SELECT bool_or(accepted_by IS NULL AND expires_at > now() AND undeliverable_reason IS NULL)
+        FROM invites WHERE membership_id = ${membership}.id) THEN 'invited' ELSE 'paper' END)`;
+
+/** The columns `email` and `phone`, to show. They may be unconfirmed, so nothing is sent to them. */
+export const contactsOf = (membership) => `
+  coalesce((SELECT email FROM users WHERE id = ${membership}.user_id), ${membership}.listed_email) AS email,
+  coalesce((SELECT phone FROM users WHERE id = ${membership}.user_id), ${membership}.listed_phone) AS phone`;
+
+/** Its own name, or else its first adult's. */
+export const householdName = (household) => `coalesce(nullif(${household}.name, ''), (
+  SELECT display_name FROM memberships WHERE household_id = ${household}.id AND status = 'active'
+  ORDER BY listing_order LIMIT 1), '')`;
+
 /** Always a hash look-up. The planner may turn `NOT IN` into a join, quadratic when its statistics are stale. */
 export const isNotAmong = (id, subquery) => `(${id} IN (${subquery})) IS FALSE`;
 
-export const MEMBERSHIP_COLUMNS = `m.id, m.community_id, m.user_id, m.role, m.status, m.display_name,
-  m.profile_complete, m.asked_to_regroup, m.joined_at, ${liveGroups('m', 'id')} AS group_ids`;
+/** For the membership `m`. `groupIds` also holds their children's groups, and `ownGroupIds` does not. */
+export const MEMBERSHIP_COLUMNS = `m.id, m.community_id, m.user_id, m.role, m.status, m.display_name, m.reading,
+  m.household_id, m.profile_complete, m.asked_to_regroup, m.joined_at, m.revision, ${reachOf('m')} AS reach,
+  ${liveGroups('m', 'id')} AS group_ids,
+  ARRAY(SELECT g.id FROM membership_groups mg JOIN groups g ON g.id = mg.group_id
+        WHERE mg.membership_id = m.id AND mg.own AND g.archived_at IS NULL ORDER BY g.position) AS own_group_ids,
+  ARRAY(SELECT g.id FROM group_leaders gl JOIN groups g ON g.id = gl.group_id
+        WHERE gl.membership_id = m.id ORDER BY g.position) AS leads_group_ids`;
 
 export const readMembership = (db, membershipId) =>
   db.one(`SELECT ${MEMBERSHIP_COLUMNS} FROM memberships m WHERE m.id = $1`, [membershipId]);
+
+/** Refuses ids from another community, and leaves out people who have gone since they were chosen. */
+export async function activeAmong(db, communityId, membershipIds) {
+  const rows = await db.rows('SELECT id, community_id, status FROM memberships WHERE id = ANY($1)', [
+    membershipIds,
+  ]);
+  const known = rows.filter((row) => row.communityId === communityId);
+  if (known.length < new Set(membershipIds).size) throw new Refusal(400, 'unknown_member');
+  return known.filter(({ status }) => status === 'active').map(({ id }) => id);
+}
+
+/** Four arrays for `unnest`: names, their keys, readings and their keys. What is left out stays null. */
+export const nameColumns = (names, readings) => [
+  names,
+  names.map((name) => name && comparisonKey(name)),
+  readings,
+  readings.map((reading) => reading && readingKey(reading)),
+];

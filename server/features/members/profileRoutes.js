@@ -1,57 +1,37 @@
 import { profileInput } from '../../../domain/members.js';
 import { communityPowers } from '../../../domain/policy.js';
-import { comparisonKey } from '../../../domain/text.js';
-import { Refusal } from '../../platform/refusal.js';
-import { lockAs } from '../../platform/communityLock.js';
-import { changeMemberships } from './changes.js';
-import { readLiveGroups, requireLiveGroups } from './groups.js';
+import { asMember } from '../../platform/communityLock.js';
+import { changesTo } from '../../platform/revision.js';
+import { changeDirectory } from './changes.js';
+import { chooseGroups } from './groups.js';
 import { readMembership } from './membership.js';
-import { replaceGroups } from './placements.js';
-import { removeMembers } from './roll.js';
+import { removeMembers, updatePeople } from './people.js';
+import { movesBetween, ownAmong, placeAdults } from './placements.js';
 
-const readProfile = async (db, member) => ({
-  ...(await readMembership(db, member.id)),
-  can: communityPowers(member),
-});
-
-/** Assigned and archived groups stay whatever is sent. Only an administrator can add an assigned one. */
-async function chooseGroups(tx, member, groupIds) {
-  await requireLiveGroups(tx, member.communityId, groupIds);
-  const groups = await readLiveGroups(tx, member.communityId);
-  const { role, groupIds: heldIds } = await readMembership(tx, member.id);
-  const barred = groups.find(
-    ({ id, selfJoin }) => !selfJoin && groupIds.includes(id) && !heldIds.includes(id),
-  );
-  if (barred && role !== 'admin') throw new Refusal(403, 'group_is_assigned', { name: barred.name });
-  await replaceGroups(
-    tx,
-    member,
-    member.id,
-    groupIds,
-    groups.filter((group) => group.selfJoin),
-  );
+async function readProfile(db, member) {
+  const membership = await readMembership(db, member.id);
+  return { ...membership, can: communityPowers({ ...member, leadsGroupIds: membership.leadsGroupIds }) };
 }
 
-function saveProfile(context) {
-  const { db, member, body } = context;
-  return db.transaction(async (tx) => {
-    await lockAs(tx, member, 'member');
-    await changeMemberships(context, tx, member.communityId, async () => {
-      if (body.groupIds) await chooseGroups(tx, member, body.groupIds);
-      await tx.run(
-        `UPDATE memberships SET display_name = $2, name_key = $3, profile_complete = true, asked_to_regroup = false
-         WHERE id = $1`,
-        [member.id, body.displayName, comparisonKey(body.displayName)],
-      );
-      return [member.id];
-    });
-    return readProfile(tx, member);
+async function saveProfile(context, tx) {
+  const { member, body } = context;
+  const profile = await readMembership(tx, member.id);
+  const ownGroupIds =
+    body.groupIds && (await chooseGroups(tx, member, profile.ownGroupIds, ownAmong(profile, body.groupIds)));
+  const { displayName, reading } = changesTo(profile, { ...body, groupIds: undefined, ownGroupIds });
+  await changeDirectory(context, tx, member, async (change) => {
+    if (ownGroupIds) await placeAdults(change, movesBetween(member.id, profile.ownGroupIds, ownGroupIds));
+    await updatePeople(change, [{ id: member.id, displayName, reading }]);
+    await tx.run('UPDATE memberships SET profile_complete = true, asked_to_regroup = false WHERE id = $1', [
+      member.id,
+    ]);
   });
+  return readProfile(tx, member);
 }
 
-async function leave(context) {
-  const { db, member } = context;
-  await db.transaction((tx) => removeMembers(context, tx, member, [member.id]));
+async function leave(context, tx) {
+  const { member } = context;
+  await changeDirectory(context, tx, member, (change) => removeMembers(change, [member.id]));
 }
 
 export const profileRoutes = [
@@ -66,9 +46,15 @@ export const profileRoutes = [
     method: 'put',
     path: '/profile',
     access: 'member',
-    summary: "Save the caller's name and chosen groups",
+    summary: "Save the caller's name, reading and chosen groups",
     body: profileInput,
-    handle: saveProfile,
+    handle: asMember(saveProfile),
   },
-  { method: 'delete', path: '/profile', access: 'member', summary: 'Leave the community', handle: leave },
+  {
+    method: 'delete',
+    path: '/profile',
+    access: 'member',
+    summary: 'Leave the community',
+    handle: asMember(leave),
+  },
 ];

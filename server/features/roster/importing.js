@@ -1,11 +1,11 @@
+import { LIMITS } from '../../../domain/limits.js';
 import { planImport } from '../../../domain/roster.js';
 import { Refusal } from '../../platform/refusal.js';
 import { logAction } from '../members/actionLog.js';
 import { asAdmin } from '../../platform/communityLock.js';
-import { changeMemberships } from '../members/changes.js';
+import { changeDirectory } from '../members/changes.js';
 import { createGroups, readLiveGroups, tellGroupsChanged } from '../members/groups.js';
-import { placeInGroups } from '../members/placements.js';
-import { requireRoomOnRoll } from '../members/roll.js';
+import { placeAdults } from '../members/placements.js';
 import { addInvitedGroups, invitePeople } from '../invites/manage.js';
 import { createSpeller } from '../../roster/groupSpelling.js';
 import { readRoster } from '../../roster/reader.js';
@@ -40,7 +40,12 @@ const applyRoster = asAdmin(async (context, tx) => {
     await compareWithCommunity(tx, communityId, roster.rows, groups),
     body,
   );
-  await requireRoomOnRoll(tx, communityId, toInvite.length);
+  const size = await tx.value(
+    `SELECT count(*) FROM memberships WHERE community_id = $1 AND status = 'active'`,
+    [communityId],
+  );
+  if (size + toInvite.length > LIMITS.membersPerCommunity)
+    throw new Refusal(409, 'too_many_members', { max: LIMITS.membersPerCommunity });
 
   if (newGroups.length > 0) {
     const wanted = newGroups.map((name) => ({ name, selfJoin: body.selfJoinGroups.includes(name) }));
@@ -57,7 +62,7 @@ const applyRoster = asAdmin(async (context, tx) => {
     const add = members.flatMap(({ known, missingGroups }) =>
       idsOf(missingGroups).map((groupId) => [known.id, groupId]),
     );
-    await changeMemberships(context, tx, communityId, () => placeInGroups(tx, member, { add }));
+    await changeDirectory(context, tx, member, (change) => placeAdults(change, { add }));
   }
   await addInvitedGroups(
     tx,

@@ -1,11 +1,11 @@
 import { foreseeNewYear } from '../../../domain/newYear.js';
 import { Refusal } from '../../platform/refusal.js';
 import { digest } from '../../platform/secrets.js';
-import { readLiveGroups, requireLiveGroups } from './groups.js';
-import { activeAmong } from './roll.js';
+import { readLiveGroups, requireLiveGroups } from '../members/groups.js';
+import { activeAmong } from '../members/membership.js';
 
 /** Joined here, not in SQL: with statistics from before a large import, the planner's join took minutes. */
-async function readRoll(tx, communityId, groups) {
+async function readMembers(tx, communityId, groups) {
   const members = await tx.rows(
     `SELECT id, display_name, role FROM memberships WHERE community_id = $1 AND status = 'active' ORDER BY name_key, id`,
     [communityId],
@@ -14,9 +14,9 @@ async function readRoll(tx, communityId, groups) {
     `SELECT membership_id, group_id FROM membership_groups WHERE group_id = ANY($1) ORDER BY array_position($1, group_id)`,
     [groups.map(({ id }) => id)],
   );
-  const roll = new Map(members.map((member) => [member.id, { ...member, groupIds: [] }]));
-  for (const { membershipId, groupId } of placements) roll.get(membershipId)?.groupIds.push(groupId);
-  return [...roll.values()];
+  const byId = new Map(members.map((member) => [member.id, { ...member, groupIds: [] }]));
+  for (const { membershipId, groupId } of placements) byId.get(membershipId)?.groupIds.push(groupId);
+  return [...byId.values()];
 }
 
 async function checkPlan(tx, { id, communityId }, plan) {
@@ -42,7 +42,7 @@ export async function previewNewYear(tx, actor, plan) {
   const { communityId } = actor;
   await checkPlan(tx, actor, plan);
   const groups = await readLiveGroups(tx, communityId);
-  const members = await readRoll(tx, communityId, groups);
+  const members = await readMembers(tx, communityId, groups);
   const { staying, ungrouped, ...people } = foreseeNewYear(plan, members, actor.id);
   if (people.admins.length === 0) throw new Refusal(409, 'last_admin');
 

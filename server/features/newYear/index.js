@@ -1,18 +1,25 @@
 import { confirmedNewYear, newYearPlan } from '../../../domain/newYear.js';
 import { postInput } from '../../../domain/postInputs.js';
-import { Refusal } from '../../platform/refusal.js';
-import { createPost } from '../posts/publish.js';
-import { logAction } from './actionLog.js';
 import { lockAs } from '../../platform/communityLock.js';
-import { changeMemberships } from './changes.js';
-import { createGroups, orderGroups, readLiveGroups, setArchived, tellGroupsChanged } from './groups.js';
-import { previewNewYear } from './newYearPreview.js';
-import { removeMembers, setRole } from './roll.js';
+import { Refusal } from '../../platform/refusal.js';
+import { logAction } from '../members/actionLog.js';
+import { changeDirectory } from '../members/changes.js';
+import {
+  createGroups,
+  orderGroups,
+  readLiveGroups,
+  setArchived,
+  tellGroupsChanged,
+} from '../members/groups.js';
+import { removeMembers, setRole } from '../members/people.js';
+import { createPost } from '../posts/publish.js';
+import { previewNewYear } from './preview.js';
 
 /** Each fresh group takes the name, kind and place of the one it follows, and nothing else. */
-async function turnOverGroups(tx, communityId, { archiveGroupIds, renewGroups }) {
+async function turnOverGroups(change, { archiveGroupIds, renewGroups }) {
+  const { tx, communityId } = change;
   const groups = await readLiveGroups(tx, communityId);
-  const membershipIds = await setArchived(tx, archiveGroupIds, true);
+  await setArchived(change, archiveGroupIds, true);
   if (renewGroups) {
     const old = groups.filter((group) => archiveGroupIds.includes(group.id));
     const fresh = await createGroups(tx, communityId, old);
@@ -22,7 +29,6 @@ async function turnOverGroups(tx, communityId, { archiveGroupIds, renewGroups })
       groups.map((group) => (fresh[old.indexOf(group)] ?? group).id),
     );
   }
-  return membershipIds;
 }
 
 const askToRegroup = (tx, communityId) =>
@@ -34,17 +40,16 @@ const askToRegroup = (tx, communityId) =>
 
 async function carryOut(services, tx, actor, plan, preview) {
   const { communityId } = actor;
-  await setRole(services, tx, actor, plan.newAdminIds, 'admin');
-  await removeMembers(
-    services,
-    tx,
-    actor,
-    preview.leavers.map(({ id }) => id),
-  );
-  await changeMemberships(services, tx, communityId, async () => {
-    const movedIds = await turnOverGroups(tx, communityId, plan);
-    const askedIds = plan.askToRegroup ? await askToRegroup(tx, communityId) : [];
-    return [...new Set([...movedIds, ...askedIds])];
+  await changeDirectory(services, tx, actor, async (change) => {
+    await setRole(change, plan.newAdminIds, 'admin');
+    const leaverIds = preview.leavers.map(({ id }) => id);
+    await removeMembers(
+      change,
+      leaverIds.filter((id) => plan.leaverIds.includes(id)),
+    );
+    await removeMembers(change, leaverIds, 'graduated');
+    await turnOverGroups(change, plan);
+    if (plan.askToRegroup) change.note({ adults: await askToRegroup(tx, communityId) });
   });
   tellGroupsChanged(services, tx, communityId);
   // After the leavers have gone, so that it does not reach them, and while its author is still an administrator.
@@ -55,7 +60,7 @@ async function carryOut(services, tx, actor, plan, preview) {
       actor,
       postInput.parse({ ...plan.announcement, type: 'announcement', audienceAll: true }),
     );
-  await setRole(services, tx, actor, plan.retiringAdminIds, 'member');
+  await changeDirectory(services, tx, actor, (change) => setRole(change, plan.retiringAdminIds, 'member'));
 
   const outcome = { archived: preview.archivedGroups.length, removed: preview.leavers.length };
   await logAction(tx, actor, 'new_year_started', outcome);
@@ -86,7 +91,7 @@ function startNewYear(context) {
   });
 }
 
-export const newYearRoutes = [
+const routes = [
   {
     method: 'post',
     path: '/new-year/preview',
@@ -105,3 +110,5 @@ export const newYearRoutes = [
     handle: startNewYear,
   },
 ];
+
+export default { routes };

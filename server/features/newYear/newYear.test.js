@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { Refusal } from '../../platform/refusal.js';
 import { assertRefused, startTestServer } from '../../testing/index.js';
 import { inHours, postEventsOf, postOf, titlesFor } from '../posts/testing.js';
-import { groupIdsOf, groupsOf, listedNames, namesOf } from './testing.js';
+import { groupIdsOf, groupsOf, listedNames, namesOf } from '../members/testing.js';
 
 const server = await startTestServer();
 after(server.close);

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { LIMITS } from '../../../domain/limits.js';
 import { assertRefused, createClient, startTestServer } from '../../testing/index.js';
 import { addSchool, postEventsOf, titlesFor } from '../posts/testing.js';
-import { admitMembers } from './roll.js';
+import { admitMembers } from './admission.js';
 import { groupIdsOf, listedNames } from './testing.js';
 
 const server = await startTestServer();
