@@ -45,6 +45,8 @@ module.exports = defineConfig([
     files: ['{app,components,context,domain,locales,server,store,utils}/**/*.{js,jsx}'],
     ignores: TEST_CODE,
     rules: {
+      // The rule's search for components is made anew for every file, which takes minutes.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'no-restricted-imports': [
         'error',
         { patterns: [{ regex: '/(testing|e2e|bench|scripts)\\b', message: 'This is not shipped.' }] },

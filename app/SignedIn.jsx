@@ -8,8 +8,7 @@ import { NotificationRouter } from '../components/delivery/NotificationRouter';
 import { useColours } from '../components/ui/useColours';
 import { DialogProvider } from '../context/DialogContext';
 import { UploadProgressProvider } from '../context/UploadProgressContext';
-// Waiting messages are sent, and saved chats kept current, before any chat screen has loaded.
-import '../store/outboxSender';
+import { SOCKET_EVENTS } from '../store/events';
 import { openSocket } from '../store/socket';
 import { forgetLink } from '../utils/launchLink';
 import { CommunityGate } from './navigation/CommunityGate';
@@ -24,7 +23,7 @@ export function SignedIn() {
   const { t } = useTranslation();
   const store = useStore();
   const { page } = useColours();
-  useEffect(() => openSocket(store), [store]);
+  useEffect(() => openSocket(store, SOCKET_EVENTS), [store]);
 
   return (
     <DialogProvider>

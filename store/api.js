@@ -20,8 +20,14 @@ export const api = createApi({
     'Groups',
     'Members',
     'Invites',
+    'JoinLinks',
+    'JoinRequests',
+    'Notices',
     'Posts',
+    'PinnedPosts',
+    'ScheduledPosts',
     'Post',
+    'Reach',
     'Results',
     'Storage',
   ],
@@ -39,6 +45,9 @@ export const api = createApi({
 });
 
 export const { useHostQuery, useCommunityQuery, useProfileQuery } = api;
+
+export const selectProfile = (state, communityId) =>
+  api.endpoints.profile.select({ communityId })(state).data;
 
 export const addEndpoints = (endpoints, addTagTypes = []) =>
   api.enhanceEndpoints({ addTagTypes }).injectEndpoints({ endpoints });
@@ -67,6 +76,13 @@ export async function everyPage(send, options) {
   } while (cursor);
   return { data: items };
 }
+
+/** Changes a query's data. A reply already on its way may be older, so `change` runs again once it has come. */
+export const patchQuery = (endpointName, arg, change) => (dispatch) => {
+  const apply = () => dispatch(api.util.updateQueryData(endpointName, arg, change));
+  apply();
+  dispatch(api.util.getRunningQueryThunk(endpointName, arg))?.then(apply);
+};
 
 /** For `onQueryStarted`: dispatches `toAction(argument, reply)`. A refusal is the caller's to show. */
 export const onSuccess =

@@ -1,19 +1,11 @@
 import { LIMITS } from '../domain/limits';
-import { addEndpoints, api, itemsOf, paged } from './api';
+import { addEndpoints, itemsOf, paged, patchQuery, selectProfile } from './api';
 import { messageUnqueued } from './outbox';
-import { onSocketEvent } from './socket';
 
 const MESSAGES_PER_PAGE = 30;
 
-/** A reply already on its way may be older than the change, so `change` runs again once it has arrived. */
-const patch = (endpointName, arg, change) => (dispatch) => {
-  const apply = () => dispatch(api.util.updateQueryData(endpointName, arg, change));
-  apply();
-  dispatch(api.util.getRunningQueryThunk(endpointName, arg))?.then(apply);
-};
-
 const patchRoom = ({ communityId, roomId }, change) =>
-  patch('rooms', { communityId }, (rooms) => {
+  patchQuery('rooms', { communityId }, (rooms) => {
     for (const room of itemsOf(rooms)) if (room.id === roomId) change(room);
   });
 
@@ -41,9 +33,9 @@ export const { useRoomsInfiniteQuery, useMessagesInfiniteQuery, useMarkRoomReadM
 /** Shows a stored message. One's own arrives twice: as the broadcast and as the acknowledgement. */
 export const receiveMessage = (message) => (dispatch, getState) => {
   const { communityId, roomId, clientId, position, text, senderName, senderMembershipId } = message;
-  const profile = api.endpoints.profile.select({ communityId })(getState()).data;
+  const profile = selectProfile(getState(), communityId);
   dispatch(
-    patch('messages', { communityId, roomId }, (history) => {
+    patchQuery('messages', { communityId, roomId }, (history) => {
       if (itemsOf(history).some(({ id }) => id === message.id)) return;
       const [{ items, nextCursor }] = history.pages;
       const place = items.findIndex((other) => other.position < position);
@@ -62,15 +54,11 @@ export const receiveMessage = (message) => (dispatch, getState) => {
   dispatch(messageUnqueued(clientId));
 };
 
-onSocketEvent('message:new', (message, { dispatch }) => dispatch(receiveMessage(message)));
-
-onSocketEvent('read:update', ({ communityId, roomId, counts }, { dispatch }) => {
+export function showReadCounts({ communityId, roomId, counts }) {
   const countOf = new Map(counts.map(({ id, readCount }) => [id, readCount]));
-  dispatch(
-    patch('messages', { communityId, roomId }, (history) => {
-      // Counts only rise, so an event that was overtaken changes nothing.
-      for (const message of itemsOf(history))
-        if (countOf.get(message.id) > (message.readCount ?? 0)) message.readCount = countOf.get(message.id);
-    }),
-  );
-});
+  return patchQuery('messages', { communityId, roomId }, (history) => {
+    // Counts only rise, so an event that was overtaken changes nothing.
+    for (const message of itemsOf(history))
+      if (countOf.get(message.id) > (message.readCount ?? 0)) message.readCount = countOf.get(message.id);
+  });
+}

@@ -1,7 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query/react';
 import { showsReaders } from '../domain/delivery';
 import { addEndpoints, everyPage, paged } from './api';
-import { onSocketEvent, refetchSoon } from './socket';
 
 const reachTags = (_data, _error, { postId }) => [
   'Live',
@@ -49,7 +48,7 @@ export const deliveryApi = addEndpoints(
     }),
     registerPushToken: build.mutation({ query: (data) => ({ url: '/push-tokens', method: 'post', data }) }),
   }),
-  ['Reach', 'NotificationSettings'],
+  ['NotificationSettings'],
 );
 
 export const {
@@ -64,9 +63,3 @@ export const useReach = (post) =>
   deliveryApi.useReachQuery(
     post && showsReaders(post) ? { communityId: post.communityId, postId: post.id } : skipToken,
   );
-
-const refetchReachSoon = ({ postId }) => refetchSoon('Reach', postId);
-
-onSocketEvent('reach:update', refetchReachSoon);
-// Answering also counts as reading.
-onSocketEvent('tally:update', refetchReachSoon);

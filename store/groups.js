@@ -1,5 +1,4 @@
 import { addEndpoints, everyPage } from './api';
-import { refetchOn } from './socket';
 
 const groupsApi = addEndpoints((build) => ({
   groups: build.query({
@@ -28,8 +27,6 @@ const groupsApi = addEndpoints((build) => ({
 
 export const { useCreateGroupMutation, useChangeGroupMutation, useOrderGroupsMutation } = groupsApi;
 const { useGroupsQuery } = groupsApi;
-
-refetchOn('groups:update', ['Groups']);
 
 // Rows of long lists call useGroups as they scroll into view; socket events keep it fresh in between.
 const FRESH_SECONDS = 30;

@@ -5,20 +5,22 @@ import { readToken } from '../utils/token';
 import { api } from './api';
 import { communityMemory } from './communityMemory';
 import { connection } from './connection';
+import { heldPosts } from './heldPosts';
 import { claimOutboxOnSignIn, clearOnSignOut, restoreRecords } from './offline/ownership';
 import { purgeLostCommunity, purgeUnlistedCommunities, purgeUnlistedRooms } from './offline/purge';
 import { saveChangedRecords } from './offline/records';
-import { mirrorQueries, savedQueries } from './offline/savedQueries';
+import { markSavedPosts, mirrorQueries, savedPostsOnly, savedQueries } from './offline/savedQueries';
 import { outbox } from './outbox';
 import { preferences } from './preferences';
 import { selectToken, session } from './session';
 
 /** Raise this when a saved reply changes shape, so that a new release does not draw an old one's data. */
-const CACHE_VERSION = 1;
+const CACHE_VERSION = 2;
 
 const LISTENERS = [
   saveChangedRecords,
   mirrorQueries,
+  markSavedPosts,
   clearOnSignOut,
   claimOutboxOnSignIn,
   purgeLostCommunity,
@@ -34,6 +36,15 @@ export function createAppStore() {
   const listeners = createListenerMiddleware();
   for (const listener of LISTENERS) listeners.startListening(listener);
 
+  const cache = {
+    storage: {
+      // redux-persist reads from inside a reducer, where the store cannot be asked for its token.
+      getItem: async (key) => storageOf(readToken())?.getItem(key),
+      setItem: async (key, value) => storageOf(selectToken(store.getState()))?.setItem(key, value),
+    },
+    version: CACHE_VERSION,
+    migrate: async (saved) => (saved?._persist.version === CACHE_VERSION ? saved : undefined),
+  };
   const store = configureStore({
     reducer: combineSlices(
       api,
@@ -42,15 +53,8 @@ export function createAppStore() {
       outbox,
       communityMemory,
       persisted(preferences, { storage: deviceStorage }),
-      persisted(savedQueries, {
-        storage: {
-          // redux-persist reads from inside a reducer, where the store cannot be asked for its token.
-          getItem: async (key) => storageOf(readToken())?.getItem(key),
-          setItem: async (key, value) => storageOf(selectToken(store.getState()))?.setItem(key, value),
-        },
-        version: CACHE_VERSION,
-        migrate: async (saved) => (saved?._persist.version === CACHE_VERSION ? saved : undefined),
-      }),
+      persisted(savedQueries, cache),
+      persisted(heldPosts, { ...cache, transforms: [savedPostsOnly] }),
     ),
     middleware: (defaults) =>
       defaults({ serializableCheck: false, immutableCheck: false })

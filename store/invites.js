@@ -1,6 +1,5 @@
 import { LIMITS } from '../domain/limits';
 import { addEndpoints, paged } from './api';
-import { refetchOn } from './socket';
 
 const providesTags = ['Invites', 'Live'];
 const invalidatesTags = ['Invites'];
@@ -65,5 +64,3 @@ export const {
     invalidatesTags,
   }),
 }));
-
-refetchOn('invites:update', invalidatesTags);

@@ -1,5 +1,4 @@
 import { addEndpoints, api, onSuccess, paged } from './api';
-import { refetchOn } from './socket';
 
 const PAGE_SIZE = 100;
 const ROLL_TAGS = ['Members', 'Groups'];
@@ -62,5 +61,3 @@ export const {
   startNewYear: build.mutation(rollChange('post', '/new-year')),
   actionLog: build.infiniteQuery({ ...paged(readAt('/log')), providesTags: ROLL_TAGS }),
 }));
-
-refetchOn('members:update', ROLL_TAGS);

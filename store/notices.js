@@ -1,8 +1,7 @@
 import { addEndpoints, api, itemsOf, onSuccess, paged } from './api';
-import { onSocketEvent, refetchOn } from './socket';
 
 /** Changes the notice where it stands, so that one checked by mistake is still there to uncheck. */
-const showChange = (changed) => (dispatch, getState) => {
+export const showNotice = (changed) => (dispatch, getState) => {
   for (const list of api.util.selectCachedArgsForQuery(getState(), 'notices')) {
     dispatch(
       api.util.updateQueryData('notices', list, (notices) => {
@@ -17,32 +16,26 @@ export const {
   useNoticeTotalsQuery,
   useSendNoticeMutation,
   useCheckNoticeMutation,
-} = addEndpoints(
-  (build) => ({
-    notices: build.infiniteQuery({
-      ...paged(({ communityId, ...params }) => ({ communityId, url: '/notices', params })),
-      providesTags: ['Notices', 'Live'],
-    }),
-    noticeTotals: build.query({
-      query: ({ communityId, ...params }) => ({ communityId, url: '/notices/totals', params }),
-      providesTags: ['Notices', 'Live'],
-    }),
-    sendNotice: build.mutation({
-      query: ({ communityId, ...data }) => ({ communityId, url: '/notices', method: 'post', data }),
-      invalidatesTags: ['Notices'],
-    }),
-    checkNotice: build.mutation({
-      query: ({ communityId, id, checked }) => ({
-        communityId,
-        url: `/notices/${id}`,
-        method: 'patch',
-        data: { checked },
-      }),
-      onQueryStarted: onSuccess((_, notice) => showChange(notice)),
-    }),
+} = addEndpoints((build) => ({
+  notices: build.infiniteQuery({
+    ...paged(({ communityId, ...params }) => ({ communityId, url: '/notices', params })),
+    providesTags: ['Notices', 'Live'],
   }),
-  ['Notices'],
-);
-
-refetchOn('notice:new', ['Notices']);
-onSocketEvent('notice:update', (notice, { dispatch }) => dispatch(showChange(notice)));
+  noticeTotals: build.query({
+    query: ({ communityId, ...params }) => ({ communityId, url: '/notices/totals', params }),
+    providesTags: ['Notices', 'Live'],
+  }),
+  sendNotice: build.mutation({
+    query: ({ communityId, ...data }) => ({ communityId, url: '/notices', method: 'post', data }),
+    invalidatesTags: ['Notices'],
+  }),
+  checkNotice: build.mutation({
+    query: ({ communityId, id, checked }) => ({
+      communityId,
+      url: `/notices/${id}`,
+      method: 'patch',
+      data: { checked },
+    }),
+    onQueryStarted: onSuccess((_, notice) => showNotice(notice)),
+  }),
+}));

@@ -5,7 +5,7 @@ import { membershipLost } from './communityMemory';
 import { recordsLoaded } from './offline/records';
 import { messageQueued, messageRefused, selectOutbox } from './outbox';
 import { endSession, selectToken } from './session';
-import { onSocketEvent, socket } from './socket';
+import { socket } from './socket';
 
 const ACK_TIMEOUT_MS = 15_000;
 const RETRY_MS = 3000;
@@ -56,10 +56,10 @@ async function sendOutbox(dispatch, getState) {
 // Records can load after the socket has connected. Adding the same listener again does nothing.
 const sendLoadedRecords = { actionCreator: recordsLoaded, effect: (_, { dispatch }) => dispatch(sendOutbox) };
 
-onSocketEvent('connect', (_, { dispatch }) => {
+export const resumeOutbox = () => (dispatch) => {
   dispatch(addListener(sendLoadedRecords));
   dispatch(sendOutbox);
-});
+};
 
 export const queueMessage = (message) => (dispatch) => {
   dispatch(messageQueued(message));

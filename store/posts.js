@@ -1,80 +1,131 @@
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { LIMITS } from '../domain/limits';
-import { addEndpoints, api, onSuccess, paged } from './api';
-import { addPost, dropPost, patchPost, selectFromFeed, selectFromPins } from './postCache';
-import { onSocketEvent } from './socket';
+import { addEndpoints, api, itemsOf, paged, patchQuery, selectProfile } from './api';
+import { moment, postChanged, postGone, postsReceived, selectIsPostGone, selectPost } from './heldPosts';
 
-const showReply = onSuccess(({ postId }, post) => patchPost(postId, post));
+const FILTERED_FEEDS = { type: 'Posts', id: 'filtered' };
+
+export const postUrl = (postId, path = '') => `/posts/${encodeURIComponent(postId)}${path}`;
+
+/** A `queryFn` for a list of posts, which hands them to `heldPosts` and keeps their ids. */
+const listingIds =
+  (toRequest) =>
+  async (args, { dispatch }, _, request) => {
+    const asOf = moment();
+    const { data, error } = await request(toRequest(args));
+    if (error) return { error };
+    dispatch(postsReceived({ posts: data.items, asOf }));
+    return { data: { ...data, items: data.items.map(({ id }) => id) } };
+  };
+
+function pagedIds(toRequest) {
+  const { query, ...options } = paged(toRequest);
+  return { ...options, queryFn: listingIds(query) };
+}
+
+/** Brings a post up to date, whether or not a screen has it open. */
+export const fetchPost = (communityId, postId) => (dispatch) => {
+  // A request that is already on its way may be answered from before the change.
+  const running = dispatch(api.util.getRunningQueryThunk('post', { communityId, postId }));
+  return Promise.resolve(running).then(() =>
+    dispatch(api.util.prefetch('post', { communityId, postId }, { force: true })),
+  );
+};
+
+/**
+ * For `onQueryStarted` of a write to a post: dispatches `toAction(reply, {postId, asOf})`.
+ * A refusal usually means that the post has changed, and after a lost reply it may have, so then it is fetched.
+ */
+export const showOutcome =
+  (toAction) =>
+  ({ communityId, postId }, { dispatch, queryFulfilled }) => {
+    const asOf = moment();
+    return queryFulfilled.then(
+      ({ data }) => dispatch(toAction(data, { postId, asOf })),
+      () => postId && dispatch(fetchPost(communityId, postId)),
+    );
+  };
+
+const showPost = showOutcome((post, { asOf }) => postsReceived({ posts: [post], asOf }));
 
 const toPost =
-  (method, path = '') =>
-  ({ communityId, postId, ...data }) => ({ communityId, url: `/posts/${postId}${path}`, method, data });
+  (method, path) =>
+  ({ communityId, postId, ...data }) => ({ communityId, url: postUrl(postId, path), method, data });
 
-const postsApi = addEndpoints(
-  (build) => ({
-    feed: build.infiniteQuery({
-      ...paged(({ communityId, ...params }) => ({ communityId, url: '/posts', params })),
-      providesTags: ['Posts', 'Live'],
-    }),
-    pinnedPosts: build.query({
-      query: ({ communityId }) => ({
-        communityId,
-        url: '/posts',
-        params: { pinned: true, limit: LIMITS.maxPageSize },
-      }),
-      providesTags: ['PinnedPosts', 'Live'],
-    }),
-    scheduledPosts: build.infiniteQuery({
-      ...paged(({ communityId }) => ({ communityId, url: '/scheduled-posts' })),
-      providesTags: ['ScheduledPosts', 'Live'],
-    }),
-    post: build.query({
-      query: ({ communityId, postId }) => ({ communityId, url: `/posts/${encodeURIComponent(postId)}` }),
-      providesTags: (post, error, { postId }) => [{ type: 'Post', id: postId }, 'Live'],
-      onQueryStarted: ({ postId }, { dispatch, queryFulfilled }) =>
-        queryFulfilled.catch(({ error }) => error?.status === 404 && dispatch(dropPost(postId))),
-    }),
-    audiencePreview: build.infiniteQuery({
-      ...paged(({ communityId, ...data }) => ({
-        communityId,
-        url: '/audience/preview',
-        method: 'post',
-        params: { limit: 50 },
-        data,
-      })),
-      providesTags: ['Members', 'Invites', 'Live'],
-    }),
-    createPost: build.mutation({
-      query: ({ communityId, ...data }) => ({ communityId, url: '/posts', method: 'post', data }),
-      invalidatesTags: ['Posts', 'ScheduledPosts'],
-    }),
-    editPost: build.mutation({
-      query: toPost('patch'),
-      onQueryStarted: showReply,
-      invalidatesTags: ['Storage', 'Results'],
-    }),
-    closePost: build.mutation({ query: toPost('post', '/close'), onQueryStarted: showReply }),
-    retractPost: build.mutation({
-      query: toPost('delete'),
-      onQueryStarted: onSuccess(({ postId }) => dropPost(postId)),
-      invalidatesTags: ['Storage'],
-    }),
-    markPostRead: build.mutation({
-      query: toPost('post', '/read'),
-      onQueryStarted: onSuccess(({ postId }) => patchPost(postId, { unread: false })),
-    }),
-    discardUpload: build.mutation({
-      query: ({ communityId, fileId }) => ({ communityId, url: `/attachments/${fileId}`, method: 'delete' }),
-      invalidatesTags: ['Storage'],
-    }),
+const postsApi = addEndpoints((build) => ({
+  feed: build.infiniteQuery({
+    ...pagedIds(({ communityId, ...params }) => ({ communityId, url: '/posts', params })),
+    providesTags: (data, error, { communityId, ...filters }) => [
+      Object.keys(filters).length > 0 ? FILTERED_FEEDS : 'Posts',
+      'Live',
+    ],
   }),
-  ['PinnedPosts', 'ScheduledPosts'],
-);
+  pinnedPosts: build.query({
+    queryFn: listingIds(({ communityId }) => ({
+      communityId,
+      url: '/posts',
+      params: { pinned: true, limit: LIMITS.maxPageSize },
+    })),
+    providesTags: ['PinnedPosts', 'Live'],
+  }),
+  scheduledPosts: build.infiniteQuery({
+    ...pagedIds(({ communityId }) => ({ communityId, url: '/scheduled-posts' })),
+    providesTags: ['ScheduledPosts', 'Live'],
+  }),
+  post: build.query({
+    async queryFn({ communityId, postId }, { dispatch }, _, request) {
+      const asOf = moment();
+      const { data, error } = await request({ communityId, url: postUrl(postId) });
+      if (error?.status === 404) dispatch(postGone({ postId, asOf }));
+      if (error) return { error };
+      dispatch(postsReceived({ posts: [data], asOf }));
+      return { data: data.id };
+    },
+    providesTags: (data, error, { postId }) => [{ type: 'Post', id: postId }, 'Live'],
+  }),
+  audiencePreview: build.infiniteQuery({
+    ...paged(({ communityId, ...data }) => ({
+      communityId,
+      url: '/audience/preview',
+      method: 'post',
+      params: { limit: 50 },
+      data,
+    })),
+    providesTags: ['Members', 'Invites', 'Live'],
+  }),
+  createPost: build.mutation({
+    query: ({ communityId, ...data }) => ({ communityId, url: '/posts', method: 'post', data }),
+    onQueryStarted: showPost,
+    invalidatesTags: ['Posts', 'ScheduledPosts'],
+  }),
+  editPost: build.mutation({
+    query: toPost('patch'),
+    onQueryStarted: showPost,
+    invalidatesTags: ['Storage', 'Results'],
+  }),
+  closePost: build.mutation({ query: toPost('post', '/close'), onQueryStarted: showPost }),
+  retractPost: build.mutation({
+    query: ({ communityId, postId, ...params }) => ({
+      communityId,
+      url: postUrl(postId),
+      method: 'delete',
+      params,
+    }),
+    onQueryStarted: showOutcome((_, { postId }) => dropPost({ postId })),
+    invalidatesTags: ['Storage'],
+  }),
+  markPostRead: build.mutation({
+    query: toPost('post', '/read'),
+    onQueryStarted: showOutcome((_, news) => postChanged({ ...news, fields: { unread: false } })),
+  }),
+  discardUpload: build.mutation({
+    query: ({ communityId, fileId }) => ({ communityId, url: `/attachments/${fileId}`, method: 'delete' }),
+    invalidatesTags: ['Storage'],
+  }),
+}));
 
 export const {
   useFeedInfiniteQuery,
-  usePinnedPostsQuery,
-  useScheduledPostsInfiniteQuery,
   useAudiencePreviewInfiniteQuery,
   useCreatePostMutation,
   useEditPostMutation,
@@ -83,47 +134,89 @@ export const {
   useMarkPostReadMutation,
   useDiscardUploadMutation,
 } = postsApi;
-const { usePostQuery } = postsApi;
+const { usePinnedPostsQuery, usePostQuery, useScheduledPostsInfiniteQuery } = postsApi;
 
-/** The post's query. Until it answers, and when offline, the copy from Home stands in. */
+/** The posts with these ids, less any that have gone. */
+export const usePosts = (postIds) =>
+  useSelector((state) => postIds.map((postId) => selectPost(state, postId)).filter(Boolean), shallowEqual);
+
+/** The post's query. Until it answers, and when offline, the copy that a list brought stands in. */
 export function usePost(communityId, postId) {
   const query = usePostQuery({ communityId, postId });
-  const listed = useSelector(
-    (state) => selectFromFeed(state, postId) ?? selectFromPins(state, { communityId, postId }),
-  );
-  const isGone = query.currentData === null || query.error?.status === 404;
-  return { ...query, isGone, currentData: isGone ? undefined : (query.currentData ?? listed) };
+  const isGone = useSelector((state) => selectIsPostGone(state, postId));
+  const post = usePosts([postId]).find((held) => held.communityId === communityId);
+  return { ...query, isGone, currentData: post };
 }
 
-const refetch = (...tags) => api.util.invalidateTags(['ScheduledPosts', ...tags.filter(Boolean)]);
+export function usePinnedPosts(communityId) {
+  const { currentData } = usePinnedPostsQuery({ communityId });
+  return usePosts(currentData?.items ?? []).filter((post) => post.pinned);
+}
 
-onSocketEvent('post:new', (post, { dispatch, getState }) => {
-  const { data: profile } = api.endpoints.profile.select({ communityId: post.communityId })(getState());
-  dispatch(addPost({ ...post, unread: post.unread && post.authorId !== profile?.id }));
-  dispatch(refetch({ type: 'Post', id: post.id }, post.pinned && 'PinnedPosts'));
-});
+/** Gives `{query, posts}`. */
+export function useScheduledPosts(communityId) {
+  const query = useScheduledPostsInfiniteQuery({ communityId });
+  return { query, posts: usePosts(itemsOf(query.currentData)).filter((post) => !post.publishedAt) };
+}
 
-onSocketEvent('post:update', (post, { dispatch, getState }) => {
-  // The viewer's group may just have been added: a member lacks the post, and an administrator its marks.
-  const known = selectFromFeed(getState(), post.id);
-  const mayBeAdded = known
-    ? !known.targeted && known.audienceGroupIds.length < post.audienceGroupIds.length
-    : post.publishedAt;
-  dispatch(patchPost(post.id, post));
-  const stale = mayBeAdded ? ['Posts', { type: 'Post', id: post.id }] : [];
-  dispatch(refetch(...stale, post.pinned && 'PinnedPosts'));
-});
+export function useHasNoPosts(communityId) {
+  const { currentData, hasNextPage } = useFeedInfiniteQuery({ communityId });
+  const holdsNone = useSelector((state) => !itemsOf(currentData).some((id) => selectPost(state, id)));
+  return currentData !== undefined && !hasNextPage && holdsNone;
+}
 
-onSocketEvent('post:retract', ({ postId }, { dispatch }) => {
-  dispatch(dropPost(postId));
-  dispatch(refetch());
-});
+export const changePost = (postId, fields) => postChanged({ postId, fields, asOf: moment() });
 
-onSocketEvent('post:read', ({ postId }, { dispatch }) => dispatch(patchPost(postId, { unread: false })));
-onSocketEvent('post:unread', ({ postId }, { dispatch }) => dispatch(patchPost(postId, { unread: true })));
+export const dropPost = ({ postId }) => postGone({ postId, asOf: moment() });
 
-export const useHasNoPosts = (communityId) =>
-  useFeedInfiniteQuery(
-    { communityId },
-    { selectFromResult: ({ currentData }) => ({ isEmpty: currentData?.pages[0].items.length === 0 }) },
-  ).isEmpty;
+export const refetchFilteredFeeds = () => api.util.invalidateTags([FILTERED_FEEDS]);
+
+// One event serves a whole room, so it cannot say what this member may do, or for whom they answer.
+function asFirstSeenBy(profile, post) {
+  const answersAlone = post.targeted && post.type !== 'announcement' && post.answerPer === 'member';
+  const self = { id: profile.id, name: profile.displayName, own: true, answered: false, response: null };
+  return {
+    ...post,
+    unread: post.unread && post.authorId !== profile.id,
+    can: {},
+    respondents: answersAlone ? [self] : [],
+  };
+}
+
+export const showNewPost = (post) => (dispatch, getState) => {
+  const { communityId, id: postId } = post;
+  const profile = selectProfile(getState(), communityId);
+  if (!profile) return;
+  // A reply can overtake the event, and knows the viewer better.
+  if (!selectPost(getState(), postId)?.publishedAt) {
+    dispatch(postsReceived({ posts: [asFirstSeenBy(profile, post)], asOf: moment() }));
+    if (profile.can.post || post.answerPer !== 'member') dispatch(fetchPost(communityId, postId));
+  }
+  dispatch(
+    patchQuery('feed', { communityId }, (feed) => {
+      if (!itemsOf(feed).includes(postId)) feed.pages[0].items.unshift(postId);
+    }),
+  );
+  dispatch(api.util.invalidateTags([FILTERED_FEEDS, post.pinned ? 'PinnedPosts' : null]));
+};
+
+const audienceOf = ({ audienceAll, audienceGroupIds }) => String([audienceAll, audienceGroupIds]);
+
+// The event's `audienceMemberIds` is left out, as only administrators' own replies name those people.
+export const showChangedPost =
+  ({ audienceMemberIds, ...post }) =>
+  (dispatch, getState) => {
+    const { communityId, id: postId } = post;
+    const held = selectPost(getState(), postId);
+    const mayBeAdded = !held || audienceOf(held) !== audienceOf(post);
+    dispatch(changePost(postId, post));
+    if (held && (mayBeAdded || held.can?.manage)) dispatch(fetchPost(communityId, postId));
+    dispatch(
+      api.util.invalidateTags([
+        mayBeAdded && post.publishedAt ? 'Posts' : null,
+        held ? null : { type: 'Post', id: postId },
+        post.pinned ? 'PinnedPosts' : null,
+        held?.event?.date !== post.event?.date ? FILTERED_FEEDS : null,
+      ]),
+    );
+  };

@@ -1,10 +1,9 @@
 import { addListener, nanoid } from '@reduxjs/toolkit';
 import { Platform } from 'react-native';
-import { dismissNotifications, showNotification } from '../utils/notify';
+import { dismissNotifications } from '../utils/notify';
 import { membershipLost } from './communityMemory';
 import { deliveryApi } from './delivery';
 import { signedOut } from './session';
-import { onSocketEvent } from './socket';
 
 /** The app's half of the PushService. The local version has no vendor to issue a token, so it makes one up. */
 export const PushService = {
@@ -14,11 +13,6 @@ export const PushService = {
       { track: false },
     ),
 };
-
-onSocketEvent('notification:show', showNotification);
-
-for (const event of ['post:read', 'post:retract'])
-  onSocketEvent(event, ({ postId }) => dismissNotifications((shown) => shown.postId === postId));
 
 /** Dispatching this gives the function that stops listening. */
 export const dismissWhenAccessEnds = () =>

@@ -32,7 +32,7 @@ export function CommunityGate({ route, navigation }) {
   const queries = [useCommunityQuery({ communityId }), useProfileQuery({ communityId })];
   const [community, profile] = queries.map((query) => query.currentData);
 
-  useEffect(() => listenToCommunity(communityId), [communityId]);
+  useEffect(() => dispatch(listenToCommunity(communityId)), [communityId, dispatch]);
   useEffect(
     () =>
       dispatch(

@@ -30,7 +30,6 @@ export { NewNotice } from './notices/NewNotice';
 export { NoticeTotals } from './notices/NoticeTotals';
 export { Compose } from './posts/Compose';
 export { EditPost } from './posts/EditPost';
-export { Post } from './posts/Post';
 export { ScheduledPosts } from './posts/ScheduledPosts';
 export { ExportPeriod } from './results/ExportPeriod';
 export { Results } from './results/Results';

@@ -4,6 +4,7 @@ import { useIsOffline } from '../../store/connection';
 import { showSuccess } from '../../utils/toast';
 import { Button } from '../ui/Button';
 import { Card, Section } from '../ui/Card';
+import { ShortList } from '../ui/MovingRows';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
 
@@ -20,20 +21,22 @@ export function DeletedCommunities() {
   if (deleted.length === 0) return null;
   return (
     <Section title={t('picker.deleted')}>
-      {deleted.map(({ id, name, purgeAt }) => (
-        <Card key={id}>
-          <Text variant="strong">{name}</Text>
-          <Text variant="caption">{t('picker.purgeAt', { time: dateTime(purgeAt) })}</Text>
-          <Button
-            small
-            variant="tinted"
-            icon="arrow-undo"
-            label={t('picker.restore')}
-            disabled={isOffline}
-            onPress={() => restore(id)}
-          />
-        </Card>
-      ))}
+      <ShortList ids={deleted.map(({ id }) => id)} className="gap-2">
+        {deleted.map(({ id, name, purgeAt }) => (
+          <Card key={id}>
+            <Text variant="strong">{name}</Text>
+            <Text variant="caption">{t('picker.purgeAt', { time: dateTime(purgeAt) })}</Text>
+            <Button
+              small
+              variant="tinted"
+              icon="arrow-undo"
+              label={t('picker.restore')}
+              disabled={isOffline}
+              onPress={() => restore(id)}
+            />
+          </Card>
+        ))}
+      </ShortList>
     </Section>
   );
 }

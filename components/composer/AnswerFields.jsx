@@ -6,6 +6,7 @@ import { Button, IconButton } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Toggle } from '../ui/ChoiceRow';
 import { FormControl, FormText } from '../ui/form';
+import { ShortList } from '../ui/MovingRows';
 import { Field } from '../ui/TextField';
 
 function OptionFields({ control }) {
@@ -13,32 +14,34 @@ function OptionFields({ control }) {
   const { fields, append, remove } = useFieldArray({ control, name: 'options' });
   return (
     <Field label={t('fields.options')}>
-      {fields.map(({ id }, index) => {
-        const number = index + 1;
-        const label = t('composer.option', { number });
-        return (
-          <View key={id} className="flex-row gap-2">
-            <FormText
-              hideLabel
-              control={control}
-              name={`options.${index}.label`}
-              label={label}
-              placeholder={label}
-              className="flex-1"
-            />
-            {fields.length > LIMITS.minOptions && (
-              <View className="pt-1">
-                <IconButton
-                  icon="close"
-                  colour="quiet"
-                  label={t('composer.removeOption', { number })}
-                  onPress={() => remove(index)}
-                />
-              </View>
-            )}
-          </View>
-        );
-      })}
+      <ShortList ids={fields.map(({ id }) => id)} className="gap-1.5">
+        {fields.map(({ id }, index) => {
+          const number = index + 1;
+          const label = t('composer.option', { number });
+          return (
+            <View key={id} className="flex-row gap-2">
+              <FormText
+                hideLabel
+                control={control}
+                name={`options.${index}.label`}
+                label={label}
+                placeholder={label}
+                className="flex-1"
+              />
+              {fields.length > LIMITS.minOptions && (
+                <View className="pt-1">
+                  <IconButton
+                    icon="close"
+                    colour="quiet"
+                    label={t('composer.removeOption', { number })}
+                    onPress={() => remove(index)}
+                  />
+                </View>
+              )}
+            </View>
+          );
+        })}
+      </ShortList>
       {fields.length < LIMITS.maxOptions && (
         <Button
           small

@@ -10,6 +10,7 @@ import { pickDocument, pickPhotos } from '../../utils/pickFile';
 import { isPhoto, PostPhoto } from '../posts/PostPhoto';
 import { Button, IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
+import { ShortList } from '../ui/MovingRows';
 import { Text } from '../ui/Text';
 import { Field } from '../ui/TextField';
 import { useDiscardUploads } from './useDraft';
@@ -58,21 +59,23 @@ export function AttachmentsField({ form, isUploading, onUploading }) {
 
   return (
     <Field hint={isFull && t('errors.attachments_full', { max })}>
-      {files.map((file) => (
-        <View key={file.id} className="flex-row items-center gap-3 pb-1">
-          <Thumbnail file={file} />
-          <View className="flex-1">
-            <Text variant="label">{file.name}</Text>
-            <Text variant="caption">{sizeInWords(file.sizeBytes)}</Text>
+      <ShortList ids={files.map(({ id }) => id)} className="gap-1.5">
+        {files.map((file) => (
+          <View key={file.id} className="flex-row items-center gap-3 pb-1">
+            <Thumbnail file={file} />
+            <View className="flex-1">
+              <Text variant="label">{file.name}</Text>
+              <Text variant="caption">{sizeInWords(file.sizeBytes)}</Text>
+            </View>
+            <IconButton
+              icon="close"
+              colour="quiet"
+              label={t('composer.removeAttachment', { name: file.name })}
+              onPress={() => remove(file)}
+            />
           </View>
-          <IconButton
-            icon="close"
-            colour="quiet"
-            label={t('composer.removeAttachment', { name: file.name })}
-            onPress={() => remove(file)}
-          />
-        </View>
-      ))}
+        ))}
+      </ShortList>
       <View className="flex-row flex-wrap gap-2">
         <Button
           {...adding}

@@ -6,11 +6,11 @@ import { PostArticle } from '../posts/PostArticle';
 import { useAudienceName } from '../posts/useAudienceName';
 import { Button } from '../ui/Button';
 import { ChoiceRow, Toggle } from '../ui/ChoiceRow';
+import { DOUBLE_TAP_MS } from '../ui/MovingRows';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { Recipients } from './Recipients';
 
-const DOUBLE_TAP_MS = 500;
 const GROUPS_NAMED = 12;
 
 export function PreviewSheet({ post, onSend, onClose }) {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMyInvitesQuery } from '../../store/invites';
 import { useMyJoinRequestsQuery } from '../../store/joining';
 import { Section } from '../ui/Card';
+import { ShortList } from '../ui/MovingRows';
 import { ApplicationCard } from '../joining/ApplicationCard';
 import { InvitationCard } from './InvitationCard';
 
@@ -15,21 +16,25 @@ export function MyInvitations() {
     <>
       {invites.length > 0 && (
         <Section title={t('invitation.mine')}>
-          {invites.map((invite) => (
-            <InvitationCard
-              key={invite.id}
-              invite={invite}
-              declinable
-              onJoined={() => navigation.navigate('Community', { communityId: invite.communityId })}
-            />
-          ))}
+          <ShortList ids={invites.map(({ id }) => id)} className="gap-2">
+            {invites.map((invite) => (
+              <InvitationCard
+                key={invite.id}
+                invite={invite}
+                declinable
+                onJoined={() => navigation.navigate('Community', { communityId: invite.communityId })}
+              />
+            ))}
+          </ShortList>
         </Section>
       )}
       {requests.length > 0 && (
         <Section title={t('joining.mine')}>
-          {requests.map((request) => (
-            <ApplicationCard key={request.id} request={request} />
-          ))}
+          <ShortList ids={requests.map(({ id }) => id)} className="gap-2">
+            {requests.map((request) => (
+              <ApplicationCard key={request.id} request={request} />
+            ))}
+          </ShortList>
         </Section>
       )}
     </>

@@ -9,6 +9,7 @@ import { useMemberWording } from '../members/useMemberWording';
 import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { ChoiceRow } from '../ui/ChoiceRow';
+import { ShortList } from '../ui/MovingRows';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { ShowMore } from '../ui/ShowMore';
@@ -68,9 +69,11 @@ export function ChosenPeople({ title, hint, withRole, barred, value, onChange })
 
   return (
     <Section title={title} hint={hint}>
-      {value.map((person) => (
-        <ChoiceRow key={person.id} multiple checked {...wordingOf(person)} onPress={() => toggle(person)} />
-      ))}
+      <ShortList ids={value.map(({ id }) => id)} className="gap-2">
+        {value.map((person) => (
+          <ChoiceRow key={person.id} multiple checked {...wordingOf(person)} onPress={() => toggle(person)} />
+        ))}
+      </ShortList>
       <Button
         variant="tinted"
         icon="search"

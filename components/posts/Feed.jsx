@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
 import { itemsOf } from '../../store/api';
-import { useFeedInfiniteQuery } from '../../store/posts';
+import { useFeedInfiniteQuery, usePosts } from '../../store/posts';
 import { Button } from '../ui/Button';
 import { PagedList } from '../ui/List';
 import { usableData } from '../ui/states';
@@ -19,7 +19,7 @@ export function Feed({ filters, header, empty }) {
   const list = useRef(null);
   const query = useFeedInfiniteQuery({ communityId: useCommunity().communityId, ...filters });
   const [shownUntil, setShownUntil] = useState(null);
-  const posts = itemsOf(usableData(query));
+  const posts = usePosts(itemsOf(usableData(query)));
   const isWaiting = (post) => shownUntil !== null && post.publishedAt > shownUntil;
   const waiting = posts.filter(isWaiting);
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
-import { usePinnedPostsQuery } from '../../store/posts';
+import { usePinnedPosts } from '../../store/posts';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useIsWide } from '../ui/useIsWide';
@@ -27,8 +27,7 @@ function Pin({ post, className }) {
 
 export function PinStrip() {
   const { t } = useTranslation();
-  const { currentData } = usePinnedPostsQuery({ communityId: useCommunity().communityId });
-  const posts = currentData?.items.filter((post) => post.pinned) ?? [];
+  const posts = usePinnedPosts(useCommunity().communityId);
   const wraps = useIsWide() || posts.length === 1;
   if (posts.length === 0) return null;
   const strip = (

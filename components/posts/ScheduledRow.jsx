@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
-import { itemsOf } from '../../store/api';
-import { useScheduledPostsInfiniteQuery } from '../../store/posts';
+import { useScheduledPosts } from '../../store/posts';
 import { MenuRow } from '../ui/MenuRow';
 import { useDates } from '../ui/useDates';
 
@@ -11,9 +10,7 @@ export function ScheduledRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dateTime } = useDates();
-  const posts = itemsOf(
-    useScheduledPostsInfiniteQuery({ communityId: useCommunity().communityId }).currentData,
-  );
+  const { posts } = useScheduledPosts(useCommunity().communityId);
   if (posts.length === 0) return null;
   const look = posts.some((post) => post.heldBecause)
     ? { icon: 'warning', tone: 'danger', detail: t('posts.schedule.someHeld') }

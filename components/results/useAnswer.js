@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRemembered } from '../../context/CommunityContext';
 import { LIMITS } from '../../domain/limits';
 import { codePointLength } from '../../domain/text';
-import { useAnswerMutation, useWithdrawAnswerMutation } from '../../store/results';
+import { useAnswerMutation, useWithdrawAnswerMutation } from '../../store/answers';
 import { toggled } from '../../utils/toggled';
 
 const isSame = (one, other) =>

@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { api } from '../../store/api';
 
-const selectIsQuiet = ({ api, connection }) =>
-  connection === 'online' && Object.values(api.queries).every(({ status }) => status !== 'pending');
+const selectIsQuiet = (state) =>
+  state.connection === 'online' &&
+  api.util.selectAllQueryEntries(state).every(({ status }) => status !== 'pending');
 
 /** Calls `work` once, when the app has been online with nothing to fetch for `quietMs`. */
 export function useWhenQuiet(quietMs, work) {

@@ -1,17 +1,19 @@
 import { KEY_PREFIX } from 'redux-persist';
 import { storageOf, vacatedStorages, watchOtherTabs } from '../../utils/cacheStorage';
 import { api } from '../api';
+import { heldPosts } from '../heldPosts';
 import { selectToken, signedIn, signedOut } from '../session';
 import { parseRecords, readRecords, recordsLoaded, writeRecord } from './records';
 import { savedQueries } from './savedQueries';
 
-const CACHE_KEY = KEY_PREFIX + savedQueries.name;
+const clearCache = (storage) =>
+  Promise.all([savedQueries, heldPosts].map(({ name }) => storage.removeItem(KEY_PREFIX + name)));
 
 /** Empties the places where nobody is signed in, and gives the records that were there. */
 async function clearVacated({ keepOutbox }) {
   const cleared = [];
   for (const storage of vacatedStorages()) {
-    await storage.removeItem(CACHE_KEY);
+    await clearCache(storage);
     for (const record of await readRecords(storage)) {
       if (keepOutbox && record.slice === 'outbox') continue;
       await writeRecord(storage, { ...record, value: undefined });
@@ -34,7 +36,7 @@ export const claimOutboxOnSignIn = {
   actionCreator: signedIn,
   async effect({ payload: { token, userId } }, { dispatch }) {
     const storage = storageOf(token);
-    await storage.removeItem(CACHE_KEY);
+    await clearCache(storage);
     const left = [...(await readRecords(storage)), ...(await clearVacated({ keepOutbox: false }))];
     const isTheirs = ({ slice, value }) => slice === 'outbox' && value.userId === userId;
     for (const record of left)

@@ -5,12 +5,14 @@ import { queriesForgotten } from './savedQueries';
 
 /** Drops the queries whose arguments match, from the device and from memory. */
 function purgeQueries({ dispatch, getState }, matches) {
-  const keysIn = (entries) => Object.keys(entries).filter((key) => matches(entries[key].originalArgs ?? {}));
-  dispatch(queriesForgotten(keysIn(getState().savedQueries.entries)));
-  for (const queryCacheKey of keysIn(getState().api.queries)) {
+  const saved = Object.entries(getState().savedQueries.entries);
+  dispatch(
+    queriesForgotten(saved.filter(([, entry]) => matches(entry.originalArgs ?? {})).map(([key]) => key)),
+  );
+  for (const { endpointName, originalArgs, data } of api.util.selectAllQueryEntries(getState())) {
     // An entry without data has nothing to leak, and its screen would only ask again at once.
-    if (getState().api.queries[queryCacheKey]?.data !== undefined)
-      dispatch(api.internalActions.removeQueryResult({ queryCacheKey }));
+    if (data !== undefined && matches(originalArgs ?? {}))
+      dispatch(api.util.removeQueryData(endpointName, originalArgs));
   }
 }
 
@@ -24,7 +26,7 @@ export const purgeLostCommunity = {
  * Only ids saved before the list was asked for count, since the user may join something meanwhile.
  */
 const whenGoneFromList = (endpointName, { idOf, onGone }) => ({
-  predicate: (action) => isPending(action) && action.meta.arg?.endpointName === endpointName,
+  predicate: (action) => Boolean(api.endpoints[endpointName]?.matchPending(action)),
   async effect({ meta: { arg, requestId } }, store) {
     const saved = Object.values(store.getState().savedQueries.entries);
     const ids = new Set(

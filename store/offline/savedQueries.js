@@ -1,5 +1,7 @@
 import { createSlice, original } from '@reduxjs/toolkit';
-import { api } from '../api';
+import { createTransform } from 'redux-persist';
+import { api, itemsOf } from '../api';
+import { postsSaved } from '../heldPosts';
 import { signedOut } from '../session';
 
 // The endpoints kept for offline use. When space runs out, the highest rank goes first, oldest first.
@@ -25,16 +27,20 @@ function isWorthSaving({ endpointName, originalArgs }) {
   return endpointName in RANKS && !Object.values(filters).some(Boolean);
 }
 
-function withinBounds(entries) {
+/** As many of `items` as fit in one stored value, in their order. */
+function thoseThatFit(items, sizeOf) {
   let characters = 0;
-  return entries
-    .sort(([, a], [, b]) => RANKS[a.endpointName] - RANKS[b.endpointName] || b.savedAt - a.savedAt)
-    .filter(([, { size }]) => {
-      const fits = characters + size <= MOST_CHARACTERS;
-      if (fits) characters += size;
-      return fits;
-    })
-    .slice(0, MOST_ENTRIES);
+  return items.filter((item) => {
+    const size = sizeOf(item);
+    const fits = characters + size <= MOST_CHARACTERS;
+    if (fits) characters += size;
+    return fits;
+  });
+}
+
+function withinBounds(entries) {
+  entries.sort(([, a], [, b]) => RANKS[a.endpointName] - RANKS[b.endpointName] || b.savedAt - a.savedAt);
+  return thoseThatFit(entries, ([, { size }]) => size).slice(0, MOST_ENTRIES);
 }
 
 /** Copies of query results by cache key. They are kept apart because RTK Query drops what no screen is showing. */
@@ -50,29 +56,27 @@ export const savedQueries = createSlice({
     queriesForgotten(state, { payload: keys }) {
       for (const key of keys) delete state.entries[key];
     },
-    /** Takes an item out of every saved list, also those that no screen has open. */
-    savedItemDropped(state, { payload: itemId }) {
-      const pages = Object.values(state.entries).flatMap(({ data }) => data.pages ?? [data]);
-      for (const page of pages.filter(({ items }) => items?.some(({ id }) => id === itemId)))
-        page.items = page.items.filter(({ id }) => id !== itemId);
-    },
   },
   extraReducers: (builder) => builder.addCase(signedOut, () => ({ entries: {} })),
 });
 
 const { querySaved } = savedQueries.actions;
-export const { queriesForgotten, savedItemDropped } = savedQueries.actions;
+export const { queriesForgotten } = savedQueries.actions;
 
 const firstPageOnly = (data) =>
   data.pages ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) } : data;
 
+const queriesByKey = (state) =>
+  Object.fromEntries(api.util.selectAllQueryEntries(state).map((query) => [query.queryCacheKey, query]));
+
 /** Saves results as they change, and shows the saved copy while a query without data waits for the server. */
 export const mirrorQueries = {
-  predicate: (_, state, before) => state.api.queries !== before.api.queries,
+  predicate: (_, state, before) => state[api.reducerPath] !== before[api.reducerPath],
   effect(_, { dispatch, getState, getOriginalState }) {
-    const before = getOriginalState().api.queries;
-    for (const [key, query] of Object.entries(getState().api.queries)) {
-      if (query === before[key] || !isWorthSaving(query)) continue;
+    const before = queriesByKey(getOriginalState());
+    for (const [key, query] of Object.entries(queriesByKey(getState()))) {
+      const isSame = query.status === before[key]?.status && query.data === before[key].data;
+      if (isSame || !isWorthSaving(query)) continue;
       const { endpointName, originalArgs, data, error } = query;
       const saved = getState().savedQueries.entries[key];
       if ([403, 404].includes(error?.status)) {
@@ -88,3 +92,27 @@ export const mirrorQueries = {
     }
   },
 };
+
+const POST_LISTS = { feed: itemsOf, pinnedPosts: ({ items }) => items };
+
+/** The device keeps the posts that its saved lists name. */
+export const markSavedPosts = {
+  predicate: (_, state, before) => state.savedQueries.entries !== before.savedQueries.entries,
+  effect(_, { dispatch, getState }) {
+    const entries = Object.values(getState().savedQueries.entries);
+    dispatch(postsSaved(entries.flatMap(({ endpointName, data }) => POST_LISTS[endpointName]?.(data) ?? [])));
+  },
+};
+
+/** How `heldPosts` is stored: the marked posts, newest first. Whatever is learnt after a restart is newer. */
+export const savedPostsOnly = createTransform(
+  (entries) =>
+    thoseThatFit(
+      Object.values(entries)
+        .flatMap(({ post, isSaved }) => (post && isSaved ? [post] : []))
+        .sort((a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt)),
+      (post) => JSON.stringify(post).length,
+    ),
+  (posts) => Object.fromEntries(posts.map((post) => [post.id, { post, learntAt: {}, isSaved: true }])),
+  { whitelist: ['entries'] },
+);

@@ -4,15 +4,16 @@ import { PagedList } from '../../../components/ui/List';
 import { Screen } from '../../../components/ui/Screen';
 import { EmptyState } from '../../../components/ui/states';
 import { useCommunity } from '../../../context/CommunityContext';
-import { useScheduledPostsInfiniteQuery } from '../../../store/posts';
+import { useScheduledPosts } from '../../../store/posts';
 
 export function ScheduledPosts() {
   const { t } = useTranslation();
-  const query = useScheduledPostsInfiniteQuery({ communityId: useCommunity().communityId });
+  const { query, posts } = useScheduledPosts(useCommunity().communityId);
   return (
     <Screen title={t('posts.schedule.title')} scroll={false}>
       <PagedList
         query={query}
+        items={posts}
         renderItem={(post) => <PostCard post={post} />}
         empty={
           <EmptyState icon="alarm" title={t('posts.schedule.empty')} body={t('posts.schedule.emptyBody')} />

@@ -1,0 +1,69 @@
+import { dismissNotifications, showNotification } from '../utils/notify';
+import { api } from './api';
+import { receiveMessage, showReadCounts } from './chat';
+import { showNotice } from './notices';
+import { resumeOutbox } from './outboxSender';
+import { changePost, dropPost, refetchFilteredFeeds, showChangedPost, showNewPost } from './posts';
+import { showTally } from './results';
+
+const GATHER_MS = 700;
+
+const refetch =
+  (...tags) =>
+  () =>
+    api.util.invalidateTags(tags);
+
+/** Hundreds of people open or answer an urgent post within seconds, so their events share one refetch. */
+function refetchSoon(type) {
+  const waiting = new Set();
+  return ({ postId }) =>
+    (dispatch) => {
+      if (waiting.has(postId)) return;
+      waiting.add(postId);
+      setTimeout(() => {
+        waiting.delete(postId);
+        dispatch(api.util.invalidateTags([{ type, id: postId }]));
+      }, GATHER_MS);
+    };
+}
+
+const refetchReachSoon = refetchSoon('Reach');
+
+const setUnread =
+  (unread) =>
+  ({ postId }) =>
+    changePost(postId, { unread });
+
+const showOwnAnswer = ({ communityId, postId, ...fields }) => changePost(postId, fields);
+
+const notify = (notification) => () => showNotification(notification);
+
+const dismissNotification =
+  ({ postId }) =>
+  () =>
+    dismissNotifications((shown) => shown.postId === postId);
+
+/** What each socket event changes. Every function turns the event's payload into an action or a thunk. */
+export const SOCKET_EVENTS = {
+  connect: [resumeOutbox],
+  'community:update': [refetch('Community')],
+  'groups:update': [refetch('Groups')],
+  'invites:update': [refetch('Invites')],
+  'join-requests:update': [refetch('JoinRequests', 'Members', 'Groups', 'Invites')],
+  'members:update': [refetch('Members', 'Groups')],
+  'membership:update': [refetch('Live', 'Communities')],
+  'message:new': [receiveMessage],
+  'notice:new': [refetch('Notices')],
+  'notice:update': [showNotice],
+  'notification:show': [notify],
+  'post:answer': [showOwnAnswer],
+  'post:new': [showNewPost, refetch('ScheduledPosts')],
+  'post:read': [setUnread(false), dismissNotification],
+  'post:retract': [dropPost, dismissNotification, refetch('ScheduledPosts')],
+  'post:unread': [setUnread(true), refetchFilteredFeeds],
+  'post:update': [showChangedPost, refetch('ScheduledPosts')],
+  'reach:update': [refetchReachSoon],
+  'read:update': [showReadCounts],
+  // Answering also counts as reading.
+  'tally:update': [showTally, refetchSoon('Results'), refetchReachSoon],
+};
