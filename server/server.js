@@ -43,7 +43,7 @@ export async function startServer(config) {
 
   const isEmbedded = !config.DATABASE_URL;
   if (isEmbedded) takeErrands(db.engine.lock, services);
-  jobs.work((kind, payload, attempt) => jobHandlers[kind](services, payload, attempt));
+  jobs.work(services, jobHandlers);
   const periodic = startPeriodicTasks(
     isEmbedded ? [...periodicTasks, dailyBackups] : periodicTasks,
     services,

@@ -1,11 +1,11 @@
-import { hooks } from './features/index.js';
+import { hooks, messageKinds } from './features/index.js';
 import { openDatabase } from './platform/database/index.js';
 import { migrate } from './platform/database/migrate.js';
 import { requireSuitableDatabase } from './platform/database/requirements.js';
 import { openJobs } from './platform/jobs.js';
 import { createLog } from './platform/log.js';
-import { createMessenger } from './platform/messenger.js';
-import { createPushService } from './platform/push.js';
+import { createMessenger } from './platform/messages/messenger.js';
+import { createPushService } from './platform/messages/push.js';
 import { createRateLimits } from './platform/rateLimits.js';
 import { createRealtime } from './platform/realtime/index.js';
 import { createStorage } from './platform/storage/index.js';
@@ -18,7 +18,7 @@ export async function openServices(config) {
   await migrate(db);
   const services = { config, log, db, rateLimits: createRateLimits(config), jobs: await openJobs(db, log) };
   services.realtime = await createRealtime(services);
-  services.messenger = createMessenger(services);
+  services.messenger = createMessenger(services, messageKinds);
   services.push = createPushService(services);
   services.storage = createStorage(services);
   /** Lets other features act on a change, inside its transaction. */

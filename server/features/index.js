@@ -40,3 +40,4 @@ export const socketEvents = gather('socketEvents');
 export const periodicTasks = gather('periodicTasks');
 export const hooks = gather('hooks');
 export const jobHandlers = Object.assign({}, ...gather('jobHandlers'));
+export const messageKinds = Object.assign({}, ...gather('messageKinds'));

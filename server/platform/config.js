@@ -66,8 +66,14 @@ const settings = z.object({
   SENTRY_DSN: webAddress.optional(),
 });
 
-const isOnAnotherMachine = (url) =>
-  Boolean(url) && !/^(localhost|127(\.\d+){3}|\[::1\])$/.test(new URL(url).hostname);
+export const isOnAnotherMachine = (url) =>
+  Boolean(url) && !/^(localhost|127(\.\d+){3}|\[::1\])$/i.test(new URL(url).hostname);
+
+function sendsPasswordInClear(url) {
+  if (!isOnAnotherMachine(url)) return false;
+  const { protocol, username, password } = new URL(url);
+  return protocol === 'http:' && Boolean(username || password);
+}
 
 /** Entries that nobody could ever match. */
 const unreadableEntries = (config) =>
@@ -84,6 +90,8 @@ function conflicts(config) {
       'PUBLIC_URL is required once mail or SMS goes to another machine, so that links in messages work',
     PUBLIC_URL && new URL(PUBLIC_URL).pathname !== '/' && 'PUBLIC_URL must have no path',
     !MAIL_FROM && isOnAnotherMachine(SMTP_URL) && 'MAIL_FROM is required with SMTP_URL',
+    sendsPasswordInClear(SMS_WEBHOOK_URL) &&
+      'SMS_WEBHOOK_URL must start with https:// when it holds a password for another machine',
     ...unreadableEntries(config).map(
       (entry) => `REGISTRATION_ALLOWLIST must list addresses, mobile numbers or @domains, not "${entry}"`,
     ),

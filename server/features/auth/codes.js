@@ -1,11 +1,9 @@
-import { randomInt } from 'node:crypto';
 import { CODE } from '../../../domain/codes.js';
 import { requireDestination } from '../../platform/destination.js';
-import { tryToSend } from '../../platform/messenger.js';
+import { queueCode } from '../../platform/messages/queue.js';
+import { requireSmsLeftForCodes } from '../../platform/messages/smsCaps.js';
 import { Refusal } from '../../platform/refusal.js';
 import { digest } from '../../platform/secrets.js';
-import { requireSmsLeftForCodes } from '../../platform/smsCaps.js';
-import { translator } from '../../platform/translate.js';
 import {
   FROM_NETWORK,
   networkOf,
@@ -13,8 +11,7 @@ import {
   TO_DESTINATION_FROM_NETWORK,
   WRONG_FROM_NETWORK,
 } from './codeLimits.js';
-
-const hashOf = (codeId, code) => digest(`${codeId} ${code}`);
+import { describeCode, hashOf } from './codeMessage.js';
 
 /** Tells whoever asked for a code from everyone else: by the app's random id, or else by network. */
 const askerOf = ({ req, body: { clientId } }) =>
@@ -22,7 +19,7 @@ const askerOf = ({ req, body: { clientId } }) =>
 
 /** Queues a code, leaving earlier ones good. With `userId` it adds an address to that account, and cannot sign in. */
 export async function requestCode(context, userId = null) {
-  const { db, jobs, rateLimits, req, body, language } = context;
+  const { db, rateLimits, req, body, language } = context;
   const { channel, destination } = requireDestination(body.destination, context);
   const network = networkOf(req);
   // A refusal rolls every count back, so asking on past one's own limit costs nobody else anything.
@@ -34,29 +31,15 @@ export async function requestCode(context, userId = null) {
        VALUES ($1, $2, $3, now() + make_interval(mins => $4)) RETURNING id`,
       [destination, userId, askerOf(context), CODE.minutes],
     );
-    await jobs.enqueue(tx, 'codes', 'sendCode', [{ codeId, language }]);
+    await queueCode(context, tx, 'sendCode', destination, { codeId, language });
     // Last, because many people wait for these rows.
     await rateLimits.spend(tx, FROM_NETWORK, network);
     if (channel === 'sms') await requireSmsLeftForCodes(context, tx);
   });
 }
 
-export async function sendCode({ db, log, messenger }, { codeId, language }, attempt) {
-  const code = String(randomInt(10 ** CODE.digits)).padStart(CODE.digits, '0');
-  const waiting = await db.one(
-    'UPDATE codes SET code_hash = $2 WHERE id = $1 AND expires_at > now() RETURNING destination, user_id',
-    [codeId, hashOf(codeId, code)],
-  );
-  if (!waiting) return;
-  const t = translator(language);
-  const message = {
-    to: waiting.destination,
-    subject: t('codeMessage.subject'),
-    text: t(waiting.userId ? 'codeMessage.add' : 'codeMessage.signIn', { code, minutes: CODE.minutes }),
-  };
-  const reason = await tryToSend(messenger, message, attempt);
-  if (reason) log.warn({ reason }, 'code not sent');
-}
+export const readCodeStatus = (context) =>
+  describeCode(context, requireDestination(context.body.destination, context), askerOf(context));
 
 // The try is counted before it is compared, so guesses sent at once get no more than guesses sent in turn.
 // Five wrong tries end a code, except that other people's never cost its asker their own five.
@@ -67,7 +50,7 @@ const COUNT_TRY = `
     WHERE destination = $1 AND user_id IS NOT DISTINCT FROM $2 AND code_hash IS NOT NULL AND expires_at > now()
       AND CASE WHEN asker_hash = $3 THEN asker_tries ELSE tries END < ${CODE.tries}
     ORDER BY id FOR UPDATE)
-  RETURNING id, code_hash`;
+  RETURNING id, earlier_hashes || code_hash AS hashes`;
 
 /** Uses up the request's code, and in the same transaction runs `work(tx, {channel, destination})`. */
 export async function redeemCode(context, userId, work) {
@@ -76,7 +59,7 @@ export async function redeemCode(context, userId, work) {
   const network = networkOf(req);
   await rateLimits.spend(db, WRONG_FROM_NETWORK, network);
   const tried = await db.rows(COUNT_TRY, [proven.destination, userId, askerOf(context)]);
-  const match = tried.find(({ id, codeHash }) => codeHash === hashOf(id, body.code));
+  const match = tried.find(({ id, hashes }) => hashes.includes(hashOf(id, body.code)));
   if (!match) throw new Refusal(400, 'wrong_code');
   await rateLimits.refund(db, WRONG_FROM_NETWORK, network);
   return db.transaction(async (tx) => {

@@ -1,6 +1,7 @@
 import { accountChanges, codeAnswer, codeRequest } from '../../../domain/auth.js';
 import { readAccount, removeDestination, saveDestination, saveLanguage } from './account.js';
-import { forgetExpiredCodes, requestCode, sendCode } from './codes.js';
+import { sendCode } from './codeMessage.js';
+import { forgetExpiredCodes, readCodeStatus, requestCode } from './codes.js';
 import { deleteAccount } from './deleteAccount.js';
 import { forgetIdleSessions, signIn, signOut, signOutEverywhere } from './sessions.js';
 
@@ -13,6 +14,14 @@ export default {
       summary: 'Send a sign-in code to an e-mail address or mobile number',
       body: codeRequest,
       handle: requestCode,
+    },
+    {
+      method: 'post',
+      path: '/auth/code/status',
+      access: 'public',
+      summary: 'Read what became of the code that the caller last asked for',
+      body: codeRequest,
+      handle: readCodeStatus,
     },
     {
       method: 'post',
@@ -89,7 +98,7 @@ export default {
       handle: deleteAccount,
     },
   ],
-  jobHandlers: { sendCode },
+  messageKinds: { sendCode },
   periodicTasks: [
     { everyMs: 10 * 60_000, run: forgetExpiredCodes },
     { everyMs: 24 * 60 * 60_000, run: forgetIdleSessions },

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { anotherCode, nextCode } from '../../testing/codes.js';
 import { newAddress } from '../../testing/destinations.js';
+import { hurryQueue } from '../../testing/queue.js';
 import { assertRefused, createClient, eventually, startTestServer } from '../../testing/index.js';
 
 const server = await startTestServer({ TRUST_PROXY: '1', LOG_LEVEL: 'error' });
@@ -145,14 +146,14 @@ test('a code that the mail server put off is sent again, and no secret rests in 
   server.gateways.intercept = async (message) => message.to === address && putOff.push(message) && 451;
   t.after(() => (server.gateways.intercept = null));
   await ask(address);
-  await eventually(() => server.db.value(`SELECT count(*) FROM pgboss.job WHERE state = 'retry'`));
+  await eventually(() => server.db.value(`SELECT count(*) FROM pgboss.job WHERE start_after > now()`));
   const resting = await server.db.column(
     'SELECT data::text FROM pgboss.job UNION SELECT c::text FROM codes c',
   );
   assert.doesNotMatch(resting.join(), new RegExp(`\\b${putOff[0].text.match(/\d{6}/)[0]}\\b`));
 
   server.gateways.intercept = null;
-  await server.db.run('UPDATE pgboss.job SET start_after = now()');
+  await hurryQueue(server.db);
   const { token } = (await verify(address, await nextCode(server.gateways, address))).body;
   assert.ok(token && !(await server.db.column('SELECT s::text FROM sessions s')).join().includes(token));
 });

@@ -1,9 +1,8 @@
 import { RESTORE_DAYS } from '../../../domain/communities.js';
 import { PICKER_PATH } from '../../../domain/picker.js';
 import { isSameText } from '../../../domain/text.js';
-import { tryToSend } from '../../platform/messenger.js';
+import { queueMessages } from '../../platform/messages/queue.js';
 import { pageByInstant } from '../../platform/paging.js';
-import { queueMessages } from '../../platform/queueMessages.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { translator } from '../../platform/translate.js';
@@ -37,20 +36,20 @@ async function setDeleted({ realtime }, tx, actor, deleted) {
 /** Otherwise the time to undo could pass before the other administrators noticed. */
 async function tellOtherAdmins(services, tx, member) {
   const others = await tx.rows(
-    `SELECT m.id, coalesce(u.email, u.phone) AS destination
+    `SELECT m.id, m.community_id, coalesce(u.email, u.phone) AS destination
      FROM ${RESTORERS} JOIN users u ON u.id = m.user_id WHERE c.id = $1 AND m.id <> $2`,
     [member.communityId, member.id],
   );
-  await queueMessages(services, tx, 'sendDeletionNotice', others);
+  await queueMessages(services, tx, 'sendDeletionNotice', others, { confirmed: true });
 }
 
-export async function sendDeletionNotice({ config, db, messenger }, { id: membershipId }, attempt) {
+export async function composeDeletionNotice({ config, db }, { id: membershipId }) {
   const admin = await db.one(
     `SELECT coalesce(u.email, u.phone) AS to, u.language, c.name, m.community_id
      FROM ${RESTORERS} JOIN users u ON u.id = m.user_id WHERE m.id = $1`,
     [membershipId],
   );
-  if (!admin) return;
+  if (!admin) return null;
   const { to, language, name, communityId } = admin;
   const word = (part) =>
     translator(language)(`deletionNotice.${part}`, {
@@ -58,7 +57,7 @@ export async function sendDeletionNotice({ config, db, messenger }, { id: member
       days: RESTORE_DAYS,
       url: config.PUBLIC_URL + PICKER_PATH,
     });
-  await tryToSend(messenger, { to, communityId, subject: word('subject'), text: word('text') }, attempt);
+  return { to, communityId, subject: word('subject'), text: word('text') };
 }
 
 export async function deleteCommunity(context, tx) {

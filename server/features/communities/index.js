@@ -1,12 +1,13 @@
 import { communityDeletion, communitySettings, registration } from '../../../domain/communities.js';
 import { pageQuery } from '../../../domain/fields.js';
 import { asAdmin } from '../../platform/communityLock.js';
+import { oneByOne } from '../../platform/messages/queue.js';
 import {
   deleteCommunity,
   listDeletedCommunities,
   purgeDeletedCommunities,
   restoreCommunity,
-  sendDeletionNotice,
+  composeDeletionNotice,
 } from './deletion.js';
 import { listCommunities, readCommunity, readSetup } from './read.js';
 import { mayRegister, registerCommunity } from './register.js';
@@ -84,6 +85,6 @@ export default {
       handle: restoreCommunity,
     },
   ],
-  jobHandlers: { sendDeletionNotice },
+  messageKinds: { sendDeletionNotice: { compose: oneByOne(composeDeletionNotice) } },
   periodicTasks: [{ everyMs: 60 * 60_000, run: purgeDeletedCommunities }],
 };

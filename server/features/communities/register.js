@@ -1,5 +1,6 @@
 import { comparisonKey } from '../../../domain/text.js';
 import { readDestination } from '../../platform/destination.js';
+import { trustIfEntitled } from '../../platform/messages/allowance.js';
 import { DAY } from '../../platform/rateLimits.js';
 import { Refusal } from '../../platform/refusal.js';
 import { digest } from '../../platform/secrets.js';
@@ -48,6 +49,7 @@ export async function registerCommunity(context) {
     );
     if (!communityId) return readCommunity(tx, await findEarlierTry(tx, key, contentDigest), userId);
     await rateLimits.spend(tx, REGISTRATIONS, userId);
+    await trustIfEntitled(context, tx, communityId);
     const [founder] = await admitMembers(context, tx, communityId, [{ userId, role: 'admin' }]);
     await createGroups(tx, communityId, body.groups);
     await logAction(tx, founder, 'community_registered', { name: body.name });

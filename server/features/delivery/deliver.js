@@ -1,44 +1,80 @@
-import { isPressing } from '../../../domain/delivery.js';
 import { prepared } from '../../platform/database/queries.js';
-import { tryToSend } from '../../platform/messenger.js';
+import { groupBy } from '../../platform/grouping.js';
 import { reachChanged } from './live.js';
-import { isDue, RECIPIENTS } from './recipients.js';
-import { WORDING_COLUMNS, wordMessage } from './wording.js';
+import { readWording, wordMessage } from './wording.js';
 
-const THIS_DELIVERY = 'd.post_id = $1 AND d.membership_id = $2 AND d.queued_round_id = $3';
+const keysOf = (payloads) =>
+  ['postId', 'id', 'roundId'].map((key) => payloads.map((payload) => payload[key]));
 
-// Finds nothing once the member has left the audience, the post is retracted or the community deleted.
-// A reminder that is no longer needed may have taken the place of the first message, which is still owed.
+// Leaves out whoever has left the audience, and everyone once the post is retracted or the community deleted.
+// A reminder that is no longer needed is still owed, as news, to someone who has had nothing.
+// OFFSET 0 keeps each a lookup by key, whatever the planner believes of a post that it has no statistics for.
 const FIND_DUE = prepared(`
-  SELECT ${WORDING_COLUMNS}, u.email, u.phone, u.language, s.messages IS false AS opted_out,
-    CASE WHEN ${isDue('d.occasion')} THEN d.occasion ELSE 'new' END AS occasion
-  FROM deliveries d JOIN ${RECIPIENTS} ON p.id = d.post_id AND m.id = d.membership_id
-  JOIN users u ON u.id = m.user_id
-  WHERE ${THIS_DELIVERY} AND (d.outcome IS NULL OR ${isDue('d.occasion')})`);
+  SELECT job.place - 1 AS index, r.destination, r.language, r.takes_messages,
+    CASE WHEN r.is_needed THEN d.occasion ELSE 'new' END AS occasion
+  FROM unnest($1::uuid[], $2::uuid[], $3::uuid[]) WITH ORDINALITY AS job (post_id, membership_id, round_id, place),
+    LATERAL (
+      SELECT occasion, outcome FROM deliveries
+      WHERE post_id = job.post_id AND membership_id = job.membership_id AND queued_round_id = job.round_id OFFSET 0) d,
+    LATERAL (
+      SELECT destination, language, takes_messages,
+        CASE d.occasion WHEN 'unread' THEN unread WHEN 'unanswered' THEN unanswered
+          WHEN 'edited' THEN d.outcome = 'sent' END AS is_needed
+      FROM post_recipients WHERE post_id = job.post_id AND membership_id = job.membership_id OFFSET 0) r
+  WHERE r.is_needed OR d.outcome IS NULL OR d.occasion IN ('new', 'edited') AND d.outcome <> 'sent'`);
 
-// Without an outcome the message was dropped, and what became of the one before it stands.
+// A dropped message leaves what became of the one before it, and so does mail that is turned off after a first.
+// A later round may have taken the row while this message was on its way.
 const SETTLE = prepared(`
-  UPDATE deliveries d SET queued_round_id = NULL, outcome = coalesce($4::text, outcome),
-    failure = CASE WHEN $4 IS NULL THEN failure ELSE $5 END
-  WHERE ${THIS_DELIVERY}
-  RETURNING community_id, post_id, (SELECT anonymous FROM posts WHERE id = d.post_id)`);
+  UPDATE deliveries d SET queued_round_id = nullif(d.queued_round_id, job.round_id),
+    outcome = CASE WHEN job.outcome = 'opted_out' AND d.outcome = 'sent' THEN 'sent'
+      ELSE coalesce(job.outcome, d.outcome) END,
+    failure = CASE WHEN job.outcome IS NULL THEN d.failure ELSE job.failure END
+  FROM unnest($1::uuid[], $2::uuid[], $3::uuid[], $4::text[], $5::text[])
+    AS job (post_id, membership_id, round_id, outcome, failure)
+  WHERE d.post_id = job.post_id AND d.membership_id = job.membership_id AND d.membership_id = ANY($2)`);
 
-async function send({ config, messenger }, { occasion, email, phone, language, optedOut, ...post }, attempt) {
-  if (optedOut && !isPressing(post)) return { outcome: 'opted_out' };
-  const message = {
-    to: email ?? phone,
-    communityId: post.communityId,
-    ...wordMessage(post, { occasion, email, language }, config.PUBLIC_URL),
-  };
-  const failure = await tryToSend(messenger, message, attempt);
-  return { outcome: failure ? 'failed' : 'sent', failure };
+/** Words each member's message from the post as it stands now. */
+async function compose({ config, db }, payloads) {
+  const due = await db.rows(FIND_DUE, keysOf(payloads));
+  const messages = payloads.map(() => null);
+  if (due.length === 0) return messages;
+  const posts = await readWording(db, [...new Set(payloads.map(({ postId }) => postId))]);
+  for (const { index, ...recipient } of due) {
+    const post = posts.find(({ postId }) => postId === payloads[index].postId);
+    if (!post) continue;
+    messages[index] = recipient.takesMessages
+      ? {
+          post,
+          to: recipient.destination,
+          communityId: post.communityId,
+          ...wordMessage(post, recipient, config.PUBLIC_URL),
+        }
+      : { post, isOptedOut: true };
+  }
+  return messages;
 }
 
-/** Sends one member the post as it stands now. */
-export async function deliverPost(services, { id: membershipId, postId, roundId }, attempt) {
-  const key = [postId, membershipId, roundId];
-  const due = await services.db.one(FIND_DUE, key);
-  const { outcome, failure } = due ? await send(services, due, attempt) : {};
-  const settled = await services.db.one(SETTLE, [...key, outcome, failure]);
-  if (settled) reachChanged(services, settled);
+const storedOutcome = ({ message, outcome }) =>
+  message?.isOptedOut ? 'opted_out' : outcome === 'dropped' ? null : outcome;
+
+async function settle(services, tx, results) {
+  // An UPDATE applies only one of several changes to a row.
+  for (const ofRound of groupBy(results, ({ payload }) => payload.roundId).values()) {
+    const payloads = ofRound.map(({ payload }) => payload);
+    await tx.run(SETTLE, [
+      ...keysOf(payloads),
+      ofRound.map(storedOutcome),
+      ofRound.map(({ failure }) => failure),
+    ]);
+    const [post] = ofRound[0].message
+      ? [ofRound[0].message.post]
+      : await readWording(tx, [payloads[0].postId]);
+    if (post) tx.afterCommit(() => reachChanged(services, post));
+  }
 }
+
+const stillOwed = async (db, payloads) =>
+  (await db.rows(FIND_DUE, keysOf(payloads))).map(({ index }) => payloads[index]);
+
+export const deliverPost = { compose, settle, stillOwed };

@@ -1,73 +1,147 @@
 import { randomUUID } from 'node:crypto';
 import { isPressing } from '../../../domain/delivery.js';
-import { queueMessages } from '../../platform/queueMessages.js';
+import { groupBy } from '../../platform/grouping.js';
+import { FAN_OUT } from '../../platform/lanes.js';
+import { queueMessages } from '../../platform/messages/queue.js';
 import { reachChanged } from './live.js';
-import { isDue, RECIPIENTS } from './recipients.js';
-import { headline, WORDING_COLUMNS } from './wording.js';
+import { headline, readWording } from './wording.js';
 
-/** Has a post sent out. It costs the request one insert, however many people that will reach. */
-export const startRound = ({ jobs }, tx, post, occasion, { exceptGroupIds = [] } = {}) =>
-  jobs.enqueue(
-    tx,
-    'fan_out',
-    'fanOutPost',
-    [{ roundId: randomUUID(), postId: post.id, occasion, exceptGroupIds }],
+// The first messages leave, and other communities' work gets in, while the rest are still being queued.
+const PIECE = 500;
+const REMINDERS = ['unread', 'unanswered'];
+
+/**
+ * Has a post sent out. It costs the request one job, however many people that will reach.
+ * `limits` may have `membershipIds` and `exceptGroupIds`. With `evenIfTried`, a post is new to all who were never sent it.
+ */
+export const startRound = ({ jobs }, tx, post, occasion, limits = {}) =>
+  jobs.enqueue(tx, FAN_OUT, 'fanOutPost', [
     {
-      priority: Number(isPressing(post)),
+      roundId: randomUUID(),
+      postId: post.id,
+      communityId: post.communityId,
+      canWait: !isPressing(post),
+      occasion,
+      ...limits,
     },
-  );
+  ]);
 
 // Nobody is told twice that a post is new, and someone who first hears of it through an edit is told it is new.
-const QUEUE_DELIVERIES = `
-  INSERT INTO deliveries AS d (community_id, post_id, membership_id, queued_round_id, occasion)
-  SELECT p.community_id, p.id, m.id, $2, CASE $3::text WHEN 'edited' THEN 'new' ELSE $3 END
-  FROM ${RECIPIENTS}
-  WHERE p.id = $1 AND ${isDue('$3')}
-    AND NOT EXISTS (SELECT FROM membership_groups WHERE membership_id = m.id AND group_id = ANY($4))
-  ORDER BY m.id
-  ON CONFLICT (post_id, membership_id) DO UPDATE SET queued_round_id = $2, occasion = $3
-  WHERE $3 <> 'new' OR (d.outcome IS NULL AND d.queued_round_id IS NULL)
-  RETURNING membership_id AS id,
-    (SELECT coalesce(u.email, u.phone)
-     FROM memberships m JOIN users u ON u.id = m.user_id WHERE m.id = d.membership_id) AS destination,
-    occasion`;
+// A reminder adds nothing to a message that is still waiting.
+const QUEUE_PIECE = `
+  WITH due AS MATERIALIZED (
+    SELECT community_id, membership_id, user_id, language, destination, takes_messages, takes_push
+    FROM post_recipients r
+    WHERE post_id = $1 AND ($4::uuid IS NULL OR membership_id > $4) AND ($5::uuid[] IS NULL OR membership_id = ANY($5))
+      AND CASE $3::text WHEN 'unread' THEN unread WHEN 'unanswered' THEN unanswered ELSE true END
+      AND NOT EXISTS (SELECT FROM membership_groups WHERE membership_id = r.membership_id AND group_id = ANY($6))
+    ORDER BY membership_id LIMIT ${PIECE}
+  ), queued AS (
+    INSERT INTO deliveries AS d (community_id, post_id, membership_id, queued_round_id, occasion)
+    SELECT community_id, $1, membership_id, $2, CASE $3 WHEN 'edited' THEN 'new' ELSE $3 END FROM due
+    ON CONFLICT (post_id, membership_id) DO UPDATE SET queued_round_id = $2, occasion = $3
+    WHERE CASE $3
+        WHEN 'new' THEN d.outcome IS NULL AND d.queued_round_id IS NULL OR $7 AND d.outcome IS DISTINCT FROM 'sent'
+        WHEN 'edited' THEN true
+        ELSE d.queued_round_id IS NULL OR d.occasion NOT IN ('new', 'edited') END
+      AND (SELECT takes_messages FROM post_recipients WHERE post_id = $1 AND membership_id = d.membership_id)
+    RETURNING membership_id, occasion, outcome
+  )
+  SELECT membership_id AS id, community_id, user_id, language, destination, takes_push,
+    queued.occasion IS NOT NULL AS is_queued, coalesce(queued.occasion, $3) AS occasion, queued.outcome
+  FROM due LEFT JOIN queued USING (membership_id) ORDER BY membership_id`;
 
-async function queueRound(services, tx, post, { roundId, postId, occasion, exceptGroupIds }) {
-  const isFirstRun = await tx.run(
-    'INSERT INTO delivery_rounds (id, post_id, occasion) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
+/** Queues the round's next piece, and gives its people. A round that was cut short carries on where it stopped. */
+async function queuePiece(services, tx, post, round) {
+  const { roundId, postId, occasion, membershipIds, exceptGroupIds = [], evenIfTried = false } = round;
+  const { finished, queuedUpTo } = await tx.one(
+    `INSERT INTO delivery_rounds AS r (id, post_id, occasion, finished) VALUES ($1, $2, $3, false)
+     ON CONFLICT (id) DO UPDATE SET finished = r.finished RETURNING finished, queued_up_to`,
     [roundId, postId, occasion],
   );
-  if (!isFirstRun) return [];
-  const queued = await tx.rows(QUEUE_DELIVERIES, [postId, roundId, occasion, exceptGroupIds]);
-  await queueMessages(services, tx, 'deliverPost', queued, {
-    urgent: isPressing(post),
-    details: { roundId, postId },
-  });
-  return queued;
+  if (finished) return [];
+  const values = [postId, roundId, occasion, queuedUpTo, membershipIds, exceptGroupIds, evenIfTried];
+  const people = await tx.rows(QUEUE_PIECE, values);
+  await tx.run('UPDATE delivery_rounds SET queued_up_to = $2, finished = $3 WHERE id = $1', [
+    roundId,
+    people.at(-1)?.id,
+    people.length < PIECE,
+  ]);
+  const queued = people.filter(({ isQueued }) => isQueued);
+  const isSecondCopy = ({ outcome }) => REMINDERS.includes(occasion) && outcome === 'sent';
+  for (const [canWait, recipients] of groupBy(queued, isSecondCopy))
+    await queueMessages(services, tx, 'deliverPost', recipients, {
+      urgent: isPressing(post),
+      confirmed: true,
+      canWait,
+      details: { roundId, postId },
+    });
+  return people;
 }
 
-async function sendPush({ db, push }, post, queued) {
+async function sendPush({ push }, post, people) {
   const { communityId, postId, communityName } = post;
   const data = { communityId, postId, urgent: isPressing(post) };
-  for (const occasion of new Set(queued.map((delivery) => delivery.occasion))) {
-    const audiences = await db.rows(
-      `SELECT u.language, array_agg(u.id) AS user_ids FROM ${RECIPIENTS} JOIN users u ON u.id = m.user_id
-       WHERE p.id = $1 AND m.id = ANY($2) AND ($3 OR s.push IS NOT false) GROUP BY u.language`,
-      [postId, queued.filter((each) => each.occasion === occasion).map((each) => each.id), data.urgent],
+  const told = people.filter(
+    ({ takesPush, isQueued, occasion }) => takesPush && (isQueued || occasion !== 'new'),
+  );
+  for (const alike of groupBy(told, ({ language, occasion }) => language + occasion).values())
+    await push.send(
+      alike.map(({ userId }) => userId),
+      communityName,
+      headline(post, alike[0]),
+      data,
     );
-    for (const { language, userIds } of audiences)
-      await push.send(userIds, communityName, headline(post, { language, occasion }), data);
-  }
 }
 
 export async function fanOutPost(services, round) {
   const { db } = services;
-  const post = await db.one(
-    `SELECT ${WORDING_COLUMNS}, p.anonymous FROM posts p JOIN communities c ON c.id = p.community_id WHERE p.id = $1`,
-    [round.postId],
-  );
-  if (!post) return;
-  const queued = await db.transaction((tx) => queueRound(services, tx, post, round));
-  reachChanged(services, post);
-  await sendPush(services, post, queued);
+  for (;;) {
+    const [post] = await readWording(db, [round.postId]);
+    if (!post) return;
+    const people = await db.transaction((tx) => queuePiece(services, tx, post, round));
+    reachChanged(services, post);
+    await sendPush(services, post, people);
+    if (people.length < PIECE) return;
+  }
 }
+
+async function tellOfEdit(
+  services,
+  tx,
+  { post, notifyAgain, addedGroupIds, addedMemberIds = [], madeUrgent },
+) {
+  if (notifyAgain) return startRound(services, tx, post, 'edited');
+  if (addedGroupIds.length > 0) {
+    const exceptGroupIds = post.audienceGroupIds.filter((id) => !addedGroupIds.includes(id));
+    await startRound(services, tx, post, 'new', { exceptGroupIds });
+  }
+  if (addedMemberIds.length > 0)
+    await startRound(services, tx, post, 'new', { membershipIds: addedMemberIds });
+  if (!madeUrgent) return;
+  // It now goes to those whose mail is off, and what still waits moves to the urgent lane.
+  const membershipIds = await tx.column(
+    `SELECT membership_id FROM deliveries WHERE post_id = $1 AND (outcome IS NULL OR outcome = 'opted_out')`,
+    [post.id],
+  );
+  await startRound(services, tx, post, 'new', { membershipIds, evenIfTried: true });
+}
+
+// A question without a deadline may have been left open for years.
+async function sendOpenQuestions(services, tx, { communityId, membershipIds }) {
+  const posts = await tx.rows(
+    `SELECT id, community_id, type, urgent FROM posts p
+     WHERE community_id = $1 AND type <> 'announcement' AND status = 'open' AND is_open(status, deadline)
+       AND (deadline IS NOT NULL OR published_at > now() - interval '30 days')
+       AND EXISTS (SELECT FROM post_recipients WHERE post_id = p.id AND membership_id = ANY($2))
+     ORDER BY published_at`,
+    [communityId, membershipIds],
+  );
+  for (const post of posts) await startRound(services, tx, post, 'new', { membershipIds });
+}
+
+export const fanOutHooks = {
+  postPublished: (services, tx, { post }) => startRound(services, tx, post, 'new'),
+  postEdited: tellOfEdit,
+  membersReached: sendOpenQuestions,
+};

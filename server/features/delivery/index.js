@@ -1,6 +1,6 @@
 import { recipientsQuery, reminderInput } from '../../../domain/deliveryInputs.js';
 import { deliverPost } from './deliver.js';
-import { fanOutPost, startRound } from './fanOut.js';
+import { fanOutHooks, fanOutPost } from './fanOut.js';
 import { listRecipients, readReach } from './reach.js';
 import { remind } from './remind.js';
 import { settingsRoutes } from './settings.js';
@@ -32,13 +32,7 @@ export default {
     },
     ...settingsRoutes,
   ],
-  jobHandlers: { fanOutPost, deliverPost },
-  hooks: {
-    postPublished: (services, tx, { post }) => startRound(services, tx, post, 'new'),
-    async postEdited(services, tx, { post, notifyAgain, addedGroupIds }) {
-      const exceptGroupIds = post.audienceGroupIds.filter((id) => !addedGroupIds.includes(id));
-      if (notifyAgain) await startRound(services, tx, post, 'edited');
-      else if (addedGroupIds.length > 0) await startRound(services, tx, post, 'new', { exceptGroupIds });
-    },
-  },
+  jobHandlers: { fanOutPost },
+  messageKinds: { deliverPost },
+  hooks: fanOutHooks,
 };

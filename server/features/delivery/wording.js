@@ -1,10 +1,16 @@
 import { postPath } from '../../../domain/delivery.js';
 import { dateFormat } from '../../../domain/time.js';
+import { prepared } from '../../platform/database/queries.js';
+import { channelOf } from '../../platform/destination.js';
 import { translator } from '../../platform/translate.js';
 
-/** What the functions here need of a post `p` and its community `c`. */
-export const WORDING_COLUMNS = `p.id AS post_id, p.community_id, p.type, p.title, p.body, p.urgent, p.deadline,
-  (SELECT count(*) FROM post_attachments WHERE post_id = p.id) AS attachments, c.name AS community_name, c.time_zone`;
+const READ_WORDING = prepared(`
+  SELECT p.id AS post_id, p.community_id, p.type, p.title, p.body, p.urgent, p.deadline, p.anonymous,
+    (SELECT count(*) FROM post_attachments WHERE post_id = p.id) AS attachments, c.name AS community_name, c.time_zone
+  FROM posts p JOIN communities c ON c.id = p.community_id WHERE p.id = ANY($1)`);
+
+/** What the functions here need of each post. */
+export const readWording = (db, postIds) => db.rows(READ_WORDING, [postIds]);
 
 const DEADLINE = { dateStyle: 'full', timeStyle: 'short' };
 
@@ -19,13 +25,13 @@ export function headline(post, { language, occasion }) {
   return [...tags.filter(Boolean).map((tag) => t('notification.tag', { tag })), post.title].join('');
 }
 
-/** The subject and text for one recipient, `{language, occasion, email}`. */
+/** The subject and text for one recipient, `{language, occasion, destination}`. */
 export function wordMessage(post, recipient, publicUrl) {
-  const { language, email } = recipient;
+  const { language, destination } = recipient;
   const t = translator(language);
   const link = publicUrl + postPath(post);
   const subject = `${headline(post, recipient)} - ${post.communityName}`.replace(/[\r\n]+/g, ' ');
-  if (!email) return { text: `${subject}\n${link}` };
+  if (channelOf(destination) === 'sms') return { text: `${subject}\n${link}` };
 
   const paragraphs = [
     post.title,

@@ -1,3 +1,5 @@
+import { readAllowance, releaseDueMessages } from '../../platform/messages/allowance.js';
+import { readFaults } from '../../platform/messages/pause.js';
 import { forgetOldRateLimits } from '../../platform/rateLimits.js';
 import { joinCommunity } from '../../platform/realtime/events.js';
 
@@ -18,15 +20,28 @@ export default {
       path: '/host',
       access: 'public',
       summary: 'Read what this host has set up',
-      handle: ({ config, messenger: { printsMail, offersPhone } }) => ({
+      handle: ({ config, messenger: { printsMail, printsSms, offersPhone } }) => ({
         printsMail,
+        printsSms,
         offersPhone,
         sentryDsn: config.SENTRY_DSN ?? null,
+      }),
+    },
+    {
+      method: 'get',
+      path: '/sending',
+      access: 'leader',
+      summary:
+        "Read what holds up the community's mail and SMS: the host's gateways, or its sending allowance",
+      handle: async (context) => ({
+        faults: await readFaults(context.db),
+        allowance: await readAllowance(context, context.member.communityId),
       }),
     },
   ],
   socketEvents: [joinCommunity],
   periodicTasks: [
+    { everyMs: 60_000, run: releaseDueMessages },
     { everyMs: 5000, run: refreshStatistics },
     { everyMs: 10 * 60_000, run: maintainDatabase },
     { everyMs: 60 * 60_000, run: forgetOldRateLimits },

@@ -4,12 +4,13 @@ import { joiningRoutes } from './joining/routes.js';
 import { voidInvites } from './manage.js';
 import { forgetStaleInvites } from './retention.js';
 import { inviteRoutes } from './routes.js';
-import { sendInvite } from './sending.js';
+import { renewUnsentInvites, sendInvite } from './sending.js';
 
 export default {
   routes: [...inviteRoutes, ...joiningRoutes],
-  jobHandlers: { sendInvite, sendApproval, sendWaitingCount },
+  messageKinds: { sendInvite, sendApproval, sendWaitingCount },
   periodicTasks: [
+    { everyMs: 60 * 60_000, run: renewUnsentInvites },
     { everyMs: 5 * 60_000, run: announceWaitingRequests },
     { everyMs: 6 * 60 * 60_000, run: forgetStaleInvites },
   ],

@@ -1,13 +1,12 @@
 import { LIMITS } from '../../../domain/limits.js';
 import { dateFormat } from '../../../domain/time.js';
 import { channelOf } from '../../platform/destination.js';
-import { tryToSend } from '../../platform/messenger.js';
-import { queueMessages } from '../../platform/queueMessages.js';
+import { queueMessages } from '../../platform/messages/queue.js';
 import { DAY } from '../../platform/rateLimits.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { digest, mintToken } from '../../platform/secrets.js';
 import { translator } from '../../platform/translate.js';
-import { linkTo } from './links.js';
+import { FRESH_EXPIRY, linkTo } from './links.js';
 
 const INVITES_A_DAY = { code: 'too_many_invites', points: LIMITS.invitesPerDay, seconds: DAY };
 
@@ -25,8 +24,14 @@ export async function signalInvites({ realtime }, tx, communityId, invites) {
 export async function queueInvites(context, tx, invites) {
   if (invites.length === 0) return;
   await context.rateLimits.spend(tx, INVITES_A_DAY, context.session.userId, invites.length);
-  await queueMessages(context, tx, 'sendInvite', invites);
-  await signalInvites(context, tx, context.member.communityId, invites);
+  const { communityId } = context.member;
+  await queueMessages(
+    context,
+    tx,
+    'sendInvite',
+    invites.map((invite) => ({ ...invite, communityId })),
+  );
+  await signalInvites(context, tx, communityId, invites);
 }
 
 function inviteMessage({ destination, role, language, expiresAt, communityId, name, timeZone }, url) {
@@ -41,30 +46,64 @@ function inviteMessage({ destination, role, language, expiresAt, communityId, na
   };
 }
 
-export async function sendInvite({ config, db, messenger }, { id }, attempt) {
-  const token = mintToken();
-  const invite = await db.one(
+const idsOf = (payloads) => payloads.map(({ id }) => id);
+
+/** An invitation's days run from when it is sent, however long it is held up. This gives those of `ids`, or all, more. */
+export const renewUnsentInvites = ({ db }, ids) =>
+  db.run(
+    `UPDATE invites SET expires_at = ${FRESH_EXPIRY} WHERE id IN (
+       SELECT id FROM invites
+       WHERE ($1::uuid[] IS NULL OR id = ANY($1)) AND queued AND accepted_by IS NULL
+         AND expires_at < ${FRESH_EXPIRY} - interval '1 hour'
+       FOR NO KEY UPDATE SKIP LOCKED)`,
+    [ids],
+  );
+
+async function compose(services, payloads) {
+  const { config, db } = services;
+  const ids = idsOf(payloads);
+  const tokens = ids.map(() => mintToken());
+  await renewUnsentInvites(services, ids);
+  const invites = await db.rows(
     `WITH live AS (
        SELECT i.id, i.destination, i.role, i.expires_at, i.community_id, c.name, c.time_zone,
          coalesce((SELECT language FROM users WHERE email = i.destination OR phone = i.destination), i.language) AS language
        FROM invites i JOIN communities c ON c.id = i.community_id AND c.deleted_at IS NULL
-       WHERE i.id = $1 AND i.accepted_by IS NULL AND i.expires_at > now()
+       WHERE i.id = ANY($1) AND i.accepted_by IS NULL AND (i.queued OR i.expires_at > now())
        FOR KEY SHARE OF i
-     ), minted AS (INSERT INTO invite_tokens (token_hash, invite_id) SELECT $2, id FROM live)
+     ), minted AS (
+       INSERT INTO invite_tokens (token_hash, invite_id)
+       SELECT token_hash, id FROM unnest($1::uuid[], $2::text[]) AS token (id, token_hash) JOIN live USING (id))
      SELECT * FROM live`,
-    [id, digest(token)],
+    [ids, tokens.map((token) => digest(token))],
   );
-  if (!invite) {
-    // Should its deleted community come back, this shows as expired rather than as sent.
-    await db.run('UPDATE invites SET queued = false, expires_at = least(expires_at, now()) WHERE id = $1', [
-      id,
-    ]);
-    return;
-  }
-  const reason = await tryToSend(
-    messenger,
-    inviteMessage(invite, linkTo(config, `invite/${token}`)),
-    attempt,
-  );
-  await db.run('UPDATE invites SET queued = false, undeliverable_reason = $2 WHERE id = $1', [id, reason]);
+  return ids.map((id, index) => {
+    const invite = invites.find((each) => each.id === id);
+    return invite && inviteMessage(invite, linkTo(config, `invite/${tokens[index]}`));
+  });
 }
+
+// Should its deleted community come back, a dropped one shows as expired rather than as sent.
+const settle = (services, tx, results) =>
+  tx.run(
+    `UPDATE invites i SET queued = false,
+       undeliverable_reason = CASE job.outcome WHEN 'dropped' THEN undeliverable_reason ELSE job.failure END,
+       expires_at = CASE job.outcome WHEN 'dropped' THEN least(expires_at, now()) ELSE expires_at END
+     FROM unnest($1::uuid[], $2::text[], $3::text[]) AS job (id, outcome, failure) WHERE i.id = job.id`,
+    [
+      results.map(({ payload }) => payload.id),
+      results.map(({ outcome }) => outcome),
+      results.map(({ failure }) => failure),
+    ],
+  );
+
+async function stillOwed(db, payloads) {
+  const unsent = new Set(
+    await db.column('SELECT id FROM invites WHERE id = ANY($1) AND queued AND accepted_by IS NULL', [
+      idsOf(payloads),
+    ]),
+  );
+  return payloads.filter(({ id }) => unsent.has(id));
+}
+
+export const sendInvite = { compose, settle, stillOwed };

@@ -1,6 +1,5 @@
 import { ACTIVE_MEMBERSHIPS } from '../../../platform/access.js';
-import { tryToSend } from '../../../platform/messenger.js';
-import { queueMessages } from '../../../platform/queueMessages.js';
+import { oneByOne, queueMessages } from '../../../platform/messages/queue.js';
 import { translator } from '../../../platform/translate.js';
 import { linkTo } from '../links.js';
 
@@ -13,37 +12,39 @@ export const countWaiting = (db, communityId) =>
   ]);
 
 export const queueForMembers = async (services, tx, kind, membershipIds) =>
-  queueMessages(services, tx, kind, await tx.rows(RECIPIENTS, [membershipIds]));
+  queueMessages(services, tx, kind, await tx.rows(RECIPIENTS, [membershipIds]), { confirmed: true });
 
-function send(
-  { config, messenger },
+function wordMessage(
+  { config },
   { communityId, name, language, destination },
   { wording, path = '', count },
-  attempt,
 ) {
   const t = translator(language);
   const values = { community: name, url: linkTo(config, `c/${communityId}${path}`), count };
-  const message = {
+  return {
     to: destination,
     subject: t(`inviteMessage.${wording}Subject`, values),
     text: t(`inviteMessage.${wording}`, values),
     communityId,
   };
-  return tryToSend(messenger, message, attempt);
 }
 
-export async function sendApproval(services, { id }, attempt) {
+async function composeApproval(services, { id }) {
   const recipient = await services.db.one(RECIPIENTS, [[id]]);
-  if (recipient) await send(services, recipient, { wording: 'approved' }, attempt);
+  return recipient && wordMessage(services, recipient, { wording: 'approved' });
 }
 
-export async function sendWaitingCount(services, { id }, attempt) {
+async function composeWaitingCount(services, { id }) {
   const recipient = await services.db.one(RECIPIENTS, [[id]]);
-  if (recipient?.role !== 'admin') return;
+  if (recipient?.role !== 'admin') return null;
   const count = await countWaiting(services.db, recipient.communityId);
-  if (count > 0)
-    await send(services, recipient, { wording: 'waiting', path: '/join-requests', count }, attempt);
+  return count > 0
+    ? wordMessage(services, recipient, { wording: 'waiting', path: '/join-requests', count })
+    : null;
 }
+
+export const sendApproval = { compose: oneByOne(composeApproval) };
+export const sendWaitingCount = { compose: oneByOne(composeWaitingCount) };
 
 /** Tells administrators of requests left for half an hour, but not within six hours of one that still waits. */
 export const announceWaitingRequests = (services) =>

@@ -13,6 +13,7 @@ export default {
   'GET /health': [ANYONE],
   'GET /host': [ANYONE],
   'POST /auth/code': [ANYONE, () => ({ body: { destination: newAddress() } })],
+  'POST /auth/code/status': [ANYONE, () => ({ body: { destination: newAddress() } })],
   'POST /auth/verify': [ANYONE, codeFrom('/api/auth/code')],
   'POST /auth/sign-out': [SIGNED_IN],
   'POST /auth/sign-out-everywhere': [SIGNED_IN],

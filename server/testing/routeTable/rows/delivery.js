@@ -9,6 +9,7 @@ export default {
   'GET C/posts/:postId/reach': [ADMINS],
   'GET C/posts/:postId/recipients': [ADMINS],
   'POST C/posts/:postId/remind': [ADMINS, body({ who: 'unanswered' })],
+  'GET C/sending': [ADMINS],
   'GET C/notification-settings': [MEMBERS],
   'PATCH C/notification-settings': [MEMBERS, body({ push: false })],
 };

@@ -1,4 +1,4 @@
-import { rooms } from './realtime/rooms.js';
+import { rooms } from '../realtime/rooms.js';
 
 const SENDS_REMEMBERED = 200;
 const RECIPIENTS_REMEMBERED = 20_000;

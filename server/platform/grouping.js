@@ -1,0 +1,10 @@
+/** Gives `[key, items]` for each key, in the order first seen. Node 20 has no `Map.groupBy`. */
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key).push(item);
+  }
+  return groups;
+}
