@@ -5,7 +5,7 @@ import path from 'node:path';
 import { createClient } from '../../server/testing/client.js';
 import { portraitOf, signInFromTerminal } from '../../server/testing/host.js';
 import { spawnCli, spawnServer } from '../../server/testing/process.js';
-import { createSite } from '../../server/testing/site.js';
+import { createBareSite } from '../../server/testing/site.js';
 import { formWith } from '../../server/testing/uploads.js';
 
 export const npm = (cwd, ...args) =>
@@ -13,7 +13,7 @@ export const npm = (cwd, ...args) =>
 
 /** Installs the package from `sourceFor(folder)` into an empty folder, and uses it there. */
 export async function assertInstallWorks(t, sourceFor) {
-  const site = await createSite(null);
+  const site = await createBareSite();
   const folder = site.env.DATA_DIR;
   npm(folder, 'install', '--prefix', folder, sourceFor(folder));
   const installed = (name) => path.join(folder, 'node_modules', name);

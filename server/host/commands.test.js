@@ -5,7 +5,7 @@ import { after, test } from 'node:test';
 import { startGateways } from '../testing/gateways.js';
 import { ccn, signInFromTerminal } from '../testing/host.js';
 import { spawnServer } from '../testing/process.js';
-import { createSite, freePort } from '../testing/site.js';
+import { createBareSite, createSite, freePort } from '../testing/site.js';
 
 const site = await createSite();
 const demoOutput = await ccn(['demo'], site.env);
@@ -55,7 +55,7 @@ test('a .env that cannot be read whole stops the start', async () => {
 });
 
 test('a command run away from the data says where it looked, and makes no database there', async (t) => {
-  const { env, remove } = await createSite(null);
+  const { env, remove } = await createBareSite();
   t.after(remove);
   for (const args of [
     ['backup', 'backup.tar.gz'],

@@ -1,15 +1,18 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/** Runs each task now and then every `everyMs`. Every process does, so a task claims its rows with locks. */
+/**
+ * Runs each task now and then every `everyMs`. Every process does, so a task claims its rows with locks.
+ * A long task watches its second argument, a signal that the server is stopping.
+ */
 export function startPeriodicTasks(tasks, services) {
   const stop = new AbortController();
   const loops = tasks.map(async ({ everyMs, run }) => {
     const signal = AbortSignal.any([stop.signal]);
     while (!signal.aborted) {
       try {
-        await run(services);
+        await run(services, signal);
       } catch (err) {
-        services.log.warn({ err, task: run.name }, 'periodic task failed');
+        if (!signal.aborted) services.log.warn({ err, task: run.name }, 'periodic task failed');
       }
       await sleep(everyMs, null, { signal }).catch(() => {});
     }

@@ -3,7 +3,8 @@ import { readFaults } from '../../platform/messages/pause.js';
 import { forgetOldRateLimits } from '../../platform/rateLimits.js';
 import { joinCommunity } from '../../platform/realtime/events.js';
 
-const maintainDatabase = ({ db }) => db.engine.maintain?.(db);
+const vacuum = ({ db }, signal) => db.engine.vacuum?.(db, { signal });
+const checkpoint = ({ db }) => db.engine.checkpoint?.(db);
 const refreshStatistics = ({ db }) => db.engine.refreshStatistics?.(db);
 
 export default {
@@ -43,7 +44,8 @@ export default {
   periodicTasks: [
     { everyMs: 60_000, run: releaseDueMessages },
     { everyMs: 5000, run: refreshStatistics },
-    { everyMs: 10 * 60_000, run: maintainDatabase },
+    { everyMs: 5000, run: checkpoint },
+    { everyMs: 10 * 60_000, run: vacuum },
     { everyMs: 60 * 60_000, run: forgetOldRateLimits },
   ],
 };

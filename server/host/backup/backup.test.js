@@ -3,6 +3,8 @@ import { mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { postOf } from '../../features/posts/testing.js';
+import { readConfig } from '../../platform/config.js';
+import { withDatabase } from '../../services.js';
 import { ccn, portraitOf, serveRestored, signInFromTerminal } from '../../testing/host.js';
 import { spawnServer } from '../../testing/process.js';
 import { createSite } from '../../testing/site.js';
@@ -16,6 +18,9 @@ const source = await createSite(null);
 const inSource = (...steps) => path.join(source.env.DATA_DIR, ...steps);
 const oldBackups = [1, 2, 3, 4, 5, 6, 7].map((day) => `daily-2020-01-0${day}.tar.gz`);
 await ccn(['demo'], source.env);
+await withDatabase(readConfig(source.env), ({ db }) =>
+  db.run(`UPDATE communities SET created_at = created_at - interval '2 days'`),
+);
 await mkdir(inSource('backups'));
 for (const name of [...oldBackups, 'before-upgrade.tar.gz']) await writeFile(inSource('backups', name), '');
 const server = await spawnServer(source.env);

@@ -5,8 +5,10 @@ import pg from 'pg';
 export const BACKUP_FORMAT = 1;
 export const MANIFEST = 'manifest.json';
 export const WORKSPACE_PREFIX = 'backup-work-';
+// tar would read 16 MB at a time, for several files at once.
+export const ARCHIVE_READ_BYTES = 256 * 1024;
 
-const NOT_DATA = ['migrations', 'rate_limits', 'socket_io_attachments'];
+const NOT_DATA = ['migrations', 'gateway_faults', 'rate_limits', 'socket_io_attachments'];
 
 /** Each as `{name, columns}`. */
 export const dataTables = (db) =>

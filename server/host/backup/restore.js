@@ -6,12 +6,28 @@ import { appliedMigrations, migrate, requireKnownMigrations } from '../../platfo
 import { requireSuitableDatabase } from '../../platform/database/requirements.js';
 import { HostError } from '../../platform/hostError.js';
 import { openJobs } from '../../platform/jobs.js';
-import { BACKUP_FORMAT, copyTarget, dataTables, inWorkspace, MANIFEST, tableFile } from './layout.js';
+import {
+  ARCHIVE_READ_BYTES,
+  BACKUP_FORMAT,
+  copyTarget,
+  dataTables,
+  inWorkspace,
+  MANIFEST,
+  tableFile,
+} from './layout.js';
 
 async function unpack(file, workspace) {
   try {
     const filter = (_, entry) => ['File', 'Directory'].includes(entry.type);
-    extract({ file, cwd: workspace, strict: true, sync: true, preserveOwner: false, filter });
+    extract({
+      file,
+      cwd: workspace,
+      strict: true,
+      sync: true,
+      preserveOwner: false,
+      filter,
+      maxReadSize: ARCHIVE_READ_BYTES,
+    });
     return JSON.parse(await readFile(path.join(workspace, MANIFEST), 'utf8'));
   } catch (error) {
     throw new HostError(`${file} is not a whole backup (${error.message}).`);

@@ -1,51 +1,82 @@
 import { createWriteStream } from 'node:fs';
-import { cp, mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
 import { appliedMigrations } from '../../platform/database/migrate.js';
 import { HostError } from '../../platform/hostError.js';
-import { BACKUP_FORMAT, copyTarget, dataTables, inWorkspace, MANIFEST, tableFile } from './layout.js';
+import { runScript } from '../../platform/runScript.js';
+import { dumpTables } from './dumpTables.js';
+import { ARCHIVE_READ_BYTES, inWorkspace, MANIFEST } from './layout.js';
 
-/** Writes every table as of one moment, and gives the files stored at that moment. */
-const copyDatabase = (db, workspace) =>
-  db.snapshot(async (tx) => {
-    const migrations = await appliedMigrations(tx);
-    if (migrations.length === 0)
-      throw new HostError('There is nothing to back up. Check DATA_DIR and DATABASE_URL.');
-    const tables = await dataTables(tx);
-    for (const table of tables) await db.engine.copyOut(tx, copyTarget(table), tableFile(workspace, table));
-    const sequences = await tx.rows(
-      `SELECT sequencename AS name, last_value FROM pg_sequences WHERE schemaname = 'public' AND last_value IS NOT NULL`,
-    );
-    const jobs = await tx.rows(
-      `SELECT name AS lane, data->>'kind' AS kind, jsonb_agg(data->'payload' ORDER BY created_on) AS payloads
-       FROM pgboss.job WHERE state < 'completed' GROUP BY 1, 2`,
-    );
-    const manifest = { format: BACKUP_FORMAT, createdAt: new Date(), migrations, tables, sequences, jobs };
-    await writeFile(path.join(workspace, MANIFEST), JSON.stringify(manifest));
-    return tx.rows('SELECT id, community_id FROM stored_files');
-  });
+// The newest are the likeliest to be deleted again, so they are copied first.
+const storedFiles = (tx) => tx.rows('SELECT id, community_id FROM stored_files ORDER BY created_at DESC');
+
+const pathIn = (root, { communityId, id }) => path.join(root, 'files', communityId, id);
+const idsOf = (files) => new Set(files.map(({ id }) => id));
 
 /** Gives the ids of the files that were not on disk. */
-async function copyFiles(files, from, to) {
+async function copyFiles({ DATA_DIR }, files, workspace) {
   const missing = [];
-  for (const { id, communityId } of files) {
-    const [source, target] = [from, to].map((root) => path.join(root, 'files', communityId, id));
-    await cp(source, target).catch((error) => {
+  for (const file of files) {
+    await cp(pathIn(DATA_DIR, file), pathIn(workspace, file)).catch((error) => {
       if (error.code !== 'ENOENT') throw error;
-      missing.push(id);
+      missing.push(file.id);
     });
   }
   return missing;
 }
 
-async function pack(workspace, file) {
+// Both fill the workspace with the tables and stored files of one moment, and give `{files, lostFiles}`.
+
+function gatherFromPostgres({ config, db }, workspace) {
+  return db.snapshot(async (tx) => {
+    const files = await storedFiles(tx);
+    const missing = await copyFiles(config, files, workspace);
+    const lostFiles = await db.column('SELECT id FROM stored_files WHERE id = ANY($1)', [missing]);
+    // Someone has deleted a file since the snapshot began, so the snapshot no longer matches the disk.
+    if (lostFiles.length < missing.length) return null;
+    await dumpTables(tx, db.engine, workspace);
+    return { files, lostFiles };
+  });
+}
+
+/** A snapshot would hold the only connection to the end, so another process reads a copy of the database. */
+async function gatherFromEmbedded({ config, db }, workspace, signal) {
+  const early = await storedFiles(db);
+  const missing = await copyFiles(config, early, workspace);
+  const earlyIds = idsOf(early);
+  const files = await db.engine.copyDataDirectory(db, workspace, {
+    signal,
+    // Nothing can be deleted meanwhile, and only the latest uploads are left to copy.
+    async atThatMoment(tx) {
+      const stored = await storedFiles(tx);
+      const late = stored.filter(({ id }) => !earlyIds.has(id));
+      missing.push(...(await copyFiles(config, late, workspace)));
+      return stored;
+    },
+  });
+  const ids = idsOf(files);
+  for (const file of early) if (!ids.has(file.id)) await rm(pathIn(workspace, file), { force: true });
+  await runScript(new URL('dumpCopy.js', import.meta.url), [workspace], signal);
+  await rm(path.join(workspace, 'database'), { recursive: true });
+  return { files, lostFiles: missing.filter((id) => ids.has(id)) };
+}
+
+async function pack(workspace, file, signal) {
   const { create } = await import('tar');
   const partial = `${file}.partial`;
   try {
     await pipeline(
-      create({ cwd: workspace, gzip: true, portable: true }, [MANIFEST, 'tables', 'files']),
+      create({ cwd: workspace, portable: true, maxReadSize: ARCHIVE_READ_BYTES }, [
+        MANIFEST,
+        'tables',
+        'files',
+      ]),
+      // tar's own gzip would work on the server's thread.
+      createGzip({ level: 3 }),
       createWriteStream(partial, { mode: 0o600, flush: true }),
+      { signal },
     );
     await rename(partial, file);
   } catch (error) {
@@ -56,16 +87,18 @@ async function pack(workspace, file) {
 }
 
 /** Gives `{files, lostFiles}`: how many stored files it holds, and the ids of those that the disk has lost. */
-export async function writeBackup({ config, db }, file) {
+export async function writeBackup(services, file, signal) {
+  const { config, db } = services;
+  if ((await appliedMigrations(db)).length === 0)
+    throw new HostError('There is nothing to back up. Check DATA_DIR and DATABASE_URL.');
+  const gather = config.DATABASE_URL ? gatherFromPostgres : gatherFromEmbedded;
   const outcome = await inWorkspace(config, async (workspace) => {
     await Promise.all(['tables', 'files'].map((folder) => mkdir(path.join(workspace, folder))));
-    const files = await copyDatabase(db, workspace);
-    const missing = await copyFiles(files, config.DATA_DIR, workspace);
-    const lostFiles = await db.column('SELECT id FROM stored_files WHERE id = ANY($1)', [missing]);
-    // Someone deleted a file after the tables were copied, so those tables no longer match the disk.
-    if (lostFiles.length < missing.length) return null;
-    await pack(workspace, file);
+    const gathered = await gather(services, workspace, signal);
+    if (!gathered) return null;
+    await pack(workspace, file, signal);
+    const { files, lostFiles } = gathered;
     return { files: files.length - lostFiles.length, lostFiles };
   });
-  return outcome ?? writeBackup({ config, db }, file);
+  return outcome ?? writeBackup(services, file, signal);
 }

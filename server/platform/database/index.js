@@ -1,8 +1,9 @@
 import pg from 'pg';
 import { HostError } from '../hostError.js';
 import { createBatching } from './batching.js';
+import { createLongWork } from './longWork.js';
 import { postgresEngine } from './postgres.js';
-import { queriesOn } from './queries.js';
+import { prepared, queriesOn } from './queries.js';
 
 const { DATE, INT8, NUMERIC } = pg.types.builtins;
 pg.types.setTypeParser(DATE, String);
@@ -11,7 +12,7 @@ pg.types.setTypeParser(NUMERIC, Number);
 
 async function openEngine({ DATABASE_URL, DATA_DIR }) {
   if (DATABASE_URL) return postgresEngine(DATABASE_URL);
-  const { openEmbeddedEngine } = await import('./embedded.js');
+  const { openEmbeddedEngine } = await import('./embedded/index.js');
   return openEmbeddedEngine(DATA_DIR);
 }
 
@@ -31,7 +32,7 @@ export async function openDatabase(config, log) {
     const followUps = [];
     const tx = {
       ...queriesOn(client),
-      manyRows: (sql, values) => engine.manyRows(tx, sql, values),
+      manyRows: (sql, values) => tx.rows(prepared(sql), values),
       afterCommit: (followUp) => followUps.push(followUp),
     };
     let result;
@@ -55,13 +56,16 @@ export async function openDatabase(config, log) {
     return result;
   }
 
+  const longWork = createLongWork(pool, engine.longWorkAtOnce);
+
   return {
     ...queriesOn(pool),
     engine,
     transaction,
     batched: createBatching(),
-    /** Several reads that see the same moment. */
-    snapshot: (work) => transaction(work, 'ISOLATION LEVEL REPEATABLE READ READ ONLY'),
+    longWork,
+    /** Several reads that see the same moment, as long work. Read inside it, and sort or write files after it. */
+    snapshot: (work) => longWork(() => transaction(work, 'ISOLATION LEVEL REPEATABLE READ READ ONLY')),
     async close() {
       await pool.end();
       await engine.close?.();

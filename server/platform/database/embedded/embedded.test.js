@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { syncBuiltinESMExports } from 'node:module';
+import path from 'node:path';
 import { after, test } from 'node:test';
-import { spawnCli } from '../../testing/process.js';
-import { createSite } from '../../testing/site.js';
-import { createLog } from '../log.js';
-import { openDatabase } from './index.js';
-import { prepared } from './queries.js';
+import { spawnCli } from '../../../testing/process.js';
+import { createSite } from '../../../testing/site.js';
+import { createLog } from '../../log.js';
+import { openDatabase } from '../index.js';
+import { prepared } from '../queries.js';
+import { openPglite } from './pglite.js';
 
 const site = await createSite(null);
 const db = await openDatabase(site.env, createLog('silent'));
@@ -47,9 +49,14 @@ test('a replaced connection inherits neither a transaction nor prepared statemen
 });
 
 test('a commit is flushed to disk before it returns', async (t) => {
+  // The engine's thread is out of a mock's reach, so this opens another database in the same way.
+  const other = await createSite(null);
+  const pglite = await openPglite(path.join(other.env.DATA_DIR, 'database'));
+  t.after(() => pglite.close().then(other.remove));
+  await pglite.exec('CREATE TABLE numbers (n integer)');
   const fsync = t.mock.method(fs, 'fsyncSync');
   syncBuiltinESMExports();
-  await db.run('INSERT INTO numbers VALUES (-2)');
+  await pglite.exec('INSERT INTO numbers VALUES (-2)');
   assert.ok(fsync.mock.callCount() > 0);
 });
 
@@ -65,7 +72,7 @@ test('upkeep stops a rewritten table from growing', async () => {
   const before = await size();
   for (let round = 0; round < 8; round++) {
     await db.run('UPDATE numbers SET n = n + 10000');
-    await db.engine.maintain(db);
+    await db.engine.vacuum(db);
   }
   assert.ok((await size()) < before * 3);
 });
@@ -84,6 +91,6 @@ test('dates are not shifted, and sums are numbers', async () => {
 });
 
 test('the engine is pinned, since a new minor release cannot open an older directory', () => {
-  const { dependencies } = JSON.parse(fs.readFileSync(new URL('../../../package.json', import.meta.url)));
+  const { dependencies } = JSON.parse(fs.readFileSync(new URL('../../../../package.json', import.meta.url)));
   assert.equal(dependencies['@electric-sql/pglite'], '0.6.4');
 });
