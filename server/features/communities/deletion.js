@@ -10,11 +10,14 @@ import { logAction } from '../members/actionLog.js';
 import { lockCommunity } from '../../platform/communityLock.js';
 import { readCommunity } from './read.js';
 
-const PURGE_AT = `c.deleted_at + interval '${RESTORE_DAYS} days'`;
+export const PURGE_AT = `c.deleted_at + interval '${RESTORE_DAYS} days'`;
 
-/** Joins as `m` and `c`: the deleted communities that can still be restored, with their administrators. */
+/**
+ * Joins as `m` and `c`: the deleted communities that can still be restored, with their administrators.
+ * The time is the statement's, since a purge may have begun while the transaction waited for its lock.
+ */
 const RESTORERS = `(memberships m JOIN communities c
-  ON c.id = m.community_id AND m.status = 'active' AND m.role = 'admin' AND ${PURGE_AT} > now())`;
+  ON c.id = m.community_id AND m.status = 'active' AND m.role = 'admin' AND ${PURGE_AT} > statement_timestamp())`;
 
 async function setDeleted({ realtime }, tx, actor, deleted) {
   const { communityId } = actor;
@@ -90,17 +93,4 @@ export function restoreCommunity(context) {
     await setDeleted(context, tx, found(admin), false);
     return readCommunity(tx, communityId, userId);
   });
-}
-
-export async function purgeDeletedCommunities({ db, storage }) {
-  const DUE = `SELECT id FROM communities c WHERE c.deleted_at IS NOT NULL AND ${PURGE_AT} <= now()`;
-  for (const communityId of await db.column(DUE)) {
-    await db.transaction(async (tx) => {
-      await lockCommunity(tx, communityId);
-      // It may have been restored, or purged by another process, while we waited.
-      if (!(await tx.value(`${DUE} AND id = $1`, [communityId]))) return;
-      await storage.removeCommunity(tx, communityId);
-      await tx.run('DELETE FROM communities WHERE id = $1', [communityId]);
-    });
-  }
 }

@@ -3,12 +3,12 @@ import { pageQuery } from '../../../domain/fields.js';
 import { asAdmin } from '../../platform/communityLock.js';
 import { oneByOne } from '../../platform/messages/queue.js';
 import {
+  composeDeletionNotice,
   deleteCommunity,
   listDeletedCommunities,
-  purgeDeletedCommunities,
   restoreCommunity,
-  composeDeletionNotice,
 } from './deletion.js';
+import { purgeDeletedCommunities } from './purge.js';
 import { listCommunities, readCommunity, readSetup } from './read.js';
 import { mayRegister, registerCommunity } from './register.js';
 import { changeSettings } from './settings.js';

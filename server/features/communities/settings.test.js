@@ -5,7 +5,7 @@ import { assertRefused, startTestServer } from '../../testing/index.js';
 import { tablesHolding } from '../../testing/tables.js';
 import { filesOnDisk, formWith } from '../../testing/uploads.js';
 import { addSchool, answer, titlesFor } from '../posts/testing.js';
-import { purgeDeletedCommunities } from './deletion.js';
+import { purgeDeletedCommunities } from './purge.js';
 
 const server = await startTestServer();
 after(server.close);

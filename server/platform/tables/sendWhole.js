@@ -4,7 +4,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { setImmediate as nextTurn } from 'node:timers/promises';
+import pLimit from 'p-limit';
+import { memoize } from '../../../domain/memoize.js';
 
+// A file's rows are in memory while it is made. One community's exports leave room for another's.
+export const EXPORTS_AT_ONCE = { host: 4, community: 2 };
 const MOST_BYTES_IN_MEMORY = 512 * 1024;
 
 /** A file without a name, which no crash can leave behind. */
@@ -15,15 +19,22 @@ async function openNameless() {
   return file;
 }
 
+const hostQueue = pLimit(EXPORTS_AT_ONCE.host);
+const queueOf = memoize(() => pLimit(EXPORTS_AT_ONCE.community));
+
 /**
  * Makes the whole file before sending any of it, so that a failure is a plain refusal and the client knows
- * the length. A large one waits on disk, where a slow client ties up no memory.
+ * the length. A large one waits on disk, where a slow client ties up neither memory nor a place in the queue.
  */
-export async function sendWhole(res, { name, chunks, beforeSending }) {
-  const held = [];
-  let [size, sizeOnDisk] = [0, 0];
+async function makeAndSend(res, queue, describe) {
+  let size = 0;
   let file;
-  try {
+
+  async function make() {
+    if (res.destroyed) return;
+    const { name, chunks, beforeSending } = await describe();
+    const held = [];
+    let sizeOnDisk = 0;
     for await (const chunk of chunks) {
       if (res.destroyed) return;
       held.push(chunk);
@@ -38,10 +49,34 @@ export async function sendWhole(res, { name, chunks, beforeSending }) {
     const rest = Buffer.concat(held);
     await file?.appendFile(rest);
     await beforeSending();
-    res.attachment(name).setHeader('Content-Length', size);
+    return { name, rest };
+  }
+
+  try {
+    const made = await queue(make);
+    if (!made) return;
+    res.attachment(made.name).setHeader('Content-Length', size);
     if (file) await pipeline(file.createReadStream({ start: 0 }), res);
-    else res.end(rest);
+    else res.end(made.rest);
   } finally {
     await file?.close();
   }
 }
+
+/**
+ * Makes a route's handler of `describe(context)`, which reads what it needs and gives `{name, chunks, beforeSending}`.
+ * Only a few exports are made at once, and the others wait before they have read anything.
+ */
+export const asExport = (describe) => (context) =>
+  makeAndSend(
+    context.res,
+    (make) => queueOf(context.member.communityId)(() => hostQueue(make)),
+    () => describe(context),
+  );
+
+export const sendWhole = (res, described) =>
+  makeAndSend(
+    res,
+    (make) => make(),
+    () => described,
+  );

@@ -1,0 +1,57 @@
+import { lockCommunity } from '../../platform/communityLock.js';
+import { PURGE_AT } from './deletion.js';
+
+/** About how many rows one transaction deletes, with those that follow by cascade. */
+export const ROWS_PER_PIECE = 2000;
+// A person or a household is looked for in dozens of tables, however little they did.
+const MOST_PARENTS_PER_PIECE = 25;
+
+const DUE = `SELECT id FROM communities c WHERE c.deleted_at IS NOT NULL AND ${PURGE_AT} <= now()`;
+
+/**
+ * What can be large, in the order of deletion. All else goes with one of these, or with the community itself.
+ * A post can have a read, a delivery, an answer and a frozen name for each member.
+ */
+function partsOf({ members, posts }) {
+  const withEach = (others) =>
+    Math.min(MOST_PARENTS_PER_PIECE, Math.ceil(ROWS_PER_PIECE / (4 * Math.max(others, 1))));
+  return [
+    { table: 'posts', atOnce: withEach(members) },
+    { table: 'messages', where: 'room_id = ANY(ARRAY(SELECT id FROM chat_rooms WHERE community_id = $1))' },
+    { table: 'notices' },
+    { table: 'action_log' },
+    { table: 'invites', atOnce: ROWS_PER_PIECE / 4 },
+    // The index entries of their deleted rows are still there to be stepped over.
+    { table: 'memberships', atOnce: withEach(posts) },
+    { table: 'households', atOnce: MOST_PARENTS_PER_PIECE },
+  ];
+}
+
+/** Deletes in many short transactions, so that other communities carry on. A stop halfway is taken up next time. */
+async function purge({ db, storage }, communityId, signal) {
+  const inPiece = (work) => {
+    signal?.throwIfAborted();
+    return db.longWork(() =>
+      db.transaction(async (tx) => {
+        await lockCommunity(tx, communityId);
+        // It may have been restored, or purged by another process, while we waited.
+        return (await tx.value(`${DUE} AND id = $1`, [communityId])) && work(tx);
+      }),
+    );
+  };
+  const size = await db.one(
+    `SELECT (SELECT count(*) FROM memberships WHERE community_id = $1) AS members,
+       (SELECT count(*) FROM posts WHERE community_id = $1) AS posts`,
+    [communityId],
+  );
+  await inPiece((tx) => storage.removeCommunity(tx, communityId));
+  for (const { table, where = 'community_id = $1', atOnce = ROWS_PER_PIECE } of partsOf(size)) {
+    const some = `DELETE FROM ${table} WHERE id = ANY(ARRAY(SELECT id FROM ${table} WHERE ${where} LIMIT $2))`;
+    while (await inPiece((tx) => tx.run(some, [communityId, atOnce])));
+  }
+  await inPiece((tx) => tx.run('DELETE FROM communities WHERE id = $1', [communityId]));
+}
+
+export async function purgeDeletedCommunities(services, signal) {
+  for (const communityId of await services.db.column(DUE)) await purge(services, communityId, signal);
+}
