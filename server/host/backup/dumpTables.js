@@ -12,7 +12,7 @@ export async function dumpTables(tx, engine, workspace) {
     `SELECT sequencename AS name, last_value FROM pg_sequences WHERE schemaname = 'public' AND last_value IS NOT NULL`,
   );
   const jobs = await tx.rows(
-    `SELECT name AS lane, data->>'kind' AS kind, jsonb_agg(data->'payload' ORDER BY created_on) AS payloads
+    `SELECT name AS lane, data->>'kind' AS kind, jsonb_agg(data->'payload' ORDER BY priority DESC, created_on) AS payloads
      FROM pgboss.job WHERE state < 'completed' GROUP BY 1, 2`,
   );
   const manifest = { format: BACKUP_FORMAT, createdAt: new Date(), migrations, tables, sequences, jobs };
