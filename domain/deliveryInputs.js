@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { pageQuery } from './fields.js';
+import { id, pageQuery } from './fields.js';
 import { RECIPIENT_FILTERS } from './delivery.js';
-import { groupOrNone } from './groups.js';
+import { respondentFilters } from './resultInputs.js';
 
 export const pushTokenInput = z.object({
   token: z
@@ -14,9 +14,9 @@ export const pushTokenInput = z.object({
 /** `messages` covers e-mail, and SMS for members with only a number. */
 export const notificationSettingsInput = z.object({ push: z.boolean(), messages: z.boolean() }).partial();
 
-export const reminderInput = z.object({ who: z.enum(['unread', 'unanswered']) });
+export const reminderInput = z.object({ who: z.enum(['unread', 'unanswered']), clientId: id.optional() });
 
 export const recipientsQuery = pageQuery.extend({
   show: z.enum(RECIPIENT_FILTERS).default('all'),
-  groupId: groupOrNone.optional(),
+  ...respondentFilters,
 });

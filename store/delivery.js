@@ -26,11 +26,11 @@ export const deliveryApi = addEndpoints(
       queryFn: (scope, _api, _options, request) => everyPage(request, recipientsRequest(scope)),
     }),
     remind: build.mutation({
-      query: ({ communityId, postId, who }) => ({
+      query: ({ communityId, postId, ...data }) => ({
         communityId,
         url: `/posts/${postId}/remind`,
         method: 'post',
-        data: { who },
+        data,
       }),
     }),
     notificationSettings: build.query({

@@ -57,6 +57,7 @@ export const showTally =
   (dispatch) => {
     const { responders, taken } = tally;
     if ('audienceSize' in tally) dispatch(patchQuery('tally', { communityId, postId }, () => tally));
-    if (taken || !tally.options?.length)
+    // A leader's share is not the number of places taken.
+    if (!tally.scope && (taken || !tally.options?.length))
       dispatch(changePost(postId, { responders, ...(taken && { taken }) }));
   };

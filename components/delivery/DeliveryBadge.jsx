@@ -8,6 +8,7 @@ const LOOKS = {
   opted_out: { tone: 'neutral', icon: 'notifications-off' },
   not_sent: { tone: 'neutral', icon: 'remove-circle' },
   invited: { tone: 'attention', icon: 'person-add' },
+  paper: { tone: 'attention', icon: 'document-text' },
 };
 
 export function DeliveryBadge({ state, count }) {

@@ -1,19 +1,20 @@
 import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { wordRespondent } from '../../domain/tally';
 import { linkTo } from '../../utils/contact';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
 import { DeliveryBadge } from './DeliveryBadge';
-import { addressOf, nameOf } from './recipientWording';
+import { addressOf } from './recipientWording';
 
 export function RecipientRow({ person }) {
   const { t } = useTranslation();
   const { dateTime } = useDates();
   const { groupNames, phone, readAt, state, failure } = person;
-  const name = nameOf(person, t);
+  const name = wordRespondent(t, person);
   const address = addressOf(person);
   return (
     <View className="gap-2 rounded-2xl border-2 border-line bg-card px-4 py-3">
@@ -44,7 +45,7 @@ export function RecipientRow({ person }) {
           {t(`undeliverable.${failure}`)}
         </Text>
       )}
-      {['opted_out', 'not_sent', 'invited'].includes(state) && (
+      {['opted_out', 'not_sent', 'invited', 'paper'].includes(state) && (
         <Text variant="caption">{t(`followUp.explanations.${state}`)}</Text>
       )}
     </View>

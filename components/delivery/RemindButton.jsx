@@ -1,21 +1,36 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canRemind } from '../../domain/delivery';
 import { useIsOffline } from '../../store/connection';
 import { useRemindMutation } from '../../store/delivery';
+import { newClientId } from '../../utils/clientId';
 import { showSuccess } from '../../utils/toast';
 import { Button } from '../ui/Button';
+
+function wordOutcome(t, { count, unreachable }) {
+  if (count === null) return t('remind.sentUnnamed');
+  const sentences = [
+    count > 0 && t('remind.sent', { count }),
+    unreachable > 0 && t('remind.unreachable', { count: unreachable }),
+  ];
+  return sentences.filter(Boolean).join(' ') || t('remind.nobody');
+}
 
 /** `who` is `unread` or `unanswered`. It renders nothing where the post takes no such reminder. */
 export function RemindButton({ post, who, disabled, ...props }) {
   const { t } = useTranslation();
   const [sendReminder] = useRemindMutation();
   const isOffline = useIsOffline();
+  // Kept until a reply comes, so that pressing again after a lost one sends nothing twice.
+  const clientId = useRef(null);
   if (!canRemind(post, who)) return null;
 
   async function remind() {
-    const { count } = await sendReminder({ communityId: post.communityId, postId: post.id, who }).unwrap();
-    if (count === null) showSuccess(t('remind.sentUnnamed'));
-    else showSuccess(count === 0 ? t('remind.nobody') : t('remind.sent', { count }));
+    clientId.current ??= newClientId();
+    const asked = { communityId: post.communityId, postId: post.id, who, clientId: clientId.current };
+    const reply = await sendReminder(asked).unwrap();
+    clientId.current = null;
+    showSuccess(wordOutcome(t, reply));
   }
   return (
     <Button

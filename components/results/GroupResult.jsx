@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { allOptions } from '../../domain/tally';
 import { Badge } from '../ui/Badge';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Figure } from './Figure';
@@ -16,7 +17,7 @@ export function GroupResult({ post, group }) {
         <ProgressBar tone="success" label={name} fraction={responders / audienceSize} />
       </Figure>
       {responders > 0 &&
-        post.options.map(({ id, label }, place) => (
+        allOptions(post).map(({ id, label }, place) => (
           <Figure key={id} label={label} value={wordChosen(t, counts[place], responders)} />
         ))}
       {shared > 0 && (

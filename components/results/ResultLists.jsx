@@ -47,11 +47,11 @@ export function ResultLists({ post }) {
   const isFiltered = list === 'responses' && filter !== undefined;
   const isAwaiting = list === 'non-responders' && query.currentData?.pages[0].items.length > 0;
 
-  const renderItem = (item, index) =>
+  const renderItem = (item) =>
     list === 'breakdown' ? (
       <GroupResult post={post} group={item} />
     ) : (
-      <PersonResult post={post} person={item} place={index + 1} />
+      <PersonResult post={post} person={item} />
     );
   return (
     <PagedList

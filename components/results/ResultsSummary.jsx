@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { wordRespondent } from '../../domain/tally';
 import { itemsOf } from '../../store/api';
 import { useResultPeopleInfiniteQuery } from '../../store/results';
 import { Button } from '../ui/Button';
@@ -8,7 +9,6 @@ import { Text } from '../ui/Text';
 import { ExportButtons } from './ExportButtons';
 import { RemindOthers } from './RemindOthers';
 import { TallyCard } from './TallyCard';
-import { wordName } from './wording';
 
 const NAMES_SHOWN = 8;
 
@@ -22,7 +22,7 @@ function FirstNames({ post, list, title, total }) {
   });
   const people = itemsOf(currentData);
   if (total === 0 || people.length === 0) return null;
-  const names = people.map((person) => wordName(t, person)).join(t('common.separator'));
+  const names = people.map((person) => wordRespondent(t, person)).join(t('common.separator'));
   const more = total - people.length;
   return (
     <View className="gap-1 border-t border-line pt-3">
@@ -60,18 +60,20 @@ export function ResultsSummary({ post }) {
         <>
           {!post.anonymous && <People post={post} tally={tally} />}
           {tally.responders < tally.audienceSize && <RemindOthers post={post} />}
-          <View className="gap-2 border-t border-line pt-4">
-            <ExportButtons post={post} />
-            {!post.anonymous && (
-              <Button
-                small
-                variant="tinted"
-                icon="bar-chart"
-                label={t('results.open')}
-                onPress={() => navigation.navigate('Results', { postId: post.id })}
-              />
-            )}
-          </View>
+          {!tally.sealed && (
+            <View className="gap-2 border-t border-line pt-4">
+              <ExportButtons post={post} />
+              {!post.anonymous && (
+                <Button
+                  small
+                  variant="tinted"
+                  icon="bar-chart"
+                  label={t('results.open')}
+                  onPress={() => navigation.navigate('Results', { postId: post.id })}
+                />
+              )}
+            </View>
+          )}
         </>
       )}
     </TallyCard>

@@ -9,6 +9,7 @@ import { Card } from '../ui/Card';
 import { ProgressBar } from '../ui/ProgressBar';
 import { QueryState } from '../ui/states';
 import { Text } from '../ui/Text';
+import { useDates } from '../ui/useDates';
 import { Bar } from './Bar';
 import { Figure } from './Figure';
 import { Places } from './Places';
@@ -34,6 +35,14 @@ function Chart({ tally: { responders, options } }) {
         </Figure>
       ))}
     </View>
+  );
+}
+
+function Sealed({ post: { deadline } }) {
+  const { t } = useTranslation();
+  const { dateTime } = useDates();
+  return (
+    <Text>{deadline ? t('results.sealedUntil', { time: dateTime(deadline) }) : t('results.sealed')}</Text>
   );
 }
 
@@ -67,8 +76,8 @@ export function TallyCard({ post, standsAlone, children }) {
             <Places capacity={post.capacity} applicants={tally.responders} />
           )}
           <Rate post={post} tally={tally} />
-          {tally.options.length > 0 && <Chart tally={tally} />}
-          {post.multiSelect && <Text variant="caption">{t('results.multiple')}</Text>}
+          {tally.sealed ? <Sealed post={post} /> : tally.options.length > 0 && <Chart tally={tally} />}
+          {post.multiSelect && !tally.sealed && <Text variant="caption">{t('results.multiple')}</Text>}
           {post.anonymous && <Text variant="caption">{t('results.anonymous')}</Text>}
           {tally.invited > 0 && (
             <Text variant="caption">{t('results.invited', { count: tally.invited })}</Text>

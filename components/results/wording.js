@@ -5,5 +5,3 @@ export const wordShare = (t, { responders, audienceSize }) =>
 
 export const wordChosen = (t, people, responders) =>
   t('results.chosen', { people, percent: percentOf(people, responders) });
-
-export const wordName = (t, { displayName }) => displayName || t('results.noName');

@@ -54,11 +54,13 @@ export default {
       opted_out: 'Turned off',
       not_sent: 'Not sent',
       invited: 'Invited',
+      paper: 'On paper',
     },
     explanations: {
       opted_out: 'This member has turned e-mail and SMS off.',
       not_sent: 'They were not in the audience when it was sent.',
       invited: 'They have not joined yet, so please tell them another way.',
+      paper: 'They have no account, so please tell them on paper or by telephone.',
     },
     sentMeans: 'A sent message can still be caught by a spam filter.',
     call: 'Call {{name}} on {{address}}',
@@ -69,6 +71,8 @@ export default {
     sheet: {
       title: 'Unread list',
       asOf: '{{people}} unread as of {{time}}',
+      alsoInvited_one: '(and {{count, number}} invited person who has not joined)',
+      alsoInvited_other: '(and {{count, number}} invited people who have not joined)',
       columns: {
         name: 'Name',
         groups: 'Groups',

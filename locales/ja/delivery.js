@@ -52,11 +52,13 @@ export default {
       opted_out: '受信オフ',
       not_sent: '送信なし',
       invited: '招待中',
+      paper: '紙で連絡',
     },
     explanations: {
       opted_out: 'ご本人がメール・SMSをオフにしています。',
       not_sent: '送信した時点では配信先に含まれていませんでした。',
       invited: 'まだ参加していないため、別の方法でお伝えください。',
+      paper: 'アカウントがないため、紙や電話でお知らせください。',
     },
     sentMeans: '送信済みでも、迷惑メール設定などで届かない場合があります。',
     call: '{{name}}さんに電話する（{{address}}）',
@@ -67,6 +69,7 @@ export default {
     sheet: {
       title: '未読者リスト',
       asOf: '{{time}} 時点の未読：{{people}}',
+      alsoInvited_other: '（ほかに招待中の方 {{count, number}}人）',
       columns: {
         name: '名前',
         groups: 'グループ',

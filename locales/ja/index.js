@@ -9,6 +9,7 @@ import delivery from './delivery.js';
 import directory from './directory.js';
 import exporting from './exports.js';
 import files from './files.js';
+import followUp from './followUp.js';
 import groups from './groups.js';
 import invites from './invites.js';
 import members from './members.js';
@@ -28,6 +29,7 @@ export default joinParts([
   directory,
   exporting,
   files,
+  followUp,
   groups,
   invites,
   members,

@@ -5,6 +5,7 @@ import chat from './chat/index.js';
 import communities from './communities/index.js';
 import delivery from './delivery/index.js';
 import files from './files/index.js';
+import followUp from './followUp/index.js';
 import host from './host/index.js';
 import invites from './invites/index.js';
 import members from './members/index.js';
@@ -20,6 +21,7 @@ const features = [
   answers,
   results,
   delivery,
+  followUp,
   chat,
   auth,
   communities,

@@ -1,7 +1,7 @@
 import { exportRoutes } from './exports/routes.js';
 import { hooks } from './hooks.js';
 import { tallyTask } from './liveTally.js';
-import { resultRoutes } from './resultRoutes.js';
+import { resultRoutes } from './routes.js';
 
 export default {
   routes: [...resultRoutes, ...exportRoutes],

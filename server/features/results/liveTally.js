@@ -1,11 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
+import { tallyOf } from '../../../domain/tally.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { audienceRooms } from '../posts/audience.js';
-import { countAnswers } from './tally.js';
+import { cutTo, readCountedPost } from './countedPost.js';
+import { countRespondents, countUnlisted } from './tally.js';
 
 const watchLists = new WeakMap();
 
-/** The posts whose tally this server is yet to send or to confirm, each with what it last sent. */
+/** The posts whose tallies this server is yet to send or to confirm, each with what it last sent to whom. */
 function watchListOf(realtime) {
   if (!watchLists.has(realtime)) watchLists.set(realtime, new Map());
   return watchLists.get(realtime);
@@ -19,14 +21,37 @@ function watch(realtime, postIds, news) {
 export const answersChanged = (realtime, postIds) => watch(realtime, postIds, { tellsMembers: true });
 export const audienceChanged = (realtime, postIds) => watch(realtime, postIds);
 
-function send(realtime, postId, { post, tally }, tellsMembers) {
+// Leaders of the same groups share a tally. One who is outside the audience cannot see the post.
+const LEADERS_BY_SCOPE = `
+  SELECT scope, array_agg(membership_id ORDER BY membership_id) AS membership_ids FROM (
+    SELECT membership_id, array_agg(group_id ORDER BY group_id) AS scope FROM group_leaders
+    WHERE community_id = $1 GROUP BY membership_id) leader
+  WHERE (SELECT role FROM memberships WHERE id = membership_id) <> 'admin'
+    AND (membership_id IN (SELECT membership_id FROM post_audience($2))) IS TRUE
+  GROUP BY scope`;
+
+/** Who hears what of a post now, by a key for each set of listeners. One count serves them all. */
+async function updatesOf(tx, postId, tellsMembers) {
+  const post = await readCountedPost(tx, postId);
+  if (!post) return new Map();
   const { communityId } = post;
+  const leaders = post.leadersHelp ? await tx.rows(LEADERS_BY_SCOPE, [communityId, postId]) : [];
+  const scopes = leaders.map(({ scope }) => scope);
+  const { total, parts } = await countRespondents(tx, post, scopes);
+  const tally = tallyOf(post, total, await countUnlisted(tx, post));
+  const update = (to, figures, except) => ({ to, except, payload: { communityId, postId, ...figures } });
+
   const admins = [rooms.admins(communityId)];
-  realtime.emit(admins, 'tally:update', { communityId, postId, ...tally });
+  const updates = new Map([['admins', update(admins, tally)]]);
+  leaders.forEach(({ scope, membershipIds }, place) => {
+    const share = tallyOf(cutTo(post, scope), parts[place], 0);
+    updates.set(scope.join(), update(membershipIds.map(rooms.member), share));
+  });
   if (tellsMembers && post.type === 'recruitment') {
-    const payload = { communityId, postId, responders: tally.responders };
-    realtime.emit(audienceRooms(post), 'tally:update', payload, { except: admins });
+    const { responders, taken } = tally;
+    updates.set('audience', update(audienceRooms(post), { responders, ...(taken && { taken }) }, admins));
   }
+  return updates;
 }
 
 /**
@@ -37,15 +62,14 @@ async function sendTallies({ db, realtime }) {
   const watchList = watchListOf(realtime);
   for (const postId of [...watchList.keys()]) {
     const watched = watchList.get(postId);
-    const counted = await countAnswers(db, postId);
-    const sent = [counted?.tally, watched.tellsMembers];
-    if (counted && !isDeepStrictEqual(sent, watched.sent)) {
-      send(realtime, postId, counted, watched.tellsMembers);
-      watch(realtime, [postId], { sent });
-    } else if (watchList.get(postId) === watched) {
-      // A change during the count would have replaced the entry.
-      watchList.delete(postId);
-    }
+    const updates = await db.atOneMoment((tx) => updatesOf(tx, postId, watched.tellsMembers));
+    const changed = [...updates].filter(
+      ([key, update]) => !isDeepStrictEqual(update, watched.sent?.get(key)),
+    );
+    for (const [, { to, payload, except }] of changed) realtime.emit(to, 'tally:update', payload, { except });
+    if (changed.length > 0) watch(realtime, [postId], { sent: updates });
+    // A change during the count would have replaced the entry.
+    else if (watchList.get(postId) === watched) watchList.delete(postId);
   }
 }
 

@@ -12,7 +12,7 @@ export const choose = (person, post, labels = [], comment) =>
 export const recordsOf = (bytes) => parse(Buffer.from(bytes), { bom: true, record_delimiter: '\r\n' });
 export const cellsOf = (bytes) => readSheet(Buffer.from(bytes), { trim: false });
 
-/** The posts' school, with its administrator's ways of reading results and changing the roll. */
+/** The posts' school, with its administrator's ways of reading results and changing the directory. */
 export async function addSchool(server) {
   const school = await addPostSchool(server);
   const { admin } = school;
@@ -23,7 +23,7 @@ export async function addSchool(server) {
     /** As `responders/audience: count count…`. */
     async figures(post) {
       const { responders, audienceSize, options } = await read(post, 'tally');
-      return [`${responders}/${audienceSize}:`, ...options.map(({ count }) => count)].join(' ');
+      return [`${responders}/${audienceSize}:`, ...options.map(({ count }) => String(count))].join(' ');
     },
     names: async (post, list) => (await read(post, list)).items.map((person) => person.displayName),
     csv: async (post, query = '') =>

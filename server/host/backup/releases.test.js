@@ -22,6 +22,8 @@ const openBallot = posts.find(({ anonymous, status }) => anonymous && status ===
 
 /** What today's release gives differently on purpose. Each is a test of `(path, {at, before, now})`. */
 const INTENDED_CHANGES = {
+  'a file labels a deleted account, where it left the name blank': (path, { before, now }) =>
+    typeof now === 'string' && now.replace(/"?Former member"?/g, '') === (before ?? ''),
   'an open anonymous vote keeps its counts sealed': (path, { at }) =>
     path.includes(openBallot.id) ? /\/results\.|\.options\./.test(path + at) : at.includes(openBallot.title),
 };

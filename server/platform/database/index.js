@@ -58,14 +58,18 @@ export async function openDatabase(config, log) {
 
   const longWork = createLongWork(pool, engine.longWorkAtOnce);
 
+  const atOneMoment = (work) => transaction(work, 'ISOLATION LEVEL REPEATABLE READ READ ONLY');
+
   return {
     ...queriesOn(pool),
     engine,
     transaction,
     batched: createBatching(),
     longWork,
-    /** Several reads that see the same moment, as long work. Read inside it, and sort or write files after it. */
-    snapshot: (work) => longWork(() => transaction(work, 'ISOLATION LEVEL REPEATABLE READ READ ONLY')),
+    /** Several short reads that see the same moment. */
+    atOneMoment,
+    /** The same, as long work. Read inside it, and sort or write files after it. */
+    snapshot: (work) => longWork(() => atOneMoment(work)),
     async close() {
       await pool.end();
       await engine.close?.();

@@ -1,20 +1,17 @@
 import { MOST_POSTS_IN_ARCHIVE, wordingFor } from '../../../../domain/exports.js';
 import { Refusal } from '../../../platform/refusal.js';
-import { isOut } from '../../posts/audience.js';
-import { isOpen } from '../../posts/read.js';
-import { aimedGroupsOf } from '../breakdown.js';
-import { findCountedPost } from '../countedPost.js';
-import { readAnswers } from '../wholeRoll.js';
+import { aimedGroupsOf, readResults } from '../countedPost.js';
+import { countRespondents } from '../tally.js';
 import { midnightOf } from '../../../platform/tables/clock.js';
 import { fileName, writeTable } from '../../../platform/tables/file.js';
-import { headings, SEPARATOR, tableOf } from './tables.js';
+import { gather, headings, SEPARATOR, tableOf } from './tables.js';
 
 /** The posts with results that were published between two dates of the community's calendar, oldest first. */
 export async function postsOfPeriod(db, { communityId, timeZone }, { from, to }) {
   const posts = await db.rows(
-    `SELECT p.id, p.type, p.title, p.body, p.published_at, ${isOpen('p')} AS is_open,
+    `SELECT p.id, p.type, p.title, p.body, p.published_at, is_open(p.status, p.deadline) AS is_open,
        coalesce(p.closed_at, p.deadline) AS ends_at
-     FROM posts p WHERE p.community_id = $1 AND p.type <> 'announcement' AND ${isOut('p')}
+     FROM posts p WHERE p.community_id = $1 AND p.type <> 'announcement' AND is_out(p.published_at, p.retracted_at)
        AND p.published_at >= $2 AND p.published_at < $3
      ORDER BY p.published_at, p.feed_position LIMIT $4`,
     [communityId, midnightOf(from, timeZone), midnightOf(to, timeZone, 1), MOST_POSTS_IN_ARCHIVE + 1],
@@ -62,33 +59,43 @@ function indexTable(items, { from, to, t, clock }) {
   };
 }
 
-const figuresOf = (post, people) => ({
-  anonymous: post.anonymous,
-  sentTo: post.audienceAll
+const sentTo = (post) =>
+  post.audienceAll
     ? null
     : aimedGroupsOf(post)
         .map(({ name }) => name)
-        .join(SEPARATOR),
-  audienceSize: people.length,
-  responders: people.filter((person) => person.optionIds).length,
-});
+        .join(SEPARATOR);
+
+/** A sealed vote is listed with its turnout, and has no tables. */
+async function readPostOfPeriod(tx, post) {
+  if (post.isSealed) return { post, total: (await countRespondents(tx, post)).total, tables: [] };
+  const answers = await gather(tx, post, { table: 'answers' });
+  const summary = await gather(tx, post, { table: 'summary' });
+  return { post, total: summary.content.total, tables: [answers, summary] };
+}
+
+function ignoreRetracted(error) {
+  if (error.code !== 'not_found') throw error;
+}
 
 /** The files of a period's zip. Only one post's people are in memory at a time. */
-export async function* filesOfPeriod(posts, { db, member, from, to, format, t, clock, onProgress }) {
+export async function* filesOfPeriod(context, posts, { from, to, format, t, clock, onProgress }) {
   const index = [];
-  for (const listed of posts) {
-    const { post, people } = await db.snapshot(async (tx) => ({
-      post: await findCountedPost(tx, member, listed.id),
-      people: await readAnswers(tx, listed),
-    }));
-    const number = index.length + 1;
-    const numbered = `${String(number).padStart(3, '0')}_${post.title.trim()}`;
-    for (const kind of ['answers', 'summary']) {
-      const table = tableOf(kind, people, { post, t, clock });
-      yield [fileName([numbered, table.name], format), await writeTable(table, format)];
+  for (const [place, listed] of posts.entries()) {
+    const results = await readResults(context, listed.id, readPostOfPeriod, { isLong: true }).catch(
+      ignoreRetracted,
+    );
+    if (results) {
+      const { post, total, tables } = results;
+      const number = index.length + 1;
+      const numbered = `${String(number).padStart(3, '0')}_${post.title.trim()}`;
+      for (const gathered of tables) {
+        const table = tableOf(gathered, { t, clock });
+        yield [fileName([numbered, table.name], format), await writeTable(table, format)];
+      }
+      index.push({ ...listed, ...total, number, anonymous: post.anonymous, sentTo: sentTo(post) });
     }
-    index.push({ ...listed, number, ...figuresOf(post, people) });
-    onProgress(number / posts.length);
+    onProgress((place + 1) / posts.length);
   }
   const table = indexTable(index, { from, to, t, clock });
   yield [fileName(['000', table.name], format), await writeTable(table, format)];

@@ -1,10 +1,11 @@
 import { tablesOf, wordingFor } from '../../../../domain/exports.js';
 import { memoize } from '../../../../domain/memoize.js';
 import { labelsOf, percentOf } from '../../../../domain/responses.js';
+import { allOptions, wordRespondent } from '../../../../domain/tally.js';
 import { Refusal } from '../../../platform/refusal.js';
-import { breakDown, splitGroupsOf } from '../breakdown.js';
-import { requireNamed } from '../countedPost.js';
-import { readAnswers, readReaders } from '../wholeRoll.js';
+import { requireNamed, splitGroupsOf } from '../countedPost.js';
+import { readRespondents } from '../everyRespondent.js';
+import { readBreakdown } from '../tally.js';
 
 // A table is `{header, items, rowOf}`. Rows are worded only as they are written, which keeps memory flat.
 // A cell is text, a number or null. `proseColumn` is the place of a column of free text.
@@ -13,70 +14,52 @@ export const SEPARATOR = '; ';
 
 export const headings = (word, ...columns) => columns.map((column) => word(`columns.${column}`));
 
-/** Gives a function from a person's groups to their `names`, in the community's order, and the first one's `place`. */
-function groupReader({ groups }) {
+/** Gives a function from a person's groups to their names, in the community's order. */
+function groupNamer({ groups }) {
   const placesById = new Map(groups.map(({ id }, place) => [id, place]));
   return memoize((groupIds) => {
-    const places = groupIds
-      .map((id) => placesById.get(id))
-      .filter((place) => place !== undefined)
-      .sort((one, other) => one - other);
-    const names = places.map((place) => groups[place].name).join(SEPARATOR);
-    return { names: names || null, place: places[0] ?? groups.length };
+    const places = groupIds.flatMap((id) => placesById.get(id) ?? []).sort((one, other) => one - other);
+    return places.map((place) => groups[place].name).join(SEPARATOR) || null;
   });
 }
 
-/** Those who must be followed up are listed class by class, since each class has its own caller. */
-function byGroupAndName(people, groupsOf) {
-  const byPlace = [];
-  for (const person of people) (byPlace[groupsOf(person.groupIds).place] ??= []).push(person);
-  return byPlace.flatMap((group) => group.sort((one, other) => (one.sortKey < other.sortKey ? -1 : 1)));
-}
+/** With several questions, an option is named with its own. */
+const namedOptions = (post) =>
+  post.questions.length > 1
+    ? post.questions.flatMap((question) =>
+        question.options.map(({ id, label }) => ({ id, label: `${question.label}: ${label}` })),
+      )
+    : allOptions(post);
 
-/** An anonymous vote's rows are made from its counts, so that nothing of the voters can reach the file. */
-function respondersAmong(people, { anonymous, options }) {
-  if (!anonymous)
-    return people.filter((person) => person.optionIds).sort((one, other) => one.arrival - other.arrival);
-  const { counts } = breakDown(options, [], people).total;
-  return options.flatMap(({ id }, place) => Array(counts[place]).fill({ groupIds: [], optionIds: [id] }));
-}
-
-const othersAmong = (people, { groupsOf }) =>
-  byGroupAndName(
-    people.filter((person) => !person.optionIds),
-    groupsOf,
-  );
-
-function answerTable(items, { post, optionColumns, word, groupsOf, clock }) {
+function answerTable(items, { post, optionColumns, t, word, groupNamesOf, clock }) {
   const columns = ['name', 'groups', 'answer', 'comment', 'answeredAt'];
-  const extra = optionColumns ? post.options : [];
-  const [applied, unanswered] = [word('cells.applied'), word('cells.unanswered')];
-  const wordAnswer = memoize((optionIds) => labelsOf(post.options, optionIds).join(SEPARATOR) || applied);
+  const options = namedOptions(post);
+  const extra = optionColumns ? options : [];
+  const chosenNothing = post.type === 'recruitment' ? word('cells.applied') : null;
+  const unanswered = word('cells.unanswered');
+  const wordAnswer = memoize((optionIds) => labelsOf(options, optionIds).join(SEPARATOR) || chosenNothing);
   return {
     header: [...headings(word, ...columns), ...extra.map(({ label }) => label)],
     proseColumn: columns.indexOf('comment'),
     items,
     rowOf: (person) => [
-      person.displayName || null,
-      groupsOf(person.groupIds).names,
+      post.anonymous ? null : wordRespondent(t, person),
+      groupNamesOf(person.groupIds),
       person.optionIds ? wordAnswer(person.optionIds) : unanswered,
       person.comment ?? null,
-      person.updatedAt ? clock(person.updatedAt) : null,
+      person.answeredAt ? clock(person.answeredAt) : null,
       ...extra.map(({ id }) => (person.optionIds ? Number(person.optionIds.includes(id)) : null)),
     ],
   };
 }
 
-function summaryTable(people, { post, chosenGroups, t, word }) {
-  const isNarrowed = chosenGroups.length > 0;
-  const split = isNarrowed ? chosenGroups : splitGroupsOf(post);
-  const { total, groups, others } = breakDown(post.options, split, people);
+function summaryTable({ total, groups, others }, { post, isNarrowed, t, word }) {
   const rest = { ...others, name: t(post.audienceAll ? 'results.noGroup' : 'results.otherGroups') };
-  const ifSplit = (cells) => (split.length > 0 ? cells : []);
+  const ifSplit = (cells) => (groups.length > 0 ? cells : []);
   return {
     header: [
       ...headings(word, 'group', 'audienceSize', 'responders', 'unanswered', 'rate'),
-      ...post.options.map(({ label }) => label),
+      ...namedOptions(post).map(({ label }) => label),
       ...ifSplit(headings(word, 'shared')),
     ],
     items: [
@@ -96,28 +79,47 @@ function summaryTable(people, { post, chosenGroups, t, word }) {
   };
 }
 
-function readTable(people, { word, groupsOf, clock }) {
+function readTable(people, { t, word, groupNamesOf, clock }) {
   const [read, unread] = [word('cells.read'), word('cells.unread')];
-  const sorted = byGroupAndName(people, groupsOf);
   return {
     header: headings(word, 'name', 'groups', 'status', 'readAt'),
-    items: [...sorted.filter((person) => person.readAt), ...sorted.filter((person) => !person.readAt)],
+    items: [...people.filter((person) => person.readAt), ...people.filter((person) => !person.readAt)],
     rowOf: (person) => [
-      person.displayName || null,
-      groupsOf(person.groupIds).names,
+      wordRespondent(t, person),
+      groupNamesOf(person.groupIds),
       person.readAt ? read : unread,
       person.readAt && clock(person.readAt),
     ],
   };
 }
 
+/**
+ * An anonymous vote's rows are made from its counts, one for each choice, so that nothing of the voters can
+ * reach the file and nothing ties one voter's choices together.
+ */
+async function readBallots(tx, post) {
+  const { counts } = (await readBreakdown(tx, post)).total;
+  return allOptions(post).flatMap(({ id }, place) =>
+    Array(counts[place]).fill({ groupIds: [], optionIds: [id] }),
+  );
+}
+
+const readThose = (keep) => async (tx, post) => (await readRespondents(tx, post)).filter(keep);
+const readResponders = readThose((person) => person.optionIds);
+
+/** What each kind of table reads, and how it lays that out. */
 const TABLES = {
-  answers: (people, choices) => answerTable(respondersAmong(people, choices.post), choices),
-  everyone: (people, choices) =>
-    answerTable([...respondersAmong(people, choices.post), ...othersAmong(people, choices)], choices),
-  unanswered: (people, choices) => answerTable(othersAmong(people, choices), choices),
-  summary: summaryTable,
-  reads: readTable,
+  answers: {
+    read: (tx, post) => (post.anonymous ? readBallots : readResponders)(tx, post),
+    layOut: answerTable,
+  },
+  everyone: { read: (tx, post) => readRespondents(tx, post), layOut: answerTable },
+  unanswered: { read: readThose((person) => !person.optionIds), layOut: answerTable },
+  summary: { read: readBreakdown, layOut: summaryTable },
+  reads: {
+    read: (tx, post) => readRespondents(tx, post, { order: 'roster', withReads: true }),
+    layOut: readTable,
+  },
 };
 
 function scopeOf([first, ...more], word) {
@@ -126,22 +128,15 @@ function scopeOf([first, ...more], word) {
 }
 
 /**
- * A post's table, with what a file's name and a printed page say of it: the post's `title`, its own `name`,
- * a `scope` that is empty unless groups were chosen, and when it was `madeAt`.
+ * Lays out what `gather` gave, with what a file's name and a printed page say of it: the post's `title`, the
+ * table's own `name`, a `scope` that is empty unless it is cut to some groups, and when it was `madeAt`.
  */
-export function tableOf(kind, people, { post, groupIds = [], optionColumns, t, clock }) {
+export function tableOf({ post, kind, chosenGroups, content }, { optionColumns, t, clock }) {
   const word = wordingFor(t, post);
-  const chosenGroups = post.groups.filter(({ id }) => groupIds.includes(id));
+  const isNarrowed = chosenGroups.length > 0;
+  const groupNamesOf = groupNamer(post);
   return {
-    ...TABLES[kind](people, {
-      post,
-      chosenGroups,
-      optionColumns,
-      t,
-      word,
-      clock,
-      groupsOf: groupReader(post),
-    }),
+    ...TABLES[kind].layOut(content, { post, isNarrowed, optionColumns, t, word, clock, groupNamesOf }),
     title: post.title,
     name: word(`tables.${kind}`),
     scope: scopeOf(chosenGroups, word),
@@ -149,17 +144,17 @@ export function tableOf(kind, people, { post, groupIds = [], optionColumns, t, c
   };
 }
 
-/** Refuses what the post does not offer; otherwise gives the table's `kind` and the `people` that it covers. */
+/** Refuses what the post does not offer; otherwise reads the `content` of that `kind` of table. */
 export async function gather(tx, post, { table: kind = tablesOf(post)[0], groupIds = [] }) {
   const isOffered = tablesOf(post).includes(kind);
   if (!isOffered || groupIds.length > 0) requireNamed(post);
   if (!isOffered) throw new Refusal(400, 'takes_no_answers');
+  if (post.isSealed) throw new Refusal(409, 'sealed');
   if (!groupIds.every((id) => post.groups.some((group) => group.id === id)))
     throw new Refusal(400, 'group_not_in_results');
 
-  const everyone = await (kind === 'reads' ? readReaders : readAnswers)(tx, post);
-  const chosen = new Set(groupIds);
-  const people =
-    chosen.size > 0 ? everyone.filter((person) => person.groupIds.some((id) => chosen.has(id))) : everyone;
-  return { kind, people };
+  const scope = groupIds.length > 0 ? groupIds : post.scope;
+  const chosenGroups = post.groups.filter(({ id }) => scope?.includes(id));
+  const split = groupIds.length > 0 ? chosenGroups : splitGroupsOf(post);
+  return { post, kind, chosenGroups, content: await TABLES[kind].read(tx, { ...post, scope }, split) };
 }

@@ -1,3 +1,4 @@
+import { postOf } from '../../../features/posts/testing.js';
 import { ADMINS, AUDIENCE } from '../rowParts.js';
 
 export default {
@@ -7,6 +8,20 @@ export default {
   ],
   'DELETE C/posts/:postId/response': [AUDIENCE],
   'GET C/posts/:postId/tally': [ADMINS],
+  'GET C/posts/:postId/counts': [
+    AUDIENCE,
+    async (scene) => {
+      const chair = (await scene.community).admin;
+      const { id } = await chair.ok.post(
+        'C/posts',
+        postOf({ type: 'vote', audienceGroupIds: [await scene.audienceId] }),
+      );
+      await chair.ok.post(`C/posts/${id}/close`);
+      await chair.ok.patch(`C/posts/${id}`, { countsShown: true });
+      return { params: { postId: id } };
+    },
+  ],
+  'GET C/posts/:postId/membership-ids': [ADMINS, () => ({ query: { list: 'responses' } })],
   'GET C/posts/:postId/breakdown': [ADMINS],
   'GET C/posts/:postId/responses': [ADMINS],
   'GET C/posts/:postId/non-responders': [ADMINS],

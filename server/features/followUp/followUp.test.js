@@ -5,7 +5,7 @@ import { newNumber } from '../../testing/destinations.js';
 import { assertRefused, startTestServer } from '../../testing/index.js';
 import { queueEmptied } from '../../testing/queue.js';
 import { addSchool, answer, inHours } from '../posts/testing.js';
-import { statesOf, watchDeliveries } from './testing.js';
+import { statesOf, watchDeliveries } from '../delivery/testing.js';
 
 const server = await startTestServer({ LOG_LEVEL: 'error' });
 after(server.close);
@@ -29,6 +29,7 @@ test('readers are counted once in total, and in each of their targeted groups', 
     read: 2,
     unread: 2,
     invited: 1,
+    withoutAccount: { invited: 0, paper: 0, waiting: 0 },
     remindedAt: null,
     deliveries: { queued: 0, sent: 3, failed: 0, opted_out: 0, not_sent: 1 },
     groups: [
@@ -98,7 +99,7 @@ test('a double tap reminds those who have not read, once', async () => {
   await queueEmptied(server.db);
   const replies = await Promise.all([1, 2].map(() => remind(admin, post, 'unread')));
   const [first, second] = replies.sort((a, b) => a.status - b.status);
-  assert.deepEqual(first.body, { count: 1 });
+  assert.deepEqual(first.body, { count: 1, unreachable: 0 });
   assertRefused(second, 429, 'reminded_recently');
   assert.deepEqual(await timesTold(inA, inB), [
     [1, 1],
@@ -116,7 +117,7 @@ test('a reminder to answer goes to readers too, but not to someone who answers w
     () => remind(admin, post, 'unanswered'),
     () => answer(inB, post),
   );
-  assert.deepEqual(body, { count: 2 });
+  assert.deepEqual(body, { count: 2, unreachable: 0 });
   assert.deepEqual(
     (await timesTold(inA, inB, admin)).map(([mails]) => mails),
     [2, 1, 1],
@@ -142,7 +143,7 @@ test('an anonymous vote reminds those who have not voted, and nothing says who t
   const socket = await admin.connect();
   const post = await publish({ type: 'vote', anonymous: true });
   await Promise.all([answer(inA, post), queueEmptied(server.db)]);
-  assert.deepEqual((await remind(admin, post, 'unanswered')).body, { count: null });
+  assert.deepEqual((await remind(admin, post, 'unanswered')).body, { count: null, unreachable: null });
   assert.deepEqual(await timesTold(inA, inB), [
     [1, 1],
     [2, 2],

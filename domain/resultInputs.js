@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { flag, id, pageQuery } from './fields.js';
+import { groupOrNone } from './groups.js';
+
+/** Any list of a post's respondents can be narrowed to a group, and to those with or without an account. */
+export const respondentFilters = {
+  groupId: groupOrNone.optional(),
+  hasAccount: flag.optional(),
+};
+
+const answerFilters = {
+  optionId: id.optional(),
+  /** Those who wrote a number or a text for this question. */
+  questionId: id.optional(),
+  commented: flag.optional(),
+  needsHelp: flag.optional(),
+};
+
+export const nonRespondersQuery = pageQuery.extend(respondentFilters);
+export const responsesQuery = nonRespondersQuery.extend(answerFilters);
+
+export const listedMembersQuery = z.object({
+  list: z.enum(['responses', 'non-responders', 'read', 'unread']),
+  ...respondentFilters,
+  ...answerFilters,
+});

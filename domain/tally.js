@@ -1,0 +1,77 @@
+// A post's `figures` are what the server counted for it, or for some of its groups:
+// `{audienceSize, responders, shared, needHelp, withoutAccount, chosen: {optionId: n}, written: {questionId: {answered, sum}}}`.
+
+export const isWritten = ({ kind }) => kind === 'number' || kind === 'text';
+
+/** The options of every question, in the order shown. */
+export const allOptions = ({ questions }) => questions.flatMap(({ options }) => options ?? []);
+
+export const helpOptionIds = (post) =>
+  post.type === 'safety' ? allOptions(post).flatMap(({ id, needsHelp }) => (needsHelp ? [id] : [])) : [];
+
+/** How many must vote for a share of `{numerator, denominator, moreThan}`, and whether they have. */
+export function quorumOf(share, { responders, audienceSize }) {
+  const exact = (audienceSize * share.numerator) / share.denominator;
+  const needed = Math.max(1, share.moreThan ? Math.floor(exact) + 1 : Math.ceil(exact));
+  return { ...share, needed, met: responders >= needed };
+}
+
+/** How many of each slot are taken, or null where there are no slots. */
+export function slotsTaken(post, { chosen }) {
+  const slots = post.type === 'recruitment' ? allOptions(post) : [];
+  return slots.length > 0 ? Object.fromEntries(slots.map(({ id }) => [id, chosen[id] ?? 0])) : null;
+}
+
+/** Whether a recruitment can take nobody else. */
+export function isFull(post, { responders, chosen }) {
+  if (post.type !== 'recruitment') return false;
+  if (post.capacity && responders >= post.capacity) return true;
+  const slots = allOptions(post);
+  return slots.length > 0 && slots.every(({ id, capacity }) => capacity && (chosen[id] ?? 0) >= capacity);
+}
+
+function questionCounts({ id, label, kind, options }, { chosen, written }, isSealed) {
+  const { answered = 0, sum = 0 } = written[id] ?? {};
+  return {
+    id,
+    label,
+    kind,
+    options: (options ?? []).map((option) => ({
+      ...option,
+      count: isSealed ? null : (chosen[option.id] ?? 0),
+    })),
+    ...(isWritten({ kind }) && { answered }),
+    ...(kind === 'number' && { sum }),
+  };
+}
+
+/** The numbers alone, which say nothing of any person. A quorum is of the whole, so a leader's share has none. */
+export function countsOf(post, figures) {
+  const questions = post.questions.map((question) => questionCounts(question, figures, post.isSealed));
+  return {
+    responders: figures.responders,
+    audienceSize: figures.audienceSize,
+    answerPer: post.answerPer,
+    sealed: post.isSealed,
+    quorum: post.quorum && !post.scope ? quorumOf(post.quorum, figures) : null,
+    questions,
+    options:
+      questions.length === 1
+        ? questions[0].options.map(({ id, label, count }) => ({ id, label, count }))
+        : [],
+  };
+}
+
+/** What those who follow a post up see. `scope` is the groups that it is cut to, or null. */
+export const tallyOf = (post, figures, invited) => ({
+  ...countsOf(post, figures),
+  scope: post.scope,
+  invited,
+  withoutAccount: figures.withoutAccount,
+  needHelp: figures.needHelp,
+  taken: post.scope ? null : slotsTaken(post, figures),
+});
+
+/** What to call a respondent. One without a name has yet to give it, or has left and been erased. */
+export const wordRespondent = (t, { displayName, hasLeft }) =>
+  displayName || t(hasLeft ? 'common.formerMember' : 'members.unnamed');

@@ -1,0 +1,93 @@
+import { memoize } from '../../../domain/memoize.js';
+import { isWritten } from '../../../domain/tally.js';
+import { statement } from '../../platform/database/statement.js';
+import { requireNamed } from './countedPost.js';
+import { respondentsOf } from './respondents.js';
+
+// Arrays and instants come as text and milliseconds: the driver's parsers would take longer than the query.
+const inMilliseconds = (column) => `round(date_part('epoch', ${column}) * 1000)`;
+const idsIn = (array) => (array === '{}' ? [] : array.slice(1, -1).split(','));
+
+// An application keeps the time of its turn when it is edited.
+const answerColumns = (post) => `option_ids::text, comment,
+  ${inMilliseconds(post.type === 'recruitment' ? 'created_at' : 'updated_at')} AS answered_at`;
+
+const SAVED_BY = 'via, (SELECT display_name FROM memberships WHERE id = saved_by) AS saved_by_name';
+const DETAILS = `respondent_id AS id, reading, class_number, household_id, household_name, household_number,
+  reach, adult_ids::text, turn, ${SAVED_BY}`;
+
+// Those without a class number come after those with one.
+const ROSTER_KEY = `coalesce(lpad(class_number::text, 10, '0'), '~') || sort_key || ' ' || respondent_id`;
+
+const everyRespondent = (post, { order, withDetails, withReads }) =>
+  statement(
+    (bind) => `
+    SELECT display_name, has_left_unnamed AS has_left, group_ids::text, arrival, ${answerColumns(post)},
+      CASE WHEN ${order === 'roster'} OR arrival IS NULL THEN ${ROSTER_KEY} END AS roster_key
+      ${withDetails ? `, ${DETAILS}` : ''} ${withReads ? `, ${inMilliseconds('read_at')} AS read_at` : ''}
+    FROM ${respondentsOf(post, bind, { withHousehold: withDetails })} who`,
+  );
+
+function inRosterOrder(respondents, groups) {
+  const places = new Map(groups.map(({ id }, place) => [id, place]));
+  const placeOf = memoize((groupIds) =>
+    Math.min(places.size, ...groupIds.map((id) => places.get(id) ?? Infinity)),
+  );
+  const byPlace = [];
+  for (const respondent of respondents) (byPlace[placeOf(respondent.groupIds)] ??= []).push(respondent);
+  return byPlace.flatMap((group) => group.sort((one, other) => (one.rosterKey < other.rosterKey ? -1 : 1)));
+}
+
+/**
+ * Everyone whom a post counts within its `scope`, each `{displayName, hasLeft, groupIds, optionIds, comment,
+ * answeredAt}`. `optionIds` is null for those who have not answered, and `hasLeft` is set only for the nameless.
+ *
+ * - `order`: `answers` is the order of first answers, and then the rest as on a roster. `roster` is by group,
+ *   class number and reading; someone in several of `groups` comes under the first.
+ * - `withDetails` adds `id, reading, classNumber, householdId, householdName, householdNumber, reach, adultIds,
+ *   turn, via, savedByName`, and `withReads` adds `readAt`.
+ */
+export async function readRespondents(tx, post, { order = 'answers', groups = post.groups, ...extras } = {}) {
+  const respondents = await tx.manyRows(...everyRespondent(requireNamed(post), { order, ...extras }));
+  // People with the same groups or choices share one array.
+  const sharedIdsIn = memoize(idsIn);
+  for (const respondent of respondents) {
+    respondent.groupIds = sharedIdsIn(respondent.groupIds);
+    respondent.optionIds &&= sharedIdsIn(respondent.optionIds);
+    if (respondent.adultIds) respondent.adultIds = idsIn(respondent.adultIds);
+  }
+  if (order === 'roster') return inRosterOrder(respondents, groups);
+  const responders = respondents.filter(({ arrival }) => arrival);
+  const rest = respondents.filter(({ arrival }) => !arrival);
+  return [...responders.sort((one, other) => one.arrival - other.arrival), ...inRosterOrder(rest, groups)];
+}
+
+const ANSWERS_PER_BATCH = 200;
+
+/**
+ * Yields `respondents`, read `withDetails`, a batch at a time and with `written`: `{questionId: number or text}`.
+ * A form's texts can come to hundreds of megabytes, so they are never all held, and no connection is held
+ * between batches. Each answer is read again whole, so that one changed meanwhile is not half old and half new.
+ */
+export async function* withWrittenAnswers(db, post, respondents) {
+  for (let start = 0; start < respondents.length; start += ANSWERS_PER_BATCH) {
+    const batch = respondents.slice(start, start + ANSWERS_PER_BATCH);
+    if (!post.questions.some(isWritten)) {
+      yield batch.map((respondent) => ({ ...respondent, written: {} }));
+      continue;
+    }
+    const answers = await db.rows(
+      `SELECT answer.* FROM unnest($2::uuid[]) WITH ORDINALITY AS asked (id, place) LEFT JOIN LATERAL (
+         SELECT ${answerColumns(post)}, ${SAVED_BY}, written FROM responses
+         WHERE post_id = $1 AND respondent_id = asked.id LIMIT 1
+       ) answer ON true ORDER BY place`,
+      [post.id, batch.map(({ id, optionIds }) => optionIds && id)],
+    );
+    yield answers.map((answer, place) => ({
+      ...batch[place],
+      ...answer,
+      optionIds: answer.optionIds && idsIn(answer.optionIds),
+      written: answer.written ?? {},
+    }));
+  }
+}
