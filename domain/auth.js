@@ -16,4 +16,13 @@ export const codeAnswer = codeRequest.extend({
     .refine((code) => code.length === CODE.digits && !/\D/.test(code), problem('validation.code')),
 });
 
+const kind = z
+  .enum(['email', 'phone'])
+  .optional()
+  .describe('When given, the other kind of destination is refused');
+
+export const destinationRequest = codeRequest.extend({ kind });
+
+export const destinationAnswer = codeAnswer.extend({ kind });
+
 export const accountChanges = z.object({ language: z.enum(LANGUAGES) });

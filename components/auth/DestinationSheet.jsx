@@ -29,7 +29,7 @@ export function DestinationSheet({ kind, removable, onClose }) {
     onClose();
     showSuccess(t('common.saved'));
   }
-  const sendTo = (address) => requestCode({ destination: address, clientId }).unwrap();
+  const sendTo = (address) => requestCode({ destination: address, kind, clientId }).unwrap();
   const openCodeStep = () => setSentTo(destination);
   const removal = t(`account.remove.${kind}`, { returnObjects: true });
   async function askToRemove() {
@@ -42,7 +42,7 @@ export function DestinationSheet({ kind, removable, onClose }) {
         <CodeForm
           destination={sentTo}
           submitLabel={t('common.save')}
-          onSubmit={(code) => finish(save({ destination: sentTo, clientId, code }))}
+          onSubmit={(code) => finish(save({ destination: sentTo, kind, clientId, code }))}
           onResend={() => sendTo(sentTo)}
           onBack={() => setSentTo(null)}
         />

@@ -1,5 +1,6 @@
+import { readDestination } from '../../platform/destination.js';
 import { found, Refusal } from '../../platform/refusal.js';
-import { redeemCode } from './codes.js';
+import { redeemCode, requestCode } from './codes.js';
 
 const COLUMN_OF = { email: 'email', sms: 'phone' };
 
@@ -36,10 +37,35 @@ export const readAccount = async ({ db, session }) =>
 export const saveLanguage = ({ db, session, body }) =>
   saveColumn(db, session.userId, 'language', body.language);
 
-/** That another account has the address is told only to someone who has proved that it is theirs. */
-export const saveDestination = (context) =>
-  redeemCode(context, context.session.userId, (tx, { channel, destination }) =>
-    saveColumn(tx, context.session.userId, COLUMN_OF[channel], destination),
-  );
+/** Keeps an address that was typed in place of a number from replacing the account's own, and the reverse. */
+function requireKind(context) {
+  const { kind, destination } = context.body;
+  const { channel, problem } = readDestination(destination, context);
+  if (kind === 'phone' && (channel === 'email' || problem === 'not_an_address'))
+    throw new Refusal(400, 'not_a_number');
+  if (kind === 'email' && channel !== 'email') throw new Refusal(400, 'not_an_address');
+}
 
-export const removeDestination = ({ db, session }, column) => saveColumn(db, session.userId, column, null);
+export function requestDestinationCode(context) {
+  requireKind(context);
+  return requestCode(context, context.session.userId);
+}
+
+/** Links that went to the earlier address or number stop working, as someone else may have it now. */
+async function replaceDestination({ announce, session: { userId } }, tx, column, destination) {
+  const earlier = await tx.value(`SELECT ${column} FROM users WHERE id = $1 FOR NO KEY UPDATE`, [userId]);
+  const account = await saveColumn(tx, userId, column, destination);
+  if (earlier && earlier !== destination) await announce(tx, 'accessRevoked', { userId });
+  return account;
+}
+
+/** That another account has the address is told only to someone who has proved that it is theirs. */
+export function saveDestination(context) {
+  requireKind(context);
+  return redeemCode(context, context.session.userId, (tx, { channel, destination }) =>
+    replaceDestination(context, tx, COLUMN_OF[channel], destination),
+  );
+}
+
+export const removeDestination = (context, column) =>
+  context.db.transaction((tx) => replaceDestination(context, tx, column, null));

@@ -142,3 +142,47 @@ test('of two administrators who delete their accounts at once, exactly one succe
   const replies = await Promise.all(pair.map((person) => person.delete('/api/me')));
   assert.deepEqual(replies.map(({ status }) => status).sort(), [204, 409]);
 });
+
+test('signing out everywhere voids the codes sent before it', async () => {
+  const person = await server.addUser({ email: 'lost@example.jp', phone: '+819055556666' });
+  const earlier = [];
+  for (const destination of [person.email, person.phone])
+    earlier.push({ destination, code: await codeFrom(server.stranger, '/api/auth/code', destination) });
+  const adding = { destination: 'finder@example.jp' };
+  adding.code = await codeFrom(person, '/api/me/code', adding.destination);
+
+  await person.ok.post('/api/auth/sign-out-everywhere');
+  for (const proof of earlier)
+    assertRefused(await server.stranger.post('/api/auth/verify', proof), 400, 'wrong_code');
+  assertRefused(await (await onAnotherDevice(person)).post('/api/me/verify', adding), 400, 'wrong_code');
+  assert.equal((await signIn(person.email)).userId, person.userId);
+});
+
+test('other features hear when an address is replaced or removed, or every session ended', async (t) => {
+  const announce = t.mock.method(server.services, 'announce');
+  const person = await server.addUser();
+  const revocations = () =>
+    announce.mock.calls.filter(
+      ({ arguments: [, name, { userId }] }) => name === 'accessRevoked' && userId === person.userId,
+    ).length;
+  await addDestination(person, '+819055557777');
+  assert.equal(revocations(), 0);
+  await addDestination(person, 'moved@example.jp');
+  await person.ok.delete('/api/me/phone');
+  await person.ok.post('/api/auth/sign-out-everywhere');
+  assert.equal(revocations(), 3);
+});
+
+test('an address is refused in place of a number, and the reverse', async () => {
+  const person = await server.addUser();
+  for (const [kind, destination, refusal] of [
+    ['phone', 'slip@example.jp', 'not_a_number'],
+    ['email', '+819055558888', 'not_an_address'],
+  ]) {
+    assertRefused(await person.post('/api/me/code', { kind, destination }), 400, refusal);
+    const code = await codeFrom(person, '/api/me/code', destination);
+    assertRefused(await person.post('/api/me/verify', { kind, destination, code }), 400, refusal);
+  }
+  const { email, phone } = await person.ok.get('/api/me');
+  assert.deepEqual([email, phone], [person.email, null]);
+});

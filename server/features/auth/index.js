@@ -1,5 +1,17 @@
-import { accountChanges, codeAnswer, codeRequest } from '../../../domain/auth.js';
-import { readAccount, removeDestination, saveDestination, saveLanguage } from './account.js';
+import {
+  accountChanges,
+  codeAnswer,
+  codeRequest,
+  destinationAnswer,
+  destinationRequest,
+} from '../../../domain/auth.js';
+import {
+  readAccount,
+  removeDestination,
+  requestDestinationCode,
+  saveDestination,
+  saveLanguage,
+} from './account.js';
 import { sendCode } from './codeMessage.js';
 import { forgetExpiredCodes, readCodeStatus, requestCode } from './codes.js';
 import { deleteAccount } from './deleteAccount.js';
@@ -42,7 +54,7 @@ export default {
       method: 'post',
       path: '/auth/sign-out-everywhere',
       access: 'user',
-      summary: "End all of the caller's sessions",
+      summary: "End all of the caller's sessions, and void the codes and links already sent",
       handle: signOutEverywhere,
     },
     {
@@ -65,15 +77,15 @@ export default {
       path: '/me/code',
       access: 'user',
       summary: 'Send a code to an address or number that the caller wants to use',
-      body: codeRequest,
-      handle: (context) => requestCode(context, context.session.userId),
+      body: destinationRequest,
+      handle: requestDestinationCode,
     },
     {
       method: 'post',
       path: '/me/verify',
       access: 'user',
       summary: "Add or change the caller's address or number, given its code",
-      body: codeAnswer,
+      body: destinationAnswer,
       handle: saveDestination,
     },
     {
