@@ -3,8 +3,12 @@ import { useStore } from 'react-redux';
 import { TransferProgress } from '../components/files/TransferProgress';
 import { AboveModalsContext } from '../components/ui/aboveModals';
 import { fetchFile, sendFile } from '../store/transfers';
+import { localRefusal } from '../utils/localRefusal';
+import { forgetPickedFiles } from '../utils/pickedFiles';
 import { forgetSavedFiles, saveFile } from '../utils/saveFile';
 import { useCommunity } from './CommunityContext';
+
+const LONGEST_SAVE_MS = 120_000;
 
 const UploadProgressContext = createContext(null);
 
@@ -14,7 +18,8 @@ export function UploadProgressProvider({ children }) {
   const lastId = useRef(0);
 
   const leave = useEffectEvent(() => {
-    transfers.forEach((transfer) => transfer.cancel());
+    transfers.forEach((transfer) => transfer.end());
+    forgetPickedFiles();
     forgetSavedFiles();
   });
   useEffect(() => () => leave(), []);
@@ -23,12 +28,24 @@ export function UploadProgressProvider({ children }) {
     lastId.current += 1;
     const id = lastId.current;
     const stop = new AbortController();
-    const onProgress = ({ progress }) =>
-      setTransfers((all) => all.map((each) => (each.id === id ? { ...each, progress } : each)));
-    setTransfers((all) => [...all, { id, direction, cancel: () => stop.abort() }]);
-    return work({ signal: stop.signal, onProgress }).finally(() =>
-      setTransfers((all) => all.filter((each) => each.id !== id)),
-    );
+    const end = () => stop.abort();
+    // Once the server has the whole file, hanging up no longer keeps it from being stored.
+    let saveTimer;
+    function onProgress({ progress }) {
+      if (direction === 'uploading' && progress >= 1 && !saveTimer)
+        saveTimer = setTimeout(end, LONGEST_SAVE_MS);
+      const isSaving = Boolean(saveTimer);
+      setTransfers((all) => all.map((each) => (each.id === id ? { ...each, progress, isSaving } : each)));
+    }
+    setTransfers((all) => [...all, { id, direction, end, cancel: () => saveTimer || end() }]);
+    return work({ signal: stop.signal, onProgress })
+      .catch((error) => {
+        throw saveTimer && error.code === 'transfer_cancelled' ? localRefusal('unreachable') : error;
+      })
+      .finally(() => {
+        clearTimeout(saveTimer);
+        setTransfers((all) => all.filter((each) => each.id !== id));
+      });
   }
 
   const progress = transfers.length > 0 && <TransferProgress transfers={transfers} />;

@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { EventEmitter, once } from 'node:events';
 import { test } from 'node:test';
 import sharp from 'sharp';
 import { MB } from '../domain/limits.js';
@@ -7,7 +8,7 @@ import { blankPhoto } from '../server/testing/photos.js';
 import { formWith } from '../server/testing/uploads.js';
 import { chooseFile } from './support/chooseFile.js';
 import { savedBy } from './support/downloads.js';
-import { button, checkScreen, field, startApp, text } from './support/index.js';
+import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
 
 const app = await startApp();
 const PAPERS = '令和8年度 総会資料①.pdf';
@@ -194,4 +195,22 @@ test('a stale screen neither reopens a folder nor deletes a file that it did not
   await button(page, '削除').click();
   await text(page, '削除していません').waitFor();
   await button(page, new RegExp(`^ダウンロード ${PAPERS}`)).waitFor();
+});
+
+test('an upload that has all been sent cannot be stopped', async () => {
+  const { admin } = await app.addCommunity();
+  const folder = await addFolder(admin);
+  const page = await app.open(admin, `C/files/${folder.id}`, { serviceWorkers: 'block' });
+  const { keep } = app.services.storage;
+  const released = new EventEmitter();
+  app.services.storage.keep = async (...details) => {
+    app.services.storage.keep = keep;
+    await once(released, 'go');
+    return keep(...details);
+  };
+  await chooseFile(button(page, 'アップロード'), pdf(PAPERS, Buffer.alloc(MB)));
+  await text(page, '保存中…').waitFor();
+  assert.equal(await button(page, '中止').count(), 0);
+  await eventually(() => released.emit('go'));
+  await text(page, `${PAPERS}をアップロードしました。`).waitFor();
 });

@@ -3,14 +3,21 @@ import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsy
 import { LIMITS, MB } from '../domain/limits';
 import { UNKNOWN_TYPE } from '../domain/storage';
 import { localRefusal } from './localRefusal';
+import { forgetPickedFile } from './pickedFiles';
 import { shrinkPhoto } from './shrinkPhoto';
 
-/** Gives `{uri, name, mimeType, sizeBytes}` for `useUpload`, or null when the user backs out. */
+/**
+ * Gives `{uri, name, mimeType, sizeBytes}` for `useUpload`, or null when the user backs out.
+ * On a phone it is a copy, as photos are: call `forgetPickedFile` when done with it.
+ */
 export async function pickDocument(type) {
   const { assets } = await getDocumentAsync({ type, base64: false });
   if (!assets?.length) return null;
   const [{ uri, name, mimeType, size }] = assets;
-  if (size > LIMITS.fileBytes) throw localRefusal('file_too_large', { max: LIMITS.fileBytes / MB });
+  if (size > LIMITS.fileBytes) {
+    forgetPickedFile({ uri });
+    throw localRefusal('file_too_large', { max: LIMITS.fileBytes / MB });
+  }
   return { uri, name, mimeType: mimeType || UNKNOWN_TYPE, sizeBytes: size };
 }
 
@@ -22,8 +29,9 @@ async function fitPhoto({ uri, fileName, mimeType }) {
 }
 
 async function choosePhotos(launch, onChosen, options) {
+  let assets;
   try {
-    const { assets } = await launch({ mediaTypes: ['images'], ...options });
+    ({ assets } = await launch({ mediaTypes: ['images'], ...options }));
     onChosen?.();
     const photos = [];
     // One at a time, since each is decoded at its full size.
@@ -31,6 +39,9 @@ async function choosePhotos(launch, onChosen, options) {
     return photos;
   } catch (error) {
     throw localRefusal(/PERMISSION/.test(error.code) ? 'permission_denied' : 'photo_unreadable');
+  } finally {
+    // The full-size copies still hold their location.
+    assets?.forEach(forgetPickedFile);
   }
 }
 

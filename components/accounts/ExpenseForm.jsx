@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
@@ -11,6 +11,7 @@ import { todayIn } from '../../domain/time';
 import { expenseRoute, useDeleteExpenseMutation, useSaveExpenseMutation } from '../../store/accounts';
 import { useIsOffline } from '../../store/connection';
 import { newClientId } from '../../utils/clientId';
+import { forgetPickedFile } from '../../utils/pickedFiles';
 import { showSuccess } from '../../utils/toast';
 import { Button, IconButton } from '../ui/Button';
 import { DateField } from '../ui/DateField';
@@ -35,6 +36,7 @@ export function ExpenseForm({ expense, refetch }) {
   const [clientId] = useState(newClientId);
   // Undefined leaves the receipt as it is, and null removes it.
   const [newReceipt, setNewReceipt] = useState();
+  useEffect(() => () => forgetPickedFile(newReceipt), [newReceipt]);
   const [isPreparingReceipt, setIsPreparingReceipt] = useState(false);
   const dates = useDates();
   const expenseId = expense?.id;

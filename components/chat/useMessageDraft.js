@@ -9,6 +9,7 @@ import { receiveMessage } from '../../store/chat';
 import { selectRemembered } from '../../store/communityMemory';
 import { queueMessage } from '../../store/outboxSender';
 import { newClientId } from '../../utils/clientId';
+import { forgetPickedFile } from '../../utils/pickedFiles';
 import { useAction } from '../ui/useAction';
 
 /** What is being written in a room. Text goes to the outbox; a file is uploaded at once, and stays here if that fails. */
@@ -31,6 +32,7 @@ export function useMessageDraft(roomId) {
       receiveMessage(await upload({ url: `/rooms/${roomId}/messages`, file, fields: { clientId, text } })),
     );
     setAttached(null);
+    forgetPickedFile(file);
     // The sender may have come back to the room during the upload, and begun another message.
     if (selectRemembered(store.getState(), communityId, draftKey) === draft) saveDraft(undefined);
   }

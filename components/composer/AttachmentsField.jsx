@@ -6,6 +6,7 @@ import { LIMITS } from '../../domain/limits';
 import { sizeInWords } from '../../domain/storage';
 import { useIsOffline } from '../../store/connection';
 import { localRefusal } from '../../utils/localRefusal';
+import { forgetPickedFile } from '../../utils/pickedFiles';
 import { pickDocument, pickPhotos } from '../../utils/pickFile';
 import { isPhoto, PostPhoto } from '../posts/PostPhoto';
 import { Button, IconButton } from '../ui/Button';
@@ -42,7 +43,7 @@ export function AttachmentsField({ form, isUploading, onUploading }) {
     for (const file of picked) {
       // A browser's picker cannot be told how many to allow.
       if (form.getValues('attachments').length >= max) throw localRefusal('attachments_full', { max });
-      const stored = await upload({ url: '/attachments', file });
+      const stored = await upload({ url: '/attachments', file }).finally(() => forgetPickedFile(file));
       form.setValue('attachments', [...form.getValues('attachments'), stored]);
     }
   }

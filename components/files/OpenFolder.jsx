@@ -8,6 +8,7 @@ import { LIMITS, MB } from '../../domain/limits';
 import { useIsOffline } from '../../store/connection';
 import { selectGrants, useFolderFilesInfiniteQuery } from '../../store/files';
 import { newClientId } from '../../utils/clientId';
+import { forgetPickedFile } from '../../utils/pickedFiles';
 import { pickDocument, pickPhoto } from '../../utils/pickFile';
 import { showSuccess } from '../../utils/toast';
 import { Badge } from '../ui/Badge';
@@ -46,7 +47,9 @@ export function OpenFolder({ folder, subfolders, access, heading, onRefused }) {
     const key = `${file.sizeBytes} ${file.name}`;
     const clientId = unconfirmedIds.current.get(key) ?? newClientId();
     unconfirmedIds.current.set(key, clientId);
-    const { name } = await upload({ url: `/folders/${folder.id}/files`, file, fields: { clientId } });
+    const { name } = await upload({ url: `/folders/${folder.id}/files`, file, fields: { clientId } }).finally(
+      () => forgetPickedFile(file),
+    );
     unconfirmedIds.current.delete(key);
     showSuccess(t('folders.uploaded', { name }));
   }

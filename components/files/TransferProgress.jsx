@@ -14,16 +14,22 @@ export function TransferProgress({ transfers }) {
     <TopLayer>
       <View className="absolute inset-x-0" style={{ top: top + 88 }} pointerEvents="box-none">
         <View className={`${COLUMN} gap-2`}>
-          {transfers.map(({ id, direction, progress = 0, cancel }) => (
+          {transfers.map(({ id, direction, progress = 0, isSaving, cancel }) => (
             <View
               key={id}
               className="flex-row items-center gap-3 rounded-2xl border-2 border-accent bg-page px-4 py-3 shadow-lg"
             >
               <View className="flex-1 gap-2">
-                <Text variant="label">{`${t(`transfers.${direction}`)} ${Math.floor(progress * 100)}%`}</Text>
+                <Text variant="label">
+                  {isSaving
+                    ? t('transfers.saving')
+                    : `${t(`transfers.${direction}`)} ${Math.floor(progress * 100)}%`}
+                </Text>
                 <ProgressBar label={t(`transfers.${direction}`)} fraction={progress} />
               </View>
-              <Button small variant="tinted" tone="neutral" label={t('transfers.stop')} onPress={cancel} />
+              {!isSaving && (
+                <Button small variant="tinted" tone="neutral" label={t('transfers.stop')} onPress={cancel} />
+              )}
             </View>
           ))}
         </View>

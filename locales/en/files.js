@@ -2,6 +2,7 @@ export default {
   transfers: {
     uploading: 'Uploading…',
     downloading: 'Downloading…',
+    saving: 'Sent. Saving…',
     stop: 'Stop',
     download: 'Download',
     photo: 'Photo: {{name}}',

@@ -2,6 +2,7 @@ export default {
   transfers: {
     uploading: 'アップロード中…',
     downloading: 'ダウンロード中…',
+    saving: '送信が終わりました。保存中…',
     stop: '中止',
     download: 'ダウンロード',
     photo: '写真：{{name}}',

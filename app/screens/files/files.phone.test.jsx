@@ -1,9 +1,9 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { LIMITS } from '../../../domain/limits';
-import { fileReply, layOutLists, listOf, openApp } from '../../testing';
+import { fileReply, layOutLists, listOf, openApp, press, refusal } from '../../testing';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -65,4 +65,34 @@ test('a full device is reported', async () => {
   await openFolderAndPress(name);
   expect(await screen.findByText(/この端末に保存できませんでした/)).toBeOnTheScreen();
   write.mockRestore();
+});
+
+function copyInCache(folder) {
+  new Directory(Paths.cache, folder).create({ idempotent: true });
+  const copy = new File(Paths.cache, folder, 'copy');
+  copy.create({ overwrite: true });
+  return copy;
+}
+
+test("the pickers' copies go after an upload, and the rest with the signed-in screens", async () => {
+  const [picked, ...left] = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'].map(copyInCache);
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri: picked.uri, name, size: 4 }] });
+  await openFolderAndPress('アップロード');
+  await screen.findByText(`${name}をアップロードしました。`);
+  expect([picked, ...left].map(({ exists }) => exists)).toEqual([false, true, true]);
+  left.push(copyInCache('DocumentPicker'));
+  screen.unmount();
+  expect(left.map(({ exists }) => exists)).toEqual([false, false, false]);
+});
+
+test('a file that is picked again after a lost reply is known as the same upload', async () => {
+  offerDocument(4);
+  const send = jest.fn(() => file).mockReturnValueOnce(refusal(502, 'unreachable'));
+  await openApp('C/files/f1', { routes: { ...routes, 'POST C/folders/f1/files': send } });
+  for (const times of [1, 2, 3]) {
+    await press('アップロード');
+    await waitFor(() => expect(send).toHaveBeenCalledTimes(times));
+  }
+  const [lost, again, another] = send.mock.calls.map(([{ body }]) => body.getAll('clientId')[0]);
+  expect([again === lost, another === lost]).toEqual([true, false]);
 });

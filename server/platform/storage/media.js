@@ -1,7 +1,7 @@
 import { open } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import { LIMITS } from '../../../domain/limits.js';
-import { blankPhotoLocation } from './photoLocation.js';
+import { blankPdfLocation, blankPhotoLocation } from './photoLocation.js';
 import { blankVideoLocation } from './videoLocation.js';
 
 // The `x-` types are cameras' raw formats.
@@ -10,6 +10,7 @@ const PHOTO = /^image\/(jpeg|png|gif|webp|avif|hei[cf]|jxl|tiff|x-\w+-\w+)/;
 const VIDEO = /^(video\/(mp4|quicktime|x-m4v|3gpp2?)|audio\/(mp4|x-m4a))$/;
 // file-type takes a text that begins "GIFT" for a picture, and "The free" or "The wide" for a video.
 const PLAIN_WORDS = /^[\t-~]{4}(free|wide|mdat|moov)|^GIF(?!8[79]a)/;
+const PDF = 'application/pdf';
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
 /** Photos and videos are worked on one at a time, so that memory does not grow with the number of uploads. */
@@ -32,18 +33,19 @@ async function mediaTypeOf(path, handle) {
   if (PLAIN_WORDS.test(buffer.toString('latin1'))) return undefined;
   const { fileTypeFromFile } = await import('file-type');
   const mimeType = (await fileTypeFromFile(path))?.mime.replace('apng', 'png');
-  return PHOTO.test(mimeType) || VIDEO.test(mimeType) ? mimeType : undefined;
+  return PHOTO.test(mimeType) || VIDEO.test(mimeType) || mimeType === PDF ? mimeType : undefined;
 }
 
 function blankLocation(bytes, mimeType) {
   if (PHOTO.test(mimeType)) return blankPhotoLocation(bytes, mimeType);
+  if (mimeType === PDF) return blankPdfLocation(bytes);
   // A preview, or each frame of Motion JPEG, is a photo with Exif of its own.
   for (const samples of blankVideoLocation(bytes))
     if (JPEG_START.equals(samples.subarray(0, 3))) blankPhotoLocation(samples, 'image/jpeg');
   return bytes;
 }
 
-/** Takes the location out of a photo or video, and gives the type that its bytes show. Leaves any other file alone. */
+/** Takes the location out of a photo, video or PDF, and gives the type that its bytes show. Leaves any other file alone. */
 export async function removeLocation(path) {
   const handle = await open(path, 'r+');
   try {

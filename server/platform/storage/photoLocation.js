@@ -133,3 +133,17 @@ export function blankPhotoLocation(bytes, mimeType) {
   if (mimeType === 'image/png') blankPngChunks(bytes);
   return bytes;
 }
+
+/** A PDF holds its JPEG photos as they came. Nothing else in it changes, so one without a position keeps its signature. */
+export function blankPdfLocation(pdf) {
+  for (let at = 0; (at = pdf.indexOf('\xff\xd8\xff', at + 1, 'latin1')) >= 0;) {
+    if (!/stream\r?\n$/.test(pdf.toString('latin1', at - 8, at))) continue;
+    const end = pdf.indexOf('endstream', at, 'latin1');
+    if (end < 0) break;
+    const photo = pdf.subarray(at, end);
+    blankExif(photo);
+    if (photo.includes('GPSLatitude')) blankJpegSegments(photo);
+    at = end;
+  }
+  return pdf;
+}

@@ -78,3 +78,16 @@ test('a text that begins like a picture or a video is left alone, and a TIFF is 
   await photoWithLocation().resize(2000).tiff({ compression: 'none' }).toFile(file);
   assert.equal(await removeLocation(file), 'image/tiff');
 });
+
+test('a photo inside a PDF loses its position, and the rest stays byte for byte', async () => {
+  const [before, after] = ['%PDF-1.4\n1 0 obj\n<</Filter/DCTDecode>>\nstream\n', '\nendstream\n%%EOF'];
+  const photo = await photoWithLocation().toBuffer();
+  const file = path.join(directory, 'pdf');
+  await writeFile(file, [before, photo, after]);
+  assert.equal(await removeLocation(file), 'application/pdf');
+  const cleaned = await readFile(file);
+  const inside = cleaned.subarray(before.length, -after.length);
+  assert.deepEqual(cleaned, Buffer.concat([Buffer.from(before), inside, Buffer.from(after)]));
+  assert.ok(!inside.includes(LATITUDE));
+  assert.deepEqual(await sharp(inside).raw().toBuffer(), await sharp(photo).raw().toBuffer());
+});

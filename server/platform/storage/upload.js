@@ -78,6 +78,7 @@ export function uploadMiddleware({ disk, looseFiles, tidying, log }, field, { op
     } finally {
       if (req.file?.path) tidyAfter(res, req.file, id);
     }
-    next();
+    // The sender has hung up, and may have been told that the upload was stopped.
+    if (!res.destroyed) next();
   };
 }

@@ -1,0 +1,4 @@
+/** A browser makes no copy on the disk. */
+export function forgetPickedFile() {}
+
+export function forgetPickedFiles() {}
