@@ -5,6 +5,7 @@ import { extractText, getDocumentProxy } from 'unpdf';
 import { blankPhoto } from '../server/testing/photos.js';
 import { formWith } from '../server/testing/uploads.js';
 import { chooseFile } from './support/chooseFile.js';
+import { savedBy } from './support/downloads.js';
 import { button, checkScreen, field, startApp, text } from './support/index.js';
 
 const app = await startApp();
@@ -159,4 +160,5 @@ test("a stale save shows the other administrator's correction, keeps what was ty
   await checkScreen(page, 'accounts-stale');
   await button(page, '保存').click();
   await button(page, /^雑費 ¥8,000 切手/).waitFor();
+  assert.match(String((await savedBy(button(page, '支出一覧をCSVで出力'))).bytes), /"雑費",8000,"切手"/);
 });

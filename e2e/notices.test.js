@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { todayIn } from '../domain/time.js';
 import { goOffline } from './support/chat.js';
-import { button, checkScreen, field, startApp, text } from './support/index.js';
+import { savedBy } from './support/downloads.js';
+import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
 
 const app = await startApp();
 
@@ -105,4 +106,37 @@ test("the fiscal year runs from the community's start month", async () => {
   await page.getByRole('radio', { name: 'This fiscal year' }).click();
   await total(page, 'Absent 2').waitFor();
   await checkScreen(page, 'notices-totals-english');
+});
+
+test('a parent picks their child and withdraws a notice, and the administrator exports the rest', async () => {
+  const { admin, addMember } = await app.addCommunity();
+  const parent = await addMember({ name: '髙橋 花子' });
+  await app.db.run(
+    `INSERT INTO children (community_id, household_id, name, name_key)
+     SELECT community_id, household_id, child, child FROM memberships, unnest($2::text[]) child WHERE id = $1`,
+    [parent.id, ['髙橋 さくら', '髙橋 蓮']],
+  );
+  const page = await app.open(parent, 'C/contact');
+  for (const name of ['髙橋 蓮', '髙橋 さくら']) {
+    await button(page, '連絡する').click();
+    await page.getByRole('radio', { name }).click();
+    await checkScreen(page, 'notices-child');
+    await button(page, '送信する').click();
+    await card(page, name).waitFor();
+  }
+  const inbox = await app.open(admin, 'C/contact/totals');
+  await total(inbox, '欠席 2').waitFor();
+  await button(card(page, '髙橋 蓮'), '取り下げる').click();
+  await button(page.getByRole('dialog'), '取り下げる').click();
+  await card(page, /取り下げ済み.*髙橋 蓮/).waitFor();
+  await checkScreen(page, 'notices-withdrawn');
+
+  await total(inbox, '欠席 1').waitFor();
+  await checkScreen(inbox, 'notices-totals-children');
+  const { bytes } = await savedBy(button(inbox, '集計をCSVで出力'));
+  assert.match(String(bytes), /"髙橋 さくら","","髙橋 花子",1,0,0,0\r\n"合計"/);
+
+  const profile = await app.open(admin, 'C/profile');
+  await profile.getByRole('switch', { name: /^メンバーからの連絡をメールで/ }).click();
+  await eventually(async () => !(await admin.ok.get('C/notices/settings')).mail);
 });

@@ -4,13 +4,14 @@ import { useCommunity } from '../../context/CommunityContext';
 import { inYen } from '../../domain/accounts';
 import { useIsOffline } from '../../store/connection';
 import { printPage } from '../../utils/print';
+import { CsvButton } from '../files/CsvButton';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { SumRow } from '../ui/SumRow';
 import { Text } from '../ui/Text';
 import { statementPage } from './statementPage';
 
-export function TotalCard({ statement: { total, categories }, refetch }) {
+export function TotalCard({ statement: { from, to, total, categories }, refetch }) {
   const { t } = useTranslation();
   const { community } = useCommunity();
   const isOffline = useIsOffline();
@@ -36,6 +37,7 @@ export function TotalCard({ statement: { total, categories }, refetch }) {
         disabled={isOffline}
         onPress={print}
       />
+      <CsvButton variant="plain" url="/expenses.csv" period={{ from, to }} label={t('accounts.csv')} />
     </Card>
   );
 }

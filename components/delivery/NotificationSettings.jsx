@@ -3,6 +3,7 @@ import { useCommunity } from '../../context/CommunityContext';
 import { useIsOffline } from '../../store/connection';
 import { useNotificationSettingsQuery, useSaveNotificationSettingsMutation } from '../../store/delivery';
 import { showError } from '../../utils/toast';
+import { NoticeMailToggle } from '../notices/NoticeMailToggle';
 import { Section } from '../ui/Card';
 import { Toggle } from '../ui/ChoiceRow';
 import { QueryState } from '../ui/states';
@@ -36,6 +37,7 @@ export function NotificationSettings() {
           ))
         }
       </QueryState>
+      <NoticeMailToggle />
       <PermissionAdvice permission={permission} />
     </Section>
   );

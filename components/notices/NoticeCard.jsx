@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
+import { useConfirm } from '../../context/DialogContext';
 import { useIsOffline } from '../../store/connection';
-import { useCheckNoticeMutation } from '../../store/notices';
+import { useCheckNoticeMutation, useWithdrawNoticeMutation } from '../../store/notices';
 import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { Text } from '../ui/Text';
@@ -11,11 +13,11 @@ import { useAction } from '../ui/useAction';
 import { useDates } from '../ui/useDates';
 import { REASON_TONES } from './reasons';
 
-function CheckedMark({ notice: { communityId, id, checked } }) {
+function CheckedMark({ notice: { communityId, id, checked, revision } }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [check] = useCheckNoticeMutation();
-  const [toggle] = useAction(() => check({ communityId, id, checked: !checked }).unwrap());
+  const [toggle] = useAction(() => check({ communityId, id, checked: !checked, revision }).unwrap());
   return (
     <ChoiceRow
       multiple
@@ -28,15 +30,49 @@ function CheckedMark({ notice: { communityId, id, checked } }) {
   );
 }
 
-export function NoticeCard({ notice }) {
-  const { reason, targetName, date, time, note, checked, senderName, createdAt } = notice;
+function WithdrawButton({ notice: { communityId, id } }) {
   const { t } = useTranslation();
-  const { can } = useCommunity();
+  const isOffline = useIsOffline();
+  const confirm = useConfirm();
+  const [withdraw] = useWithdrawNoticeMutation();
+  const label = t('notices.withdraw');
+
+  async function ask() {
+    const question = {
+      title: t('notices.withdrawTitle'),
+      body: t('notices.withdrawBody'),
+      confirmLabel: label,
+    };
+    if (await confirm({ ...question, tone: 'attention' })) await withdraw({ communityId, id }).unwrap();
+  }
+  return (
+    <Button
+      small
+      variant="plain"
+      tone="neutral"
+      className="self-end"
+      label={label}
+      disabled={isOffline}
+      onPress={ask}
+    />
+  );
+}
+
+export function NoticeCard({ notice }) {
+  const { reason, targetName, date, time, note, checked, senderName, createdAt, withdrawnAt } = notice;
+  const { t } = useTranslation();
+  const { can, profile } = useCommunity();
   const dates = useDates();
   return (
-    <Card role="article" strip={REASON_TONES[reason]}>
+    <Card role="article" strip={withdrawnAt ? 'neutral' : REASON_TONES[reason]}>
       <View className="flex-row flex-wrap justify-between gap-2">
-        <Badge tone={REASON_TONES[reason]} label={t(`notices.reasons.${reason}`)} />
+        <View className="flex-row flex-wrap gap-2">
+          <Badge
+            tone={withdrawnAt ? 'neutral' : REASON_TONES[reason]}
+            label={t(`notices.reasons.${reason}`)}
+          />
+          {withdrawnAt && <Badge tone="attention" icon="close" label={t('notices.withdrawn')} />}
+        </View>
         {!checked && <Badge label={t('notices.unchecked')} />}
         {checked && !can.reviewNotices && (
           <Badge tone="success" icon="checkmark" label={t('notices.checked')} />
@@ -54,6 +90,7 @@ export function NoticeCard({ notice }) {
         })}
       </Text>
       {can.reviewNotices && <CheckedMark notice={notice} />}
+      {notice.senderMembershipId === profile.id && !withdrawnAt && <WithdrawButton notice={notice} />}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { REASONS } from '../../domain/notices';
+import { CsvButton } from '../files/CsvButton';
 import { Badge } from '../ui/Badge';
 import { Section } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -36,6 +37,15 @@ export function ReasonTotals({ range: { from, to }, totals: { byReason, byPerson
           ))}
         </View>
       </Section>
+      <View className="flex-row flex-wrap gap-2">
+        <CsvButton className="grow" url="/notices.csv" period={{ from, to }} label={t('notices.csv.list')} />
+        <CsvButton
+          className="grow"
+          url="/notices/totals.csv"
+          period={{ from, to }}
+          label={t('notices.csv.totals')}
+        />
+      </View>
       <Section title={t('notices.byPerson')} hint={byPerson.length === 0 && t('notices.nobody')} />
     </>
   );
@@ -48,9 +58,14 @@ export function PersonTotals({ person }) {
       role="article"
       className="flex-row flex-wrap items-center gap-2 rounded-2xl border border-line bg-card px-4 py-3"
     >
-      <Text variant="strong" className="shrink grow">
-        {person.targetName}
-      </Text>
+      <View className="shrink grow">
+        <Text variant="strong">{person.targetName}</Text>
+        {person.childId && (
+          <Text variant="caption">
+            {[...person.groupNames, person.senderName].filter(Boolean).join(' · ')}
+          </Text>
+        )}
+      </View>
       {REASONS.filter((reason) => person[reason] > 0).map((reason) => (
         <Badge key={reason} tone={REASON_TONES[reason]} label={countInWords(t, reason, person)} />
       ))}

@@ -17,6 +17,8 @@ export default {
     usualCategoriesLabel: 'Usual categories',
     usualCategories: ['Supplies', 'Events', 'Meetings', 'Printing', 'Postage', 'Travel', 'Gifts', 'Sundries'],
     total: 'Total spending',
+    csv: 'Expenses as CSV',
+    fileName: 'Expenses',
     generate: 'Generate statement',
     receipt: 'Receipt',
     takePhoto: 'Take a photo',
@@ -38,6 +40,7 @@ export default {
     },
   },
   actions: {
+    expenses_exported: 'Exported the expenses from {{from}} to {{to}}',
     expense_added: 'Recorded an expense: {{date}}, {{category}}, ¥{{amount, number}}',
     expense_corrected:
       'Corrected an expense: {{date}}, {{category}}, ¥{{amount, number}} (was ¥{{earlier, number}})',

@@ -17,6 +17,8 @@ export default {
     usualCategoriesLabel: 'よく使う費目',
     usualCategories: ['消耗品費', '行事費', '会議費', '印刷費', '通信費', '交通費', '慶弔費', '雑費'],
     total: '支出合計',
+    csv: '支出一覧をCSVで出力',
+    fileName: '支出一覧',
     generate: '会計報告書を作成',
     receipt: '領収書',
     takePhoto: 'カメラで撮る',
@@ -38,6 +40,7 @@ export default {
     },
   },
   actions: {
+    expenses_exported: '{{from}}〜{{to}}の支出一覧を出力しました',
     expense_added: '支出を記録しました：{{date}} {{category}} ¥{{amount, number}}',
     expense_corrected:
       '支出を修正しました：{{date}} {{category}} ¥{{amount, number}}（修正前 ¥{{earlier, number}}）',

@@ -17,3 +17,18 @@ CREATE INDEX ON stored_files (uploader_id, client_id) WHERE client_id IS NOT NUL
 ALTER TABLE stored_files ADD may_hold_location boolean NOT NULL DEFAULT true;
 ALTER TABLE stored_files ALTER may_hold_location SET DEFAULT false;
 CREATE INDEX ON stored_files (id) WHERE may_hold_location;
+
+ALTER TABLE notices
+  ADD child_id uuid,
+  ADD withdrawn_at timestamptz(3),
+  ADD revision integer NOT NULL DEFAULT 1,
+  ADD FOREIGN KEY (community_id, child_id) REFERENCES children (community_id, id) ON DELETE SET NULL (child_id);
+CREATE INDEX ON notices (child_id) WHERE child_id IS NOT NULL;
+
+-- An administrator without a row here is sent new notices by mail.
+CREATE TABLE notice_settings (
+  community_id uuid NOT NULL,
+  membership_id uuid PRIMARY KEY,
+  mail boolean NOT NULL,
+  FOREIGN KEY (community_id, membership_id) REFERENCES memberships (community_id, id) ON DELETE CASCADE
+);

@@ -1,8 +1,7 @@
 import { useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { EarlierNames } from '../../../components/notices/EarlierNames';
+import { TargetField } from '../../../components/notices/TargetField';
 import { Button } from '../../../components/ui/Button';
 import { DateField } from '../../../components/ui/DateField';
 import { FormControl, FormText, useSchemaForm } from '../../../components/ui/form';
@@ -11,7 +10,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { Field } from '../../../components/ui/TextField';
 import { useLeaveGuard } from '../../../components/ui/useLeaveGuard';
 import { useCommunity } from '../../../context/CommunityContext';
-import { needsTargetName, noticeInput, REASONS } from '../../../domain/notices';
+import { noticeInput, REASONS } from '../../../domain/notices';
 import { todayIn } from '../../../domain/time';
 import { useIsOffline } from '../../../store/connection';
 import { useSendNoticeMutation } from '../../../store/notices';
@@ -39,6 +38,7 @@ export function NewNotice({ navigation }) {
     schema: noticeInput,
     defaultValues: {
       reason: REASONS[0],
+      childId: null,
       targetName: '',
       date: todayIn(community.timeZone),
       time: '',
@@ -46,7 +46,6 @@ export function NewNotice({ navigation }) {
     },
     onSubmit: send,
   });
-  const reason = useWatch({ control, name: 'reason' });
   useLeaveGuard(useFormState({ control }).isDirty);
   const optional = (name) => t('common.optional', { label: t(`fields.${name}`) });
 
@@ -73,15 +72,7 @@ export function NewNotice({ navigation }) {
           options={REASONS.map((value) => ({ value, label: t(`notices.reasons.${value}`) }))}
         />
       </Field>
-      <View className="gap-2">
-        <FormText
-          control={control}
-          name="targetName"
-          label={needsTargetName(reason) ? t('fields.targetName') : optional('targetName')}
-          hint={t('notices.targetHint')}
-        />
-        <FormControl as={EarlierNames} control={control} name="targetName" />
-      </View>
+      <TargetField control={control} />
       <FormControl as={DateField} control={control} name="date" label={t('fields.date')} />
       <FormControl
         as={DateField}

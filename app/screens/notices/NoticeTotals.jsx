@@ -13,7 +13,7 @@ const RangePicker = lazyModule(() => import('../../../components/notices/RangePi
   'RangePicker',
 );
 
-const nameOf = (person) => person.targetName;
+const keyOf = (person) => person.childId ?? person.targetName;
 
 export function NoticeTotals() {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function NoticeTotals() {
     <Screen title={t('notices.totalsTitle')} scroll={false}>
       <List
         items={usableData(totals)?.byPerson ?? []}
-        keyExtractor={nameOf}
+        keyExtractor={keyOf}
         renderItem={(person) => <PersonTotals person={person} />}
         header={
           <>

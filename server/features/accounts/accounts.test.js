@@ -192,3 +192,16 @@ test('a receipt that is sent again is no further change', async () => {
   assert.deepEqual(await admin.ok.patch(`C/expenses/${id}`, form), saved);
   assert.equal(await usedBytes(admin), saved.receipt.sizeBytes);
 });
+
+test("a period's expenses come as CSV, with amounts as numbers and what was typed as text", async () => {
+  const { admin } = await server.addCommunity();
+  await admin.ok.post('C/expenses', withReceipt(photo, { memo: '=SUM(A1)' }));
+  await admin.ok.post('C/expenses', { ...ENTRY, date: '2027-04-11' });
+  const { bytes } = await admin.get('C/expenses.csv?from=2027-04-01&to=2027-04-10');
+  assert.deepEqual(String(bytes).split('\r\n'), [
+    '\uFEFF"Date","Category","Amount in yen","Memo","Receipt"',
+    `"2027-04-10","消耗品費",1200,"'=SUM(A1)","Yes"`,
+    '',
+  ]);
+  assert.equal((await loggedBy(admin)).at(-1)[0], 'expenses_exported');
+});

@@ -37,13 +37,16 @@ export async function listExpenses({
   return pageOf(expenses, limit, (expense) => [expense.date, expense.createdAt, expense.id]);
 }
 
-/** Categories that differ only in width, case or spaces are one, under the spelling of the earliest entry. */
-export async function readStatement({ db, member, query: { from, to } }) {
-  const expenses = await db.rows(
+export const expensesDated = (db, communityId, { from, to }) =>
+  db.rows(
     `SELECT ${EXPENSE_COLUMNS} FROM expenses
      WHERE community_id = $1 AND date BETWEEN $2 AND $3 ORDER BY date, created_at, id`,
-    [member.communityId, from, to],
+    [communityId, from, to],
   );
+
+/** Categories that differ only in width, case or spaces are one, under the spelling of the earliest entry. */
+export async function readStatement({ db, member, query: { from, to } }) {
+  const expenses = await expensesDated(db, member.communityId, { from, to });
   const byKey = new Map();
   for (const expense of expenses) {
     const key = comparisonKey(expense.category);

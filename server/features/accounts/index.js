@@ -1,5 +1,7 @@
 import { expenseChanges, expenseDeletion, expenseInput } from '../../../domain/accounts.js';
 import { calendarDate, dateRange, pageQuery } from '../../../domain/fields.js';
+import { MIME_TYPES } from '../../platform/tables/file.js';
+import { exportExpenses } from './csv.js';
 import {
   addExpense,
   correctExpense,
@@ -72,6 +74,15 @@ export default {
       summary: "Read a period's expenses by category, with subtotals and the total",
       query: dateRange,
       handle: readStatement,
+    },
+    {
+      method: 'get',
+      path: '/expenses.csv',
+      access: 'admin',
+      summary: "Export a period's expenses, earliest first",
+      query: dateRange,
+      produces: MIME_TYPES.csv,
+      handle: exportExpenses,
     },
   ],
 };

@@ -8,4 +8,5 @@ export default {
   'DELETE C/expenses/:expenseId': [ADMINS],
   'GET C/expenses/:expenseId/receipt': [ADMINS],
   'GET C/statement': [ADMINS, period],
+  'GET C/expenses.csv': [ADMINS, period],
 };

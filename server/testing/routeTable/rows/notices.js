@@ -5,4 +5,11 @@ export default {
   'POST C/notices': [MEMBERS, body({ reason: 'late', targetName: 'Taro', date: '2027-04-01' })],
   'GET C/notices/totals': [ADMINS, period],
   'PATCH C/notices/:noticeId': [ADMINS, body({ checked: true })],
+  'POST C/notices/:noticeId/withdraw': [{ ...MEMBERS, outsider: 404, member: 404, admin: 404 }],
+  'GET C/notices/count': [MEMBERS],
+  'GET C/notices/children': [MEMBERS],
+  'GET C/notices/settings': [ADMINS],
+  'PUT C/notices/settings': [ADMINS, body({ mail: false })],
+  'GET C/notices.csv': [ADMINS, period],
+  'GET C/notices/totals.csv': [ADMINS, period],
 };
