@@ -1,33 +1,93 @@
+import { isChoice, optionsOf, plainQuestion, soleChoiceOf } from './questions.js';
 import { comparisonKey, inHiragana } from './text.js';
 
 export const POST_TYPES = ['announcement', 'survey', 'vote', 'recruitment', 'safety'];
-/** These have options, and are "unanswered" until the member chooses. */
+/** These ask something of everyone, and are "unanswered" until it is given. */
 export const QUESTION_TYPES = ['survey', 'vote', 'safety'];
 /** With fewer, the counts would show how each person voted. */
 export const MIN_ANONYMOUS_AUDIENCE = 3;
 
 export const isQuestion = (post) => QUESTION_TYPES.includes(post.type);
 
-export const isUnanswered = (post) =>
-  isQuestion(post) && post.targeted && post.status === 'open' && !post.myResponse;
+/** Leaders help with their own groups' people, so not with a secret ballot or a post only to chosen people. */
+export const allowsLeadersHelp = (post) =>
+  !post.anonymous && Boolean(post.audienceAll || post.audienceGroupIds?.length);
 
-/** Every field of a post's input: those left out are filled in, and those its type does not use are emptied. */
-export const contentOf = (post) => ({
-  type: post.type,
-  title: post.title,
-  body: post.body ?? '',
-  audienceAll: Boolean(post.audienceAll),
-  audienceGroupIds: post.audienceAll ? [] : [...post.audienceGroupIds].sort(),
-  options: isQuestion(post) ? post.options.map(({ label }) => ({ label })) : [],
-  multiSelect: post.type === 'survey' && Boolean(post.multiSelect),
-  anonymous: post.type === 'vote' && Boolean(post.anonymous),
-  capacity: post.type === 'recruitment' ? (post.capacity ?? null) : null,
-  deadline: post.deadline ?? null,
-  urgent: Boolean(post.urgent),
-  pinned: Boolean(post.pinned),
-  scheduledFor: post.scheduledFor ?? null,
-  attachmentIds: post.attachmentIds ?? post.attachments?.map((file) => file.id) ?? [],
+const optionContent = (type) => (option) => ({
+  label: option.label,
+  ...(type === 'recruitment' && { capacity: option.capacity ?? null }),
+  ...(type === 'safety' && option.needsHelp !== undefined && { needsHelp: option.needsHelp }),
 });
+
+/** A lone, required choice with no words of its own is written as `options`, and anything more as `questions`. */
+function askingOf({ type, questions, options, multiSelect }) {
+  const nothing = { questions: [], options: [], multiSelect: false };
+  if (type === 'announcement') return nothing;
+  if (!questions?.length && type === 'recruitment') return nothing;
+  const asked = (
+    questions?.length ? questions : [plainQuestion(options ?? [], type === 'survey' && multiSelect)]
+  ).map((question) => ({
+    label: question.label ?? '',
+    kind: question.kind,
+    required: type === 'recruitment' || (question.required ?? true),
+    options: isChoice(question) ? (question.options ?? []).map(optionContent(type)) : [],
+  }));
+  const sole = type !== 'recruitment' && soleChoiceOf(asked);
+  const isPlain = sole && sole.label === '' && sole.required && (type === 'survey' || sole.kind === 'single');
+  return isPlain
+    ? { ...nothing, options: sole.options, multiSelect: sole.kind === 'multiple' }
+    : { ...nothing, questions: asked };
+}
+
+/** The questions that content asks, in whichever way it writes them. */
+export const questionsIn = ({ questions, options, multiSelect }) =>
+  options.length > 0 ? [plainQuestion(options, multiSelect)] : questions;
+
+const quorumContent = ({ numerator, denominator, moreThan }) => ({
+  numerator,
+  denominator,
+  moreThan: Boolean(moreThan),
+});
+
+const eventContent = ({ date, time, endTime, place }) => ({
+  date,
+  time: time ?? null,
+  endTime: endTime ?? null,
+  place: place ?? '',
+});
+
+/**
+ * Every field of a post's input: those left out are filled in, and those its type does not use are emptied.
+ * `leadersHelp` is null where it is left to the default.
+ */
+export function contentOf(post) {
+  const takesAnswers = post.type !== 'announcement';
+  const audience = {
+    audienceAll: Boolean(post.audienceAll),
+    audienceGroupIds: post.audienceAll ? [] : [...(post.audienceGroupIds ?? [])].sort(),
+    audienceMemberIds: post.audienceAll ? [] : [...(post.audienceMemberIds ?? [])].sort(),
+    anonymous: post.type === 'vote' && Boolean(post.anonymous),
+  };
+  return {
+    type: post.type,
+    title: post.title,
+    body: post.body ?? '',
+    language: post.language ?? null,
+    ...audience,
+    ...askingOf(post),
+    answerPer: (takesAnswers && post.answerPer) || 'member',
+    quorum: post.type === 'vote' && post.quorum ? quorumContent(post.quorum) : null,
+    leadersHelp: post.leadersHelp ? allowsLeadersHelp(audience) : (post.leadersHelp ?? null),
+    capacity: post.type === 'recruitment' ? (post.capacity ?? null) : null,
+    deadline: post.deadline ?? null,
+    remindBeforeDeadline: takesAnswers && Boolean(post.remindBeforeDeadline),
+    event: post.event ? eventContent(post.event) : null,
+    urgent: Boolean(post.urgent),
+    pinned: Boolean(post.pinned),
+    scheduledFor: post.scheduledFor ?? null,
+    attachmentIds: post.attachmentIds ?? post.attachments?.map((file) => file.id) ?? [],
+  };
+}
 
 /** The fields of `after` that differ from `before`. */
 export const differences = (before, after) =>
@@ -39,7 +99,15 @@ export const differences = (before, after) =>
 const searchForm = (words) => inHiragana(comparisonKey(words));
 
 /** Keys hold no white space, so no word matches across two parts. */
-export const searchKeyOf = ({ title, body, options }) =>
-  [title, body, ...options.map(({ label }) => label)].map(searchForm).join(' ');
+export const searchKeyOf = ({ title, body, questions = [], event, attachments = [] }) =>
+  [
+    title,
+    body,
+    ...[...questions, ...optionsOf(questions)].map(({ label }) => label),
+    event?.place ?? '',
+    ...attachments.map(({ name }) => name),
+  ]
+    .map(searchForm)
+    .join(' ');
 
 export const searchWords = (search = '') => search.split(/\s+/).map(searchForm).filter(Boolean);

@@ -14,6 +14,7 @@ import groups from './groups.js';
 import invites from './invites.js';
 import members from './members.js';
 import notices from './notices.js';
+import postRules from './postRules.js';
 import posts from './posts.js';
 import results from './results.js';
 import roster from './roster.js';
@@ -34,6 +35,7 @@ export default joinParts([
   invites,
   members,
   notices,
+  postRules,
   posts,
   results,
   roster,

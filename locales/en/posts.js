@@ -69,6 +69,11 @@ export default {
     held: {
       badge: 'Not sent',
       deadline_passed: 'This was not sent, because its deadline passed first. Edit it and set new times.',
+      group_archived: 'This is held, because one of its groups was archived. Edit its audience to send it.',
+      nobody_addressed:
+        'This was not sent, because its audience holds nobody to send it to. Edit its audience and set a new time.',
+      author_not_allowed:
+        'This was not sent, because whoever scheduled it no longer leads its groups. Set a new time to send it.',
       too_few_voters:
         'This was not sent, because its groups now hold too few people to keep the vote anonymous. Edit its audience and set a new time.',
     },
@@ -131,10 +136,12 @@ export default {
     attachments_full: 'A post can have up to {{max}} attachments.',
     capacity_below_applicants: 'The capacity cannot be lower than the {{min}} who have already applied.',
     closed_to_edits: 'A closed post cannot be edited.',
-    fixed_at_publication: 'This post has gone out, so its type, anonymity and sending time cannot change.',
-    only_add_groups: 'Once a post has gone out, its audience can only gain groups.',
-    options_fixed: 'Someone has answered, so the options and the kind of choice cannot change.',
+    fixed_at_publication:
+      'This post has gone out, so its type, anonymity, who answers and its sending time cannot change.',
+    only_add_groups: 'Once a post has gone out, its audience can only gain groups or people.',
+    options_fixed: 'Someone has answered, so the questions, options and kind of choice cannot change.',
     post_not_out: 'This post has not gone out yet.',
-    too_few_voters: 'An anonymous vote for groups needs at least {{min}} people.',
+    too_few_voters:
+      'An anonymous vote needs at least {{min}} people or households with an account in its audience.',
   },
 };

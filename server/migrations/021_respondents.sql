@@ -10,6 +10,7 @@ ALTER TABLE responses
   -- The member who last saved it; null where that is the respondent.
   ADD COLUMN saved_by uuid,
   ADD COLUMN via text NOT NULL DEFAULT 'app' CHECK (via IN ('app', 'link', 'entered')),
+  ADD COLUMN revision integer NOT NULL DEFAULT 1,
   ADD CHECK (num_nonnulls(membership_id, household_id, child_id) = 1),
   ADD PRIMARY KEY (post_id, respondent_id),
   ADD FOREIGN KEY (community_id, household_id) REFERENCES households (community_id, id) ON DELETE CASCADE,
@@ -18,3 +19,9 @@ ALTER TABLE responses
 CREATE INDEX ON responses (household_id) WHERE household_id IS NOT NULL;
 CREATE INDEX ON responses (child_id) WHERE child_id IS NOT NULL;
 CREATE INDEX ON responses (saved_by) WHERE saved_by IS NOT NULL;
+
+-- Who recorded that the member has read it; null where they did so themselves.
+ALTER TABLE post_reads
+  ADD COLUMN entered_by uuid,
+  ADD FOREIGN KEY (community_id, entered_by) REFERENCES memberships (community_id, id) ON DELETE CASCADE;
+CREATE INDEX ON post_reads (entered_by) WHERE entered_by IS NOT NULL;

@@ -11,7 +11,8 @@ LANGUAGE sql STABLE AS $$ SELECT status = 'open' AND (deadline IS NULL OR deadli
 -- Every post beside every active member of its community.
 -- OFFSET 0 keeps each test a lookup: without it the planner may first collect every post that a group ever had.
 CREATE VIEW post_member_pairs AS
-SELECT p.id AS post_id, p.community_id, p.type, p.answer_per, p.anonymous, p.by_leader, p.pinned, p.event,
+SELECT p.id AS post_id, p.community_id, p.type, p.answer_per, p.anonymous, p.by_leader, p.audience_all,
+  p.to_chosen_people, p.pinned, p.event_start,
   p.status, p.deadline, p.scheduled_for, p.published_at, p.retracted_at, p.feed_position, p.search_key,
   m.id AS membership_id, m.household_id, m.role, m.joined_at, m.user_id IS NOT NULL AS has_account,
   p.audience_all
@@ -49,6 +50,34 @@ LANGUAGE sql STABLE AS $$
     OFFSET 0)
 $$;
 
+-- The same, each with a name, groups and any response.
+CREATE FUNCTION respondents_with_responses(post uuid)
+RETURNS TABLE (id uuid, household_id uuid, name text, sort_key text, has_account boolean, group_ids uuid[], response json)
+LANGUAGE sql STABLE AS $$
+  SELECT asked.respondent_id, asked.household_id, who.name, who.sort_key, who.has_account,
+    ARRAY(
+      SELECT group_id FROM membership_groups WHERE membership_id = asked.respondent_id
+      UNION ALL
+      SELECT group_id FROM child_groups WHERE child_id = asked.respondent_id
+      UNION ALL
+      SELECT unnest(ARRAY(SELECT group_id FROM membership_groups WHERE membership_id = adult.id))
+      FROM memberships adult WHERE adult.household_id = asked.respondent_id AND adult.status = 'active'),
+    (SELECT json_build_object(
+        'id', r.id, 'optionIds', r.option_ids, 'written', r.written, 'comment', r.comment, 'via', r.via,
+        'savedBy', (SELECT json_build_object('id', id, 'name', display_name) FROM memberships WHERE id = r.saved_by),
+        'revision', r.revision, 'createdAt', r.created_at, 'updatedAt', r.updated_at)
+      FROM responses r WHERE r.post_id = post AND r.respondent_id = asked.respondent_id)
+  FROM post_respondents(post) asked, LATERAL (
+    SELECT display_name AS name, sort_key, user_id IS NOT NULL AS has_account
+    FROM memberships WHERE id = asked.respondent_id
+    UNION ALL
+    SELECT name, sort_key, false FROM children WHERE id = asked.respondent_id
+    UNION ALL
+    (SELECT coalesce(nullif((SELECT name FROM households WHERE id = household_id), ''), display_name), sort_key, false
+      FROM memberships WHERE household_id = asked.respondent_id AND status = 'active' ORDER BY listing_order)
+    LIMIT 1) who
+$$;
+
 CREATE INDEX memberships_by_household ON memberships (community_id, household_id) WHERE status = 'active';
 CREATE INDEX children_by_household ON children (community_id, household_id) WHERE status = 'active';
 
@@ -56,7 +85,7 @@ CREATE INDEX children_by_household ON children (community_id, household_id) WHER
 -- others too, and leaders the scheduled ones that are theirs to manage.
 -- Reads and responses are looked up by scalar subqueries, as NOT EXISTS may be planned as a scan of them all.
 CREATE VIEW member_posts AS
-SELECT post_id, membership_id, community_id, household_id, type, answer_per, pinned, event, scheduled_for,
+SELECT post_id, membership_id, community_id, household_id, type, answer_per, pinned, event_start, scheduled_for,
   feed_position, search_key, targeted,
   -- A newcomer is asked to read the last month's posts, not the archive.
   targeted AND published_at > joined_at - interval '30 days' AND (
@@ -78,6 +107,18 @@ FROM post_member_pairs pair,
 WHERE retracted_at IS NULL AND CASE
   WHEN role = 'admin' THEN true
   WHEN published_at IS NOT NULL THEN addressed
-  ELSE by_leader AND ARRAY(SELECT group_id FROM post_groups WHERE post_id = pair.post_id)
-    <@ ARRAY(SELECT group_id FROM group_leaders WHERE membership_id = pair.membership_id)
+  ELSE by_leader AND NOT (audience_all OR to_chosen_people OR anonymous)
+    AND ARRAY(SELECT group_id FROM post_groups WHERE post_id = pair.post_id)
+      <@ ARRAY(SELECT group_id FROM group_leaders WHERE membership_id = pair.membership_id)
 END;
+
+-- How many of the latest thousand posts to a member they have not read. It stops at 100, which shows as "99+".
+CREATE FUNCTION unread_count(community uuid, membership uuid) RETURNS bigint
+LANGUAGE sql STABLE AS $$
+  SELECT count(*) FROM (
+    SELECT FROM (
+      SELECT unread FROM member_posts
+      WHERE community_id = community AND membership_id = membership AND feed_position IS NOT NULL AND targeted
+      ORDER BY feed_position DESC LIMIT 1000
+    ) latest WHERE unread LIMIT 100) unread_posts
+$$;

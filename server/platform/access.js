@@ -20,6 +20,14 @@ const READ_MEMBER = prepared(`SELECT ${MEMBER_COLUMNS} FROM ${ACTIVE_MEMBERSHIPS
 /** An active member as `domain/policy.js` takes them, or nothing. */
 export const readMember = (db, membershipId) => db.one(READ_MEMBER, [membershipId]);
 
+const READ_MEMBERS = prepared(`
+  SELECT member.* FROM json_array_elements_text($1) asked (id), LATERAL (
+    SELECT ${MEMBER_COLUMNS}, m.display_name AS name FROM ${ACTIVE_MEMBERSHIPS} WHERE m.id = asked.id::uuid LIMIT 1
+  ) member`);
+
+/** Those of these who are active members, each also with their `name`. */
+export const readMembers = (db, membershipIds) => db.rows(READ_MEMBERS, [JSON.stringify(membershipIds)]);
+
 export function requireStanding(member, access) {
   if (!member?.id) throw new Refusal(403, 'not_member');
   if (!hasStanding(member, access)) throw new Refusal(403, 'admin_only');

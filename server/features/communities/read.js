@@ -1,7 +1,6 @@
 import { ACTIVE_MEMBERSHIPS } from '../../platform/access.js';
 import { pageByInstant } from '../../platform/paging.js';
 import { Refusal } from '../../platform/refusal.js';
-import { unreadCount } from '../posts/unread.js';
 
 const COMMUNITY_COLUMNS = `c.id, c.name, c.type, c.time_zone, c.fiscal_start_month, c.storage_used_bytes,
   c.storage_limit_bytes, c.created_at, m.role`;
@@ -18,7 +17,7 @@ export async function readCommunity(db, communityId, userId) {
 export const listCommunities = ({ db, session, query }) =>
   pageByInstant(query, 'joinedAt', (page) =>
     db.rows(
-      `SELECT ${COMMUNITY_COLUMNS}, m.joined_at, ${unreadCount('m')} AS unread_count FROM ${ACTIVE_MEMBERSHIPS}
+      `SELECT ${COMMUNITY_COLUMNS}, m.joined_at, unread_count(c.id, m.id) FROM ${ACTIVE_MEMBERSHIPS}
        WHERE m.user_id = $1 AND ($2::timestamptz IS NULL OR (m.joined_at, c.id) > ($2, $3))
        ORDER BY m.joined_at, c.id LIMIT $4`,
       [session.userId, ...page],

@@ -1,13 +1,10 @@
 import { attachmentQuery } from '../../../domain/postInputs.js';
 import { isShownInline, UNKNOWN_TYPE } from '../../../domain/storage.js';
+import { prepared } from '../../platform/database/queries.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { lockSpace, receiveUpload } from '../../platform/storage/index.js';
-import { lockCommunity } from '../../platform/communityLock.js';
-import { canSee } from './audience.js';
+import { asLeader, lockCommunity } from '../../platform/communityLock.js';
 import { keepSmallPhoto, makeSmallPhoto, readSmallPhoto } from './smallPhotos.js';
-
-const UNUSED = `f.kind = 'post' AND NOT EXISTS (SELECT FROM post_attachments WHERE file_id = f.id)`;
-const ABANDONED = `${UNUSED} AND f.created_at < now() - interval '7 days'`;
 
 /** Makes these the post's attachments, in this order, and frees the space of any others that it had. */
 export async function setAttachments({ storage, member }, tx, postId, fileIds) {
@@ -18,8 +15,8 @@ export async function setAttachments({ storage, member }, tx, postId, fileIds) {
   ]);
   const attached = await tx.run(
     `INSERT INTO post_attachments (file_id, community_id, post_id, position)
-     SELECT id, community_id, $2, array_position($3::uuid[], id) FROM stored_files f
-     WHERE community_id = $1 AND id = ANY($3) AND ${UNUSED} AND (uploader_id = $4 OR id = ANY($5))`,
+     SELECT id, community_id, $2, array_position($3::uuid[], id) FROM unused_uploads
+     WHERE community_id = $1 AND id = ANY($3) AND (uploader_id = $4 OR id = ANY($5))`,
     [member.communityId, postId, fileIds, member.id, earlier],
   );
   if (attached < fileIds.length) throw new Refusal(400, 'attachment_gone');
@@ -27,42 +24,41 @@ export async function setAttachments({ storage, member }, tx, postId, fileIds) {
   if (dropped.length > 0) await storage.remove(tx, member.communityId, dropped);
 }
 
-const removeUploads = ({ db, storage }, communityId, condition, values = []) =>
-  db.transaction(async (tx) => {
-    // Posts take their attachments under this lock.
-    await lockCommunity(tx, communityId);
-    const fileIds = await tx.column(
-      `SELECT id FROM stored_files f WHERE community_id = $1 AND ${condition}`,
-      [communityId, ...values],
-    );
-    return storage.remove(tx, communityId, fileIds);
-  });
-
-export async function sweepUnusedUploads(services) {
-  const communityIds = await services.db.column(
-    `SELECT DISTINCT community_id FROM stored_files f WHERE ${ABANDONED}`,
+/** In one community, or with null in all. */
+const findAbandoned = (db, communityId) =>
+  db.rows(
+    `SELECT id, community_id FROM unused_uploads
+     WHERE created_at < now() - interval '7 days' AND ($1::uuid IS NULL OR community_id = $1)`,
+    [communityId],
   );
-  for (const communityId of communityIds) await removeUploads(services, communityId, ABANDONED);
+
+export async function sweepUnusedUploads({ db, storage }) {
+  for (const communityId of new Set((await findAbandoned(db, null)).map((file) => file.communityId))) {
+    await db.transaction(async (tx) => {
+      // Posts take their attachments under this lock.
+      await lockCommunity(tx, communityId);
+      const fileIds = (await findAbandoned(tx, communityId)).map(({ id }) => id);
+      await storage.remove(tx, communityId, fileIds);
+    });
+  }
 }
 
 export const attachmentRoutes = [
   {
     method: 'post',
     path: '/attachments',
-    access: 'admin',
+    access: 'leader',
     summary: "Upload a photo or PDF, to be named in a post's attachmentIds within 7 days",
     readBody: receiveUpload('file', { prepare: makeSmallPhoto }),
     upload: 'file',
     status: 201,
-    handle({ db, storage, member, req: { upload } }) {
+    handle: asLeader(async ({ storage, member, req: { upload } }, tx) => {
       if (upload.mimeType !== 'application/pdf' && !isShownInline(upload.mimeType))
         throw new Refusal(400, 'attachment_kind');
-      return db.transaction(async (tx) => {
-        const file = await storage.keep(tx, member, 'post', upload);
-        await keepSmallPhoto(tx, upload);
-        return file;
-      });
-    },
+      const file = await storage.keep(tx, member, 'post', upload);
+      await keepSmallPhoto(tx, upload);
+      return file;
+    }),
   },
   {
     method: 'get',
@@ -73,10 +69,11 @@ export const attachmentRoutes = [
     produces: UNKNOWN_TYPE,
     async handle({ db, storage, member, params, query, res }) {
       const fileId = await db.value(
-        `SELECT f.id FROM stored_files f JOIN memberships m USING (community_id)
-         LEFT JOIN post_attachments a ON a.file_id = f.id LEFT JOIN posts p ON p.id = a.post_id
-         WHERE f.id = $1 AND m.id = $2 AND f.kind = 'post'
-           AND CASE WHEN p.id IS NULL THEN f.uploader_id = m.id ELSE ${canSee('p', 'm')} END`,
+        prepared(`
+          SELECT $1::uuid FROM member_posts
+          WHERE post_id = (SELECT post_id FROM post_attachments WHERE file_id = $1) AND membership_id = $2
+          UNION ALL
+          SELECT id FROM unused_uploads WHERE id = $1 AND uploader_id = $2`),
         [params.attachmentId, member.id],
       );
       found(fileId);
@@ -87,16 +84,14 @@ export const attachmentRoutes = [
   {
     method: 'delete',
     path: '/attachments/:attachmentId',
-    access: 'admin',
+    access: 'leader',
     summary: "Delete the caller's own upload that no post uses",
-    async handle(context) {
-      const { member, params } = context;
-      const condition = `${UNUSED} AND f.id = $2 AND f.uploader_id = $3`;
-      const [removed] = await removeUploads(context, member.communityId, condition, [
+    handle: asLeader(async ({ storage, member, params }, tx) => {
+      const fileId = await tx.value('SELECT id FROM unused_uploads WHERE id = $1 AND uploader_id = $2', [
         params.attachmentId,
         member.id,
       ]);
-      found(removed);
-    },
+      await storage.remove(tx, member.communityId, [found(fileId)]);
+    }),
   },
 ];

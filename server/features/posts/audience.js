@@ -1,6 +1,72 @@
+import { mayAddress } from '../../../domain/policy.js';
+import { MIN_ANONYMOUS_AUDIENCE } from '../../../domain/posts.js';
+import { prepared } from '../../platform/database/queries.js';
 import { rooms } from '../../platform/realtime/rooms.js';
+import { Refusal } from '../../platform/refusal.js';
 
-// Who may see a post. The arguments name rows of `posts` and `memberships` in the caller's SQL.
+// Setting a post's audience, and checking it. Who is in it is written once, in migrations/022_audience.sql.
+
+/** The socket rooms that hold a published post's audience. */
+export const audienceRooms = ({ communityId, audienceAll, audienceGroupIds, audienceMemberIds = [] }) =>
+  audienceAll
+    ? [rooms.community(communityId)]
+    : [...audienceGroupIds.map(rooms.group), ...audienceMemberIds.map(rooms.member)];
+
+const ADD_GROUPS = prepared(`
+  INSERT INTO post_groups (community_id, post_id, group_id)
+  SELECT community_id, $2, id FROM groups WHERE community_id = $1 AND id = ANY($3) AND archived_at IS NULL`);
+
+const ADD_MEMBERS = `
+  INSERT INTO post_members (community_id, post_id, membership_id)
+  SELECT community_id, $2, id FROM memberships WHERE community_id = $1 AND id = ANY($3) AND status = 'active'`;
+
+/** Addresses the post to these live groups and active members as well. */
+export async function addAudience(tx, { communityId }, postId, groupIds, memberIds) {
+  const addAll = async (sql, ids, refusal) => {
+    if (ids.length > 0 && (await tx.run(sql, [communityId, postId, ids])) < ids.length)
+      throw new Refusal(400, refusal);
+  };
+  await addAll(ADD_GROUPS, groupIds, 'unknown_group');
+  await addAll(ADD_MEMBERS, memberIds, 'unknown_recipient');
+}
+
+export async function dropAudience(tx, postId, groupIds, memberIds) {
+  await tx.run('DELETE FROM post_groups WHERE post_id = $1 AND group_id = ANY($2)', [postId, groupIds]);
+  await tx.run('DELETE FROM post_members WHERE post_id = $1 AND membership_id = ANY($2)', [
+    postId,
+    memberIds,
+  ]);
+}
+
+export const hasArchivedGroup = (tx, post) =>
+  tx.value('SELECT EXISTS (SELECT FROM groups WHERE id = ANY($1) AND archived_at IS NOT NULL)', [
+    post.audienceGroupIds,
+  ]);
+
+export function requireMayAddress(member, content) {
+  if (!mayAddress(member, content)) throw new Refusal(403, 'outside_own_groups');
+}
+
+// Brothers and sisters have one voter between them, so they count once.
+const COUNT_ANSWERERS = `
+  SELECT count(DISTINCT CASE WHEN $2 = 'member' THEN respondent_id ELSE household_id END) FROM post_respondents($1)`;
+
+/** Why the post could not be answered as it is meant to be, if so. */
+export async function whyUnanswerable(tx, { id, anonymous, answerPer }) {
+  if (!anonymous && answerPer !== 'child') return undefined;
+  const answerers = await tx.value(COUNT_ANSWERERS, [id, answerPer]);
+  if (anonymous) return answerers < MIN_ANONYMOUS_AUDIENCE ? 'too_few_voters' : undefined;
+  return answerers === 0 ? 'no_children_addressed' : undefined;
+}
+
+export async function requireAnswerable(tx, post) {
+  const reason = await whyUnanswerable(tx, post);
+  if (reason) throw new Refusal(400, reason, { min: MIN_ANONYMOUS_AUDIENCE });
+}
+
+/** Those who join its groups later will still find it, so an author may send it all the same. */
+export const reachesNobody = async (db, post) =>
+  !post.audienceAll && !(await db.value(prepared('SELECT true FROM post_audience($1) LIMIT 1'), [post.id]));
 
 export const isOut = (post) => `(${post}.published_at IS NOT NULL AND ${post}.retracted_at IS NULL)`;
 
@@ -15,23 +81,4 @@ const groupsOverlap = (post, member) => `EXISTS (
 
 /** The post is addressed to this member, who is therefore notified, may answer and is counted. */
 export const isTargeted = (post, member) =>
-  `(${isActiveIn(post, member)} AND (${post}.audience_all OR ${groupsOverlap(post, member)}))`;
-
-/** The same overlap for a post whose groups are not saved yet. Each argument is SQL for a value. */
-export const isInAudience = (membershipId, audienceAll, groupIds) =>
-  `(${audienceAll} OR ${membershipId} IN (SELECT membership_id FROM membership_groups WHERE group_id = ANY(${groupIds})))`;
-
-/** Administrators also see posts addressed to others, and scheduled ones. */
-export const canSee = (post, member) => `(CASE WHEN ${member}.role = 'admin'
-  THEN ${isActiveIn(post, member)} AND ${post}.retracted_at IS NULL
-  ELSE ${isOut(post)} AND ${isTargeted(post, member)} END)`;
-
-/** The socket rooms that hold a published post's audience. */
-export const audienceRooms = ({ communityId, audienceAll, audienceGroupIds }) =>
-  audienceAll ? [rooms.community(communityId)] : audienceGroupIds.map(rooms.group);
-
-/** The rooms of everyone who can see the post. */
-export const viewerRooms = (post) => [
-  rooms.admins(post.communityId),
-  ...(post.publishedAt ? audienceRooms(post) : []),
-];
+  `(${isActiveIn(post, member)} AND (${post}.audience_all OR ${groupsOverlap(post, member)} OR (${post}.to_chosen_people AND ${member}.id IN (SELECT membership_id FROM post_members WHERE post_id = ${post}.id))))`;

@@ -16,7 +16,12 @@ test('an edit is marked, keeps its place and other fields, and reaches only the 
 
   const edited = await admin.ok.patch(at(post), { body: '雨天決行' });
   assert.ok(edited.editedAt >= post.publishedAt);
-  assert.deepEqual(edited, { ...post, body: '雨天決行', editedAt: edited.editedAt });
+  assert.deepEqual(edited, {
+    ...post,
+    body: '雨天決行',
+    revision: post.revision + 1,
+    editedAt: edited.editedAt,
+  });
   assert.deepEqual(await titlesFor(inA), ['後の投稿', '遠足']);
   assert.deepEqual(await titlesFor(inA, { search: '決行' }), ['遠足']);
   assert.deepEqual(await titlesFor(inA, { search: '中止' }), []);

@@ -1,80 +1,82 @@
 import { z } from 'zod';
 import { LIMITS } from '../../../domain/limits.js';
-import { memoize } from '../../../domain/memoize.js';
 import { searchWords } from '../../../domain/posts.js';
+import { todayIn } from '../../../domain/time.js';
 import { prepared } from '../../platform/database/queries.js';
-import { pageOf, readCursor } from '../../platform/paging.js';
-import { canSee } from './audience.js';
-import { postJson, TARGETED, UNANSWERED, VIEWER_COLUMN_NAMES, VIEWER_COLUMNS } from './read.js';
-import { awaitsReading } from './unread.js';
+import { pageByInstant, pageOf, readCursor } from '../../platform/paging.js';
+import { presentPosts } from './read.js';
 
-const FLAGS = {
-  pinned: 'p.pinned',
-  unanswered: UNANSWERED,
-  unread: `${awaitsReading('p', 'm')} AND ${TARGETED}`,
-};
+// Both take the community, the memberships who ask, and the feed position to go on from.
 
-const position = z.int();
+// What every app asks for as it opens. It is planned once, which needs the LIMIT written in and the
+// position kept from the planner's sight in a subquery.
+const LATEST = prepared(`
+  SELECT page.* FROM json_array_elements_text($2) asked (id), LATERAL (
+    SELECT post_id, membership_id, household_id, type, targeted, unread, unanswered, feed_position
+    FROM member_posts
+    WHERE community_id = (SELECT $1::uuid) AND membership_id = asked.id::uuid
+      AND feed_position < (SELECT coalesce($3::bigint, ${Number.MAX_SAFE_INTEGER}))
+    ORDER BY feed_position DESC LIMIT ${LIMITS.defaultPageSize + 1}) page`);
 
-// A row is a post's JSON, written once for all those among the memberships in $1 who see it alike.
-const feedsSql = (role, filter, rowCount) => `
-  SELECT feed_position, places, (SELECT ${postJson(VIEWER_COLUMN_NAMES)}::text FROM posts p WHERE p.id = alike.id) AS json
-  FROM (
-    SELECT feed_position, id, ${VIEWER_COLUMN_NAMES}, json_agg(place - 1) AS places
-    FROM json_array_elements_text($1) WITH ORDINALITY AS asked (membership_id, place),
-    LATERAL (
-      SELECT p.feed_position, p.id, ${VIEWER_COLUMNS}
-      FROM (
-        SELECT id, community_id, status, joined_at, '${role}' AS role FROM memberships
-        WHERE id = asked.membership_id::uuid
-      ) m, LATERAL (
-        SELECT * FROM posts p WHERE p.community_id = m.community_id AND ${canSee('p', 'm')} AND ${filter}
-        ORDER BY p.feed_position DESC LIMIT ${rowCount}
-      ) p OFFSET 0
-    ) shown
-    GROUP BY feed_position, id, ${VIEWER_COLUMN_NAMES} ORDER BY feed_position DESC
-  ) alike ORDER BY feed_position DESC`;
-
-// A statement for each role and mix of filters lets each keep the plan and index that suit it.
-const statementFor = memoize(
-  (...shape) => prepared(feedsSql(...shape)),
-  (...shape) => shape.join(),
-);
+// Planned for each call, so the filters that are off drop out, and each that is on can use its index.
+// With $10, today's date, it lists events from that day on, soonest first.
+const FILTERED = `
+  SELECT page.* FROM json_array_elements_text($2) asked (id), LATERAL (
+    SELECT post_id, membership_id, household_id, type, targeted, unread, unanswered, feed_position
+    FROM member_posts
+    WHERE community_id = $1 AND membership_id = asked.id::uuid AND feed_position IS NOT NULL
+      AND ($5::text IS NULL OR type = $5)
+      AND ($6::text[] IS NULL OR search_key LIKE ALL ($6))
+      AND (NOT $7 OR pinned) AND (NOT $8 OR unread) AND (NOT $9 OR unanswered)
+      AND ($10::text IS NULL OR event_start >= $10)
+      AND ($3::bigint IS NULL OR CASE WHEN $10 IS NULL THEN feed_position < $3
+        ELSE (event_start, -feed_position)
+          > ((SELECT event_start FROM posts WHERE community_id = $1 AND feed_position = $3), -$3) END)
+    ORDER BY CASE WHEN $10 IS NOT NULL THEN event_start END, feed_position DESC LIMIT $4) page`;
 
 const containing = (word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
-const [OPENING, COMMA] = ['{"items":[', ','].map((text) => Buffer.from(text));
-
-function pageJson({ items, nextCursor }) {
-  const posts = items.flatMap(({ bytes }) => [COMMA, bytes]).slice(1);
-  return Buffer.concat([OPENING, ...posts, Buffer.from(`],"nextCursor":${JSON.stringify(nextCursor)}}`)]);
-}
-
-async function readFeeds(db, membershipIds, role, { cursor, limit, type, search, ...flags }) {
-  const values = [JSON.stringify(membershipIds), readCursor(cursor, position) ?? Number.MAX_SAFE_INTEGER];
-  const bind = (value) => `$${values.push(value)}`;
+async function readFeeds(db, members, query) {
+  const { cursor, limit, type, search, pinned, unread, unanswered, upcoming } = query;
+  const [{ communityId, timeZone }] = members;
+  const membersById = new Map(members.map((member) => [member.id, member]));
   const words = searchWords(search);
-  // Values are hidden from the planner in subqueries, or it would plan afresh for each, which costs more than the read.
-  const conditions = ['p.feed_position < (SELECT $2::bigint)'];
-  if (type) conditions.push(`p.type = (SELECT ${bind(type)})`);
-  if (words.length > 0) conditions.push(`p.search_key LIKE ALL (${bind(words.map(containing))})`);
-  for (const name in FLAGS) if (flags[name]) conditions.push(FLAGS[name]);
+  const filters = [
+    type,
+    words.length > 0 ? words.map(containing) : null,
+    ...[pinned, unread, unanswered].map(Boolean),
+    upcoming ? todayIn(timeZone) : null,
+  ];
+  const asked = [communityId, JSON.stringify([...membersById.keys()]), readCursor(cursor, z.int())];
+  const rows = await (filters.some(Boolean) || limit !== LIMITS.defaultPageSize
+    ? db.rows(FILTERED, [...asked, limit + 1, ...filters])
+    : db.rows(LATEST, asked));
 
-  // PostgreSQL plans a statement afresh each time if its LIMIT is a parameter, so the usual one is written in.
-  const rowCount = limit === LIMITS.defaultPageSize ? limit + 1 : bind(limit + 1);
-  const rows = await db.rows(statementFor(role, conditions.join(' AND '), rowCount), values);
-
-  const feeds = membershipIds.map(() => []);
-  for (const { feedPosition, places, json } of rows) {
-    const post = { feedPosition, bytes: Buffer.from(json) };
-    for (const place of places) feeds[place].push(post);
-  }
-  return feeds.map((posts) => pageJson(pageOf(posts, limit, (post) => post.feedPosition)));
+  const rowsOf = new Map(members.map(({ id }) => [id, []]));
+  for (const row of rows) rowsOf.get(row.membershipId).push(row);
+  const pages = members.map(({ id }) => pageOf(rowsOf.get(id), limit, (row) => row.feedPosition));
+  const posts = await presentPosts(
+    db,
+    membersById,
+    pages.flatMap(({ items }) => items),
+  );
+  return pages.map(({ items, nextCursor }) => ({ items: posts.splice(0, items.length), nextCursor }));
 }
 
-/** A page of the member's feed, as the bytes of its JSON. Members who ask for it together share one query. */
-export function readFeed(db, member, query) {
-  const role = member.isAdmin ? 'admin' : 'member';
-  const topic = `feed ${member.communityId} ${role} ${JSON.stringify(query)}`;
-  return db.batched(topic, member.id, (membershipIds) => readFeeds(db, membershipIds, role, query));
-}
+/** A page of the member's feed. Members who ask for it together share the queries, and each post is read once. */
+export const readFeed = ({ db, member, query }) =>
+  db.batched(`feed ${member.communityId} ${JSON.stringify(query)}`, member, (members) =>
+    readFeeds(db, members, query),
+  );
+
+export const listScheduled = ({ db, member, query }) =>
+  pageByInstant(query, 'scheduledFor', async (page) => {
+    const sightings = await db.rows(
+      `SELECT post_id, membership_id, household_id, type, targeted, unread, unanswered FROM member_posts
+       WHERE membership_id = $1 AND scheduled_for IS NOT NULL
+         AND ($2::timestamptz IS NULL OR (scheduled_for, post_id) > ($2, $3))
+       ORDER BY scheduled_for, post_id LIMIT $4`,
+      [member.id, ...page],
+    );
+    return presentPosts(db, new Map([[member.id, member]]), sightings);
+  });

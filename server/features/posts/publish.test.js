@@ -18,7 +18,9 @@ test('every type reads the same in the reply, the event, the feed and by its id'
       assert.equal(seen.body, '神田\n"10時" \\ <b>');
       assert.equal(seen.unanswered, ['survey', 'vote', 'safety'].includes(type));
       assert.deepEqual(await admin.ok.get(`C/posts/${post.id}`), post);
-      assert.deepEqual(await socket.waitFor('post:new', ({ id }) => id === post.id), seen);
+      // One event serves a whole room, so it cannot say what each member may do or whom they answer for.
+      const { can, respondents, ...forAnyMember } = seen;
+      assert.deepEqual(await socket.waitFor('post:new', ({ id }) => id === post.id), forAnyMember);
       assert.deepEqual((await inA.ok.get('C/posts')).items[0], seen);
     }
   }

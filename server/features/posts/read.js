@@ -1,68 +1,122 @@
-import { QUESTION_TYPES } from '../../../domain/posts.js';
+import { presentRespondent } from '../../../domain/answering.js';
+import { capacityAtHome, maySeeChosenPeople, postPowers } from '../../../domain/policy.js';
+import { slotsOf, soleChoiceOf } from '../../../domain/questions.js';
 import { prepared } from '../../platform/database/queries.js';
 import { found } from '../../platform/refusal.js';
-import { canSee, isOut, isTargeted } from './audience.js';
-import { awaitsReading } from './unread.js';
 
-// The database writes a post's JSON, so that the feed can pass it on without parsing it.
+const POSTS = prepared(`
+  SELECT p.id, p.community_id, p.revision, p.type, p.title, p.body, p.language, p.audience_all, p.to_chosen_people,
+    to_json(ARRAY(SELECT group_id FROM post_groups WHERE post_id = p.id AND NOT p.audience_all ORDER BY 1))
+      AS audience_group_ids,
+    to_json(ARRAY(SELECT membership_id FROM post_members WHERE post_id = p.id AND p.to_chosen_people ORDER BY 1))
+      AS audience_member_ids,
+    p.questions, p.answer_per, p.quorum, p.anonymous, p.capacity, p.deadline,
+    CASE WHEN is_open(p.status, p.deadline) OR p.published_at IS NULL THEN 'open' ELSE 'closed' END AS status,
+    p.urgent, p.pinned, p.by_leader, p.leaders_help, p.counts_shown, p.remind_before_deadline, p.event,
+    p.author_id, (SELECT display_name FROM memberships WHERE id = p.author_id) AS author_name,
+    p.created_at, p.published_at, p.scheduled_for, p.held_because, p.edited_at,
+    to_json(ARRAY(
+      SELECT (SELECT json_build_object('id', id, 'name', name, 'mimeType', mime_type, 'sizeBytes', size_bytes)
+        FROM stored_files WHERE id = file_id)
+      FROM post_attachments WHERE post_id = p.id ORDER BY position)) AS attachments,
+    CASE WHEN p.type = 'recruitment' THEN (SELECT count(*) FROM responses WHERE post_id = p.id) END AS responders,
+    CASE WHEN p.type = 'recruitment' AND p.questions <> '[]' THEN (
+      SELECT json_object_agg(slot_id, count) FROM (
+        SELECT slot_id, count(*) FROM responses, unnest(option_ids) slot_id WHERE post_id = p.id GROUP BY 1) slots)
+    END AS taken
+  FROM json_array_elements_text($1) asked (id), LATERAL (SELECT * FROM posts WHERE id = asked.id::uuid OFFSET 0) p`);
 
-/** A post is closed from its deadline on, even before the closing task has come round. */
-export const isOpen = (post) =>
-  `(${post}.status = 'open' AND (${post}.deadline IS NULL OR ${post}.deadline > statement_timestamp()))`;
+const INSTANTS = ['deadline', 'createdAt', 'publishedAt', 'scheduledFor', 'editedAt'];
 
-const iso = (column) => `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+function postFrom(row) {
+  const choice = soleChoiceOf(row.questions);
+  const slots = slotsOf(row);
+  const post = {
+    ...row,
+    options: choice?.options.map(({ id, label }) => ({ id, label })) ?? [],
+    multiSelect: choice?.kind === 'multiple',
+    taken: slots.length > 0 ? Object.fromEntries(slots.map(({ id }) => [id, row.taken?.[id] ?? 0])) : null,
+  };
+  for (const name of INSTANTS) post[name] &&= post[name].toISOString();
+  return post;
+}
 
-/** What is the same for everyone who can see post `p`. */
-export const POST_COLUMNS = `p.id, p.community_id AS "communityId", p.type, p.title, p.body,
-  p.audience_all AS "audienceAll",
-  CASE WHEN p.audience_all THEN '{}'
-    ELSE ARRAY(SELECT group_id FROM post_groups WHERE post_id = p.id ORDER BY group_id)
-  END AS "audienceGroupIds",
-  p.questions, p.revision, p.answer_per AS "answerPer", p.quorum, p.by_leader AS "byLeader",
-  p.leaders_help AS "leadersHelp", p.counts_shown AS "countsShown", '{}'::uuid[] AS "audienceMemberIds",
-  p.options, coalesce(p.questions->0->>'kind' = 'multiple', false) AS "multiSelect", p.anonymous, p.capacity, ${iso('p.deadline')} AS deadline,
-  CASE WHEN ${isOpen('p')} OR p.published_at IS NULL THEN 'open' ELSE 'closed' END AS status,
-  p.urgent, p.pinned, p.author_id AS "authorId",
-  (SELECT display_name FROM memberships WHERE id = p.author_id) AS "authorName",
-  ${iso('p.created_at')} AS "createdAt", ${iso('p.published_at')} AS "publishedAt",
-  ${iso('p.scheduled_for')} AS "scheduledFor", p.held_because AS "heldBecause",
-  ${iso('p.edited_at')} AS "editedAt",
-  ARRAY(
-    SELECT (SELECT json_build_object('id', id, 'name', name, 'mimeType', mime_type, 'sizeBytes', size_bytes)
-      FROM stored_files WHERE id = file_id)
-    FROM post_attachments WHERE post_id = p.id ORDER BY position) AS attachments,
-  CASE WHEN p.type = 'recruitment' THEN (SELECT count(*) FROM responses WHERE post_id = p.id) END AS responders`;
+/** Posts with nothing about any viewer, and no check of who asks. They name their chosen people. */
+export const readPosts = async (db, postIds) =>
+  (await db.rows(POSTS, [JSON.stringify(postIds)])).map(postFrom);
 
-// Whoever else can see a post is in its audience, so only administrators need a second look.
-export const TARGETED = `(m.role <> 'admin' OR (${isOut('p')} AND ${isTargeted('p', 'm')}))`;
+export const readPost = async (db, postId) => (await readPosts(db, [postId]))[0];
 
-const myResponse = (columns) =>
-  `(SELECT ${columns} FROM responses WHERE post_id = p.id AND respondent_id = m.id)`;
+const SIGHTINGS = prepared(`
+  SELECT seen.* FROM json_array_elements_text($2) asked (id), LATERAL (
+    SELECT post_id, membership_id, household_id, type, targeted, unread, unanswered FROM member_posts
+    WHERE post_id = $1 AND membership_id = asked.id::uuid OFFSET 0) seen`);
 
-export const UNANSWERED = `(p.type IN (${QUESTION_TYPES.map((type) => `'${type}'`)}) AND ${isOpen('p')}
-  AND ${myResponse('true')} IS NULL AND ${TARGETED})`;
+/** A sighting is a row of `member_posts`: how a post stands with a member who can see it. */
+export const readSightings = (db, postId, membershipIds) =>
+  db.rows(SIGHTINGS, [postId, JSON.stringify(membershipIds)]);
 
-/** What differs between viewers, for membership `m`, who must be able to see post `p`. */
-export const VIEWER_COLUMNS = `${TARGETED} AS targeted, ${awaitsReading('p', 'm')} AND ${TARGETED} AS unread,
-  ${UNANSWERED} AS unanswered,
-  CASE WHEN p.type <> 'announcement'
-    THEN ${myResponse(`jsonb_build_object('optionIds', option_ids, 'comment', comment)`)}
-  END AS "myResponse"`;
+const HOUSEHOLD_RESPONDENTS = prepared(`
+  SELECT (
+    SELECT json_agg(json_build_object('id', id, 'householdId', household_id, 'name', name,
+      'hasAccount', has_account, 'response', response) ORDER BY sort_key, id)
+    FROM respondents_with_responses(asked.post_id) WHERE household_id = asked.household_id)
+  FROM ROWS FROM (json_to_recordset($1) AS (post_id uuid, household_id uuid))
+    WITH ORDINALITY AS asked (post_id, household_id, place)
+  ORDER BY place`);
 
-export const VIEWER_COLUMN_NAMES = 'targeted, unread, unanswered, "myResponse"';
+/** Gives each sighting its `respondents`: those of the viewer's household whom the post asks. */
+async function addRespondents(db, sightings) {
+  const asking = sightings.filter(({ type, targeted }) => targeted && type !== 'announcement');
+  if (asking.length === 0) return;
+  const pairs = asking.map(({ postId, householdId }) => ({ post_id: postId, household_id: householdId }));
+  const lists = await db.column(HOUSEHOLD_RESPONDENTS, [JSON.stringify(pairs)]);
+  asking.forEach((sighting, place) => (sighting.respondents = lists[place]));
+}
 
-export const postJson = (viewerColumns) =>
-  `(SELECT row_to_json(viewed) FROM (SELECT ${POST_COLUMNS}, ${viewerColumns}) viewed)`;
+/** The part of a post that follows a viewer's own reading and answering. */
+function viewerStateOf(post, { membershipId, householdId, targeted, unread, unanswered, respondents }) {
+  const member = { id: membershipId, householdId };
+  const { type, answerPer, anonymous, questions } = post;
+  const seen = { type, answerPer, anonymous, questions, targeted };
+  const theirs = (respondents ?? [])
+    .filter((respondent) => capacityAtHome(member, seen, respondent))
+    .map((respondent) => presentRespondent(member, seen, respondent));
+  const mine = theirs.find(({ id }) => id === membershipId || id === householdId)?.response;
+  const myResponse = mine ? { optionIds: mine.optionIds, comment: mine.comment } : null;
+  return { unread, unanswered, myResponse, respondents: theirs };
+}
 
-export const VIEWED_POST = postJson(VIEWER_COLUMNS);
+/** The viewer's state for each of these members who can see the post, by membership id. */
+export async function readViewerStates(db, post, membershipIds) {
+  const sightings = await readSightings(db, post.id, membershipIds);
+  await addRespondents(db, sightings);
+  return new Map(sightings.map((sighting) => [sighting.membershipId, viewerStateOf(post, sighting)]));
+}
 
-const FIND_POST = prepared(
-  `SELECT ${VIEWED_POST} FROM posts p, memberships m WHERE p.id = $1 AND m.id = $2 AND ${canSee('p', 'm')}`,
-);
+/** The posts of these sightings as replies give them. `members` maps each viewer's id to the member. */
+export async function presentPosts(db, members, sightings) {
+  if (sightings.length === 0) return [];
+  const posts = await readPosts(db, [...new Set(sightings.map(({ postId }) => postId))]);
+  const postsById = new Map(posts.map((post) => [post.id, post]));
+  await addRespondents(db, sightings);
+  return sightings.map((sighting) => {
+    const [member, post] = [members.get(sighting.membershipId), postsById.get(sighting.postId)];
+    return {
+      ...post,
+      audienceMemberIds: maySeeChosenPeople(member) ? post.audienceMemberIds : [],
+      can: postPowers(member, post),
+      targeted: sighting.targeted,
+      ...viewerStateOf(post, sighting),
+    };
+  });
+}
 
 /** The post as this member sees it, or a 404. */
-export const findPost = async (db, member, postId) => found(await db.value(FIND_POST, [postId, member.id]));
+export async function findPost(db, member, postId) {
+  const sightings = await readSightings(db, postId, [member.id]);
+  const [post] = await presentPosts(db, new Map([[member.id, member]]), sightings);
+  return found(post);
+}
 
-/** The post with nothing about any viewer, and no check of who asks. */
-export const readPost = (db, postId) =>
-  db.one(`SELECT ${POST_COLUMNS} FROM posts p WHERE p.id = $1`, [postId]);
+export const isOpen = (post) => `is_open(${post}.status, ${post}.deadline)`;

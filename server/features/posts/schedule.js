@@ -1,48 +1,55 @@
-import { pageByInstant } from '../../platform/paging.js';
+import { mayAddress } from '../../../domain/policy.js';
+import { readMember } from '../../platform/access.js';
 import { lockCommunity } from '../../platform/communityLock.js';
-import { canSee, isTargeted } from './audience.js';
-import { emitUpdate } from './changes.js';
+import { hasArchivedGroup, reachesNobody, whyUnanswerable } from './audience.js';
+import { emitUpdate } from './events.js';
 import { announcePublished } from './publish.js';
-import { isOpen, POST_COLUMNS, readPost, VIEWED_POST } from './read.js';
-import { hasTooFewVoters } from './recipients.js';
+import { readPost } from './read.js';
 
-const DUE = `p.scheduled_for <= statement_timestamp() AND p.retracted_at IS NULL AND p.held_because IS NULL
-  AND (SELECT deleted_at IS NULL FROM communities WHERE id = p.community_id)`;
+/** The posts whose sending time has come: one of them, or with null all. */
+const findDue = (db, postId) =>
+  db.rows(
+    `SELECT id, community_id, scheduled_by_leader, is_open(status, deadline) AS in_time FROM posts p
+     WHERE scheduled_for <= statement_timestamp() AND retracted_at IS NULL AND held_because IS NULL
+       AND (SELECT deleted_at IS NULL FROM communities WHERE id = p.community_id) AND ($1::uuid IS NULL OR id = $1)
+     ORDER BY scheduled_for, created_at`,
+    [postId],
+  );
 
-/** Sends a scheduled post now. The caller holds `lockCommunity`. */
-export async function release(services, tx, postId) {
+async function reasonToHold(tx, post, { inTime, scheduledByLeader }) {
+  if (!inTime) return 'deadline_passed';
+  if (await hasArchivedGroup(tx, post)) return 'group_archived';
+  if (scheduledByLeader) {
+    const leader = await readMember(tx, scheduledByLeader);
+    if (!leader || !mayAddress(leader, post)) return 'author_not_allowed';
+  }
+  const reason = await whyUnanswerable(tx, post);
+  if (reason === 'too_few_voters') return reason;
+  return reason || (await reachesNobody(tx, post)) ? 'nobody_addressed' : undefined;
+}
+
+async function hold(services, tx, postId, reason) {
+  await tx.run('UPDATE posts SET held_because = $2, revision = revision + 1 WHERE id = $1', [postId, reason]);
+  await emitUpdate(services, tx, await readPost(tx, postId));
+}
+
+async function releaseOrHold(services, tx, postId) {
+  // Another process may have sent it, or its author changed it, while this one waited for the lock.
+  const [due] = await findDue(tx, postId);
+  if (!due) return;
+  const reason = await reasonToHold(tx, await readPost(tx, postId), due);
+  if (reason) return hold(services, tx, postId, reason);
   await tx.run(
-    `WITH p AS (
-       UPDATE posts SET published_at = statement_timestamp(), feed_position = nextval('feed_positions'),
-         scheduled_for = NULL WHERE id = $1 RETURNING *)
-     INSERT INTO post_reads (community_id, post_id, membership_id)
-     SELECT p.community_id, p.id, m.id FROM p JOIN memberships m ON m.id = p.author_id
-     WHERE ${isTargeted('p', 'm')}`,
+    `UPDATE posts SET published_at = statement_timestamp(), feed_position = nextval('feed_positions'),
+       scheduled_for = NULL, scheduled_by_leader = NULL, revision = revision + 1 WHERE id = $1`,
     [postId],
   );
   await announcePublished(services, tx, await readPost(tx, postId));
 }
 
-async function releaseOrHold(services, tx, postId) {
-  // Another process may have sent it, or an administrator changed it, while this one waited for the lock.
-  const due = await tx.one(
-    `SELECT ${POST_COLUMNS}, ${isOpen('p')} AS in_time FROM posts p WHERE p.id = $1 AND ${DUE}`,
-    [postId],
-  );
-  if (!due) return;
-  const { inTime, ...post } = due;
-  if (inTime && !(await hasTooFewVoters(tx, post))) return release(services, tx, postId);
-  const heldBecause = inTime ? 'too_few_voters' : 'deadline_passed';
-  await tx.run('UPDATE posts SET held_because = $2 WHERE id = $1', [postId, heldBecause]);
-  emitUpdate(services, tx, { ...post, heldBecause });
-}
-
 export async function releaseDuePosts(services) {
   const { db, log } = services;
-  const due = await db.rows(
-    `SELECT id, community_id FROM posts p WHERE ${DUE} ORDER BY scheduled_for, created_at`,
-  );
-  for (const post of due) {
+  for (const post of await findDue(db, null)) {
     await db
       .transaction(async (tx) => {
         await lockCommunity(tx, post.communityId);
@@ -53,13 +60,13 @@ export async function releaseDuePosts(services) {
   }
 }
 
-export const listScheduled = (db, member, query) =>
-  pageByInstant(query, 'scheduledFor', (page) =>
-    db.column(
-      `SELECT ${VIEWED_POST} FROM posts p JOIN memberships m USING (community_id)
-       WHERE m.id = $1 AND p.scheduled_for IS NOT NULL AND p.retracted_at IS NULL AND ${canSee('p', 'm')}
-         AND ($2::timestamptz IS NULL OR (p.scheduled_for, p.id) > ($2, $3))
-       ORDER BY p.scheduled_for, p.id LIMIT $4`,
-      [member.id, ...page],
-    ),
+/** Holds them at once, so that administrators see it well before the sending time. */
+export async function holdPostsToGroups(services, tx, { communityId, groupIds }) {
+  const postIds = await tx.column(
+    `SELECT id FROM posts p
+     WHERE community_id = $1 AND scheduled_for IS NOT NULL AND retracted_at IS NULL AND held_because IS NULL
+       AND EXISTS (SELECT FROM post_groups WHERE post_id = p.id AND group_id = ANY($2))`,
+    [communityId, groupIds],
   );
+  for (const postId of postIds) await hold(services, tx, postId, 'group_archived');
+}

@@ -6,8 +6,10 @@ export async function createRealtime(services) {
   const io = new Server({ serveClient: false, maxHttpBufferSize: 100_000 });
   const namespace = io.of('/');
 
-  const emitHere = ({ targets, event, payload, except }) =>
-    io.local.to(targets).except(except).emit(event, payload);
+  function emitHere(emissions) {
+    for (const { targets, event, payload, except = [] } of emissions)
+      io.local.to(targets).except(except).emit(event, payload);
+  }
 
   function recheckHere(userIds) {
     const socketIds = userIds.flatMap((userId) => [
@@ -29,16 +31,20 @@ export async function createRealtime(services) {
     io.use((socket, next) => next(cluster.isLinked() ? undefined : new Error('server_error')));
   }
 
+  function emitEach(all) {
+    // Socket.IO takes an empty list to mean everyone.
+    const emissions = all.filter(({ targets }) => targets.length > 0);
+    if (emissions.length === 0) return;
+    emitHere(emissions);
+    cluster?.tell('emit', emissions);
+  }
+
   return {
     io,
     /** Each socket in any of the rooms gets the event once. */
-    emit(targets, event, payload, { except = [] } = {}) {
-      // Socket.IO takes an empty list to mean everyone.
-      if (targets.length === 0) return;
-      const emission = { targets, event, payload, except };
-      emitHere(emission);
-      cluster?.tell('emit', emission);
-    },
+    emit: (targets, event, payload, { except } = {}) => emitEach([{ targets, event, payload, except }]),
+    /** Several `{targets, event, payload}`, passed to the other processes as one message. */
+    emitEach,
     /** Call after a commit that changes these people's sessions, memberships, roles or groups. */
     recheck: (userIds) => Promise.all([recheckHere(userIds), cluster?.ask('recheck', userIds)]),
     async close() {
