@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { after, test } from 'node:test';
 import { assertRefused, eventually, startTestServer } from '../../testing/index.js';
+import { formWith } from '../../testing/uploads.js';
 import { holdsPosition, recordedVideo } from '../../testing/videos.js';
 import { addFolder, usedBytes } from './testing.js';
 
@@ -21,6 +23,14 @@ test('a video loses its position whatever it claims to be, and a damaged one is 
   const { body: file } = await folder.upload(VIDEO, { name: '運動会.txt', type: 'text/plain' });
   const { bytes } = await admin.get(`C/files/${file.id}`);
   assert.deepEqual([file.mimeType, bytes.length, holdsPosition(bytes)], ['video/mp4', VIDEO.length, false]);
+});
+
+test('a video in a chat loses its position too', async () => {
+  const { id, admin } = await server.addCommunity();
+  const messages = `C/rooms/${id}/messages`;
+  const message = await admin.ok.post(messages, formWith(VIDEO, { fields: { clientId: randomUUID() } }));
+  const { bytes } = await admin.get(`${messages}/${message.id}/attachment`);
+  assert.deepEqual([bytes.length, holdsPosition(bytes)], [VIDEO.length, false]);
 });
 
 test('a video stored with its position never gives it, and loses it on the disk too', async () => {

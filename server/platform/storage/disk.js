@@ -16,7 +16,7 @@ function ignoreMissing(error) {
   if (error.code !== 'ENOENT') throw error;
 }
 
-/** Uploads arrive in `incoming/`, and move to `files/COMMUNITY_ID/FILE_ID`, where they never change. */
+/** Uploads arrive in `incoming/`, and move to `files/COMMUNITY_ID/FILE_ID`. */
 export function createDisk(dataDirectory) {
   const incoming = path.join(dataDirectory, 'incoming');
   const files = path.join(dataDirectory, 'files');

@@ -26,8 +26,8 @@ const claimedType = (mimeType) =>
   /^[\w.+-]{1,60}\/[\w.+-]{1,120}$/.test(mimeType) && !isShownInline(mimeType) ? mimeType : UNKNOWN_TYPE;
 
 /** Gives `read(req, res)`, which takes in a form of one file and refuses one that is broken or too large. */
-export function formReader(storage, field, fileSize) {
-  const limits = { ...FORM_LIMITS, fileSize };
+export function formReader(storage, field, fileSize, otherLimits) {
+  const limits = { ...FORM_LIMITS, fileSize, ...otherLimits };
   const read = promisify(multer({ storage, limits, defParamCharset: 'utf8' }).single(field));
   return (req, res) =>
     read(req, res).catch((error) => {
