@@ -41,18 +41,30 @@ async function isEmptyFor(db, manifest) {
   return (await appliedMigrations(db)).length <= manifest.migrations.length;
 }
 
-/** Foreign keys and triggers are set aside so that tables load in any order; adding the keys back checks them. */
+/**
+ * Foreign keys and triggers are set aside so that tables load in any order; adding the keys back checks them.
+ * So are indexes, which are much quicker to build at the end.
+ */
 async function loadTables(tx, engine, tables, workspace) {
   const foreignKeys = await tx.rows(
     `SELECT conrelid::regclass::text AS owner, quote_ident(conname) AS name, pg_get_constraintdef(oid) AS definition
      FROM pg_constraint WHERE contype = 'f' AND connamespace = 'public'::regnamespace ORDER BY oid`,
   );
   for (const key of foreignKeys) await tx.run(`ALTER TABLE ${key.owner} DROP CONSTRAINT ${key.name}`);
+  const indexes = await tx.rows(
+    `SELECT indexrelid::regclass::text AS name, pg_get_indexdef(indexrelid) AS definition
+     FROM pg_index JOIN pg_class ON pg_class.oid = indexrelid
+     WHERE relnamespace = 'public'::regnamespace AND NOT indisunique AND NOT indisexclusion ORDER BY indexrelid`,
+  );
+  for (const index of indexes) await tx.run(`DROP INDEX ${index.name}`);
   for (const table of tables) {
     await tx.run(`ALTER TABLE ${pg.escapeIdentifier(table.name)} DISABLE TRIGGER USER`);
     await engine.copyIn(tx, copyTarget(table), tableFile(workspace, table));
     await tx.run(`ALTER TABLE ${pg.escapeIdentifier(table.name)} ENABLE TRIGGER USER`);
   }
+  for (const index of indexes) await tx.run(index.definition);
+  // Without statistics, checking a key can be planned as a scan for each row.
+  await tx.run('ANALYZE');
   for (const key of foreignKeys)
     await tx.run(`ALTER TABLE ${key.owner} ADD CONSTRAINT ${key.name} ${key.definition}`);
 }
@@ -85,6 +97,7 @@ export const restoreBackup = ({ config, db, log }, file) =>
       await jobs.close();
     }
     await migrate(db);
-    await db.run('ANALYZE');
+    // The first readers would otherwise each write to every page that they touch.
+    await db.run('VACUUM ANALYZE');
     return manifest;
   });
