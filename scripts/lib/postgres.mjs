@@ -20,8 +20,8 @@ function ensurePostgres() {
   }
 }
 
-/** PostgreSQL refuses to run as root. */
-function owner() {
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export function unprivilegedUser() {
   if (process.getuid?.() !== 0) return {};
   const [uid, gid] = ['-u', '-g'].map((flag) => Number(execFileSync('id', [flag, 'nobody'])));
   return { uid, gid };
@@ -31,7 +31,7 @@ function owner() {
 export function startPostgres(port) {
   ensurePostgres();
   const folder = mkdtempSync(path.join(tmpdir(), 'ccn-postgres-'));
-  const user = owner();
+  const user = unprivilegedUser();
   if (user.uid) chownSync(folder, user.uid, user.gid);
   const call = (program, ...args) =>
     execFileSync(path.join(path.dirname(findInitdb()), program), ['-D', 'data', ...args], {

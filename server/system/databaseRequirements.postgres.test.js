@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
+import path from 'node:path';
 import { test } from 'node:test';
+import { startPgbouncer } from '../../scripts/lib/pgbouncer.mjs';
 import { say } from '../features/chat/testing.js';
+import { postOf } from '../features/posts/testing.js';
 import { ccn } from '../testing/host.js';
 import { startTestServer } from '../testing/index.js';
 import { administer, createSite, freePort } from '../testing/site.js';
@@ -43,4 +46,21 @@ test('SQL_ASCII, which a machine with no locale gets, cuts no character in half'
   );
   await say(await admin.connect(), id, 'あ'.repeat(100));
   assert.match((await admin.ok.get('C/rooms')).items[0].lastMessage.text, /^あ+$/);
+});
+
+test('through PgBouncer in session mode it starts, publishes, mails and backs up', async (t) => {
+  const site = await createSite();
+  const pgbouncer = await startPgbouncer(site.env.DATABASE_URL, await freePort());
+  const env = { ...site.env, DATABASE_URL: pgbouncer.url };
+  const server = await startTestServer(env);
+  t.after(() => server.close().then(pgbouncer.remove).then(site.remove));
+  assert.equal(await server.db.value('SHOW jit'), 'off');
+
+  const { admin, addMember } = await server.addCommunity();
+  const member = await addMember();
+  const socket = await member.connect();
+  const post = await admin.ok.post('C/posts', postOf());
+  await socket.waitFor('post:new', ({ id }) => id === post.id);
+  assert.ok((await server.gateways.next(member.email)).subject.includes(post.title));
+  assert.match(await ccn(['backup', path.join(env.DATA_DIR, 'backup.tar.gz')], env), /Backed up/);
 });
