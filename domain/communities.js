@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { problem, requiredText } from './fields.js';
+import { problem, requiredText, revision } from './fields.js';
 import { groupInput } from './groups.js';
 import { LIMITS } from './limits.js';
 
@@ -31,7 +31,10 @@ const type = z.enum(COMMUNITY_TYPES);
 export const registration = z.object({
   name,
   type,
-  groups: z.array(groupInput).max(LIMITS.groupsPerCommunity).default([]),
+  groups: z
+    .array(groupInput.omit({ clientId: true }))
+    .max(LIMITS.groupsPerCommunity)
+    .default([]),
   clientId: requiredText(100)
     .optional()
     .describe('A random string; sending it again gives the same community'),
@@ -47,7 +50,9 @@ export const communitySettings = z
       .overwrite((zone) => zone.normalize('NFKC').trim())
       .refine(isTimeZone, problem('errors.unknown_time_zone')),
     fiscalStartMonth: z.number().int().min(1).max(12),
+    leadersSeeContacts: z.boolean(),
   })
-  .partial();
+  .partial()
+  .extend({ revision });
 
 export const communityDeletion = z.object({ name: requiredText(2 * LIMITS.communityName) });

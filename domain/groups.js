@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, idList, requiredText } from './fields.js';
+import { id, idList, requiredText, revision } from './fields.js';
 import { LIMITS } from './limits.js';
 
 export const groupName = requiredText(LIMITS.groupName);
@@ -11,8 +11,11 @@ export const groupOrNone = z.union([id, z.literal(NO_GROUP)]);
 
 /** The app asks which kind a group is; other callers may leave it out. */
 export const groupForm = z.object({ name: groupName, selfJoin: z.boolean() });
-export const groupInput = groupForm.extend({ selfJoin: z.boolean().default(true) });
+export const groupInput = groupForm.extend({ selfJoin: z.boolean().default(true), clientId: id.optional() });
 
-export const groupChange = groupForm.extend({ archived: z.boolean() }).partial();
+export const groupChange = groupForm
+  .extend({ archived: z.boolean(), leaderIds: idList(LIMITS.membersPerCommunity) })
+  .partial()
+  .extend({ revision });
 
 export const groupOrder = z.object({ groupIds: groupIdList });

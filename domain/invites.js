@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { id, idList, pageQuery, problem, requiredText, text } from './fields.js';
-import { groupIdList } from './groups.js';
+import { groupIdList, groupOrNone } from './groups.js';
 import { LIMITS } from './limits.js';
 import { ROLES, searchText } from './members.js';
 
@@ -19,7 +19,10 @@ export const inviteInput = z.object({
 export const inviteListQuery = pageQuery.extend({
   status: z.enum(INVITE_STATUSES).optional(),
   search: searchText,
+  groupId: groupOrNone.optional(),
 });
+
+export const readdressInput = inviteInput.pick({ destination: true });
 
 /** Without a status: every invite not yet accepted. */
 export const resendInput = z.object({ status: z.enum(OPEN_STATUSES).optional() });
@@ -31,8 +34,15 @@ export const acceptInput = z
   .object({ token: token.optional(), inviteId: id.optional() })
   .refine((given) => !given.token !== !given.inviteId, problem('validation.tokenOrInvite'));
 
-export const joinLinkInput = z.object({ groupId: id.nullable().default(null) });
+/** An expired link is extended, unless `replace` asks for a new one, which leaves its printed sheets dead. */
+export const joinLinkInput = z.object({
+  groupId: id.nullable().default(null),
+  replace: z.boolean().default(false),
+});
 
 export const joinRequestInput = z.object({ token, displayName: requiredText(LIMITS.displayName) });
 
 export const decisionInput = z.object({ requestIds: idList(LIMITS.membersPerCommunity).min(1) });
+
+/** `attach` gives, by request id, the listed member whom the applicant is. */
+export const approvalInput = decisionInput.extend({ attach: z.record(id, id).default({}) });

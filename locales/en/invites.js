@@ -74,6 +74,9 @@ export default {
     sms: 'You are invited to join {{community}}. Valid until {{expiry}}.\n{{url}}',
     approvedSubject: '[{{community}}] Your request was approved',
     approved: 'Your request to join {{community}} was approved.\n{{url}}',
+    declinedSubject: '[{{community}}] About your request to join',
+    declined:
+      'Your request to join {{community}} was not approved. If this seems wrong, please ask an administrator.',
     waitingSubject: '[{{community}}] Requests to join',
     waiting_one: '1 person is waiting for approval in {{community}}.\n{{url}}',
     waiting_other: '{{count, number}} people are waiting for approval in {{community}}.\n{{url}}',

@@ -70,6 +70,9 @@ export default {
     sms: '「{{community}}」の連絡網への招待です（{{expiry}}まで）\n{{url}}',
     approvedSubject: '【{{community}}】参加が承認されました',
     approved: '「{{community}}」への参加申請が承認されました。\n{{url}}',
+    declinedSubject: '【{{community}}】参加申請について',
+    declined:
+      '「{{community}}」への参加申請は承認されませんでした。お心当たりのない場合は、管理者にお問い合わせください。',
     waitingSubject: '【{{community}}】参加申請が届いています',
     waiting_other: '「{{community}}」で{{count, number}}人が承認を待っています。\n{{url}}',
   },

@@ -4,6 +4,7 @@ import auth from './auth/index.js';
 import chat from './chat/index.js';
 import communities from './communities/index.js';
 import delivery from './delivery/index.js';
+import directory from './directory/index.js';
 import files from './files/index.js';
 import followUp from './followUp/index.js';
 import host from './host/index.js';
@@ -26,6 +27,7 @@ const features = [
   auth,
   communities,
   members,
+  directory,
   newYear,
   invites,
   roster,

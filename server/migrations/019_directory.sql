@@ -155,6 +155,9 @@ CREATE INDEX ON join_links (community_id);
 CREATE UNIQUE INDEX join_links_one_each ON join_links (community_id, group_id) NULLS NOT DISTINCT
   WHERE revoked_at IS NULL;
 
+-- For suggesting the listed member whom an applicant is.
+ALTER TABLE join_requests ADD COLUMN name_key text;
+
 -- Apart from the request, which its applicant may dismiss or replace.
 CREATE TABLE declined_applicants (
   community_id uuid NOT NULL REFERENCES communities ON DELETE CASCADE,

@@ -56,6 +56,16 @@ export async function openSession(db, userId) {
   return token;
 }
 
+const READ_ABSENCE = `
+  SELECT CASE m.status WHEN 'active' THEN CASE WHEN c.deleted_at IS NOT NULL THEN 'deleted' END ELSE m.removal_reason END
+  FROM memberships m JOIN communities c ON c.id = m.community_id WHERE m.user_id = $1 AND m.community_id = $2`;
+
+/** Tells a former member why: `deleted`, `graduated`, `left` or `removed`. Anyone else learns nothing. */
+async function refuseNonMember(db, userId, communityId) {
+  const reason = (await db.value(READ_ABSENCE, [userId, id.safeParse(communityId).data])) ?? undefined;
+  throw Object.assign(new Refusal(403, 'not_member', { context: reason }), { reason });
+}
+
 /** The one check of session, membership and standing. `access` is `user`, `member`, `leader` or `admin`. */
 export async function authorize(db, { token, access, communityId }) {
   const { sessionId, userId, needsRenewal, ...member } =
@@ -65,5 +75,7 @@ export async function authorize(db, { token, access, communityId }) {
   if (needsRenewal) await db.run('UPDATE sessions SET last_used_at = now() WHERE id = $1', [sessionId]);
 
   const session = { id: sessionId, userId };
-  return access === 'user' ? { session } : { session, member: requireStanding(member, access) };
+  if (access === 'user') return { session };
+  if (!member.id) await refuseNonMember(db, userId, communityId);
+  return { session, member: requireStanding(member, access) };
 }

@@ -12,6 +12,6 @@ function asRefusal(error, log) {
 
 /** What HTTP replies and socket acknowledgements say about an error. */
 export function errorReply(error, t, log) {
-  const { status, code, values, fields } = asRefusal(error, log);
-  return { status, body: { error: { code, message: t(`errors.${code}`, values), fields } } };
+  const { status, code, values, fields, reason } = asRefusal(error, log);
+  return { status, body: { error: { code, message: t(`errors.${code}`, values), fields, reason } } };
 }

@@ -74,7 +74,10 @@ export async function deleteCommunity(context, tx) {
 export const listDeletedCommunities = ({ db, session, query }) =>
   pageByInstant(query, 'deletedAt', (page) =>
     db.rows(
-      `SELECT c.id, c.name, c.type, c.deleted_at, ${PURGE_AT} AS purge_at FROM ${RESTORERS}
+      `SELECT c.id, c.name, c.type, c.deleted_at, ${PURGE_AT} AS purge_at,
+         (SELECT count(*) FROM memberships WHERE community_id = c.id AND status = 'active' AND role = 'admin') = 1
+           AS is_only_admin
+       FROM ${RESTORERS}
        WHERE m.user_id = $1 AND ($2::timestamptz IS NULL OR (c.deleted_at, c.id) > ($2, $3))
        ORDER BY c.deleted_at, c.id LIMIT $4`,
       [session.userId, ...page],

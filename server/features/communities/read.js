@@ -3,7 +3,7 @@ import { pageByInstant } from '../../platform/paging.js';
 import { Refusal } from '../../platform/refusal.js';
 
 const COMMUNITY_COLUMNS = `c.id, c.name, c.type, c.time_zone, c.fiscal_start_month, c.storage_used_bytes,
-  c.storage_limit_bytes, c.created_at, m.role`;
+  c.storage_limit_bytes, c.leaders_see_contacts, c.revision, c.created_at, m.role`;
 
 export async function readCommunity(db, communityId, userId) {
   const community = await db.one(

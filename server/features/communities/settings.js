@@ -1,5 +1,6 @@
 import { rooms } from '../../platform/realtime/rooms.js';
 import { Refusal } from '../../platform/refusal.js';
+import { changesTo } from '../../platform/revision.js';
 import { logAction } from '../members/actionLog.js';
 import { readCommunity } from './read.js';
 
@@ -20,15 +21,36 @@ async function requireTimeZone(tx, typed) {
 export async function changeSettings({ realtime, session, member, body }, tx) {
   const { communityId } = member;
   const before = await readCommunity(tx, communityId, session.userId);
-  const after = { ...before, ...body };
-  if (after.timeZone !== before.timeZone) after.timeZone = await requireTimeZone(tx, after.timeZone);
+  const isNewZone = body.timeZone && body.timeZone !== before.timeZone;
+  const changes = changesTo(before, {
+    ...body,
+    timeZone: isNewZone ? await requireTimeZone(tx, body.timeZone) : undefined,
+  });
+  if (Object.keys(changes).length === 0) return before;
+  const after = { ...before, ...changes, revision: before.revision + 1 };
   await tx.run(
-    'UPDATE communities SET name = $2, type = $3, time_zone = $4, fiscal_start_month = $5 WHERE id = $1',
-    [communityId, after.name, after.type, after.timeZone, after.fiscalStartMonth],
+    `UPDATE communities SET name = $2, type = $3, time_zone = $4, fiscal_start_month = $5, leaders_see_contacts = $6,
+       revision = $7
+     WHERE id = $1`,
+    [
+      communityId,
+      after.name,
+      after.type,
+      after.timeZone,
+      after.fiscalStartMonth,
+      after.leadersSeeContacts,
+      after.revision,
+    ],
   );
   for (const [field, action] of Object.entries(ACTION_OF)) {
-    if (after[field] !== before[field]) await logAction(tx, member, action, { value: after[field] });
+    if (field in changes) await logAction(tx, member, action, { value: after[field] });
   }
+  if ('leadersSeeContacts' in changes)
+    await logAction(
+      tx,
+      member,
+      after.leadersSeeContacts ? 'contacts_shown_to_leaders' : 'contacts_hidden_from_leaders',
+    );
   tx.afterCommit(() => realtime.emit([rooms.community(communityId)], 'community:update', { communityId }));
   return after;
 }

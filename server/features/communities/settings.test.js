@@ -134,3 +134,47 @@ test("after 30 days its rows and files are gone, and its neighbour's and its peo
   assert.deepEqual(await titlesFor(neighbour.inA), ['出欠']);
   assert.equal((await storedFiles(neighbour)).length, 2);
 });
+
+test('leaders see no contacts until that is turned on, and a stale save of settings is refused', async () => {
+  const { admin } = await server.addCommunity();
+  const { leadersSeeContacts, revision } = await admin.ok.get('C');
+  assert.equal(leadersSeeContacts, false);
+  for (let tries = 0; tries < 2; tries++) await admin.ok.patch('C', { revision, leadersSeeContacts: true });
+  assertRefused(await admin.patch('C', { revision, name: '別名' }), 409, 'stale');
+  assert.equal((await admin.ok.get('C')).leadersSeeContacts, true);
+  assert.deepEqual(
+    (await admin.ok.get('C/log')).items.map(({ action }) => action),
+    ['contacts_shown_to_leaders'],
+  );
+});
+
+test('a former member is told why they are one, and a stranger nothing', async () => {
+  const { id, admin, groups, addMember } = await server.addCommunity({ groups: ['6年'] });
+  const [graduate, leaver, removed, stayer] = [
+    await addMember({ groups: ['6年'] }),
+    await addMember(),
+    await addMember(),
+    await addMember(),
+  ];
+  await leaver.ok.delete('C/profile');
+  await admin.ok.delete(`C/members/${removed.id}`);
+  const plan = { archiveGroupIds: [groups['6年']], leaverGroupIds: [groups['6年']], askToRegroup: false };
+  const { previewKey } = await admin.ok.post('C/new-year/preview', plan);
+  await admin.ok.post('C/new-year', { ...plan, previewKey });
+  await admin.ok.delete('C', { name: 'さくら小学校PTA' });
+
+  const told = [
+    [graduate, 'graduated', /graduated/],
+    [leaver, 'left', /have left/],
+    [removed, 'removed', /not a member/],
+    [stayer, 'deleted', /has been deleted/],
+    [await server.addUser(), undefined, /not a member/],
+  ];
+  for (const [person, reason, words] of told) {
+    const reply = await person.get(`/api/communities/${id}/profile`);
+    assertRefused(reply, 403, 'not_member');
+    assert.equal(reply.body.error.reason, reason);
+    assert.match(reply.body.error.message, words);
+  }
+  assert.equal((await admin.ok.get('/api/deleted-communities')).items[0].isOnlyAdmin, true);
+});

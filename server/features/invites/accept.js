@@ -1,9 +1,14 @@
+import { randomUUID } from 'node:crypto';
+import { lockCommunity } from '../../platform/communityLock.js';
 import { pageByInstant } from '../../platform/paging.js';
 import { Refusal } from '../../platform/refusal.js';
 import { digest } from '../../platform/secrets.js';
-import { lockCommunity } from '../../platform/communityLock.js';
+import { logAction } from '../members/actionLog.js';
+import { changeDirectory } from '../members/changes.js';
+import { listPeople, markDeclined } from '../members/people.js';
 import { admitPeople } from './admit.js';
 import { INVITE_COLUMNS } from './list.js';
+import { contactsWith, findHolders } from './listed.js';
 import { signalInvites } from './sending.js';
 
 const RECEIVED_COLUMNS = `${INVITE_COLUMNS}, c.name AS community_name,
@@ -24,7 +29,7 @@ export const listMyInvites = ({ db, session, query }) =>
   );
 
 /** Enough for its owner to recognise the address, and too little for whoever was forwarded the link. */
-const hintAt = (destination) =>
+export const hintAt = (destination) =>
   destination.includes('@') ? destination.replace(/^(.).*@/, '$1***@') : `***${destination.slice(-2)}`;
 
 /** The caller's own invite, unless it has expired unused. */
@@ -50,7 +55,7 @@ export async function lookUpInvite({ db, session, body }) {
   return invite;
 }
 
-/** Runs `work` on the caller's unused invite, in a transaction holding its community's roll. */
+/** Runs `work` on the caller's unused invite, in a transaction holding its community's lock. */
 const withMyInvite = ({ db, session }, choice, work) =>
   db.transaction(async (tx) => {
     const { communityId } = await findMyInvite(tx, session.userId, choice);
@@ -68,8 +73,25 @@ export const acceptInvite = (context) =>
     return membership;
   });
 
-export const declineInvite = (context) =>
-  withMyInvite(context, context.params, async (tx, invite) => {
-    await tx.run('DELETE FROM invites WHERE id = $1', [invite.id]);
-    await signalInvites(context, tx, invite.communityId, [invite]);
+/**
+ * Whoever declines stays on record as declined, so that the next import leaves them alone.
+ * A member who turns down another role or group stays as they are.
+ */
+export async function recordDecline(services, tx, invite) {
+  const { communityId, destination, displayName, membershipId } = invite;
+  await tx.run('DELETE FROM invites WHERE id = $1', [invite.id]);
+  await signalInvites(services, tx, communityId, [invite]);
+  if (!membershipId && (await findHolders(tx, communityId, [destination])).has(destination)) return;
+  const id = membershipId ?? randomUUID();
+  await changeDirectory(services, tx, { communityId }, async (change) => {
+    if (!membershipId)
+      await listPeople(change, [
+        { id, householdId: randomUUID(), displayName, ...contactsWith({}, destination) },
+      ]);
+    await markDeclined(change, id);
   });
+  await logAction(tx, { id, communityId }, 'invite_declined', { subjectId: id });
+}
+
+export const declineInvite = (context) =>
+  withMyInvite(context, context.params, (tx, invite) => recordDecline(context, tx, invite));

@@ -1,20 +1,24 @@
 import { voidRequests } from './joining/deciding.js';
-import { announceWaitingRequests, sendApproval, sendWaitingCount } from './joining/messages.js';
+import { announceWaitingRequests, sendApproval, sendDecline, sendWaitingCount } from './joining/messages.js';
 import { joiningRoutes } from './joining/routes.js';
-import { voidInvites } from './manage.js';
+import { dropInvites, mergeInvites } from './listed.js';
+import { eraseInvites, voidInvites } from './manage.js';
 import { forgetStaleInvites } from './retention.js';
 import { inviteRoutes } from './routes.js';
 import { renewUnsentInvites, sendInvite } from './sending.js';
 
 export default {
   routes: [...inviteRoutes, ...joiningRoutes],
-  messageKinds: { sendInvite, sendApproval, sendWaitingCount },
+  messageKinds: { sendInvite, sendApproval, sendDecline, sendWaitingCount },
   periodicTasks: [
     { everyMs: 60 * 60_000, run: renewUnsentInvites },
     { everyMs: 5 * 60_000, run: announceWaitingRequests },
     { everyMs: 6 * 60 * 60_000, run: forgetStaleInvites },
   ],
   hooks: {
+    entriesWillMerge: mergeInvites,
+    peopleWillBeErased: dropInvites,
+    accountWillBeDeleted: eraseInvites,
     async membershipsChanged(services, tx, change) {
       await voidInvites(services, tx, change);
       await voidRequests(services, tx, change);

@@ -1,3 +1,4 @@
+import { NO_GROUP } from '../../../domain/groups.js';
 import { INVITE_STATUSES, OPEN_STATUSES } from '../../../domain/invites.js';
 import { namePattern, numberPart } from '../../../domain/nameSearch.js';
 import { comparisonKey } from '../../../domain/text.js';
@@ -22,7 +23,7 @@ export const invitedGroups = (column) => `ARRAY(
     UNION ALL SELECT group_id FROM membership_groups WHERE membership_id = i.membership_id))
   ORDER BY g.position)`;
 
-const invitedName = (column) =>
+export const invitedName = (column) =>
   `coalesce((SELECT nullif(${column}, '') FROM memberships WHERE id = i.membership_id), i.${column})`;
 
 export const INVITE_COLUMNS = `i.id, i.community_id, i.destination, i.role, i.membership_id, i.created_at, i.expires_at,
@@ -38,15 +39,24 @@ export const readInvite = (db, inviteId) =>
     [inviteId],
   );
 
-export const listInvites = ({ db, member, query: { status, search, ...query } }) =>
+export const listInvites = ({ db, member, query: { status, search, groupId, ...query } }) =>
   pageByInstant(query, 'createdAt', (page) =>
     db.rows(
       `SELECT ${ADMIN_COLUMNS} FROM invites i
        WHERE i.community_id = $4 AND ($1::timestamptz IS NULL OR (i.created_at, i.id) < ($1, $2))
          AND ($5::text IS NULL OR ${STATUS} = $5)
          AND (${invitedName('name_key')} ~ $6 OR strpos(i.destination, CASE WHEN ${IS_BY_EMAIL} THEN $7 ELSE $8 END) > 0)
+         AND ($9::text IS NULL OR $9 = ANY(coalesce(nullif(${invitedGroups('id')}::text[], '{}'), '{${NO_GROUP}}')))
        ORDER BY i.created_at DESC, i.id DESC LIMIT $3`,
-      [...page, member.communityId, status, namePattern(search), comparisonKey(search), numberPart(search)],
+      [
+        ...page,
+        member.communityId,
+        status,
+        namePattern(search),
+        comparisonKey(search),
+        numberPart(search),
+        groupId,
+      ],
     ),
   );
 

@@ -1,9 +1,20 @@
+import { channelOf } from '../../platform/destination.js';
 import { columnsOf } from '../members/changes.js';
 import { placeAdults } from '../members/placements.js';
 import { invitePeople } from './manage.js';
 import { signalInvites } from './sending.js';
 
 // A listed member's contacts are theirs to keep. An invitation is one try at reaching them there.
+
+/**
+ * Someone's contacts once `destination` replaces the one that invitations go to: their address, or else their number.
+ * Null clears both.
+ */
+export function contactsWith({ email, phone }, destination) {
+  if (!destination) return { email: null, phone: null };
+  if (channelOf(destination) === 'sms') return { email: null, phone: destination };
+  return { email: destination, phone: email ? phone : null };
+}
 
 const DROP_MISADDRESSED = `
   DELETE FROM invites i USING memberships m
@@ -91,4 +102,25 @@ export async function inviteListed(change, membershipIds) {
   if (toInvite.length > 0) await invitePeople(services, tx, 'member', toInvite);
   change.note({ affected: [...toInvite, ...toAdopt].map(({ membershipId }) => membershipId) });
   return toInvite.map(({ membershipId }) => membershipId);
+}
+
+/** The entry that stays takes over the other's invitation, if it is listed and has none. Otherwise the links die. */
+export async function mergeInvites(services, tx, { communityId, kind, merges }) {
+  if (kind !== 'member') return;
+  for (const { fromId, intoId } of merges) {
+    await tx.run(
+      `UPDATE invites i SET membership_id = kept.id FROM memberships kept
+       WHERE i.membership_id = $1 AND kept.id = $2 AND (i.accepted_by IS NOT NULL OR kept.user_id IS NULL
+         AND coalesce(kept.listed_email, kept.listed_phone, i.destination) = i.destination)`,
+      [fromId, intoId],
+    );
+    await dropInvites(services, tx, { communityId, membershipIds: [fromId] });
+  }
+}
+
+export async function dropInvites(services, tx, { communityId, membershipIds }) {
+  const dropped = await tx.rows('DELETE FROM invites WHERE membership_id = ANY($1) RETURNING destination', [
+    membershipIds,
+  ]);
+  if (dropped.length > 0) await signalInvites(services, tx, communityId, dropped);
 }

@@ -20,7 +20,7 @@ export const addInvitedGroups = (tx, communityId, invites) =>
     ],
   );
 
-/** Invites `people`, each `{destination, displayName?, groupIds?, membershipId?}`. An address's open invite is renewed with this role. */
+/** Invites `people`, each `{destination, displayName?, groupIds?, membershipId?, id?}`. An address's open invite is renewed with this role. */
 export async function invitePeople(context, tx, role, people) {
   const { member, language } = context;
   const names = people.map(({ displayName = '' }) => displayName);
@@ -47,7 +47,7 @@ export async function invitePeople(context, tx, role, people) {
       people.map(({ destination }) => destination),
       names,
       names.map(comparisonKey),
-      ids,
+      people.map(({ id }, place) => id ?? ids[place]),
       people.map(({ membershipId }) => membershipId),
     ],
   );
@@ -58,13 +58,32 @@ export async function invitePeople(context, tx, role, people) {
   return invites;
 }
 
-export async function inviteOne(context, tx) {
-  const { member, body, t } = context;
-  const { destination, problem } = readDestination(body.destination, context);
+/** An address or number in its stored form, or a refusal that is also shown beside the field. */
+export function requireInvitable(context, typed) {
+  const { destination, problem } = readDestination(typed, context);
   if (problem)
-    throw Object.assign(new Refusal(400, problem), { fields: { destination: t(`errors.${problem}`) } });
+    throw Object.assign(new Refusal(400, problem), {
+      fields: { destination: context.t(`errors.${problem}`) },
+    });
+  return destination;
+}
+
+// Without this, inviting a listed member's address by hand would enter them a second time.
+const FIND_LISTED = `
+  SELECT (array_agg(id))[1] FROM memberships m
+  WHERE $2 IN (listed_email, listed_phone) AND community_id = $1 AND status <> 'removed'
+  HAVING count(*) = 1 AND bool_and(user_id IS NULL
+    AND NOT EXISTS (SELECT FROM invites WHERE membership_id = m.id AND accepted_by IS NULL)
+    AND NOT EXISTS (
+      SELECT FROM users u JOIN memberships held ON held.user_id = u.id
+      WHERE $2 IN (u.email, u.phone) AND held.community_id = $1))`;
+
+export async function inviteOne(context, tx) {
+  const { member, body } = context;
+  const destination = requireInvitable(context, body.destination);
+  const membershipId = await tx.value(FIND_LISTED, [member.communityId, destination]);
   await requireLiveGroups(tx, member.communityId, body.groupIds);
-  const [{ id }] = await invitePeople(context, tx, body.role, [{ ...body, destination }]);
+  const [{ id }] = await invitePeople(context, tx, body.role, [{ ...body, destination, membershipId }]);
   await logAction(tx, member, `${body.role}_invited`);
   return readInvite(tx, id);
 }
@@ -94,10 +113,15 @@ async function changeInvites({ member, params: { inviteId }, body }, tx, { sql, 
   return { count };
 }
 
+const RENEW = `UPDATE invites i
+  SET expires_at = ${FRESH_EXPIRY}, queued = true, queued_at = now(), undeliverable_reason = NULL`;
+
+export const renewInvite = async (context, tx, inviteId) =>
+  queueInvites(context, tx, await tx.rows(`${RENEW} WHERE id = $1 RETURNING id, destination`, [inviteId]));
+
 export const resendInvites = (context, tx) =>
   changeInvites(context, tx, {
-    sql: `UPDATE invites i SET expires_at = ${FRESH_EXPIRY}, queued = true, queued_at = now(), undeliverable_reason = NULL
-      WHERE ${CHOSEN} AND (i.id = $2 OR ${IS_WORTH_RESENDING})`,
+    sql: `${RENEW} WHERE ${CHOSEN} AND (i.id = $2 OR ${IS_WORTH_RESENDING})`,
     action: 'invites_resent',
     followUp: (invites) => queueInvites(context, tx, invites),
   });
@@ -123,4 +147,14 @@ export async function voidInvites(services, tx, { communityId, membershipIds }) 
     [communityId, membershipIds],
   );
   if (voided.length > 0) await signalInvites(services, tx, communityId, voided);
+}
+
+/** Unused invitations hold a name and an address, which go with the account. */
+export async function eraseInvites(services, tx, { userId }) {
+  const erased = await tx.rows(
+    `DELETE FROM invites i USING users u WHERE u.id = $1 AND i.destination IN (u.email, u.phone) AND i.accepted_by IS NULL
+     RETURNING i.community_id, i.destination`,
+    [userId],
+  );
+  for (const invite of erased) await signalInvites(services, tx, invite.communityId, [invite]);
 }

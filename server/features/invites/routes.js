@@ -3,14 +3,17 @@ import {
   acceptInput,
   inviteInput,
   inviteListQuery,
+  readdressInput,
   resendInput,
   revokeInput,
   tokenInput,
 } from '../../../domain/invites.js';
 import { asAdmin } from '../../platform/communityLock.js';
 import { acceptInvite, declineInvite, listMyInvites, lookUpInvite } from './accept.js';
+import { confirmInvite, declineByToken, peekAtInvite } from './confirm.js';
 import { listInvites, readInvite, summariseInvites } from './list.js';
 import { inviteOne, resendInvites, revokeInvites } from './manage.js';
+import { readdressInvite } from './readdress.js';
 
 export const inviteRoutes = [
   {
@@ -64,6 +67,14 @@ export const inviteRoutes = [
     }),
   },
   {
+    method: 'post',
+    path: '/invites/:inviteId/readdress',
+    access: 'admin',
+    summary: 'Replace an unused invite with one to another address',
+    body: readdressInput,
+    handle: asAdmin(readdressInvite),
+  },
+  {
     method: 'delete',
     path: '/invites/:inviteId',
     access: 'admin',
@@ -102,5 +113,31 @@ export const inviteRoutes = [
     access: 'user',
     summary: 'Decline an invite',
     handle: declineInvite,
+  },
+  {
+    method: 'post',
+    path: '/invites/peek',
+    access: 'public',
+    summary: "Name a link's community and masked address, without signing in",
+    body: tokenInput,
+    handle: (context) => peekAtInvite(context, context.body.token),
+  },
+  {
+    method: 'post',
+    path: '/invites/confirm',
+    access: 'public',
+    summary: "Join through a member invite's link, without signing in",
+    body: tokenInput,
+    async handle(context) {
+      await confirmInvite(context, context.body.token);
+    },
+  },
+  {
+    method: 'post',
+    path: '/invites/decline',
+    access: 'public',
+    summary: "Decline through an invite's link, without signing in",
+    body: tokenInput,
+    handle: (context) => declineByToken(context, context.body.token),
   },
 ];

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { LIMITS } from '../../../domain/limits.js';
 import { comparisonKey } from '../../../domain/text.js';
 import { Refusal } from '../../platform/refusal.js';
@@ -20,15 +21,15 @@ export function requireRoomForColumns(names, others) {
 }
 
 /** Adds columns at the end, and gives them as `{id, name, revision}`. */
-export async function addExtraColumns({ tx, communityId }, names) {
+export async function addExtraColumns({ tx, communityId }, names, ids = names.map(() => randomUUID())) {
   if (names.length === 0) return [];
   requireRoomForColumns(names, await readExtraColumns(tx, communityId));
   return tx.rows(
-    `INSERT INTO extra_columns (community_id, name, name_key, position)
-     SELECT $1, name, name_key, place + (SELECT coalesce(max(position), 0) FROM extra_columns WHERE community_id = $1)
-     FROM unnest($2::text[], $3::text[]) WITH ORDINALITY AS given (name, name_key, place)
+    `INSERT INTO extra_columns (community_id, id, name, name_key, position)
+     SELECT $1, id, name, name_key, place + (SELECT coalesce(max(position), 0) FROM extra_columns WHERE community_id = $1)
+     FROM unnest($2::text[], $3::text[], $4::uuid[]) WITH ORDINALITY AS given (name, name_key, id, place)
      RETURNING id, name, revision`,
-    [communityId, names, names.map(comparisonKey)],
+    [communityId, names, names.map(comparisonKey), ids],
   );
 }
 

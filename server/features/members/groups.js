@@ -8,12 +8,17 @@ import { isNotAmong } from './membership.js';
 export const GROUP_COLUMNS = `g.id, g.community_id, g.name, g.self_join, g.position, g.revision,
   g.archived_at, g.archived_at IS NOT NULL AS archived`;
 
-const UNCOUNTED = `SELECT id FROM memberships WHERE community_id = $1 AND status <> 'active'`;
+const uncounted = (table) => `SELECT id FROM ${table} WHERE community_id = $1 AND status <> 'active'`;
 
 /** For a query whose `$1` is the community. Leaving out the few who have gone is far quicker than joining the rest. */
 export const COUNTED_GROUP_COLUMNS = `${GROUP_COLUMNS},
   (SELECT count(*) FROM membership_groups
-   WHERE group_id = g.id AND ${isNotAmong('membership_id', UNCOUNTED)}) AS member_count`;
+   WHERE group_id = g.id AND ${isNotAmong('membership_id', uncounted('memberships'))}) AS member_count,
+  (SELECT count(*) FROM child_groups
+   WHERE group_id = g.id AND ${isNotAmong('child_id', uncounted('children'))}) AS child_count,
+  ARRAY(SELECT membership_id FROM group_leaders WHERE group_id = g.id ORDER BY 1) AS leader_ids,
+  (SELECT coalesce(json_agg(json_build_object('id', m.id, 'displayName', m.display_name) ORDER BY m.sort_key), '[]')
+   FROM memberships m WHERE m.id = ANY(ARRAY(SELECT membership_id FROM group_leaders WHERE group_id = g.id))) AS leaders`;
 
 export const readGroup = (db, communityId, groupId) =>
   db.one(`SELECT ${COUNTED_GROUP_COLUMNS} FROM groups g WHERE g.community_id = $1 AND g.id = $2`, [
@@ -68,20 +73,27 @@ export function requireRoomFor(names, others) {
   }
 }
 
-/** Adds groups at the end of the community's order. */
+/** Adds groups, each `{name, selfJoin?, newId?}`, at the end of the community's order. */
 export async function createGroups(tx, communityId, groups) {
   await lockCommunity(tx, communityId);
   const names = groups.map((group) => group.name);
   requireRoomFor(names, await readLiveGroups(tx, communityId));
   return tx.rows(
     `WITH g AS (
-       INSERT INTO groups (community_id, name, name_key, self_join, position)
-       SELECT $1, name, name_key, self_join,
+       INSERT INTO groups (community_id, id, name, name_key, self_join, position)
+       SELECT $1, coalesce(id, gen_random_uuid()), name, name_key, self_join,
          place + (SELECT coalesce(max(position), 0) FROM groups WHERE community_id = $1)
-       FROM unnest($2::text[], $3::text[], $4::boolean[]) WITH ORDINALITY AS given (name, name_key, self_join, place)
+       FROM unnest($2::text[], $3::text[], $4::boolean[], $5::uuid[])
+         WITH ORDINALITY AS given (name, name_key, self_join, id, place)
        RETURNING *)
      SELECT ${COUNTED_GROUP_COLUMNS} FROM g ORDER BY g.position`,
-    [communityId, names, names.map(comparisonKey), groups.map(({ selfJoin = true }) => selfJoin)],
+    [
+      communityId,
+      names,
+      names.map(comparisonKey),
+      groups.map(({ selfJoin = true }) => selfJoin),
+      groups.map(({ newId }) => newId),
+    ],
   );
 }
 

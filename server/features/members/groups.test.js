@@ -145,3 +145,67 @@ test('an open socket follows a change of groups at once', async () => {
   await publish({ audienceGroupIds: [B] });
   assert.deepEqual(await postEventsOf(socket), ['post:new']);
 });
+
+test('a leader ticked on the group or the person is put in it, and the log and their profile follow', async () => {
+  const { admin, inA, inB, A, B } = await addSchool(server);
+  const socket = await inB.connect();
+  const group = await admin.ok.patch(`C/groups/${A}`, { leaderIds: [inB.id] });
+  assert.deepEqual([group.leaders, group.memberCount], [[{ id: inB.id, displayName: '馬場' }], 2]);
+  await socket.waitFor('membership:update');
+  const { role, groupIds, leadsGroupIds, can } = await inB.ok.get('C/profile');
+  assert.deepEqual([role, groupIds, leadsGroupIds, can.post], ['member', [A, B], [A], true]);
+  assert.deepEqual(
+    (await groupsOf(inB)).map(({ memberCount }) => memberCount),
+    [2, undefined],
+  );
+
+  assert.deepEqual((await admin.ok.patch(`C/members/${inA.id}`, { leadsGroupIds: [B] })).groupIds, [A, B]);
+  assert.deepEqual((await admin.ok.patch(`C/members/${inA.id}`, { leadsGroupIds: [] })).groupIds, [A, B]);
+  const { items } = await admin.ok.get('C/log');
+  assert.deepEqual(
+    items
+      .filter(({ action }) => action.startsWith('leader'))
+      .map(({ action, details }) => [action, details.name]),
+    [
+      ['leader_removed', 'B'],
+      ['leader_added', 'B'],
+      ['leader_added', 'A'],
+    ],
+  );
+});
+
+const ENDS_OF_LEADING = {
+  'leaving the group': ({ inA }) => saveGroups(inA),
+  removal: ({ admin, inA }) => admin.ok.delete(`C/members/${inA.id}`),
+  async 'archiving, for good'({ admin, A }) {
+    for (const archived of [true, false]) await admin.ok.patch(`C/groups/${A}`, { archived });
+  },
+};
+for (const [way, end] of Object.entries(ENDS_OF_LEADING)) {
+  test(`leading ends with ${way}, and a screen from before cannot save it back`, async () => {
+    const school = await addSchool(server);
+    const { admin, inA, inB, A } = school;
+    const { revision } = await admin.ok.patch(`C/groups/${A}`, { leaderIds: [inA.id] });
+    await end(school);
+    assert.deepEqual((await groupsOf(admin)).find(({ id }) => id === A).leaderIds, []);
+    assertRefused(
+      await admin.patch(`C/groups/${A}`, { revision, leaderIds: [inA.id, inB.id] }),
+      409,
+      'stale',
+    );
+  });
+}
+
+test('a group is created once however often it is sent, and a stale save is refused but a repeat is not', async () => {
+  const { admin } = await server.addCommunity();
+  const sent = { name: '役員', clientId: crypto.randomUUID() };
+  const { id, revision } = await admin.ok.post('C/groups', sent);
+  assert.equal((await admin.ok.post('C/groups', sent)).id, id);
+  for (let tries = 0; tries < 2; tries++)
+    await admin.ok.patch(`C/groups/${id}`, { revision, selfJoin: false });
+  assertRefused(
+    await admin.patch(`C/groups/${id}`, { revision, name: '本部', selfJoin: true }),
+    409,
+    'stale',
+  );
+});

@@ -14,10 +14,20 @@ export const reachOf = (membership) => `(CASE WHEN ${membership}.user_id IS NOT 
   WHEN (SELECT bool_or(accepted_by IS NULL AND expires_at > now() AND undeliverable_reason IS NULL)
         FROM invites WHERE membership_id = ${membership}.id) THEN 'invited' ELSE 'paper' END)`;
 
-/** The columns `email` and `phone`, to show. They may be unconfirmed, so nothing is sent to them. */
-export const contactsOf = (membership) => `
-  coalesce((SELECT email FROM users WHERE id = ${membership}.user_id), ${membership}.listed_email) AS email,
-  coalesce((SELECT phone FROM users WHERE id = ${membership}.user_id), ${membership}.listed_phone) AS phone`;
+/** That of its best-reached adult: the three happen to be in alphabetical order. */
+export const householdReach = (householdId) =>
+  `(SELECT min(${reachOf('adult')}) FROM memberships adult WHERE adult.household_id = ${householdId} AND adult.status = 'active')`;
+
+const contactOf = (membership, column) => `coalesce(
+  (SELECT ${column} FROM users WHERE id = ${membership}.user_id AND ${membership}.status = 'active'),
+  ${membership}.listed_${column}) AS ${column}`;
+
+/**
+ * The columns `email` and `phone`, to show. They may be unconfirmed, so nothing is sent to them.
+ * Of someone who has left, they hold only what the community itself wrote down.
+ */
+export const contactsOf = (membership) =>
+  `${contactOf(membership, 'email')}, ${contactOf(membership, 'phone')}`;
 
 /** Its own name, or else its first adult's. */
 export const householdName = (household) => `coalesce(nullif(${household}.name, ''), (

@@ -60,6 +60,12 @@ export function createScene(server, community) {
 
     neighbour: () => join({ groups: [audience] }),
     membershipId: async () => (await scene.neighbour).id,
+    listed: () => community.addListed({ name: FOR_ADMINS, groups: [audience], email: newAddress() }),
+    householdId: async () => (await scene.neighbour).householdId,
+    /** Of the member's household, so that the outsider is a member of another. */
+    childId: async () =>
+      (await community.addChild({ householdId: (await scene.member).householdId, name: FOR_AUDIENCE })).id,
+    extraColumnId: () => idOf(chair, 'C/extra-columns', { name: FOR_ADMINS }),
     groupId: () => idOf(chair, 'C/groups', { name: newName() }),
     async post() {
       const attachmentIds = [await idOf(chair, 'C/attachments', formWith(PDF))];

@@ -7,10 +7,10 @@ import { requireLiveGroups } from '../../members/groups.js';
 import { FRESH_EXPIRY, linkTo } from '../links.js';
 
 /** Joins as `l`, with its group as `g`. A link ends when its group is archived. */
-export const LINKS = 'join_links l LEFT JOIN groups g ON g.id = l.group_id';
+const LINKS = 'join_links l LEFT JOIN groups g ON g.id = l.group_id';
 
 const SELECT_LINKS = `SELECT l.id, l.community_id, l.group_id, g.name AS group_name, l.token, l.created_at,
-  l.expires_at, l.expires_at <= now() AS expired FROM ${LINKS} WHERE g.archived_at IS NULL`;
+  l.expires_at, l.expires_at <= now() AS expired FROM ${LINKS} WHERE g.archived_at IS NULL AND l.revoked_at IS NULL`;
 
 const withUrl = (config, { token, ...link }) => ({ ...link, url: linkTo(config, `join/${token}`) });
 
@@ -32,31 +32,45 @@ export const listLinks = ({ config, db, member, query }) =>
     return links.map((link) => withUrl(config, link));
   });
 
-/** The community and each group have one link. A live one is given again; an expired one is replaced. */
+async function extend(tx, member, linkId) {
+  await tx.run(`UPDATE join_links SET expires_at = ${FRESH_EXPIRY} WHERE id = $1`, [linkId]);
+  await logAction(tx, member, 'join_link_extended');
+}
+
+async function revoke(tx, member, linkId) {
+  await tx.run('UPDATE join_links SET revoked_at = now() WHERE id = $1', [linkId]);
+  await logAction(tx, member, 'join_link_revoked');
+}
+
+/** The community and each group have one link. It is given again, and extended if expired, so printed sheets live. */
 export const createLink = asAdmin(async (context, tx) => {
   const { member, body } = context;
-  await requireLiveGroups(tx, member.communityId, body.groupId ? [body.groupId] : []);
-  const target = [member.communityId, body.groupId];
-  const sameTarget = 'community_id = $1 AND group_id IS NOT DISTINCT FROM $2';
-  await tx.run(`DELETE FROM join_links WHERE ${sameTarget} AND expires_at <= now()`, target);
-  const created = await tx.run(
-    `INSERT INTO join_links (community_id, group_id, token, expires_at) VALUES ($1, $2, $3, ${FRESH_EXPIRY})
-       ON CONFLICT DO NOTHING`,
-    [...target, mintToken()],
+  const { communityId } = member;
+  await requireLiveGroups(tx, communityId, body.groupId ? [body.groupId] : []);
+  const held = await tx.one(
+    `${SELECT_LINKS} AND l.community_id = $1 AND l.group_id IS NOT DISTINCT FROM $2`,
+    [communityId, body.groupId],
   );
-  if (created) await logAction(tx, member, 'join_link_created');
-  return readLink(context, tx, await tx.value(`SELECT id FROM join_links WHERE ${sameTarget}`, target));
+  if (held && !(body.replace && held.expired)) {
+    if (held.expired) await extend(tx, member, held.id);
+    return readLink(context, tx, held.id);
+  }
+  if (held) await revoke(tx, member, held.id);
+  const linkId = await tx.value(
+    `INSERT INTO join_links (community_id, group_id, token, expires_at) VALUES ($1, $2, $3, ${FRESH_EXPIRY}) RETURNING id`,
+    [communityId, body.groupId, mintToken()],
+  );
+  await logAction(tx, member, 'join_link_created');
+  return readLink(context, tx, linkId);
 });
 
 export const extendLink = asAdmin(async (context, tx) => {
   const { id } = await readLink(context, tx, context.params.joinLinkId);
-  await tx.run(`UPDATE join_links SET expires_at = ${FRESH_EXPIRY} WHERE id = $1`, [id]);
-  await logAction(tx, context.member, 'join_link_extended');
+  await extend(tx, context.member, id);
   return readLink(context, tx, id);
 });
 
 export const revokeLink = asAdmin(async (context, tx) => {
   const { id } = await readLink(context, tx, context.params.joinLinkId);
-  await tx.run('DELETE FROM join_links WHERE id = $1', [id]);
-  await logAction(tx, context.member, 'join_link_revoked');
+  await revoke(tx, context.member, id);
 });

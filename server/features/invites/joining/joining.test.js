@@ -140,3 +140,61 @@ test('administrators alone are told, once, of a request left for half an hour', 
   assert.deepEqual(await toldAfter(31), [1, 0, 0]);
   assert.deepEqual(await toldAfter(60), [1, 0, 0]);
 });
+
+test('whoever waits at a revoked code still sees their request there, and then that they are in', async () => {
+  const { admin, link, person } = await withLink('役員');
+  const asked = await ask(person, link);
+  await admin.ok.delete(`C/join-links/${link.id}`);
+  assert.equal((await lookUp(person, link)).body.request.status, 'waiting');
+  assertRefused(await lookUp(await server.addUser(), link), 404, 'join_link_unknown');
+  assertRefused(await ask(person, link, { displayName: '別名' }), 404, 'join_link_unknown');
+  await decide(admin, 'approve', asked);
+  assert.equal((await lookUp(person, link)).body.joined, true);
+});
+
+test('making a code for a class whose code has expired keeps the printed sheets, unless asked not to', async () => {
+  const { community, admin, link, person } = await withLink('1年1組');
+  await letDaysPass(server, community, 8);
+  const again = await admin.ok.post('C/join-links', { groupId: link.groupId });
+  assert.deepEqual([again.url, again.expired], [link.url, false]);
+
+  await letDaysPass(server, community, 8);
+  const replace = () => admin.ok.post('C/join-links', { groupId: link.groupId, replace: true });
+  const fresh = await replace();
+  assert.notEqual(fresh.url, link.url);
+  assert.equal((await replace()).url, fresh.url);
+  assertRefused(await ask(person, link), 404, 'join_link_unknown');
+});
+
+test('a declined applicant is told, and is marked on asking again even after dismissing it', async () => {
+  const { admin, link, person } = await withLink();
+  const asked = await ask(person, link);
+  assert.equal((await admin.ok.get('C/join-requests')).items[0].declinedAt, null);
+  await decide(admin, 'decline', asked);
+  assert.match((await server.gateways.next(person.email)).text, /承認されませんでした/);
+  await person.ok.delete(`/api/join-requests/${asked.body.id}`);
+  await ask(person, link);
+  assert.ok((await admin.ok.get('C/join-requests')).items[0].declinedAt);
+});
+
+test('an applicant is attached to the listed member whom the administrator picks, once', async () => {
+  const { community, admin, addListed, groups, link, person } = await withLink('役員');
+  const listed = await addListed({ name: '髙橋花子', groups: ['1年1組'], invited: true });
+  const asked = [await ask(person, link), await ask(await server.addUser(), link)];
+  const [{ listedMatches }] = (await admin.ok.get('C/join-requests')).items;
+  assert.deepEqual(listedMatches, [
+    { id: listed.id, displayName: '髙橋花子', groupNames: ['1年1組'], by: 'name' },
+  ]);
+
+  const approveAsListed = (...replies) => {
+    const requestIds = replies.map(({ body }) => body.id);
+    const attach = Object.fromEntries(requestIds.map((id) => [id, listed.id]));
+    return admin.post('C/join-requests/approve', { requestIds, attach });
+  };
+  assertRefused(await approveAsListed(...asked), 400, 'not_listed');
+  assert.equal((await approveAsListed(asked[0])).status, 200);
+  const { id, groupIds } = await within(server, community, person).ok.get('C/profile');
+  assert.deepEqual([id, groupIds], [listed.id, Object.values(groups)]);
+  assert.deepEqual((await admin.ok.get('C/invites')).items, []);
+  assertRefused(await approveAsListed(asked[1]), 400, 'not_listed');
+});

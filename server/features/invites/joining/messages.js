@@ -14,6 +14,13 @@ export const countWaiting = (db, communityId) =>
 export const queueForMembers = async (services, tx, kind, membershipIds) =>
   queueMessages(services, tx, kind, await tx.rows(RECIPIENTS, [membershipIds]), { confirmed: true });
 
+const DECLINED = `SELECT r.id, r.community_id, c.name, u.language, coalesce(u.email, u.phone) AS destination
+  FROM join_requests r JOIN communities c ON c.id = r.community_id JOIN users u ON u.id = r.user_id
+  WHERE r.id = ANY($1) AND r.status = 'declined'`;
+
+export const queueDeclines = async (services, tx, requestIds) =>
+  queueMessages(services, tx, 'sendDecline', await tx.rows(DECLINED, [requestIds]), { confirmed: true });
+
 function wordMessage(
   { config },
   { communityId, name, language, destination },
@@ -34,6 +41,12 @@ async function composeApproval(services, { id }) {
   return recipient && wordMessage(services, recipient, { wording: 'approved' });
 }
 
+/** Someone who has dismissed the decline or asked again has seen it already. */
+async function composeDecline(services, { id }) {
+  const recipient = await services.db.one(DECLINED, [[id]]);
+  return recipient && wordMessage(services, recipient, { wording: 'declined' });
+}
+
 async function composeWaitingCount(services, { id }) {
   const recipient = await services.db.one(RECIPIENTS, [[id]]);
   if (recipient?.role !== 'admin') return null;
@@ -44,6 +57,7 @@ async function composeWaitingCount(services, { id }) {
 }
 
 export const sendApproval = { compose: oneByOne(composeApproval) };
+export const sendDecline = { compose: oneByOne(composeDecline) };
 export const sendWaitingCount = { compose: oneByOne(composeWaitingCount) };
 
 /** Tells administrators of requests left for half an hour, but not within six hours of one that still waits. */

@@ -1,5 +1,11 @@
 import { pageQuery } from '../../../../domain/fields.js';
-import { decisionInput, joinLinkInput, joinRequestInput, tokenInput } from '../../../../domain/invites.js';
+import {
+  approvalInput,
+  decisionInput,
+  joinLinkInput,
+  joinRequestInput,
+  tokenInput,
+} from '../../../../domain/invites.js';
 import { askToJoin, listMyRequests, lookUpLink, withdrawRequest } from './applying.js';
 import { approveRequests, declineRequests, listRequests } from './deciding.js';
 import { createLink, extendLink, listLinks, readLink, revokeLink } from './joinLinks.js';
@@ -63,8 +69,8 @@ export const joiningRoutes = [
     method: 'post',
     path: '/join-requests/approve',
     access: 'admin',
-    summary: 'Approve applicants as members',
-    body: decisionInput,
+    summary: 'Approve applicants as members, or as the listed members whom they are',
+    body: approvalInput,
     handle: approveRequests,
   },
   {

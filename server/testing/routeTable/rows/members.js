@@ -1,5 +1,7 @@
-import { ADMINS, body, MEMBERS } from '../rowParts.js';
+import { ADMINS, AUDIENCE, body, MEMBERS } from '../rowParts.js';
 import { newName } from '../scene.js';
+
+const ofListed = async (scene) => ({ params: { membershipId: (await scene.listed).id } });
 
 export default {
   'GET C/profile': [MEMBERS],
@@ -32,5 +34,42 @@ export default {
   'GET C/members/:membershipId': [ADMINS],
   'PATCH C/members/:membershipId': [ADMINS, body({ role: 'admin' })],
   'DELETE C/members/:membershipId': [ADMINS],
+  'GET C/directory': [MEMBERS],
+  'POST C/members': [
+    ADMINS,
+    (scene) => ({ body: { displayName: '小林 トメ', groupIds: [scene.audienceId] } }),
+  ],
+  'POST C/members/:membershipId/invite': [ADMINS, ofListed],
+  'POST C/members/:membershipId/relist': [ADMINS, ofListed],
+  'POST C/members/:membershipId/merge': [
+    ADMINS,
+    async (scene) => ({ body: { fromId: (await scene.listed).id } }),
+  ],
+  'POST C/members/:membershipId/erase': [ADMINS, ofListed],
+  'GET C/household': [MEMBERS],
+  'GET C/households': [ADMINS],
+  'POST C/households': [ADMINS, async (scene) => ({ body: { membershipIds: [await scene.membershipId] } })],
+  'GET C/households/:householdId': [ADMINS],
+  'PATCH C/households/:householdId': [ADMINS, body({ number: '101' })],
+  'POST C/households/:householdId/merge': [
+    ADMINS,
+    async (scene) => ({ body: { fromId: (await scene.listed).householdId } }),
+  ],
+  'GET C/children': [ADMINS],
+  'POST C/children': [MEMBERS, (scene) => ({ body: { name: newName(), groupIds: [scene.audienceId] } })],
+  'GET C/children/:childId': [AUDIENCE],
+  'PATCH C/children/:childId': [AUDIENCE, body({ reading: 'たろう' })],
+  'DELETE C/children/:childId': [AUDIENCE],
+  'POST C/children/:childId/merge': [
+    ADMINS,
+    async (scene) => ({
+      body: { fromId: (await scene.community.addChild({ householdId: await scene.householdId })).id },
+    }),
+  ],
+  'POST C/children/:childId/erase': [ADMINS],
+  'GET C/extra-columns': [ADMINS],
+  'POST C/extra-columns': [ADMINS, () => ({ body: { name: newName() } })],
+  'PATCH C/extra-columns/:extraColumnId': [ADMINS, body({ name: '住所' })],
+  'DELETE C/extra-columns/:extraColumnId': [ADMINS],
   'GET C/log': [ADMINS],
 };

@@ -4,7 +4,7 @@ import { wordLogEntry } from '../../../domain/actionLog.js';
 import { translator } from '../../platform/translate.js';
 import { assertRefused, startTestServer } from '../../testing/index.js';
 import { addSchool } from '../posts/testing.js';
-import { groupIdsOf, listedNames } from './testing.js';
+import { groupIdsOf, listedNames } from '../members/testing.js';
 
 const server = await startTestServer();
 after(server.close);
