@@ -8,6 +8,7 @@ const postTo = (url) => (data) => ({ method: 'post', url, data });
 
 export const {
   useRequestSignInCodeMutation,
+  useReadCodeStatusMutation,
   useSignInMutation,
   useMeQuery,
   useSaveLanguageMutation,
@@ -16,6 +17,7 @@ export const {
   useRemoveDestinationMutation,
 } = addEndpoints((build) => ({
   requestSignInCode: build.mutation({ query: postTo('/auth/code') }),
+  readCodeStatus: build.mutation({ query: postTo('/auth/code/status') }),
   signIn: build.mutation({ query: postTo('/auth/verify') }),
   me: build.query({ query: () => ({ url: '/me' }), providesTags: ['Me'] }),
   saveLanguage: build.mutation({

@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CODE } from '../../domain/codes';
 import { comparisonKey } from '../../domain/text';
-import { useHostQuery } from '../../store/api';
 import { messageOf, showSuccess } from '../../utils/toast';
 import { Button } from '../ui/Button';
-import { Callout } from '../ui/Callout';
 import { Text } from '../ui/Text';
 import { useAction } from '../ui/useAction';
 import { CodeInput } from './CodeInput';
+import { CodeStatus } from './CodeStatus';
 
 /** Takes the code sent to `destination`, and submits it at the last digit. */
-export function CodeForm({ destination, submitLabel, onSubmit, onResend, onBack }) {
+export function CodeForm({ destination, clientId, submitLabel, onSubmit, onResend, onBack }) {
   const { t } = useTranslation();
-  const host = useHostQuery().data;
+  const [resends, setResends] = useState(0);
   const [code, setCode] = useState('');
   const [error, setError] = useState(null);
   const address = comparisonKey(destination);
@@ -33,16 +32,17 @@ export function CodeForm({ destination, submitLabel, onSubmit, onResend, onBack 
   }
   function confirmResend() {
     change('');
-    showSuccess(t('signIn.resent'));
+    setResends((count) => count + 1);
+    showSuccess(t('sending.code.askedAgain'));
   }
 
   return (
     <>
       <View className="gap-1">
-        <Text colour="neutral-ink">{t('signIn.sentTo', { minutes: CODE.minutes })}</Text>
+        <Text colour="neutral-ink">{t('sending.code.enter', { minutes: CODE.minutes })}</Text>
         <Text variant="strong">{address}</Text>
       </View>
-      {host?.printsMail && <Callout tone="amber" icon="terminal" text={t('signIn.printed')} />}
+      <CodeStatus key={resends} destination={destination} clientId={clientId} />
       <CodeInput value={code} onChange={change} error={error} />
       <Button label={submitLabel} busy={submitting} onPress={() => submit(code)} />
       <View className="gap-3 border-t border-line pt-4">

@@ -41,6 +41,7 @@ export function DestinationSheet({ kind, removable, onClose }) {
       {sentTo ? (
         <CodeForm
           destination={sentTo}
+          clientId={clientId}
           submitLabel={t('common.save')}
           onSubmit={(code) => finish(save({ destination: sentTo, kind, clientId, code }))}
           onResend={() => sendTo(sentTo)}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DELIVERY_STATES } from '../../domain/delivery';
+import { SendingNotice } from '../sending/SendingNotice';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -37,6 +38,7 @@ function Figures({ reach }) {
 export function ReachCard({ reach, children }) {
   return (
     <Card>
+      <SendingNotice />
       {reach && <Figures reach={reach} />}
       {children}
     </Card>

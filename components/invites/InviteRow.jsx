@@ -5,6 +5,7 @@ import { asDialled } from '../../domain/text';
 import { useIsOffline } from '../../store/connection';
 import { useResendInviteMutation, useRevokeInviteMutation } from '../../store/invites';
 import { showSuccess } from '../../utils/toast';
+import { useSending } from '../sending/useSending';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
@@ -26,11 +27,14 @@ export function InviteRow({ invite, onReaddress }) {
   const isOffline = useIsOffline();
   const [resendInvite] = useResendInviteMutation();
   const [revokeInvite] = useRevokeInviteMutation();
+  const { isHeldUp, wouldWait } = useSending({ refetchOnMountOrArgChange: false });
   const state = invite.sending ? 'sending' : invite.status;
 
   async function resend() {
     await resendInvite({ communityId, id }).unwrap();
-    showSuccess(t('invites.resend.done', { count: 1 }));
+    showSuccess(
+      wouldWait(invite.channel) ? t('sending.inviteWaits') : t('invites.resend.done', { count: 1 }),
+    );
   }
 
   async function revoke() {
@@ -53,7 +57,10 @@ export function InviteRow({ invite, onReaddress }) {
       name={displayName}
       destination={destination}
       groupNames={invite.groupNames}
-      badge={{ tone: TONES[state], label: t(`invites.status.${state}`) }}
+      badge={{
+        tone: TONES[state],
+        label: t(invite.sending && isHeldUp(invite.channel) ? 'sending.waiting' : `invites.status.${state}`),
+      }}
     >
       {invite.role === 'admin' && (
         <Text variant="label" colour="purple-ink">

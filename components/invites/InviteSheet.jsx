@@ -10,6 +10,7 @@ import { useGroups } from '../../store/groups';
 import { useInviteMutation, useRevokeInviteMutation } from '../../store/invites';
 import { showSuccess } from '../../utils/toast';
 import { GroupPicker } from '../groups/GroupPicker';
+import { useSending } from '../sending/useSending';
 import { Button } from '../ui/Button';
 import { FormControl, FormSheet, FormText, useSchemaForm } from '../ui/form';
 import { Pills } from '../ui/Pills';
@@ -24,16 +25,18 @@ export function InviteSheet({ replaces, onClose }) {
   const { groups } = useGroups(communityId);
   const host = useHostQuery().data;
   const isOffline = useIsOffline();
+  const { wouldWait } = useSending();
   const [invite] = useInviteMutation();
   const [revokeInvite] = useRevokeInviteMutation();
   const { control, submit, busy } = useSchemaForm({
     schema: inviteInput,
     defaultValues: replaces ? { ...replaces, destination: asDialled(replaces.destination) } : BLANK,
     async onSubmit(values) {
-      const { id, alreadyMember } = await invite({ communityId, ...values }).unwrap();
+      const { id, alreadyMember, channel } = await invite({ communityId, ...values }).unwrap();
       if (replaces && replaces.id !== id) await revokeInvite({ communityId, id: replaces.id }).unwrap();
       onClose();
-      showSuccess(t(alreadyMember ? 'invites.sentToMember' : 'invites.sent'));
+      const outcome = wouldWait(channel) ? 'sending.inviteWaits' : 'invites.sent';
+      showSuccess(t(alreadyMember ? 'invites.sentToMember' : outcome));
     },
   });
   const role = useWatch({ control, name: 'role' });

@@ -14,14 +14,10 @@ export default {
     send: 'Send me a code',
     haveCode: 'Enter a code I already have',
     codeTitle: 'Enter your code',
-    sentTo: 'Within {{minutes}} minutes, enter the six digits sent to',
-    printed:
-      'No mail server is set up, so mail is printed in the server’s terminal. Look for your code there.',
     submit: 'Sign in',
     noMail: 'Nothing yet? Check your junk folder and mail filters.',
     noSms: 'Nothing yet? Check that your phone is not blocking text messages.',
     resend: 'Send again',
-    resent: 'A new code is on its way.',
     changeDestination: 'Change address',
   },
   codeMessage: {

@@ -18,6 +18,7 @@ import postRules from './postRules.js';
 import posts from './posts.js';
 import results from './results.js';
 import roster from './roster.js';
+import sending from './sending.js';
 
 export default joinParts([
   accounts,
@@ -39,4 +40,5 @@ export default joinParts([
   posts,
   results,
   roster,
+  sending,
 ]);

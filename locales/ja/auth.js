@@ -14,14 +14,10 @@ export default {
     send: '確認コードを送る',
     haveCode: '届いているコードを入力する',
     codeTitle: '確認コードの入力',
-    sentTo: '次の宛先に送った6桁のコードを、{{minutes}}分以内に入力してください。',
-    printed:
-      'このサーバーはメール送信が未設定のため、メールはサーバーのターミナルに表示されます。コードはそちらでご確認ください。',
     submit: 'ログイン',
     noMail: '届かないときは、迷惑メールフォルダーと受信設定をご確認ください。',
     noSms: '届かないときは、SMSの受信拒否設定をご確認ください。',
     resend: 'コードを再送',
-    resent: '新しいコードを送りました。',
     changeDestination: '宛先を変更',
   },
   // Each fits the 70 characters of one SMS.

@@ -5,18 +5,7 @@ import { requireDestination } from '../platform/destination.js';
 import { HostError } from '../platform/hostError.js';
 import { Refusal } from '../platform/refusal.js';
 import { translator } from '../platform/translate.js';
-
-async function findCommunity(db, idOrName) {
-  const communities = await db.rows(
-    'SELECT id, name FROM communities WHERE deleted_at IS NULL ORDER BY name',
-  );
-  const matches = communities.filter(({ id, name }) => id === idOrName || name === idOrName);
-  if (matches.length === 1) return matches[0];
-  const choices = (matches.length > 0 ? matches : communities).map(
-    ({ id, name }) => `\n  ${id}  ${JSON.stringify(name)}`,
-  );
-  throw new HostError(`"${idOrName}" does not name one community. Use an id:${choices.join('')}`);
-}
+import { findCommunity } from './findCommunity.js';
 
 async function admitAsAdministrator(services, { community: idOrName, contact }) {
   const { channel, destination } = requireDestination(contact, services);

@@ -4,6 +4,9 @@ import path from 'node:path';
 import { MB } from '../../domain/limits.js';
 import { appliedMigrations, requireKnownMigrations } from '../platform/database/migrate.js';
 import { requireSuitableDatabase } from '../platform/database/requirements.js';
+import { isPublicHost } from '../platform/messages/allowance.js';
+import { readFaults } from '../platform/messages/pause.js';
+import { translator } from '../platform/translate.js';
 
 // Each check gives a line about what it found, or throws.
 
@@ -33,10 +36,41 @@ export async function checkStorage({ DATA_DIR }) {
   return `${folder} is writable, with ${Math.floor((bavail * bsize) / MB).toLocaleString('en')} MB free`;
 }
 
-export async function checkMail({ SMTP_URL }) {
-  if (!SMTP_URL) return "SMTP_URL is unset, so mail is printed in the server's terminal";
-  const { createTransport } = await import('nodemailer');
-  const transport = createTransport(SMTP_URL);
-  await transport.verify().finally(() => transport.close());
-  return `${new URL(SMTP_URL).host} accepts our connection`;
+export function checkSms({ SMS_WEBHOOK_URL, SMTP_URL }) {
+  if (SMS_WEBHOOK_URL)
+    return `goes to ${new URL(SMS_WEBHOOK_URL).host}, which was not tried, since an SMS costs money`;
+  return `SMS_WEBHOOK_URL is unset, so ${SMTP_URL ? 'phone numbers are not offered' : "SMS is printed in the server's terminal"}`;
+}
+
+export function checkAddress(config) {
+  if (isPublicHost(config) && config.PUBLIC_URL.startsWith('http:'))
+    return `${config.PUBLIC_URL}; use HTTPS, or codes, sessions and links can be read on the way`;
+  if (isPublicHost(config) && config.TRUST_PROXY === 0)
+    return `${config.PUBLIC_URL}; set TRUST_PROXY, or all visitors share your proxy's rate limits`;
+  return config.PUBLIC_URL;
+}
+
+export async function checkSending({ config, db }) {
+  if (!(await db.value(`SELECT to_regclass('held_messages')`))) return 'no gateway is paused';
+  const faults = (await readFaults(db)).map(
+    ({ channel, reason, since }) =>
+      `${channel} has been held up since ${since.toISOString()}. ${translator('en')(`sending.faults.${reason}`)}`,
+  );
+  const limited = isPublicHost(config)
+    ? await db.rows(
+        `SELECT id, name, (SELECT count(*) FROM held_messages WHERE community_id = c.id) AS held
+         FROM communities c WHERE NOT trusted AND deleted_at IS NULL ORDER BY held DESC, name`,
+      )
+    : [];
+  const report = [
+    faults.join(' ') || 'no gateway is paused',
+    limited.length > 0 && '\n        These have a sending allowance until you run: ccn trust ID',
+    ...limited.map(
+      ({ id, name, held }) => `\n          ${id}  ${JSON.stringify(name)}, messages held: ${held}`,
+    ),
+  ]
+    .filter(Boolean)
+    .join('');
+  if (faults.length > 0) throw new Error(report);
+  return report;
 }

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { HostError } from '../platform/hostError.js';
 import { startServer } from '../server.js';
 import { withDatabase, withServices } from '../services.js';
-import { checkMail, checkStorage } from './checks.js';
+import { checkAddress, checkSms, checkStorage } from './checks.js';
 import { runErrand } from './errands.js';
 
 async function serve(config) {
@@ -41,10 +41,14 @@ async function restore(config, file) {
 }
 
 async function doctor(config) {
+  const { checkMail } = await import('../platform/messages/mailCheck.js');
   const checks = {
     Database: () => runErrand(config, withDatabase, 'checkDatabase'),
     Storage: () => checkStorage(config),
     Mail: () => checkMail(config),
+    SMS: () => checkSms(config),
+    Sending: () => runErrand(config, withDatabase, 'checkSending'),
+    Address: () => checkAddress(config),
   };
   let failed = false;
   for (const [name, check] of Object.entries(checks)) {
@@ -67,6 +71,12 @@ async function appoint(config, community, contact) {
   console.log(`${destination} is now an administrator of ${JSON.stringify(name)}, and can sign in.`);
 }
 
+async function trust(config, community) {
+  await requireInstallation(config);
+  const { name, released } = await runErrand(config, withServices, 'trustCommunity', community);
+  console.log(`${JSON.stringify(name)} is trusted, and sends freely. Held messages now queued: ${released}.`);
+}
+
 async function demo(config) {
   const { fillWithDemo } = await import('./demo/index.js');
   const { administrator, member } = await fillWithDemo(config);
@@ -78,7 +88,8 @@ export const COMMANDS = {
   serve: { run: serve, takes: [], does: 'Serve the API, the socket and the web app' },
   backup: { run: backup, takes: ['FILE'], does: 'Write the database and stored files to one archive' },
   restore: { run: restore, takes: ['FILE'], does: 'Fill an empty installation from an archive' },
-  doctor: { run: doctor, takes: [], does: 'Check the database, storage and mail' },
+  doctor: { run: doctor, takes: [], does: 'Check the database, storage, mail and what is held up' },
   appoint: { run: appoint, takes: ['COMMUNITY', 'CONTACT'], does: 'Give a community a new administrator' },
+  trust: { run: trust, takes: ['COMMUNITY'], does: "Lift a community's sending allowance" },
   demo: { run: demo, takes: [], does: 'Fill an empty database with an invented PTA' },
 };

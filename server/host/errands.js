@@ -5,11 +5,12 @@ import { connectToHolder } from '../platform/database/directoryLock.js';
 import { HostError } from '../platform/hostError.js';
 import { appointAdministrator } from './appoint.js';
 import { writeBackup } from './backup/write.js';
-import { checkDatabase } from './checks.js';
+import { checkDatabase, checkSending } from './checks.js';
+import { trustCommunity } from './trust.js';
 
 // Only one process can open the embedded database, so commands hand their work to a running server
 // through the socket that locks the data directory.
-const ERRANDS = { appointAdministrator, checkDatabase, writeBackup };
+const ERRANDS = { appointAdministrator, checkDatabase, checkSending, trustCommunity, writeBackup };
 
 export function takeErrands(lock, services) {
   lock.removeAllListeners('connection').on('connection', async (connection) => {

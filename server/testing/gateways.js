@@ -8,7 +8,8 @@ import { eventually } from './wait.js';
 
 /**
  * A local mail server and SMS gateway that keep what they are sent. Set `intercept` to an async function
- * of the message: it may hang, or return the SMTP or HTTP status to refuse with.
+ * of the message: it may hang, or return the SMTP or HTTP status to refuse with. Set `reply` to a
+ * function of an SMTP step (`connect`, `login`, `sender`, `recipient`) and its address, to refuse with a whole reply.
  */
 export async function startGateways() {
   const messages = [];
@@ -27,8 +28,19 @@ export async function startGateways() {
     if (responseCode) throw Object.assign(new Error('Refused'), { responseCode });
   }
 
+  function check(step, address) {
+    const [, code, words] = gateways.reply?.(step, address)?.match(/(\d+) (.*)/) ?? [];
+    return code && Object.assign(new Error(words), { responseCode: Number(code) });
+  }
+
   const smtp = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    disabledCommands: ['STARTTLS'],
+    authOptional: true,
+    allowInsecureAuth: true,
+    onConnect: (_session, done) => done(check('connect')),
+    onAuth: ({ username }, _session, done) => done(check('login'), { user: username }),
+    onMailFrom: ({ address }, _session, done) => done(check('sender', address)),
+    onRcptTo: ({ address }, _session, done) => done(check('recipient', address)),
     disableReverseLookup: true,
     lenientAddressParsing: true,
     closeTimeout: 1,
@@ -49,6 +61,8 @@ export async function startGateways() {
     },
     messages,
     intercept: null,
+    reply: null,
+    countConnections: () => smtp.connections.size,
     /** Waits for the oldest message to this address that no earlier call has taken. */
     async next(to, timeoutMs) {
       const message = await eventually(

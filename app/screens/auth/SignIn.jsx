@@ -71,6 +71,7 @@ export function SignIn({ onCodeSent }) {
               {flow.sent ? (
                 <CodeForm
                   destination={flow.sent.destination}
+                  clientId={flow.sent.clientId}
                   submitLabel={t('signIn.submit')}
                   onSubmit={flow.submitCode}
                   onResend={flow.requestCode}

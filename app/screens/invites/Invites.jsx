@@ -7,6 +7,8 @@ import { InviteSheet } from '../../../components/invites/InviteSheet';
 import { SendingProgress } from '../../../components/invites/SendingProgress';
 import { useInvites } from '../../../components/invites/useInvites';
 import { WaitingApplicants } from '../../../components/invites/WaitingApplicants';
+import { SendingNotice } from '../../../components/sending/SendingNotice';
+import { useSending } from '../../../components/sending/useSending';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
 import { PagedList } from '../../../components/ui/List';
@@ -24,6 +26,7 @@ export function Invites({ navigation }) {
   const [sheet, setSheet] = useState(null);
   const { query, summary } = useInvites({ search, status });
   const host = useHostQuery().data;
+  const { isHeldUp } = useSending();
   const statuses = INVITE_STATUSES.filter((each) => summary?.counts[each] > 0 || each === status);
   const hasInvites = statuses.length > 0;
   const options = [
@@ -65,7 +68,8 @@ export function Invites({ navigation }) {
             </View>
             <WaitingApplicants />
             {host?.printsMail && <Callout tone="amber" icon="terminal" text={t('invites.printed')} />}
-            {summary?.sending > 0 && <SendingProgress {...summary} />}
+            <SendingNotice beforeInviting />
+            {summary?.sending > 0 && !['email', 'sms'].some(isHeldUp) && <SendingProgress {...summary} />}
             {hasInvites && <SearchField label={t('invites.search')} onSearch={setSearch} />}
             {hasInvites && (
               <Pills wrap label={t('invites.filter')} options={options} value={status} onChange={setStatus} />

@@ -26,10 +26,7 @@ async function seed({ db, config }) {
 
 /** Turns the queue's clocks back in place of waiting. Gives the jobs' states. */
 const letAMinutePass = ({ db }) =>
-  db.column(
-    `UPDATE pgboss.job SET started_on = started_on - interval '1 minute', start_after = start_after - interval '1 minute'
-     RETURNING state`,
-  );
+  db.column(`UPDATE pgboss.job SET started_on = started_on - interval '1 minute' RETURNING state`);
 
 test('everyone gets the mail, once, after the mail server is down and ours is killed in mid-send', async (t) => {
   const [site, gateways, PORT, mailPort] = await Promise.all([

@@ -168,3 +168,68 @@ test('a fan-out that runs again after a crash tells nobody twice', async () => {
     await fanOutPost(server.services, round);
   }
 });
+
+test('mail that is off leaves an earlier "sent", and a post made urgent reaches those whose mail is off', async () => {
+  const { inA, inB, admin, publish } = await addSchool(server);
+  await inB.ok.patch('C/notification-settings', { messages: false });
+  const post = await publish();
+  await queueEmptied(server.db);
+  await inA.ok.patch('C/notification-settings', { messages: false });
+  await admin.ok.post(`C/posts/${post.id}/remind`, { who: 'unread' });
+  await admin.ok.patch(`C/posts/${post.id}`, { body: '雨天決行', notifyAgain: true });
+  const mailsAndStates = async () => {
+    const mails = [(await messagesTo(inA)).length, (await messagesTo(inB)).length];
+    const { 青木, 馬場 } = await statesOf(admin, post);
+    return [...mails, 青木, 馬場];
+  };
+  assert.deepEqual(await mailsAndStates(), [1, 0, 'sent', 'opted_out']);
+  await admin.ok.patch(`C/posts/${post.id}`, { urgent: true });
+  assert.deepEqual(await mailsAndStates(), [1, 1, 'sent', 'sent']);
+  assert.match((await messagesTo(inB))[0].subject, /^【緊急】運動会/);
+});
+
+test('a post to chosen people goes to those with an account, and adding one tells only them', async () => {
+  const { inA, inB, admin, addListed, publish } = await addSchool(server);
+  const invited = await addListed({ email: 'listed@example.jp', invited: true });
+  const post = await publish({ audienceAll: false, audienceMemberIds: [inA.id, invited.id] });
+  assert.deepEqual(await timesTold(inA, inB, admin), [ONCE, NEVER, NEVER]);
+  await admin.ok.patch(`C/posts/${post.id}`, { audienceMemberIds: [inA.id, invited.id, inB.id] });
+  assert.deepEqual(await timesTold(inA, inB, admin), [ONCE, ONCE, NEVER]);
+  const toListed = await messagesTo({ email: 'listed@example.jp' });
+  assert.ok(toListed.every(({ subject, text }) => !`${subject}${text}`.includes(post.title)));
+});
+
+test('a waiting reminder stops for both adults of a household once either has answered', async () => {
+  const { inA, inB, admin, addMember, publish } = await addSchool(server);
+  const partner = await addMember({ householdId: inA.householdId });
+  const post = await publish({ type: 'survey', answerPer: 'household' });
+  await queueEmptied(server.db);
+  await duringOutage(
+    () => admin.ok.post(`C/posts/${post.id}/remind`, { who: 'unanswered' }),
+    () => partner.ok.put(`C/posts/${post.id}/response`, { optionIds: [post.options[0].id] }),
+  );
+  assert.deepEqual(
+    (await timesTold(inA, partner, inB)).map(([mails]) => mails),
+    [1, 1, 2],
+  );
+});
+
+test('a listed member who joins is sent the questions that are open to them, and nothing else', async () => {
+  const { B, admin, addListed, publish } = await addSchool(server);
+  const email = 'newcomer@example.jp';
+  await addListed({ email, invited: true, groups: ['A'] });
+  await publish({ type: 'survey', title: '出欠' });
+  await publish({ type: 'survey', title: '別の組', audienceGroupIds: [B] });
+  await publish({ title: 'お知らせ' });
+  await admin.ok.post(`C/posts/${(await publish({ type: 'survey', title: '終了' })).id}/close`);
+  await queueEmptied(server.db);
+  const before = (await messagesTo({ email })).length;
+
+  const newcomer = await server.addUser({ email });
+  const [{ id: inviteId }] = (await newcomer.ok.get('/api/invites')).items;
+  await newcomer.ok.post('/api/invites/accept', { inviteId });
+  assert.deepEqual(
+    (await messagesTo({ email })).slice(before).map(({ subject }) => subject),
+    ['【アンケート】出欠 - さくら小学校PTA'],
+  );
+});

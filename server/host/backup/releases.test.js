@@ -73,3 +73,7 @@ test('a waiting sign-in code, an invitation and a folder password still work', a
   const { id, password } = release.folder;
   await clientOf(release.tokens.hanako).ok.post(`C/folders/${id}/unlock`, { password });
 });
+
+test('communities from before the sending allowance are trusted', async () => {
+  assert.equal(await server.db.value('SELECT bool_and(trusted) FROM communities'), true);
+});

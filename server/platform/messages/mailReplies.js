@@ -4,10 +4,10 @@ import { GatewayFault, PutOff, Undeliverable } from './failures.js';
 const HOST_FAULTS = {
   login: /^53[0458]|\bauthenticat|\b[45]\.7\.8\b/i,
   quota:
-    /\b[45]\.4\.5\b|\b(sending|sender|daily|hourly|account|relay|messages?|rate)[ -](quota|limit|rate)|throttl/i,
+    /\b[45]\.4\.5\b|\b(sending|sender|daily|hourly|account|relay|messages?|rate)[ -](quota|limit|rate)|throttl|^\d+[ -](?!.*(\.2\.2|mailbox|user)).*quota/i,
   sender: /\b[45]\.1\.[78]\b|\bsender\b|\bfrom address|\b(spf|dkim|dmarc)\b|not verified/i,
   relay:
-    /\brelay(ing)? (access )?(denied|not|prohibited)|(unable|permitted) to relay|\b(helo|ehlo|client host)\b/i,
+    /\brelay(ing)? (access )?(denied|not|prohibited)|(unable|permitted) to relay|\b(helo|ehlo|client host|ip)\b|bl[ao]ck ?list|spamhaus/i,
 };
 const ABOUT_THE_RECIPIENT =
   /\b[45]\.(1\.([0-46]|10)|2\.\d)\b|gr[ae]ylist|mailbox|\buser\b|unknown recipient|no such recipient|invalid recipient/i;
