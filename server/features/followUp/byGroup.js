@@ -19,7 +19,7 @@ function underGroups(post, respondents) {
 }
 
 const readInRosterOrder = (tx, post, options) =>
-  readRespondents(tx, post, { order: 'roster', groups: [], withDetails: true, ...options });
+  readRespondents(tx, post, { order: 'roster', groups: [], ...options });
 
 /** Who needs help and who is not yet heard from. Someone in two groups is under both, and once in the totals. */
 export async function readSafety(tx, post) {
@@ -57,7 +57,7 @@ export async function readSafety(tx, post) {
 
 /** Those whom only paper reaches: everyone without an account, since an open invitation brings no posts. */
 export async function readCirculation(tx, post) {
-  const onPaper = (await readInRosterOrder(tx, post, { withReads: true })).filter(
+  const onPaper = (await readInRosterOrder(tx, post, { withDetails: true, withReads: true })).filter(
     ({ reach }) => reach && reach !== 'account',
   );
   const itemOf = (respondent) => ({

@@ -3,7 +3,7 @@ import { NO_GROUP } from '../../../domain/groups.js';
 import { statement } from '../../platform/database/statement.js';
 import { aimedGroupsOf } from '../results/countedPost.js';
 import { isOnList, pageByReading } from '../results/lists.js';
-import { respondentsOf } from '../results/respondents.js';
+import { respondentsOf, rowOfAdults } from '../results/respondents.js';
 import { countUnlisted } from '../results/tally.js';
 import { listInvitees } from './invitees.js';
 import { lastRemindedAt } from './reminders.js';
@@ -14,6 +14,8 @@ import { lastRemindedAt } from './reminders.js';
  */
 function withDeliveries(post, bind) {
   const postId = `${bind(post.id)}::uuid`;
+  const order = `outcome IS DISTINCT FROM 'sent', queued_round_id IS NULL, outcome`;
+  const delivery = rowOfAdults(post, { table: 'deliveries', postId, who: 'who', order });
   return `(
     SELECT who.*, CASE WHEN latest.queued_round_id IS NULL THEN latest.failure END AS failure,
       CASE WHEN reach <> 'account' THEN reach
@@ -21,11 +23,7 @@ function withDeliveries(post, bind) {
         WHEN ${Boolean(post.publishedAt)} AND NOT EXISTS (SELECT FROM delivery_rounds WHERE post_id = ${postId})
           THEN 'queued'
         ELSE coalesce(latest.outcome, 'not_sent') END AS state
-    FROM ${respondentsOf(post, bind)} who LEFT JOIN LATERAL (
-      SELECT delivery.* FROM unnest(who.adult_ids) adult_id,
-        LATERAL (SELECT * FROM deliveries WHERE post_id = ${postId} AND membership_id = adult_id LIMIT 1) delivery
-      ORDER BY outcome IS DISTINCT FROM 'sent', queued_round_id IS NULL, outcome LIMIT 1
-    ) latest ON true)`;
+    FROM ${respondentsOf(post, bind)} who LEFT JOIN LATERAL ${delivery} latest ON true)`;
 }
 
 const countReaders = (post) =>

@@ -13,20 +13,23 @@ const answerColumns = (post) => `option_ids::text, comment,
   ${inMilliseconds(post.type === 'recruitment' ? 'created_at' : 'updated_at')} AS answered_at`;
 
 const SAVED_BY = 'via, (SELECT display_name FROM memberships WHERE id = saved_by) AS saved_by_name';
-const DETAILS = `respondent_id AS id, reading, class_number, household_id, household_name, household_number,
+const DETAILS = `reading, class_number, household_id, household_name, household_number,
   reach, adult_ids::text, turn, ${SAVED_BY}`;
 
 // Those without a class number come after those with one.
-const ROSTER_KEY = `coalesce(lpad(class_number::text, 10, '0'), '~') || sort_key || ' ' || respondent_id`;
+const ROSTER_KEY = `coalesce(lpad(class_number::text, 10, '0'), '~') || sort_key`;
 
 const everyRespondent = (post, { order, withDetails, withReads }) =>
   statement(
     (bind) => `
-    SELECT display_name, has_left_unnamed AS has_left, group_ids::text, arrival, ${answerColumns(post)},
+    SELECT respondent_id AS id, display_name, has_left_unnamed AS has_left, group_ids::text, arrival, ${answerColumns(post)},
       CASE WHEN ${order === 'roster'} OR arrival IS NULL THEN ${ROSTER_KEY} END AS roster_key
       ${withDetails ? `, ${DETAILS}` : ''} ${withReads ? `, ${inMilliseconds('read_at')} AS read_at` : ''}
     FROM ${respondentsOf(post, bind, { withHousehold: withDetails })} who`,
   );
+
+const comesFirst = (one, other) =>
+  one.rosterKey === other.rosterKey ? one.id < other.id : one.rosterKey < other.rosterKey;
 
 function inRosterOrder(respondents, groups) {
   const places = new Map(groups.map(({ id }, place) => [id, place]));
@@ -35,16 +38,16 @@ function inRosterOrder(respondents, groups) {
   );
   const byPlace = [];
   for (const respondent of respondents) (byPlace[placeOf(respondent.groupIds)] ??= []).push(respondent);
-  return byPlace.flatMap((group) => group.sort((one, other) => (one.rosterKey < other.rosterKey ? -1 : 1)));
+  return byPlace.flatMap((group) => group.sort((one, other) => (comesFirst(one, other) ? -1 : 1)));
 }
 
 /**
- * Everyone whom a post counts within its `scope`, each `{displayName, hasLeft, groupIds, optionIds, comment,
+ * Everyone whom a post counts within its `scope`, each `{id, displayName, hasLeft, groupIds, optionIds, comment,
  * answeredAt}`. `optionIds` is null for those who have not answered, and `hasLeft` is set only for the nameless.
  *
  * - `order`: `answers` is the order of first answers, and then the rest as on a roster. `roster` is by group,
  *   class number and reading; someone in several of `groups` comes under the first.
- * - `withDetails` adds `id, reading, classNumber, householdId, householdName, householdNumber, reach, adultIds,
+ * - `withDetails` adds `reading, classNumber, householdId, householdName, householdNumber, reach, adultIds,
  *   turn, via, savedByName`, and `withReads` adds `readAt`.
  */
 export async function readRespondents(tx, post, { order = 'answers', groups = post.groups, ...extras } = {}) {
@@ -65,7 +68,7 @@ export async function readRespondents(tx, post, { order = 'answers', groups = po
 const ANSWERS_PER_BATCH = 200;
 
 /**
- * Yields `respondents`, read `withDetails`, a batch at a time and with `written`: `{questionId: number or text}`.
+ * Yields `respondents` a batch at a time and with `written`: `{questionId: number or text}`.
  * A form's texts can come to hundreds of megabytes, so they are never all held, and no connection is held
  * between batches. Each answer is read again whole, so that one changed meanwhile is not half old and half new.
  */

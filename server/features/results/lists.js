@@ -80,7 +80,6 @@ function personIn(post, row, people) {
     reading: row.reading,
     classNumber: row.classNumber,
     householdId: row.householdId,
-    householdName: row.householdName,
     groupIds: groups.map(({ id }) => id),
     groupNames: groups.map(({ name }) => name),
     reach: row.reach,
@@ -95,9 +94,7 @@ function personIn(post, row, people) {
 /** For each of these respondents, by id: `{person, response, membership}`. The last two may be null. */
 export async function describeRespondents(db, post, ids) {
   const rows = await db.rows(
-    ...statement(
-      (bind) => `SELECT * FROM ${respondentsOf(post, bind, { among: ids, withHousehold: true })} who`,
-    ),
+    ...statement((bind) => `SELECT * FROM ${respondentsOf(post, bind, { among: ids })} who`),
   );
   const mentioned = rows.flatMap(({ respondentId, adultIds, savedBy }) => [
     respondentId,

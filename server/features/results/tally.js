@@ -1,4 +1,5 @@
-import { allOptions, countsOf, helpOptionIds, isWritten, tallyOf } from '../../../domain/tally.js';
+import { allOptions, countsOf, helpOptionIds, tallyOf } from '../../../domain/tally.js';
+import { prepared } from '../../platform/database/queries.js';
 import { statement } from '../../platform/database/statement.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { countInvitees } from '../invites/pending.js';
@@ -21,21 +22,21 @@ const countsIn = (post, parts) =>
   statement(
     (bind) => `
     WITH counted AS MATERIALIZED (
-      SELECT reach, option_ids, written, ${partsHolding('who.group_ids', parts, bind)} AS parts
-      FROM ${respondentsOf(post, bind)} who
+      SELECT reach, option_ids, written, ${partsHolding('who.group_ids', parts, bind)} AS parts, count(*) AS people
+      FROM ${respondentsOf(post, bind)} who GROUP BY 1, 2, 3, 4
     ), placed AS NOT MATERIALIZED (SELECT * FROM counted, unnest(${TOTAL} || parts) part)
     SELECT
       (SELECT json_agg(alike) FROM (
         SELECT part, reach, option_ids IS NOT NULL AS answered, cardinality(parts) > 1 AS shared,
-          option_ids && ${bind(helpOptionIds(post))}::uuid[] AS "needsHelp", count(*)
+          option_ids && ${bind(helpOptionIds(post))}::uuid[] AS "needsHelp", sum(people) AS count
         FROM placed GROUP BY 1, 2, 3, 4, 5) alike) AS people,
       (SELECT json_agg(alike) FROM (
-        SELECT part, id, count(*) FROM placed, unnest(option_ids) id
-        WHERE ${!post.isSealed} GROUP BY 1, 2) alike) AS chosen,
+        SELECT part, id, sum(people) AS count FROM placed, unnest(option_ids) id
+        WHERE NOT ${bind(post.isSealed)} GROUP BY 1, 2) alike) AS chosen,
       (SELECT json_agg(alike) FROM (
-        SELECT part, key AS id, count(*) AS answered,
-          coalesce(sum(CASE WHEN jsonb_typeof(value) = 'number' THEN value::numeric END), 0) AS sum
-        FROM placed, jsonb_each(written) WHERE ${post.questions.some(isWritten)} GROUP BY 1, 2) alike) AS written`,
+        SELECT part, key AS id, sum(people) AS answered,
+          sum(people * CASE WHEN jsonb_typeof(value) = 'number' THEN value::numeric ELSE 0 END) AS sum
+        FROM placed, jsonb_each(written) GROUP BY 1, 2) alike) AS written`,
   );
 
 const noFigures = () => ({
@@ -53,7 +54,8 @@ const noFigures = () => ({
  * `others`, in none of them. Each comes as the figures of `domain/tally.js`; `shared` are in several parts.
  */
 export async function countRespondents(db, post, parts = []) {
-  const { people, chosen, written } = await db.one(...countsIn(post, parts));
+  const [sql, values] = countsIn(post, parts);
+  const { people, chosen, written } = await db.one(prepared(sql), values);
   const figures = new Map([TOTAL, OTHERS, ...parts.keys()].map((part) => [part, noFigures()]));
   for (const { part, reach, answered, shared, needsHelp, count } of people ?? []) {
     const counted = figures.get(part);
