@@ -1,24 +1,22 @@
+import { isChoice, optionsOf, quorumNeeded, slotsOf, soleChoiceOf } from './questions.js';
+
 // A post's `figures` are what the server counted for it, or for some of its groups:
 // `{audienceSize, responders, shared, needHelp, withoutAccount, chosen: {optionId: n}, written: {questionId: {answered, sum}}}`.
 
-export const isWritten = ({ kind }) => kind === 'number' || kind === 'text';
-
-/** The options of every question, in the order shown. */
-export const allOptions = ({ questions }) => questions.flatMap(({ options }) => options ?? []);
-
 export const helpOptionIds = (post) =>
-  post.type === 'safety' ? allOptions(post).flatMap(({ id, needsHelp }) => (needsHelp ? [id] : [])) : [];
+  post.type === 'safety'
+    ? optionsOf(post.questions).flatMap(({ id, needsHelp }) => (needsHelp ? [id] : []))
+    : [];
 
 /** How many must vote for a share of `{numerator, denominator, moreThan}`, and whether they have. */
 export function quorumOf(share, { responders, audienceSize }) {
-  const exact = (audienceSize * share.numerator) / share.denominator;
-  const needed = Math.max(1, share.moreThan ? Math.floor(exact) + 1 : Math.ceil(exact));
+  const needed = quorumNeeded(share, audienceSize);
   return { ...share, needed, met: responders >= needed };
 }
 
 /** How many of each slot are taken, or null where there are no slots. */
 export function slotsTaken(post, { chosen }) {
-  const slots = post.type === 'recruitment' ? allOptions(post) : [];
+  const slots = slotsOf(post);
   return slots.length > 0 ? Object.fromEntries(slots.map(({ id }) => [id, chosen[id] ?? 0])) : null;
 }
 
@@ -26,7 +24,7 @@ export function slotsTaken(post, { chosen }) {
 export function isFull(post, { responders, chosen }) {
   if (post.type !== 'recruitment') return false;
   if (post.capacity && responders >= post.capacity) return true;
-  const slots = allOptions(post);
+  const slots = slotsOf(post);
   return slots.length > 0 && slots.every(({ id, capacity }) => capacity && (chosen[id] ?? 0) >= capacity);
 }
 
@@ -36,11 +34,11 @@ function questionCounts({ id, label, kind, options }, { chosen, written }, isSea
     id,
     label,
     kind,
-    options: (options ?? []).map((option) => ({
+    options: options.map((option) => ({
       ...option,
       count: isSealed ? null : (chosen[option.id] ?? 0),
     })),
-    ...(isWritten({ kind }) && { answered }),
+    ...(!isChoice({ kind }) && { answered }),
     ...(kind === 'number' && { sum }),
   };
 }
@@ -55,10 +53,7 @@ export function countsOf(post, figures) {
     sealed: post.isSealed,
     quorum: post.quorum && !post.scope ? quorumOf(post.quorum, figures) : null,
     questions,
-    options:
-      questions.length === 1
-        ? questions[0].options.map(({ id, label, count }) => ({ id, label, count }))
-        : [],
+    options: soleChoiceOf(questions)?.options.map(({ id, label, count }) => ({ id, label, count })) ?? [],
   };
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { allOptions } from '../../domain/tally';
+import { optionsOf } from '../../domain/questions';
 import { Badge } from '../ui/Badge';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Figure } from './Figure';
@@ -17,7 +17,7 @@ export function GroupResult({ post, group }) {
         <ProgressBar tone="success" label={name} fraction={responders / audienceSize} />
       </Figure>
       {responders > 0 &&
-        allOptions(post).map(({ id, label }, place) => (
+        optionsOf(post.questions).map(({ id, label }, place) => (
           <Figure key={id} label={label} value={wordChosen(t, counts[place], responders)} />
         ))}
       {shared > 0 && (

@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { labelsOf } from '../../domain/responses';
-import { allOptions, wordRespondent } from '../../domain/tally';
+import { optionsOf } from '../../domain/questions';
+import { wordRespondent } from '../../domain/tally';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -40,7 +41,7 @@ export function PersonResult({ post, person }) {
       </View>
       {optionIds?.length > 0 && (
         <Text variant="strong" colour="accent-ink">
-          {labelsOf(allOptions(post), optionIds).join(t('common.separator'))}
+          {labelsOf(optionsOf(post.questions), optionIds).join(t('common.separator'))}
         </Text>
       )}
       {comment ? <Text selectable>{comment}</Text> : null}

@@ -1,7 +1,7 @@
 import { readPost } from '../posts/read.js';
 import { tellOfAnswers } from './save.js';
 
-// How responses follow the directory. A closed post's move only with its frozen results.
+// How responses follow the directory. A closed post's stay with the entries that it counted.
 
 /** Whoever has left a recruitment's audience gives up their place. */
 async function freePlaces(services, tx, { communityId }) {
@@ -52,7 +52,8 @@ const eraseWords = (services, tx, { membershipIds, childIds, householdIds }) =>
   tx.run(
     `UPDATE responses SET comment = NULL, revision = revision + 1, written = (
        SELECT coalesce(jsonb_object_agg(key, value), '{}') FROM jsonb_each(written) WHERE jsonb_typeof(value) = 'number')
-     WHERE membership_id = ANY($1) OR child_id = ANY($2) OR household_id = ANY($3)`,
+     WHERE membership_id = ANY($1) OR child_id = ANY($2) OR household_id = ANY($3)
+       OR saved_by = ANY($1) AND via <> 'entered'`,
     [membershipIds, childIds, householdIds],
   );
 

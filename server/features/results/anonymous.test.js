@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { unzipSync } from 'fflate';
 import { assertRefused, startTestServer } from '../../testing/index.js';
-import { addSchool, choose } from './testing.js';
+import { mergeHouseholds } from '../members/households.js';
+import { addSchool, choose, fillIn, question, recordsOf } from './testing.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -25,7 +26,14 @@ test('every view of people or groups is refused, open or closed', async () => {
   );
   for (const step of [() => {}, close]) {
     await step(post);
-    for (const view of ['responses', 'non-responders', 'breakdown', ...exports])
+    for (const view of [
+      'responses',
+      'non-responders',
+      'breakdown',
+      'circulation',
+      'membership-ids?list=responses',
+      ...exports,
+    ])
       assertRefused(await admin.get(`C/posts/${post.id}/${view}`), 403, 'anonymous_results');
   }
 });
@@ -87,4 +95,75 @@ test('the audience counts everyone ever targeted, so moving someone reveals noth
   await move(inB, []);
   await close(post);
   assert.equal(await figures(post), '1/5: 1 0');
+});
+
+test('counts are sealed in every reply, event and file until the close, which opens them on screen', async () => {
+  const { admin, inA, publish, close, read, figures } = await addSchool(server);
+  const post = await publish({ ...SECRET, quorum: { numerator: 1, denominator: 3, moreThan: false } });
+  const socket = await admin.connect();
+  await choose(inA, post, '反対');
+  const sealed = await read(post, 'tally');
+  const countsIn = ({ options, questions }) =>
+    [...options, ...questions[0].options].map(({ count }) => count);
+  assert.deepEqual([sealed.sealed, sealed.responders, sealed.quorum.met], [true, 1, true]);
+  for (const tally of [sealed, await socket.waitFor('tally:update')])
+    assert.deepEqual(countsIn(tally), [null, null, null, null]);
+  for (const file of ['results.csv', 'results.xlsx', 'results/preview'])
+    for (const table of ['answers', 'summary'])
+      assertRefused(await admin.get(`C/posts/${post.id}/${file}?table=${table}`), 409, 'sealed');
+  const zip = unzipSync((await admin.get('C/results.zip?from=2000-01-01&to=2999-01-01')).bytes);
+  assert.deepEqual(Object.keys(zip), ['000_Posts.csv']);
+  assert.deepEqual(recordsOf(zip['000_Posts.csv'])[1].slice(7, 9), ['3', '1']);
+
+  await close(post);
+  assert.deepEqual(countsIn(await socket.waitFor('tally:update', (tally) => !tally.sealed)), [0, 1, 0, 1]);
+  assert.equal(await figures(post), '1/3: 0 1');
+});
+
+test('past its deadline, a vote is closed and frozen before its counts are given', async () => {
+  const { inA, publish, figures } = await addSchool(server);
+  const post = await publish(SECRET);
+  await choose(inA, post, '賛成');
+  await server.db.run(`UPDATE posts SET deadline = now() - interval '1 ms' WHERE id = $1`, [post.id]);
+  assert.equal(await figures(post), '1/3: 1 0');
+  assert.equal(await server.db.value('SELECT count(*) FROM frozen_results WHERE post_id = $1', [post.id]), 1);
+});
+
+test('with several questions, no file ties one voter’s choices together', async () => {
+  const { admin, inA, inB, publishForm, close, csv } = await addSchool(server);
+  async function fileAfter(first, second) {
+    const motions = ['予算', '役員'].map((label) => question(label, 'single', '賛成', '反対'));
+    const post = await publishForm(motions, SECRET);
+    await fillIn(inA, post, inA.id, first);
+    await fillIn(inB, post, inB.id, second);
+    await fillIn(admin, post, admin.id, ['賛成']);
+    await close(post);
+    return csv(post, 'optionColumns=true');
+  }
+  const file = await fileAfter(['賛成', '賛成'], ['反対', '反対']);
+  assert.deepEqual(await fileAfter(['賛成', '反対'], ['反対', '賛成']), file);
+  assert.deepEqual(
+    file.slice(1).map((row) => row[2]),
+    ['予算: 賛成', '予算: 賛成', '予算: 反対', '役員: 賛成', '役員: 反対'],
+  );
+});
+
+test('merging or erasing households shows nothing of whether they voted, and paper is not counted', async () => {
+  const { inA, inB, addMembers, addListed, publish, change, close, read, figures } = await addSchool(server);
+  const [voter, silent] = await addMembers(2);
+  await addListed();
+  const post = await publish({ ...SECRET, answerPer: 'household' });
+  for (const person of [inA, inB, voter]) await choose(person, post, '賛成');
+  const before = await read(post, 'tally');
+  for (const [from, into] of [
+    [inA, inB],
+    [voter, silent],
+  ]) {
+    await change((step) => mergeHouseholds(step, [{ fromId: from.householdId, intoId: into.householdId }]));
+    assert.deepEqual(await read(post, 'tally'), before);
+  }
+  for (const person of [voter, silent]) await person.ok.delete('/api/me');
+  assert.deepEqual(await read(post, 'tally'), before);
+  await close(post);
+  assert.equal(await figures(post), '3/5: 3 0');
 });

@@ -1,5 +1,5 @@
 import { memoize } from '../../../domain/memoize.js';
-import { isWritten } from '../../../domain/tally.js';
+import { isChoice } from '../../../domain/questions.js';
 import { statement } from '../../platform/database/statement.js';
 import { requireNamed } from './countedPost.js';
 import { respondentsOf } from './respondents.js';
@@ -75,7 +75,7 @@ const ANSWERS_PER_BATCH = 200;
 export async function* withWrittenAnswers(db, post, respondents) {
   for (let start = 0; start < respondents.length; start += ANSWERS_PER_BATCH) {
     const batch = respondents.slice(start, start + ANSWERS_PER_BATCH);
-    if (!post.questions.some(isWritten)) {
+    if (post.questions.every(isChoice)) {
       yield batch.map((respondent) => ({ ...respondent, written: {} }));
       continue;
     }

@@ -1,5 +1,5 @@
 import { eraseNames, freeze } from './frozen.js';
-import { answersChanged, audienceChanged } from './liveTally.js';
+import { audienceChanged } from './liveTally.js';
 
 // An anonymous vote counts everyone whom it ever asked. Were people to drop out unless they had voted, moving
 // someone would show whether they had. They are recorded just before each change, which keeps publishing quick.
@@ -24,16 +24,7 @@ export const hooks = {
   async membershipsChanged({ realtime }, tx, { communityId }) {
     const postIds = (await postsTakingAnswers(tx, communityId)).map(({ id }) => id);
     tx.afterCommit(() => audienceChanged(realtime, postIds));
-    const freed = await tx.column(
-      `DELETE FROM responses r USING posts p WHERE p.id = ANY($1) AND p.type = 'recruitment' AND r.post_id = p.id
-         AND r.respondent_id NOT IN (SELECT respondent_id FROM post_respondents(p.id)) RETURNING r.post_id`,
-      [postIds],
-    );
-    tx.afterCommit(() => answersChanged(realtime, freed));
   },
-
-  accountWillBeDeleted: (services, tx, { membershipIds }) =>
-    tx.run('UPDATE responses SET comment = NULL WHERE membership_id = ANY($1)', [membershipIds]),
 
   postEdited({ realtime }, tx, { post }) {
     if (post.type !== 'announcement') tx.afterCommit(() => audienceChanged(realtime, [post.id]));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { answersOf } from '../../../domain/answers.js';
 import { NO_GROUP } from '../../../domain/groups.js';
-import { helpOptionIds, isWritten } from '../../../domain/tally.js';
+import { helpOptionIds } from '../../../domain/tally.js';
 import { statement } from '../../platform/database/statement.js';
 import { pageByName, pageOf, readCursor } from '../../platform/paging.js';
 import { contactsOf } from '../members/membership.js';
@@ -48,22 +49,15 @@ const ADULTS = `
   ) contact ON true
   WHERE m.id = ANY($1)`;
 
-const answersIn = ({ questions }, { optionIds, written }) =>
-  questions.flatMap((question) => {
-    const questionId = question.id;
-    if (isWritten(question))
-      return questionId in written ? [{ questionId, [question.kind]: written[questionId] }] : [];
-    const chosen = question.options.map(({ id }) => id).filter((id) => optionIds.includes(id));
-    return chosen.length > 0 ? [{ questionId, optionIds: chosen }] : [];
-  });
+const named = (id, people) => id && { id, name: people.get(id).displayName };
 
 const responseIn = (post, row, people) => ({
   id: row.responseId,
   optionIds: row.optionIds,
-  answers: answersIn(post, row),
+  answers: answersOf(post.questions, row),
   comment: row.comment,
   via: row.via,
-  savedBy: row.savedBy && { id: row.savedBy, name: people.get(row.savedBy).displayName },
+  savedBy: named(row.savedBy, people),
   turn: row.turn,
   createdAt: row.createdAt,
   updatedAt: row.updatedAt,
@@ -85,6 +79,7 @@ function personIn(post, row, people) {
     reach: row.reach,
     hasLeft: row.hasLeft,
     readAt: row.readAt,
+    readEnteredBy: named(row.readEnteredBy, people),
     adults: adults
       .filter(({ isActive }) => isActive)
       .map(({ id, displayName, email, phone }) => ({ id, displayName, email, phone })),
@@ -96,10 +91,11 @@ export async function describeRespondents(db, post, ids) {
   const rows = await db.rows(
     ...statement((bind) => `SELECT * FROM ${respondentsOf(post, bind, { among: ids })} who`),
   );
-  const mentioned = rows.flatMap(({ respondentId, adultIds, savedBy }) => [
-    respondentId,
-    ...adultIds,
-    savedBy,
+  const mentioned = rows.flatMap((row) => [
+    row.respondentId,
+    ...row.adultIds,
+    row.savedBy,
+    row.readEnteredBy,
   ]);
   const adults = await db.rows(ADULTS, [mentioned, Boolean(post.showsContacts), post.scope]);
   const people = new Map(adults.map((adult) => [adult.id, adult]));

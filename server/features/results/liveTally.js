@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { postPowers } from '../../../domain/policy.js';
 import { tallyOf } from '../../../domain/tally.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { audienceRooms } from '../posts/audience.js';
@@ -21,25 +22,35 @@ function watch(realtime, postIds, news) {
 export const answersChanged = (realtime, postIds) => watch(realtime, postIds, { tellsMembers: true });
 export const audienceChanged = (realtime, postIds) => watch(realtime, postIds);
 
-// Leaders of the same groups share a tally. One who is outside the audience cannot see the post.
+// Leaders of the same groups share a tally.
 const LEADERS_BY_SCOPE = `
   SELECT scope, array_agg(membership_id ORDER BY membership_id) AS membership_ids FROM (
     SELECT membership_id, array_agg(group_id ORDER BY group_id) AS scope FROM group_leaders
     WHERE community_id = $1 GROUP BY membership_id) leader
   WHERE (SELECT role FROM memberships WHERE id = membership_id) <> 'admin'
-    AND (membership_id IN (SELECT membership_id FROM post_audience($2))) IS TRUE
   GROUP BY scope`;
+
+async function leadersFollowing(tx, post) {
+  if (!post.leadersHelp || !post.publishedAt) return [];
+  const leaders = await tx.rows(LEADERS_BY_SCOPE, [post.communityId]);
+  return leaders.filter(({ scope }) => postPowers({ isAdmin: false, leadsGroupIds: scope }, post).followUp);
+}
 
 /** Who hears what of a post now, by a key for each set of listeners. One count serves them all. */
 async function updatesOf(tx, postId, tellsMembers) {
   const post = await readCountedPost(tx, postId);
   if (!post) return new Map();
   const { communityId } = post;
-  const leaders = post.leadersHelp ? await tx.rows(LEADERS_BY_SCOPE, [communityId, postId]) : [];
+  const leaders = await leadersFollowing(tx, post);
   const scopes = leaders.map(({ scope }) => scope);
   const { total, parts } = await countRespondents(tx, post, scopes);
   const tally = tallyOf(post, total, await countUnlisted(tx, post));
-  const update = (to, figures, except) => ({ to, except, payload: { communityId, postId, ...figures } });
+  const update = (targets, figures, except) => ({
+    targets,
+    except,
+    event: 'tally:update',
+    payload: { communityId, postId, ...figures },
+  });
 
   const admins = [rooms.admins(communityId)];
   const updates = new Map([['admins', update(admins, tally)]]);
@@ -66,7 +77,7 @@ async function sendTallies({ db, realtime }) {
     const changed = [...updates].filter(
       ([key, update]) => !isDeepStrictEqual(update, watched.sent?.get(key)),
     );
-    for (const [, { to, payload, except }] of changed) realtime.emit(to, 'tally:update', payload, { except });
+    realtime.emitEach(changed.map(([, update]) => update));
     if (changed.length > 0) watch(realtime, [postId], { sent: updates });
     // A change during the count would have replaced the entry.
     else if (watchList.get(postId) === watched) watchList.delete(postId);

@@ -123,7 +123,7 @@ export function rowOfAdults(post, { table, postId, who, order }) {
  * - The respondent: `respondent_id, display_name, sort_key, reading, class_number, group_ids, reach, has_left,
  *   household_id`, and a member's `role, joined_at`. `withHousehold` adds `household_name, household_number`.
  *   `has_left_unnamed` spares the look-up where all that matters is what to call someone without a name.
- * - The `adult_ids` who are told for them, and `read_at`, when the first of those read the post.
+ * - The `adult_ids` who are told for them, and `read_at, read_entered_by` of the first of those to read it.
  * - The answer, or nulls: `response_id, arrival, option_ids, written, comment, via, saved_by, created_at,
  *   updated_at`, and an applicant's `turn`.
  */
@@ -140,6 +140,7 @@ export function respondentsOf(post, bind, { among, withHousehold } = {}) {
   const firstRead = rowOfAdults(post, { table: 'post_reads', postId, who: 'respondent', order: 'read_at' });
   return `(
     SELECT *, ${hasLeft} AS has_left, CASE WHEN display_name = '' THEN ${hasLeft} END AS has_left_unnamed,
-      (SELECT read_at FROM ${firstRead} first_read) AS read_at
+      (SELECT read_at FROM ${firstRead} first_read) AS read_at,
+      (SELECT entered_by FROM ${firstRead} first_read) AS read_entered_by
     FROM (${post.isFrozen ? frozenRespondents(parts) : openRespondents(post, bind, parts)}) respondent OFFSET 0)`;
 }

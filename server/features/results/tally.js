@@ -1,4 +1,5 @@
-import { allOptions, countsOf, helpOptionIds, tallyOf } from '../../../domain/tally.js';
+import { optionsOf } from '../../../domain/questions.js';
+import { countsOf, helpOptionIds, tallyOf } from '../../../domain/tally.js';
 import { prepared } from '../../platform/database/queries.js';
 import { statement } from '../../platform/database/statement.js';
 import { found, Refusal } from '../../platform/refusal.js';
@@ -91,7 +92,7 @@ export async function readBreakdown(db, post, groups = splitGroupsOf(post)) {
   const numbers = post.questions.filter(({ kind }) => kind === 'number');
   const rowOf = ({ chosen, written, ...figures }) => ({
     ...figures,
-    counts: allOptions(post).map(({ id }) => (post.isSealed ? null : (chosen[id] ?? 0))),
+    counts: optionsOf(post.questions).map(({ id }) => (post.isSealed ? null : (chosen[id] ?? 0))),
     sums: Object.fromEntries(numbers.map(({ id }) => [id, written[id]?.sum ?? 0])),
   });
   return {

@@ -1,6 +1,8 @@
 import { parse } from 'csv-parse/sync';
 import { readSheet } from 'read-excel-file/node';
-import { addSchool as addPostSchool } from '../posts/testing.js';
+import { isChoice } from '../../../domain/questions.js';
+import { changeDirectory } from '../members/changes.js';
+import { addSchool as addPostSchool, labelled } from '../posts/testing.js';
 
 const idsOf = (post, labels) =>
   labels.map((label) => post.options.find((option) => option.label === label).id);
@@ -8,6 +10,24 @@ const idsOf = (post, labels) =>
 /** Answers with the options of these labels, and gives the whole reply. */
 export const choose = (person, post, labels = [], comment) =>
   person.put(`C/posts/${post.id}/response`, { optionIds: idsOf(post, [labels].flat()), comment });
+
+/** Answers for a respondent. `values` follow the questions: a label or labels, a number, a text or nothing. */
+export function fillIn(person, post, respondentId, values, comment) {
+  const answers = post.questions.flatMap(({ id: questionId, kind, options }, place) => {
+    const value = values[place];
+    if (value === undefined) return [];
+    if (!isChoice({ kind })) return [{ questionId, [kind]: value }];
+    return [{ questionId, optionIds: idsOf({ options }, [value].flat()) }];
+  });
+  return person.ok.put(`C/posts/${post.id}/responses/${respondentId}`, { answers, comment });
+}
+
+export const question = (label, kind, ...labels) => ({
+  label,
+  kind,
+  required: false,
+  options: labelled(...labels),
+});
 
 export const recordsOf = (bytes) => parse(Buffer.from(bytes), { bom: true, record_delimiter: '\r\n' });
 export const cellsOf = (bytes) => readSheet(Buffer.from(bytes), { trim: false });
@@ -20,6 +40,13 @@ export async function addSchool(server) {
   return {
     ...school,
     read,
+    publishForm: (questions, fields) =>
+      school.publish({ type: 'survey', options: undefined, questions, ...fields }),
+    /** Runs one of the directory's own steps, as its routes do. */
+    change: (step) =>
+      server.db.transaction((tx) =>
+        changeDirectory(server.services, tx, { id: admin.id, communityId: school.id }, step),
+      ),
     /** As `responders/audience: count count…`. */
     async figures(post) {
       const { responders, audienceSize, options } = await read(post, 'tally');

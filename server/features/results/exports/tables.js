@@ -1,7 +1,8 @@
 import { tablesOf, wordingFor } from '../../../../domain/exports.js';
 import { memoize } from '../../../../domain/memoize.js';
 import { labelsOf, percentOf } from '../../../../domain/responses.js';
-import { allOptions, wordRespondent } from '../../../../domain/tally.js';
+import { optionsOf } from '../../../../domain/questions.js';
+import { wordRespondent } from '../../../../domain/tally.js';
 import { Refusal } from '../../../platform/refusal.js';
 import { requireNamed, splitGroupsOf } from '../countedPost.js';
 import { readRespondents } from '../everyRespondent.js';
@@ -29,7 +30,7 @@ const namedOptions = (post) =>
     ? post.questions.flatMap((question) =>
         question.options.map(({ id, label }) => ({ id, label: `${question.label}: ${label}` })),
       )
-    : allOptions(post);
+    : optionsOf(post.questions);
 
 function answerTable(items, { post, optionColumns, t, word, groupNamesOf, clock }) {
   const columns = ['name', 'groups', 'answer', 'comment', 'answeredAt'];
@@ -99,7 +100,7 @@ function readTable(people, { t, word, groupNamesOf, clock }) {
  */
 async function readBallots(tx, post) {
   const { counts } = (await readBreakdown(tx, post)).total;
-  return allOptions(post).flatMap(({ id }, place) =>
+  return optionsOf(post.questions).flatMap(({ id }, place) =>
     Array(counts[place]).fill({ groupIds: [], optionIds: [id] }),
   );
 }
