@@ -38,7 +38,9 @@ function readWritten({ kind, required }, typed) {
       ? faulty('text_too_long', { max: LIMITS.textAnswer })
       : { value: typed };
   const value = wholeNumberOf(typed);
-  return value <= LIMITS.numberAnswer ? { value } : faulty('not_a_number', { max: LIMITS.numberAnswer });
+  return value <= LIMITS.numberAnswer
+    ? { value }
+    : faulty('not_a_whole_number', { max: LIMITS.numberAnswer });
 }
 
 function readAnswer(question, { optionIds, number, text }) {

@@ -50,7 +50,7 @@ export default {
     leaders_help_too_late: 'Someone has answered, so the answers can no longer be opened to group leaders.',
     no_children_addressed:
       'There are no children in this audience. Please change the audience, or who answers.',
-    not_a_number: 'Please enter one whole number from 0 to {{max, number}}.',
+    not_a_whole_number: 'Please enter one whole number from 0 to {{max, number}}.',
     not_yours_to_answer: 'You cannot answer for them.',
     not_yours_to_manage: 'A leader can change only posts that a leader wrote to the groups that they lead.',
     nothing_to_announce:

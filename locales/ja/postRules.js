@@ -49,7 +49,7 @@ export default {
     full_slot: '「{{slot}}」は満員のため、保存していません。選び直してください。',
     leaders_help_too_late: 'すでに回答があるため、あとからリーダーに公開することはできません。',
     no_children_addressed: '配信先にお子さんがいません。配信先か回答の単位を変更してください。',
-    not_a_number: '0から{{max, number}}までの整数を1つ入力してください。',
+    not_a_whole_number: '0から{{max, number}}までの整数を1つ入力してください。',
     not_yours_to_answer: 'この方の代わりに回答することはできません。',
     not_yours_to_manage: 'リーダーが変更できるのは、担当グループ宛てにリーダーが書いた投稿だけです。',
     nothing_to_announce:

@@ -108,7 +108,6 @@ export default {
   ],
   messageKinds: { noticeMail: { compose: oneByOne(composeNoticeMail) } },
   hooks: {
-    accountWillBeDeleted: blankNotices,
     peopleWillBeErased: blankNotices,
     entriesWillMerge: followMergedChildren,
   },

@@ -114,7 +114,7 @@ export const withdrawNotice = asMember(async (context, tx) => {
 });
 
 /** Notices name children and their illnesses, so only what the totals by reason need is kept. */
-export const blankNotices = (services, tx, { membershipIds, childIds = [] }) =>
+export const blankNotices = (services, tx, { membershipIds, childIds }) =>
   tx.run(
     `UPDATE notices SET child_id = NULL, target_name = '', target_key = '', note = '' WHERE id IN (
        SELECT id FROM notices WHERE sender_membership_id = ANY($1) OR child_id = ANY($2)

@@ -1,11 +1,16 @@
 import { ADMINS, body, MEMBERS, period } from '../rowParts.js';
 
+const LATE = { reason: 'late', targetName: 'Taro', date: '2027-04-01' };
+
 export default {
   'GET C/notices': [MEMBERS],
-  'POST C/notices': [MEMBERS, body({ reason: 'late', targetName: 'Taro', date: '2027-04-01' })],
+  'POST C/notices': [MEMBERS, body(LATE)],
   'GET C/notices/totals': [ADMINS, period],
   'PATCH C/notices/:noticeId': [ADMINS, body({ checked: true })],
-  'POST C/notices/:noticeId/withdraw': [{ ...MEMBERS, outsider: 404, member: 404, admin: 404 }],
+  'POST C/notices/:noticeId/withdraw': [
+    { ...MEMBERS, outsider: 404, admin: 404 },
+    async (scene) => ({ params: { noticeId: (await (await scene.member).ok.post('C/notices', LATE)).id } }),
+  ],
   'GET C/notices/count': [MEMBERS],
   'GET C/notices/children': [MEMBERS],
   'GET C/notices/settings': [ADMINS],
