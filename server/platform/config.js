@@ -71,8 +71,8 @@ export const isOnAnotherMachine = (url) =>
 
 function sendsPasswordInClear(url) {
   if (!isOnAnotherMachine(url)) return false;
-  const { protocol, username, password } = new URL(url);
-  return protocol === 'http:' && Boolean(username || password);
+  const { protocol, username, password, search } = new URL(url);
+  return protocol === 'http:' && Boolean(username || password || search);
 }
 
 /** Entries that nobody could ever match. */
@@ -91,7 +91,7 @@ function conflicts(config) {
     PUBLIC_URL && new URL(PUBLIC_URL).pathname !== '/' && 'PUBLIC_URL must have no path',
     !MAIL_FROM && isOnAnotherMachine(SMTP_URL) && 'MAIL_FROM is required with SMTP_URL',
     sendsPasswordInClear(SMS_WEBHOOK_URL) &&
-      'SMS_WEBHOOK_URL must start with https:// when it holds a password for another machine',
+      'SMS_WEBHOOK_URL must start with https:// when it holds a password or query for another machine',
     ...unreadableEntries(config).map(
       (entry) => `REGISTRATION_ALLOWLIST must list addresses, mobile numbers or @domains, not "${entry}"`,
     ),
