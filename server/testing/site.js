@@ -1,16 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { existsSync } from 'node:fs';
-import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import pg from 'pg';
-import { createDirectory } from '../platform/database/embedded/index.js';
-
-// It goes with the packages, so another release of PGlite gets another.
-const TEMPLATE = fileURLToPath(new URL('../../node_modules/.cache/ccn-blank-database', import.meta.url));
+import { unpackBlankDatabase } from '../platform/database/embedded/blank.js';
 
 /** Picks below the system's own range, where an outgoing connection could take the port before we listen. */
 export async function freePort() {
@@ -33,18 +28,6 @@ export async function administer(connectionString, sql) {
   await client.end();
 }
 
-/** Making an embedded database takes seconds, so tests copy one that has no tables yet. */
-async function copyBlankDatabase(dataDirectory) {
-  if (!existsSync(TEMPLATE)) {
-    const own = `${TEMPLATE}-${process.pid}`;
-    await mkdir(path.dirname(own), { recursive: true });
-    await createDirectory(own);
-    // Another test file may have got there first.
-    await rename(own, TEMPLATE).catch(() => rm(own, { recursive: true }));
-  }
-  await cp(TEMPLATE, path.join(dataDirectory, 'database'), { recursive: true });
-}
-
 /** Settings for an installation whose folder is still empty. */
 export async function createBareSite() {
   const env = { DATA_DIR: await mkdtemp(path.join(tmpdir(), 'ccn-')), LOG_LEVEL: 'debug' };
@@ -55,7 +38,8 @@ export async function createBareSite() {
 export async function createSite(postgresUrl = process.env.TEST_DATABASE_URL, databaseOptions = '') {
   const site = await createBareSite();
   if (!postgresUrl) {
-    await copyBlankDatabase(site.env.DATA_DIR);
+    // A first start would also flush each of its thousand files to disk.
+    await unpackBlankDatabase(path.join(site.env.DATA_DIR, 'database'));
     return site;
   }
   const database = `ccn_${randomUUID().replaceAll('-', '')}`;

@@ -1,19 +1,38 @@
 import DataLoader from 'dataloader';
+import pLimit from 'p-limit';
 
-const OPTIONS = { cache: false, batchScheduleFn: setImmediate, maxBatchSize: 100 };
+const LARGEST_BATCH = 100;
 
 /**
- * Gives `batched(topic, key, readAll)`. Calls on one topic in the same turn share one `readAll(keys)`, which gives
+ * Gives `batched(topic, key, readAll)`. Calls on one topic that arrive together share one `readAll(keys)`, which gives
  * a result for each key. Nothing is kept, so no answer is older than its call, and a removal holds at once.
+ * A topic has no more batches under way than there are `connections`: the next one goes on filling while it waits,
+ * and a crowd on one topic leaves room for the others.
  */
-export function createBatching() {
-  const gathering = new Map();
+export function createBatching(connections) {
+  const loaders = new Map();
+
+  function createLoader(topic, readAll) {
+    const limit = pLimit(connections);
+    let unfinished = 0;
+    let reading;
+    async function run(dispatch) {
+      dispatch();
+      await Promise.allSettled([reading]);
+      if (--unfinished === 0) loaders.delete(topic);
+    }
+    return new DataLoader((keys) => (reading = readAll(keys)), {
+      cache: false,
+      maxBatchSize: LARGEST_BATCH,
+      batchScheduleFn(dispatch) {
+        unfinished++;
+        setImmediate(limit, run, dispatch);
+      },
+    });
+  }
+
   return (topic, key, readAll) => {
-    const read = (keys) => {
-      gathering.delete(topic);
-      return readAll(keys);
-    };
-    if (!gathering.has(topic)) gathering.set(topic, new DataLoader(read, OPTIONS));
-    return gathering.get(topic).load(key);
+    if (!loaders.has(topic)) loaders.set(topic, createLoader(topic, readAll));
+    return loaders.get(topic).load(key);
   };
 }

@@ -64,7 +64,7 @@ export async function openDatabase(config, log) {
     ...queriesOn(pool),
     engine,
     transaction,
-    batched: createBatching(),
+    batched: createBatching(pool.options.max),
     longWork,
     /** Several short reads that see the same moment. */
     atOneMoment,

@@ -9,6 +9,7 @@ import { createBareSite, createSite } from '../../../testing/site.js';
 import { createLog } from '../../log.js';
 import { openDatabase } from '../index.js';
 import { prepared } from '../queries.js';
+import { PGLITE_VERSION } from './blank.js';
 import { openPglite } from './pglite.js';
 
 const site = await createSite(null);
@@ -181,4 +182,5 @@ test('dates are not shifted, and sums are numbers', async () => {
 test('the engine is pinned, since a new minor release cannot open an older directory', () => {
   const { dependencies } = JSON.parse(fs.readFileSync(new URL('../../../../package.json', import.meta.url)));
   assert.equal(dependencies['@electric-sql/pglite'], '0.6.4');
+  assert.equal(PGLITE_VERSION, '0.6.4');
 });
