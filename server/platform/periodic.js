@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 /**
  * Runs each task now and then every `everyMs`. Every process does, so a task claims its rows with locks.
- * A long task watches its second argument, a signal that the server is stopping.
+ * With the services comes a `signal` that the server is stopping, which a long task watches.
  */
 export function startPeriodicTasks(tasks, services) {
   const stop = new AbortController();
@@ -10,7 +10,7 @@ export function startPeriodicTasks(tasks, services) {
     const signal = AbortSignal.any([stop.signal]);
     while (!signal.aborted) {
       try {
-        await run(services, signal);
+        await run({ ...services, signal });
       } catch (err) {
         if (!signal.aborted) services.log.warn({ err, task: run.name }, 'periodic task failed');
       }

@@ -28,7 +28,7 @@ function partsOf({ members, posts }) {
 }
 
 /** Deletes in many short transactions, so that other communities carry on. A stop halfway is taken up next time. */
-async function purge({ db, storage }, communityId, signal) {
+async function purge({ db, storage, signal }, communityId) {
   const inPiece = (work) => {
     signal?.throwIfAborted();
     return db.longWork(() =>
@@ -52,6 +52,6 @@ async function purge({ db, storage }, communityId, signal) {
   await inPiece((tx) => tx.run('DELETE FROM communities WHERE id = $1', [communityId]));
 }
 
-export async function purgeDeletedCommunities(services, signal) {
-  for (const communityId of await services.db.column(DUE)) await purge(services, communityId, signal);
+export async function purgeDeletedCommunities(services) {
+  for (const communityId of await services.db.column(DUE)) await purge(services, communityId);
 }

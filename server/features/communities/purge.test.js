@@ -60,7 +60,7 @@ test('a purge that is stopped halfway leaves nothing to restore, and the next on
   const whole = await rowsOf(community);
   const stop = new AbortController();
   const stopping = watching(async () => (await rowsOf(community)) < whole && stop.abort());
-  await assert.rejects(purgeDeletedCommunities(stopping, stop.signal), { name: 'AbortError' });
+  await assert.rejects(purgeDeletedCommunities({ ...stopping, signal: stop.signal }), { name: 'AbortError' });
   assert.ok((await rowsOf(community)) > 0);
   assertRefused(
     await community.admin.post(`/api/deleted-communities/${community.id}/restore`),

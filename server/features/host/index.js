@@ -3,7 +3,7 @@ import { readFaults } from '../../platform/messages/pause.js';
 import { forgetOldRateLimits } from '../../platform/rateLimits.js';
 import { joinCommunity } from '../../platform/realtime/events.js';
 
-const vacuum = ({ db }, signal) => db.engine.vacuum?.(db, { signal });
+const vacuum = ({ db, signal }) => db.engine.vacuum?.(db, { signal });
 const checkpoint = ({ db }) => db.engine.checkpoint?.(db);
 const refreshStatistics = ({ db }) => db.engine.refreshStatistics?.(db);
 

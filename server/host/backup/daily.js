@@ -31,7 +31,7 @@ async function removeAbandonedWorkspaces(dataDirectory) {
 }
 
 /** A server that was off during the night catches up when it starts. */
-async function keepDailyBackups({ config, db }, signal) {
+async function keepDailyBackups({ config, db, signal }) {
   const night = await latestNight(db);
   if (!night) return;
   const folder = path.join(config.DATA_DIR, 'backups');

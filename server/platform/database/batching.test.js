@@ -27,7 +27,9 @@ test('calls that arrive while the connection is taken share the next batch, and 
 test('a failed batch fails its own calls only', async () => {
   const batched = createBatching(1);
   const read = async (keys) => (keys.includes(0) ? assert.fail('Refused') : keys);
-  const outcomes = await Promise.allSettled([...Array(150).keys()].map((key) => batched('numbers', key, read)));
+  const outcomes = await Promise.allSettled(
+    [...Array(150).keys()].map((key) => batched('numbers', key, read)),
+  );
   assert.deepEqual(
     outcomes.filter(({ status }) => status === 'fulfilled').map(({ value }) => value),
     [...Array(150).keys()].slice(100),

@@ -19,7 +19,14 @@ export async function unpackBlankDatabase(directory) {
   await ensureBlankDatabase();
   const { extract } = await import('tar');
   await mkdir(directory, { mode: 0o700 });
-  extract({ file: ARCHIVE, cwd: directory, sync: true, strict: true, preserveOwner: false, maxReadSize: 65_536 });
+  extract({
+    file: ARCHIVE,
+    cwd: directory,
+    sync: true,
+    strict: true,
+    preserveOwner: false,
+    maxReadSize: 65_536,
+  });
 }
 
 async function flush({ parentPath, name }) {
