@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { assertRefused, startTestServer } from '../../testing/index.js';
-import { addSchool, answer, inHours, labelled, postEventsOf, titlesFor } from './testing.js';
+import { actionsOf, addSchool, answer, inHours, labelled, postEventsOf, titlesFor } from './testing.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -158,4 +158,64 @@ test("only the community's own administrators correct a post, and the log says w
       (done) => `post_${done}`,
     ),
   );
+});
+
+test('a save or confirmation from an older revision is refused, and a repeat of one passes', async () => {
+  const { admin, publish } = await addSchool(server);
+  const post = await publish({ type: 'survey' });
+  const correction = { body: 'Bの訂正', revision: post.revision };
+  const corrected = await admin.ok.patch(at(post), correction);
+  assert.deepEqual(await admin.ok.patch(at(post), correction), corrected);
+  assertRefused(await admin.patch(at(post), { ...correction, body: 'Aの下書き' }), 409, 'stale');
+  assertRefused(await admin.post(at(post, '/close'), { revision: post.revision }), 409, 'stale');
+  assertRefused(await admin.delete(at(post, `?revision=${post.revision}`)), 409, 'stale');
+  assert.deepEqual(await admin.ok.get(at(post)), corrected);
+});
+
+test('a post that went out meanwhile cannot be cancelled, and its open edit saves as a correction', async () => {
+  const { admin, publish } = await addSchool(server);
+  const post = await publish({ scheduledFor: inHours(1) });
+  const { revision } = await admin.ok.patch(at(post), { scheduledFor: null });
+  assertRefused(await admin.delete(at(post, '?scheduled=true')), 409, 'already_sent');
+  const saved = await admin.ok.patch(at(post), { body: '追記', scheduledFor: inHours(-0.1), revision });
+  assert.deepEqual([saved.body, saved.scheduledFor, saved.editedAt !== null], ['追記', null, true]);
+});
+
+test('each correction is announced once, however often it is saved', async () => {
+  const { admin, publish } = await addSchool(server);
+  const post = await publish();
+  const announcements = async () =>
+    (await actionsOf(server, admin)).filter((action) => action === 'post_notified_again').length;
+  assertRefused(await admin.patch(at(post), { notifyAgain: true, revision: post.revision }), 409, 'nothing_to_announce');
+  for (const revision of [post.revision, post.revision, undefined])
+    await admin.ok.patch(at(post), { body: '10時集合', notifyAgain: true, revision });
+  assert.equal(await announcements(), 1);
+
+  await admin.ok.patch(at(post), { body: '11時集合' });
+  await Promise.all([1, 2].map(() => admin.ok.patch(at(post), { notifyAgain: true })));
+  assert.equal(await announcements(), 2);
+});
+
+test('options that mean "needs help" are marked by default, and can be changed after the first answer', async () => {
+  const { admin, inA, publish } = await addSchool(server);
+  const marksOf = (post) => post.questions[0].options.map(({ needsHelp }) => needsHelp);
+  assert.deepEqual(marksOf(await publish({ type: 'safety', options: undefined })), [false, true, true]);
+  const post = await publish({ type: 'safety', options: labelled('無事', '助けが必要', '孤立') });
+  assert.deepEqual(marksOf(post), [false, true, false]);
+  await answer(inA, post);
+  const options = [...labelled('無事', '助けが必要'), { label: '孤立', needsHelp: true }];
+  const marked = await admin.ok.patch(at(post), { options });
+  assert.deepEqual([marksOf(marked), marked.options], [[false, true, true], post.options]);
+});
+
+test('counts can be shown to the audience only after the close', async () => {
+  const { admin, inA, publish } = await addSchool(server);
+  const post = await publish({ type: 'vote' });
+  assertRefused(await admin.patch(at(post), { countsShown: true }), 409, 'counts_after_close');
+  await admin.ok.post(at(post, '/close'));
+  for (const countsShown of [true, false]) {
+    await admin.ok.patch(at(post), { countsShown });
+    const seen = await inA.ok.get(at(post));
+    assert.deepEqual([seen.countsShown, seen.editedAt], [countsShown, null]);
+  }
 });

@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { POST_TYPES } from '../../../domain/posts.js';
 import { assertRefused, startTestServer } from '../../testing/index.js';
+import { formWith } from '../../testing/uploads.js';
+import { rewriteOutdatedSearchKeys } from './content.js';
 import { addSchool, answer, inHours, labelled, postEventsOf, titlesFor } from './testing.js';
 
 const server = await startTestServer();
@@ -182,4 +184,60 @@ test('the picker counts among the latest thousand posts to the member, whatever 
   await publish();
   assert.equal(await unreadInPicker(inA), 1);
   assert.equal((await titlesFor(inA, { unread: true })).length, 2);
+});
+
+test("search finds a question, a place and an attachment's name, in a post from before an upgrade too", async () => {
+  const { admin, inA, publish } = await addSchool(server);
+  const file = await admin.ok.post('C/attachments', formWith('%PDF-1.4 x', { name: '遠足のシオリ①.pdf' }));
+  const post = await publish({
+    type: 'survey',
+    questions: [{ label: '弁当の数', kind: 'number' }],
+    event: { date: '2099-05-01', place: '中央公園' },
+    attachmentIds: [file.id],
+  });
+  for (const search of ['弁当', '公園', 'しおり1']) assert.deepEqual(await titlesFor(inA, { search }), [post.title]);
+  await server.db.run(`UPDATE posts SET search_key = title, search_key_outdated = true WHERE id = $1`, [post.id]);
+  await rewriteOutdatedSearchKeys(server.services);
+  assert.deepEqual(await titlesFor(inA, { search: 'しおり' }), [post.title]);
+  await admin.ok.patch(`C/posts/${post.id}`, { attachmentIds: [] });
+  assert.deepEqual(await titlesFor(inA, { search: 'しおり' }), []);
+});
+
+test('upcoming events come soonest first, page by page', async () => {
+  const { inA, publish } = await addSchool(server);
+  for (const [title, event] of [
+    ['4', { date: '2099-06-01' }],
+    ['3', { date: '2099-05-01', time: '13:00' }],
+    ['past', { date: '2020-05-01' }],
+    ['2', { date: '2099/5/1', time: '９時' }],
+    ['1', { date: '2099-05-01', time: '09:00' }],
+    ['none', null],
+  ])
+    await publish({ title, event });
+  let [titles, cursor] = ['', ''];
+  do {
+    const page = await inA.ok.get(`C/posts?upcoming=true&limit=1&cursor=${cursor}`);
+    [titles, cursor] = [titles + page.items[0].title, page.nextCursor];
+  } while (cursor);
+  assert.equal(titles, '1234');
+});
+
+test("an event's file holds its time on the community's clocks, and its text as text", async () => {
+  const { inA, publish } = await addSchool(server);
+  const fileOf = async (input) => inA.get(`C/posts/${(await publish(input)).id}/event.ics`);
+  const linesOf = async (input) =>
+    Buffer.from((await fileOf(input)).bytes).toString().replace(/\r\n[ \t]/g, '').split('\r\n');
+  const event = { date: '2099-05-01', time: '08:30', endTime: '15:00', place: '校庭, 体育館' };
+  const body = `${'𠮷'.repeat(90)}\rEND:VEVENT`;
+  const lines = await linesOf({ event, body, language: 'ja' });
+  for (const line of [
+    'DTSTART:20990430T233000Z',
+    'DTEND:20990501T060000Z',
+    'LOCATION:校庭\\, 体育館',
+    `DESCRIPTION:${'𠮷'.repeat(90)}\\nEND:VEVENT`,
+  ])
+    assert.ok(lines.includes(line), line);
+  const allDay = await linesOf({ event: { date: '2099-12-31' } });
+  assert.deepEqual(allDay.filter((line) => /^DT(START|END)/.test(line)), ['DTSTART;VALUE=DATE:20991231', 'DTEND;VALUE=DATE:21000101']);
+  assertRefused(await fileOf({}), 404, 'not_found');
 });

@@ -34,3 +34,19 @@ export async function postEventsOf(socket) {
   await socket.settle();
   return socket.heard.map(({ name }) => name).filter((name) => name.startsWith('post:'));
 }
+
+export const choice = (label, ...labels) => ({ label, kind: 'single', options: labelled(...labels) });
+
+/** The answer to a post's first question with the options of these labels. */
+export function choosing(post, ...labels) {
+  const [{ id: questionId, options }] = post.questions;
+  const optionIds = labels.map((label) => options.find((option) => option.label === label).id);
+  return { answers: [{ questionId, optionIds }] };
+}
+
+/** Answers for a respondent, and gives the whole reply. */
+export const answerFor = (person, post, respondentId, body) =>
+  person.put(`C/posts/${post.id}/responses/${respondentId}`, body);
+
+export const actionsOf = (server, actor) =>
+  server.db.column('SELECT action FROM action_log WHERE actor_id = $1 ORDER BY id', [actor.id]);
