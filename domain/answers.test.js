@@ -7,7 +7,21 @@ test('a number is read as people type it, and never guessed at', () => {
   for (const typed of [2, '2', '２', ' 2 ', '2人', '２ 名', '二人', '02', '2 people'])
     assert.equal(wholeNumberOf(typed), 2, typed);
   assert.deepEqual(['0', '１，２００円', '十'].map(wholeNumberOf), [0, 1200, 10]);
-  for (const typed of [-1, 1.5, '1.5', '-2', '2〜3', '2 3', '1,2', '2万', '2人半', '2以上', '大人2', '人', '1e3'])
+  for (const typed of [
+    -1,
+    1.5,
+    '1.5',
+    '-2',
+    '2〜3',
+    '2 3',
+    '1,2',
+    '2万',
+    '2人半',
+    '2以上',
+    '大人2',
+    '人',
+    '1e3',
+  ])
     assert.equal(wholeNumberOf(typed), NaN, typed);
 });
 

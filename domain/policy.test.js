@@ -6,7 +6,13 @@ const parent = { id: 'me', householdId: 'home', isAdmin: false, leadsGroupIds: [
 const leader = { ...parent, leadsGroupIds: ['A'] };
 const admin = { ...parent, isAdmin: true };
 
-const toA = { type: 'survey', answerPer: 'member', audienceAll: false, audienceGroupIds: ['A'], targeted: true };
+const toA = {
+  type: 'survey',
+  answerPer: 'member',
+  audienceAll: false,
+  audienceGroupIds: ['A'],
+  targeted: true,
+};
 const helped = { ...toA, byLeader: false, leadersHelp: true };
 
 test('a leader addresses only groups that they lead, by name, and never anonymously', () => {
@@ -20,7 +26,10 @@ test('a leader addresses only groups that they lead, by name, and never anonymou
     { toChosenPeople: true },
     { anonymous: true },
   ])
-    assert.deepEqual([leader, admin].map((member) => mayAddress(member, { ...toA, ...more })), [false, true]);
+    assert.deepEqual(
+      [leader, admin].map((member) => mayAddress(member, { ...toA, ...more })),
+      [false, true],
+    );
 });
 
 test("a leader manages leaders' posts, and follows up those that ask for help in their groups", () => {
@@ -32,7 +41,12 @@ test("a leader manages leaders' posts, and follows up those that ask for help in
   assert.deepEqual(powersOf(leader, { ...helped, leadersHelp: false }), []);
   assert.deepEqual(powersOf(parent, { ...helped, audienceAll: true, byLeader: true }), []);
   assert.deepEqual(powersOf(withoutPowers(admin), helped), []);
-  assert.deepEqual(powersOf(admin, { ...toA, anonymous: true }), ['manage', 'followUp', 'releasePlaces', 'showCounts']);
+  assert.deepEqual(powersOf(admin, { ...toA, anonymous: true }), [
+    'manage',
+    'followUp',
+    'releasePlaces',
+    'showCounts',
+  ]);
 });
 
 test('who answers for whom, and in what capacity', () => {
@@ -57,5 +71,8 @@ test('who answers for whom, and in what capacity', () => {
     [admin, { ...toA, type: 'vote', anonymous: true }, spouse, null],
   ])
     assert.equal(capacityToAnswer(member, post, respondent), capacity);
-  assert.deepEqual([onPaper, spouse, neighbour].map((reader) => mayMarkReadFor(parent, toA, reader)), [true, false, false]);
+  assert.deepEqual(
+    [onPaper, spouse, neighbour].map((reader) => mayMarkReadFor(parent, toA, reader)),
+    [true, false, false],
+  );
 });

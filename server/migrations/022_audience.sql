@@ -1,5 +1,9 @@
 -- Whom a post is addressed to, whom it counts and who can see it, written once for every query to use.
 -- The planner inlines these functions, so they cost no more than the same SQL written out.
+--
+-- Two habits keep a lookup a lookup before there are statistics; posts/rowsRead.test.js holds them to it.
+-- OFFSET 0 stops the planner from first collecting every post that a group ever had, and `status || ''` from
+-- walking a whole community along one of the indexes of active people, which it takes to be nearly empty.
 
 CREATE FUNCTION is_out(published_at timestamptz, retracted_at timestamptz) RETURNS boolean
 LANGUAGE sql IMMUTABLE AS $$ SELECT published_at IS NOT NULL AND retracted_at IS NULL $$;
@@ -9,7 +13,6 @@ CREATE FUNCTION is_open(status text, deadline timestamptz) RETURNS boolean
 LANGUAGE sql STABLE AS $$ SELECT status = 'open' AND (deadline IS NULL OR deadline > statement_timestamp()) $$;
 
 -- Every post beside every active member of its community.
--- OFFSET 0 keeps each test a lookup: without it the planner may first collect every post that a group ever had.
 CREATE VIEW post_member_pairs AS
 SELECT p.id AS post_id, p.community_id, p.type, p.answer_per, p.anonymous, p.by_leader, p.audience_all,
   p.to_chosen_people, p.pinned, p.event_start,
@@ -21,7 +24,7 @@ SELECT p.id AS post_id, p.community_id, p.type, p.answer_per, p.anonymous, p.by_
         AND group_id = ANY(ARRAY(SELECT group_id FROM membership_groups WHERE membership_id = m.id)) OFFSET 0)
     OR p.to_chosen_people AND EXISTS (
       SELECT FROM post_members WHERE post_id = p.id AND membership_id = m.id OFFSET 0) AS addressed
-FROM posts p JOIN memberships m ON m.community_id = p.community_id AND m.status = 'active';
+FROM posts p JOIN memberships m ON m.community_id = p.community_id AND m.status || '' = 'active';
 
 -- Those to whom a post is addressed. It is sent to the ones with an account.
 CREATE FUNCTION post_audience(post uuid) RETURNS TABLE (membership_id uuid, household_id uuid, has_account boolean)
@@ -39,7 +42,7 @@ LANGUAGE sql STABLE AS $$
   SELECT DISTINCT household_id, household_id FROM post_member_pairs
   WHERE post_id = post AND answer_per = 'household' AND addressed AND (has_account OR NOT anonymous)
   UNION ALL
-  SELECT c.id, c.household_id FROM posts p JOIN children c ON c.community_id = p.community_id AND c.status = 'active'
+  SELECT c.id, c.household_id FROM posts p JOIN children c ON c.community_id = p.community_id AND c.status || '' = 'active'
   WHERE p.id = post AND p.answer_per = 'child' AND EXISTS (
     SELECT FROM memberships adult
     WHERE adult.household_id = c.household_id AND adult.status = 'active'
@@ -78,8 +81,8 @@ LANGUAGE sql STABLE AS $$
     LIMIT 1) who
 $$;
 
-CREATE INDEX memberships_by_household ON memberships (community_id, household_id) WHERE status = 'active';
-CREATE INDEX children_by_household ON children (community_id, household_id) WHERE status = 'active';
+CREATE INDEX memberships_by_household ON memberships (community_id, household_id);
+CREATE INDEX children_by_household ON children (community_id, household_id);
 
 -- The posts that each member can see, and how each stands with them. Administrators see those addressed to
 -- others too, and leaders the scheduled ones that are theirs to manage.

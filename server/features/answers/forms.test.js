@@ -2,7 +2,16 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { translator } from '../../platform/translate.js';
 import { assertRefused, startTestServer } from '../../testing/index.js';
-import { actionsOf, addSchool, answerFor, choice, choosing, labelled, postOf, titlesFor } from '../posts/testing.js';
+import {
+  actionsOf,
+  addSchool,
+  answerFor,
+  choice,
+  choosing,
+  labelled,
+  postOf,
+  titlesFor,
+} from '../posts/testing.js';
 import { openThroughLink } from './throughLink.js';
 
 const server = await startTestServer();
@@ -59,7 +68,9 @@ test('a form takes four kinds of answer, and a bad one names its question and sa
     [count, { number: 1_000_000 }],
     [note, { text: 'あ'.repeat(501) }],
   ]) {
-    const answers = good.map((each) => (each.questionId === question.id ? { questionId: question.id, ...wrong } : each));
+    const answers = good.map((each) =>
+      each.questionId === question.id ? { questionId: question.id, ...wrong } : each,
+    );
     const reply = await put(inA, post, { answers });
     assertRefused(reply, 400, 'bad_answer');
     assert.ok(reply.body.error.message.startsWith(`${question.label}: `));
@@ -93,7 +104,11 @@ test('a form that could not be answered as meant is refused beside its field', a
     assertRefused(reply, 400, 'bad_input');
     assert.deepEqual(Object.keys(reply.body.error.fields), [field]);
   }
-  assertRefused(await admin.post('C/posts', postOf({ type: 'survey', answerPer: 'child' })), 400, 'no_children_addressed');
+  assertRefused(
+    await admin.post('C/posts', postOf({ type: 'survey', answerPer: 'child' })),
+    400,
+    'no_children_addressed',
+  );
 });
 
 test('slots hold in a race, are taken all together or not at all, and cannot shrink below their takers', async () => {
@@ -150,12 +165,19 @@ test('a stale second device neither erases a comment nor overwrites an answer, a
 
 test("either adult gives or changes a household's one answer, and the badge stops for both", async () => {
   const { admin, inA, inB, spouse, householdId, publish } = await addFamily();
-  const post = await publish({ type: 'vote', answerPer: 'household', quorum: { numerator: 1, denominator: 2 } });
+  const post = await publish({
+    type: 'vote',
+    answerPer: 'household',
+    quorum: { numerator: 1, denominator: 2 },
+  });
   assert.deepEqual(post.quorum, { numerator: 1, denominator: 2, moreThan: false });
   const socket = await spouse.connect();
   await put(inA, post, choosing(post, '賛成'));
   const { unanswered, respondents } = await socket.waitFor('post:answer');
-  assert.deepEqual([unanswered, respondents[0].id, respondents[0].response.savedBy.name], [false, householdId, '青木']);
+  assert.deepEqual(
+    [unanswered, respondents[0].id, respondents[0].response.savedBy.name],
+    [false, householdId, '青木'],
+  );
   assert.deepEqual(await titlesFor(spouse, { unanswered: true }), []);
 
   await answerFor(spouse, post, householdId, choosing(post, '反対'));
@@ -183,11 +205,17 @@ test("children in the post's groups are answered for one by one, or all together
   const refused = await inA.put(at(post, '/responses'), both(choosing(post)));
   assert.match(refused.body.error.message, /^いつき: /);
   assert.deepEqual(Object.keys(refused.body.error.fields), [`${younger.id}.${post.questions[0].id}`]);
-  assert.deepEqual((await seenBy(inA, post)).respondents.map(({ answered }) => answered), [false, false]);
+  assert.deepEqual(
+    (await seenBy(inA, post)).respondents.map(({ answered }) => answered),
+    [false, false],
+  );
 
   assert.equal((await answerFor(inA, post, elder.id, choosing(post, '反対'))).body.viewer.unanswered, true);
   const { items, viewer } = await spouse.ok.put(at(post, '/responses'), both(choosing(post, '反対')));
-  assert.deepEqual([items.length, viewer.unanswered, (await seenBy(inA, post)).unanswered], [2, false, false]);
+  assert.deepEqual(
+    [items.length, viewer.unanswered, (await seenBy(inA, post)).unanswered],
+    [2, false, false],
+  );
 });
 
 test("a household's secret ballot is neither seen nor changed by its other adult, nor entered by anyone", async () => {
@@ -195,8 +223,14 @@ test("a household's secret ballot is neither seen nor changed by its other adult
   const post = await publish({ type: 'vote', anonymous: true, answerPer: 'household' });
   const socket = await spouse.connect();
   await put(inA, post, choosing(post, '賛成'));
-  for (const { myResponse, respondents, unanswered } of [await socket.waitFor('post:answer'), await seenBy(spouse, post)])
-    assert.deepEqual([myResponse, unanswered, respondents[0].answered, respondents[0].response], [null, false, true, null]);
+  for (const { myResponse, respondents, unanswered } of [
+    await socket.waitFor('post:answer'),
+    await seenBy(spouse, post),
+  ])
+    assert.deepEqual(
+      [myResponse, unanswered, respondents[0].answered, respondents[0].response],
+      [null, false, true, null],
+    );
   // The same refusal for either choice, or trying one would tell.
   for (const label of ['賛成', '反対'])
     assertRefused(await put(spouse, post, choosing(post, label)), 409, 'ballot_cast_by_other');
@@ -225,7 +259,10 @@ test("an entered answer says who entered it, never replaces the person's own, an
 test('an adult answers and marks read for those at home without an account, votes excepted', async () => {
   const { inA, inB, spouse, grandmother, publish } = await addFamily();
   const [survey, vote] = [await publish({ type: 'survey' }), await publish({ type: 'vote' })];
-  assert.deepEqual([await namesFor(inA, survey), await namesFor(inA, vote)], [['青木', '青木 トメ'], ['青木']]);
+  assert.deepEqual(
+    [await namesFor(inA, survey), await namesFor(inA, vote)],
+    [['青木', '青木 トメ'], ['青木']],
+  );
   const notice = await publish();
   for (const method of ['put', 'put', 'delete']) await inA.ok[method](at(notice, `/reads/${grandmother.id}`));
   assert.equal((await answerFor(inA, survey, grandmother.id, choosing(survey, '賛成'))).body.via, 'entered');
@@ -244,31 +281,46 @@ test('a leader enters answers only in their own groups, on posts that ask for th
   const { inB, addMember, addListed, publish } = await addSchool(server);
   const leader = await addMember({ name: '班長', leads: ['A'] });
   const onPaper = await addListed({ name: '紙', groups: ['A'] });
-  const [drill, survey] = [await publish({ type: 'safety', answerPer: 'household' }), await publish({ type: 'survey' })];
+  const [drill, survey] = [
+    await publish({ type: 'safety', answerPer: 'household' }),
+    await publish({ type: 'survey' }),
+  ];
   assert.deepEqual(await namesFor(leader, drill), ['班長', '紙', '青木']);
   assert.deepEqual(await namesFor(leader, drill, '?household=true'), ['班長']);
   assert.equal((await answerFor(leader, drill, onPaper.householdId, choosing(drill, '賛成'))).status, 200);
   assertRefused(await answerFor(leader, drill, inB.householdId, choosing(drill, '賛成')), 404, 'not_found');
   assertRefused(await answerFor(leader, survey, onPaper.id, choosing(survey, '賛成')), 404, 'not_found');
   await leader.ok.delete(at(drill, `/responses/${onPaper.householdId}`));
-  assert.deepEqual(await actionsOf(server, leader), ['answer_entered_household', 'answer_entry_removed_household']);
+  assert.deepEqual(await actionsOf(server, leader), [
+    'answer_entered_household',
+    'answer_entry_removed_household',
+  ]);
 });
 
 test("a merge keeps the person's own answer, and erasing keeps choices and numbers but no words", async () => {
   const { id: communityId, admin, inA, inB, addListed, publish } = await addSchool(server);
   const [twinOfA, twinOfB] = [await addListed(), await addListed()];
-  const questions = [{ label: '人数', kind: 'number' }, { label: '連絡', kind: 'text' }];
+  const questions = [
+    { label: '人数', kind: 'number' },
+    { label: '連絡', kind: 'text' },
+  ];
   const post = await publish({ type: 'survey', questions });
   const [count, note] = post.questions;
   const saying = (number) => ({
-    answers: [{ questionId: count.id, number }, { questionId: note.id, text: '私事' }],
+    answers: [
+      { questionId: count.id, number },
+      { questionId: note.id, text: '私事' },
+    ],
     comment: '私事',
   });
   await put(inA, post, saying(1));
   for (const twin of [twinOfA, twinOfB]) await answerFor(admin, post, twin.id, saying(2));
   const announce = (name, details) =>
     server.db.transaction((tx) => server.services.announce(tx, name, { communityId, ...details }));
-  const merges = [{ fromId: twinOfA.id, intoId: inA.id }, { fromId: twinOfB.id, intoId: inB.id }];
+  const merges = [
+    { fromId: twinOfA.id, intoId: inA.id },
+    { fromId: twinOfB.id, intoId: inB.id },
+  ];
   await announce('entriesWillMerge', { kind: 'member', merges });
   await announce('peopleWillBeErased', { membershipIds: [inB.id], childIds: [], householdIds: [] });
   const responseOf = async (person) => (await seenBy(person, post)).respondents[0].response;
@@ -278,7 +330,7 @@ test("a merge keeps the person's own answer, and erasing keeps choices and numbe
   assert.equal((await admin.ok.get(at(post, '/tally'))).responders, 2);
 });
 
-test("a personal link reads and answers as a plain member, and casts no vote", async () => {
+test('a personal link reads and answers as a plain member, and casts no vote', async () => {
   const { admin, inA, A, publish } = await addSchool(server);
   const open = (post) => openThroughLink(server.services, { membershipId: admin.id, postId: post.id });
   const t = translator('ja');

@@ -86,7 +86,8 @@ async function write(tx, post, steps) {
 
 const ADULTS_WITH_ACCOUNTS = prepared(`
   SELECT adult.id FROM json_array_elements_text($1) asked (household_id), LATERAL (
-    SELECT id FROM memberships WHERE household_id = asked.household_id::uuid AND user_id IS NOT NULL OFFSET 0) adult`);
+    SELECT id FROM memberships
+    WHERE household_id = asked.household_id::uuid AND status = 'active' AND user_id IS NOT NULL OFFSET 0) adult`);
 
 /** Those whose own view of the post follows these respondents' answers. Nobody hears of a housemate's own. */
 async function findConcerned(tx, post, respondents) {

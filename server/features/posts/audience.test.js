@@ -21,7 +21,10 @@ const scheduledFor = async (person) =>
 
 test('a leader posts to, corrects, closes and retracts only within the groups that they lead', async () => {
   const { inA, inB, A, B, addMember, publish } = await addSchool(server);
-  const [leader, coLeader] = [await addMember({ leads: ['A'], groups: ['B'] }), await addMember({ leads: ['A'] })];
+  const [leader, coLeader] = [
+    await addMember({ leads: ['A'], groups: ['B'] }),
+    await addMember({ leads: ['A'] }),
+  ];
   for (const beyond of [
     {},
     { audienceGroupIds: [A, B] },
@@ -29,7 +32,11 @@ test('a leader posts to, corrects, closes and retracts only within the groups th
     { audienceGroupIds: [A], type: 'vote', anonymous: true },
   ])
     assertRefused(await leader.post('C/posts', postOf(beyond)), 403, 'outside_own_groups');
-  assertRefused(await leader.post('C/audience/preview', { audienceGroupIds: [B] }), 403, 'outside_own_groups');
+  assertRefused(
+    await leader.post('C/audience/preview', { audienceGroupIds: [B] }),
+    403,
+    'outside_own_groups',
+  );
 
   const attachmentIds = [(await leader.ok.post('C/attachments', formWith('%PDF-1.4 x'))).id];
   const input = postOf({ type: 'survey', audienceGroupIds: [A], leadersHelp: false, attachmentIds });
@@ -39,7 +46,11 @@ test('a leader posts to, corrects, closes and retracts only within the groups th
   assertRefused(await leader.patch(at(post), { audienceGroupIds: [A, B] }), 403, 'outside_own_groups');
 
   const chairs = await publish({ audienceGroupIds: [A] });
-  for (const [method, path, body] of [['patch', '', { title: '訂正' }], ['post', '/close'], ['delete', '']]) {
+  for (const [method, path, body] of [
+    ['patch', '', { title: '訂正' }],
+    ['post', '/close'],
+    ['delete', ''],
+  ]) {
     assertRefused(await leader[method](at(chairs, path), body), 403, 'not_yours_to_manage');
     await coLeader.ok[method](at(post, path), body);
   }
@@ -47,9 +58,13 @@ test('a leader posts to, corrects, closes and retracts only within the groups th
 
 test("a leader's scheduled post shows only to those who manage it, and is held once they no longer lead", async () => {
   const { admin, inA, A, addMember } = await addSchool(server);
-  const [leader, otherLeader] = [await addMember({ leads: ['A'] }), await addMember({ leads: ['B'], groups: ['A'] })];
+  const [leader, otherLeader] = [
+    await addMember({ leads: ['A'] }),
+    await addMember({ leads: ['B'], groups: ['A'] }),
+  ];
   const sockets = await Promise.all([leader, otherLeader, inA].map((person) => person.connect()));
-  const schedule = (title) => leader.ok.post('C/posts', postOf({ title, audienceGroupIds: [A], scheduledFor: inHours(1) }));
+  const schedule = (title) =>
+    leader.ok.post('C/posts', postOf({ title, audienceGroupIds: [A], scheduledFor: inHours(1) }));
   const post = await schedule('予約');
   assert.deepEqual(await Promise.all(sockets.map(postEventsOf)), [['post:update'], [], []]);
 
@@ -66,49 +81,62 @@ test("a leader's scheduled post shows only to those who manage it, and is held o
   assert.deepEqual(await titlesFor(inA), ['予約']);
 });
 
-test('a write that was waiting for the lock obeys a demotion', { skip: !server.services.config.DATABASE_URL }, async () => {
-  const { id, addMember, publish } = await addSchool(server);
-  const post = await publish({ type: 'survey' });
-  for (const [method, ...request] of [
-    ['post', 'C/posts', postOf()],
-    ['patch', at(post), { title: '訂正' }],
-    ['post', at(post, '/close')],
-    ['delete', at(post)],
-    ['post', 'C/attachments', formWith('%PDF-1.4 x')],
-  ]) {
-    const outgoing = await addMember({ role: 'admin' });
-    const { reply } = await server.db.transaction(async (tx) => {
-      await lockCommunity(tx, id);
-      const pending = outgoing[method](...request);
-      await eventually(() =>
-        tx.value('SELECT count(*) FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))'),
-      );
-      await tx.run(`UPDATE memberships SET role = 'member' WHERE id = $1`, [outgoing.id]);
-      return { reply: pending };
-    });
-    assertRefused(await reply, 403, 'admin_only');
-  }
-});
+test(
+  'a write that was waiting for the lock obeys a demotion',
+  { skip: !server.services.config.DATABASE_URL },
+  async () => {
+    const { id, addMember, publish } = await addSchool(server);
+    const post = await publish({ type: 'survey' });
+    for (const [method, ...request] of [
+      ['post', 'C/posts', postOf()],
+      ['patch', at(post), { title: '訂正' }],
+      ['post', at(post, '/close')],
+      ['delete', at(post)],
+      ['post', 'C/attachments', formWith('%PDF-1.4 x')],
+    ]) {
+      const outgoing = await addMember({ role: 'admin' });
+      const { reply } = await server.db.transaction(async (tx) => {
+        await lockCommunity(tx, id);
+        const pending = outgoing[method](...request);
+        await eventually(() =>
+          tx.value(
+            'SELECT count(*) FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
+          ),
+        );
+        await tx.run(`UPDATE memberships SET role = 'member' WHERE id = $1`, [outgoing.id]);
+        return { reply: pending };
+      });
+      assertRefused(await reply, 403, 'admin_only');
+    }
+  },
+);
 
 test('leaders help with a safety check by default, and never after the first answer or with a secret', async () => {
   const { admin, inA, publish } = await addSchool(server);
   const chosen = { audienceAll: false, audienceMemberIds: [inA.id] };
   const posts = [];
-  for (const input of [{ type: 'safety' }, { type: 'survey' }, { type: 'safety', ...chosen }]) posts.push(await publish(input));
-  assert.deepEqual(posts.map(({ leadersHelp }) => leadersHelp), [true, false, false]);
+  for (const input of [{ type: 'safety' }, { type: 'survey' }, { type: 'safety', ...chosen }])
+    posts.push(await publish(input));
+  assert.deepEqual(
+    posts.map(({ leadersHelp }) => leadersHelp),
+    [true, false, false],
+  );
   for (const input of [chosen, { type: 'vote', anonymous: true }])
     assertRefused(await admin.post('C/posts', postOf({ ...input, leadersHelp: true })), 400, 'bad_input');
   await answer(inA, posts[1]);
   assertRefused(await admin.patch(at(posts[1]), { leadersHelp: true }), 409, 'leaders_help_too_late');
 });
 
-test("a leader hears of reads only in their own groups", async () => {
+test('a leader hears of reads only in their own groups', async () => {
   const { inA, inB, addMember, publish } = await addSchool(server);
   const socket = await (await addMember({ leads: ['A'] })).connect();
   // Put out directly, since mailing it would send reach:update too.
   const post = await publish({ type: 'safety', scheduledFor: inHours(1) });
   await server.db.run(`UPDATE posts SET scheduled_for = NULL, published_at = now() WHERE id = $1`, [post.id]);
-  for (const [reader, heard] of [[inB, 0], [inA, 1]]) {
+  for (const [reader, heard] of [
+    [inB, 0],
+    [inA, 1],
+  ]) {
     await reader.ok.post(at(post, '/read'));
     await socket.settle();
     assert.equal(socket.payloads('reach:update').length, heard);
@@ -125,13 +153,18 @@ test('chosen people get the post, nobody else does, and they never learn of each
   assertRefused(await admin.patch(at(post), to(inA)), 409, 'only_add_groups');
   assert.deepEqual(await titlesFor(third), []);
   await admin.ok.patch(at(post), to(inA, inB, third));
-  assert.deepEqual([await titlesFor(third, { unanswered: true }), await titlesFor(spouse)], [[post.title], []]);
+  assert.deepEqual(
+    [await titlesFor(third, { unanswered: true }), await titlesFor(spouse)],
+    [[post.title], []],
+  );
   await admin.ok.post(at(post, '/close'));
 
   const events = ['post:new', 'post:update', 'post:update'];
   assert.deepEqual(await Promise.all(sockets.map(postEventsOf)), [events, events, []]);
   assert.deepEqual(sockets[0].payloads('post:new')[0].audienceMemberIds, to(inA, inB).audienceMemberIds);
-  const replies = await Promise.all(['C/posts', at(post), at(post, '/respondents')].map((path) => inA.ok.get(path)));
+  const replies = await Promise.all(
+    ['C/posts', at(post), at(post, '/respondents')].map((path) => inA.ok.get(path)),
+  );
   assert.doesNotMatch(JSON.stringify([replies, sockets[1].heard]), new RegExp(`${inB.id}|${third.id}|馬場`));
 });
 
@@ -142,13 +175,21 @@ test('an anonymous vote needs three respondents with accounts, whatever its audi
   await addListed();
   await admin.ok.delete(`C/members/${inB.id}`);
   assertRefused(await admin.post('C/posts', postOf(vote)), 400, 'too_few_voters');
-  assertRefused(await admin.post('C/posts', postOf({ ...vote, scheduledFor: inHours(1) })), 400, 'too_few_voters');
+  assertRefused(
+    await admin.post('C/posts', postOf({ ...vote, scheduledFor: inHours(1) })),
+    400,
+    'too_few_voters',
+  );
   assertRefused(await admin.patch(at(later), { title: '訂正' }), 400, 'too_few_voters');
   await sendingTimeComes(later);
   assert.deepEqual(await scheduledFor(admin), ['too_few_voters']);
 
   await addMember({ householdId: inA.householdId });
-  assertRefused(await admin.post('C/posts', postOf({ ...vote, answerPer: 'household' })), 400, 'too_few_voters');
+  assertRefused(
+    await admin.post('C/posts', postOf({ ...vote, answerPer: 'household' })),
+    400,
+    'too_few_voters',
+  );
   assert.equal((await publish(vote)).communityId, communityId);
 });
 
@@ -171,8 +212,12 @@ test('the preview counts by reach, household and child, and says what an anonymo
   assert.deepEqual((await preview({ audienceAll: true })).answerPer, ['member']);
   await addListed({ householdId: inA.householdId, invited: true });
   const { householdId } = await addListed();
-  for (const each of [inA.householdId, inA.householdId, householdId]) await addChild({ householdId: each, groups: ['A'] });
-  const { items, nextCursor, ...counts } = await preview({ audienceGroupIds: [A], audienceMemberIds: [inB.id] });
+  for (const each of [inA.householdId, inA.householdId, householdId])
+    await addChild({ householdId: each, groups: ['A'] });
+  const { items, nextCursor, ...counts } = await preview({
+    audienceGroupIds: [A],
+    audienceMemberIds: [inB.id],
+  });
   assert.deepEqual(counts, {
     members: 4,
     recipients: 2,

@@ -186,7 +186,11 @@ test('each correction is announced once, however often it is saved', async () =>
   const post = await publish();
   const announcements = async () =>
     (await actionsOf(server, admin)).filter((action) => action === 'post_notified_again').length;
-  assertRefused(await admin.patch(at(post), { notifyAgain: true, revision: post.revision }), 409, 'nothing_to_announce');
+  assertRefused(
+    await admin.patch(at(post), { notifyAgain: true, revision: post.revision }),
+    409,
+    'nothing_to_announce',
+  );
   for (const revision of [post.revision, post.revision, undefined])
     await admin.ok.patch(at(post), { body: '10時集合', notifyAgain: true, revision });
   assert.equal(await announcements(), 1);

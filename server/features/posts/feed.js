@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { LIMITS } from '../../../domain/limits.js';
+import { memoize } from '../../../domain/memoize.js';
 import { searchWords } from '../../../domain/posts.js';
 import { todayIn } from '../../../domain/time.js';
 import { prepared } from '../../platform/database/queries.js';
 import { pageByInstant, pageOf, readCursor } from '../../platform/paging.js';
-import { presentPosts } from './read.js';
+import { presentInParts, presentPosts } from './read.js';
 
 // Both take the community, the memberships who ask, and the feed position to go on from.
 
@@ -36,6 +37,23 @@ const FILTERED = `
 
 const containing = (word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
+/**
+ * Gives a function that writes `{items, nextCursor}` as JSON, encoding each post's shared part only once.
+ * Stringifying every page whole halves the feed's rate.
+ */
+function pageWriter() {
+  const openingOf = memoize((shared) => Buffer.from(`${JSON.stringify(shared).slice(0, -1)},`));
+  return (posts, nextCursor) =>
+    Buffer.concat([
+      Buffer.from(`{"nextCursor":${JSON.stringify(nextCursor)},"items":[`),
+      ...posts.flatMap(({ shared, own }, place) => [
+        openingOf(shared),
+        Buffer.from(JSON.stringify(own).slice(1) + (place < posts.length - 1 ? ',' : '')),
+      ]),
+      Buffer.from(']}'),
+    ]);
+}
+
 async function readFeeds(db, members, query) {
   const { cursor, limit, type, search, pinned, unread, unanswered, upcoming } = query;
   const [{ communityId, timeZone }] = members;
@@ -55,15 +73,16 @@ async function readFeeds(db, members, query) {
   const rowsOf = new Map(members.map(({ id }) => [id, []]));
   for (const row of rows) rowsOf.get(row.membershipId).push(row);
   const pages = members.map(({ id }) => pageOf(rowsOf.get(id), limit, (row) => row.feedPosition));
-  const posts = await presentPosts(
+  const posts = await presentInParts(
     db,
     membersById,
     pages.flatMap(({ items }) => items),
   );
-  return pages.map(({ items, nextCursor }) => ({ items: posts.splice(0, items.length), nextCursor }));
+  const write = pageWriter();
+  return pages.map(({ items, nextCursor }) => write(posts.splice(0, items.length), nextCursor));
 }
 
-/** A page of the member's feed. Members who ask for it together share the queries, and each post is read once. */
+/** A page of the member's feed, as the bytes of its JSON. Members who ask for it together share the queries. */
 export const readFeed = ({ db, member, query }) =>
   db.batched(`feed ${member.communityId} ${JSON.stringify(query)}`, member, (members) =>
     readFeeds(db, members, query),
@@ -78,5 +97,5 @@ export const listScheduled = ({ db, member, query }) =>
        ORDER BY scheduled_for, post_id LIMIT $4`,
       [member.id, ...page],
     );
-    return presentPosts(db, new Map([[member.id, member]]), sightings);
+    return presentPosts(db, member, sightings);
   });

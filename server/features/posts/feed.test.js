@@ -195,8 +195,11 @@ test("search finds a question, a place and an attachment's name, in a post from 
     event: { date: '2099-05-01', place: '中央公園' },
     attachmentIds: [file.id],
   });
-  for (const search of ['弁当', '公園', 'しおり1']) assert.deepEqual(await titlesFor(inA, { search }), [post.title]);
-  await server.db.run(`UPDATE posts SET search_key = title, search_key_outdated = true WHERE id = $1`, [post.id]);
+  for (const search of ['弁当', '公園', 'しおり1'])
+    assert.deepEqual(await titlesFor(inA, { search }), [post.title]);
+  await server.db.run(`UPDATE posts SET search_key = title, search_key_outdated = true WHERE id = $1`, [
+    post.id,
+  ]);
   await rewriteOutdatedSearchKeys(server.services);
   assert.deepEqual(await titlesFor(inA, { search: 'しおり' }), [post.title]);
   await admin.ok.patch(`C/posts/${post.id}`, { attachmentIds: [] });
@@ -226,7 +229,10 @@ test("an event's file holds its time on the community's clocks, and its text as 
   const { inA, publish } = await addSchool(server);
   const fileOf = async (input) => inA.get(`C/posts/${(await publish(input)).id}/event.ics`);
   const linesOf = async (input) =>
-    Buffer.from((await fileOf(input)).bytes).toString().replace(/\r\n[ \t]/g, '').split('\r\n');
+    Buffer.from((await fileOf(input)).bytes)
+      .toString()
+      .replace(/\r\n[ \t]/g, '')
+      .split('\r\n');
   const event = { date: '2099-05-01', time: '08:30', endTime: '15:00', place: '校庭, 体育館' };
   const body = `${'𠮷'.repeat(90)}\rEND:VEVENT`;
   const lines = await linesOf({ event, body, language: 'ja' });
@@ -238,6 +244,9 @@ test("an event's file holds its time on the community's clocks, and its text as 
   ])
     assert.ok(lines.includes(line), line);
   const allDay = await linesOf({ event: { date: '2099-12-31' } });
-  assert.deepEqual(allDay.filter((line) => /^DT(START|END)/.test(line)), ['DTSTART;VALUE=DATE:20991231', 'DTEND;VALUE=DATE:21000101']);
+  assert.deepEqual(
+    allDay.filter((line) => /^DT(START|END)/.test(line)),
+    ['DTSTART;VALUE=DATE:20991231', 'DTEND;VALUE=DATE:21000101'],
+  );
   assertRefused(await fileOf({}), 404, 'not_found');
 });

@@ -31,14 +31,12 @@ const INSTANTS = ['deadline', 'createdAt', 'publishedAt', 'scheduledFor', 'edite
 function postFrom(row) {
   const choice = soleChoiceOf(row.questions);
   const slots = slotsOf(row);
-  const post = {
-    ...row,
+  for (const name of INSTANTS) row[name] &&= row[name].toISOString();
+  return Object.assign(row, {
     options: choice?.options.map(({ id, label }) => ({ id, label })) ?? [],
     multiSelect: choice?.kind === 'multiple',
     taken: slots.length > 0 ? Object.fromEntries(slots.map(({ id }) => [id, row.taken?.[id] ?? 0])) : null,
-  };
-  for (const name of INSTANTS) post[name] &&= post[name].toISOString();
-  return post;
+  });
 }
 
 /** Posts with nothing about any viewer, and no check of who asks. They name their chosen people. */
@@ -76,10 +74,11 @@ async function addRespondents(db, sightings) {
 
 /** The part of a post that follows a viewer's own reading and answering. */
 function viewerStateOf(post, { membershipId, householdId, targeted, unread, unanswered, respondents }) {
+  if (!respondents) return { unread, unanswered, myResponse: null, respondents: [] };
   const member = { id: membershipId, householdId };
   const { type, answerPer, anonymous, questions } = post;
   const seen = { type, answerPer, anonymous, questions, targeted };
-  const theirs = (respondents ?? [])
+  const theirs = respondents
     .filter((respondent) => capacityAtHome(member, seen, respondent))
     .map((respondent) => presentRespondent(member, seen, respondent));
   const mine = theirs.find(({ id }) => id === membershipId || id === householdId)?.response;
@@ -94,28 +93,41 @@ export async function readViewerStates(db, post, membershipIds) {
   return new Map(sightings.map((sighting) => [sighting.membershipId, viewerStateOf(post, sighting)]));
 }
 
-/** The posts of these sightings as replies give them. `members` maps each viewer's id to the member. */
-export async function presentPosts(db, members, sightings) {
+/**
+ * For each sighting, the two parts of its post as replies give it: `shared`, one object for all its viewers,
+ * and `own`. `members` maps each viewer's id to the member.
+ */
+export async function presentInParts(db, members, sightings) {
   if (sightings.length === 0) return [];
   const posts = await readPosts(db, [...new Set(sightings.map(({ postId }) => postId))]);
-  const postsById = new Map(posts.map((post) => [post.id, post]));
+  const partsById = new Map(
+    posts.map((post) => {
+      const { audienceMemberIds, ...shared } = post;
+      return [post.id, { post, shared }];
+    }),
+  );
   await addRespondents(db, sightings);
   return sightings.map((sighting) => {
-    const [member, post] = [members.get(sighting.membershipId), postsById.get(sighting.postId)];
-    return {
-      ...post,
-      audienceMemberIds: maySeeChosenPeople(member) ? post.audienceMemberIds : [],
-      can: postPowers(member, post),
+    const member = members.get(sighting.membershipId);
+    const { post, shared } = partsById.get(sighting.postId);
+    const own = Object.assign(viewerStateOf(post, sighting), {
       targeted: sighting.targeted,
-      ...viewerStateOf(post, sighting),
-    };
+      can: postPowers(member, post),
+      audienceMemberIds: maySeeChosenPeople(member) ? post.audienceMemberIds : [],
+    });
+    return { shared, own };
   });
+}
+
+export async function presentPosts(db, member, sightings) {
+  const parts = await presentInParts(db, new Map([[member.id, member]]), sightings);
+  return parts.map(({ shared, own }) => ({ ...shared, ...own }));
 }
 
 /** The post as this member sees it, or a 404. */
 export async function findPost(db, member, postId) {
   const sightings = await readSightings(db, postId, [member.id]);
-  const [post] = await presentPosts(db, new Map([[member.id, member]]), sightings);
+  const [post] = await presentPosts(db, member, sightings);
   return found(post);
 }
 

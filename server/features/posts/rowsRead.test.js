@@ -49,7 +49,7 @@ test('the feed, a post and an answer read few rows of a large community that was
     };
     const member = await readMember(tx, inA.id);
     const feed = (query) => () => readFeed({ db, member, query: feedQuery.parse(query) });
-    const { items } = await feed({})();
+    const { items } = JSON.parse(await feed({})());
     const answer = (answerPer, respondentId) => async () => {
       const post = items.find((each) => each.answerPer === answerPer);
       const entries = [{ respondentId, optionIds: [], comment: String(Math.random()) }];
