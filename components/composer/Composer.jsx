@@ -36,7 +36,8 @@ export function Composer({ post, isAnswered, onSent }) {
   async function finish(choices) {
     const saved = await send({ ...previewed, ...choices });
     setPreviewed(null);
-    const outcome = saved.scheduledFor ? 'composer.scheduled' : 'composer.sent';
+    const sent = saved.reachesNobody ? 'composer.sentToNobody' : 'composer.sent';
+    const outcome = saved.scheduledFor ? 'composer.scheduled' : sent;
     showSuccess(t(isOut ? 'common.saved' : outcome));
     onSent(saved);
   }

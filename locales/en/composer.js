@@ -63,6 +63,7 @@ export default {
     send: 'Send',
     schedule: 'Schedule',
     sent: 'Sent.',
+    sentToNobody: 'Posted, but nobody is in its audience yet, so nobody was notified.',
     scheduled: 'Scheduled.',
     checkFields: 'Please check the fields marked in red.',
     resumed: 'Your draft has been restored.',

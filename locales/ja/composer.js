@@ -61,6 +61,7 @@ export default {
     send: '配信する',
     schedule: '予約する',
     sent: '配信しました。',
+    sentToNobody: '投稿しましたが、配信先にまだ誰もいないため、通知は届いていません。',
     scheduled: '配信を予約しました。',
     checkFields: '赤く表示された項目をご確認ください。',
     resumed: '前回の下書きの続きです。',

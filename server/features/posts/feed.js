@@ -39,7 +39,7 @@ const containing = (word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
 /**
  * Gives a function that writes `{items, nextCursor}` as JSON, encoding each post's shared part only once.
- * Stringifying every page whole halves the feed's rate.
+ * A page is some 40 kB, and most of it is the same for everyone who asks.
  */
 function pageWriter() {
   const openingOf = memoize((shared) => Buffer.from(`${JSON.stringify(shared).slice(0, -1)},`));
