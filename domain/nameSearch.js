@@ -36,6 +36,10 @@ export const readingKey = (reading) =>
 /** Like `namePattern`, for a reading's key. */
 export const readingPattern = (search) => Array.from(readingKey(comparisonKey(search)), literally).join(' ?');
 
+/** For each character of `search`, the forms of which a name or reading that it finds must hold one. */
+export const characterForms = (search) =>
+  Array.from(comparisonKey(search), (character) => (formsOf(character) ?? character) + readingKey(character));
+
 /** The digits to look for, if `search` could be part of a number: `090-…` finds the stored `+8190…`. */
 export const numberPart = (search) =>
   plainDigits(search)

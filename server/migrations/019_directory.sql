@@ -73,6 +73,15 @@ CREATE INDEX active_children_by_household ON children (household_id) WHERE statu
 CREATE INDEX ON children (merged_into) WHERE merged_into IS NOT NULL;
 CREATE INDEX children_by_reading ON children (community_id, sort_key, id) WHERE status = 'active';
 
+-- A search for part of a name starts from those who have its characters, which needs no extension.
+-- Searches read the list of pending entries whole, so it is kept short.
+CREATE FUNCTION name_characters(community uuid, name_key text, reading_key text) RETURNS text[]
+LANGUAGE sql IMMUTABLE AS 'SELECT string_to_array(name_key || reading_key, NULL) || community::text';
+CREATE INDEX ON memberships USING gin (name_characters(community_id, name_key, reading_key))
+  WITH (gin_pending_list_limit = 64);
+CREATE INDEX ON children USING gin (name_characters(community_id, name_key, reading_key))
+  WITH (gin_pending_list_limit = 64);
+
 CREATE TABLE child_groups (
   community_id uuid NOT NULL,
   child_id uuid NOT NULL,

@@ -1,5 +1,5 @@
 import { NO_GROUP } from '../../../domain/groups.js';
-import { namePattern, numberPart, readingPattern } from '../../../domain/nameSearch.js';
+import { characterForms, namePattern, numberPart, readingPattern } from '../../../domain/nameSearch.js';
 import { comparisonKey } from '../../../domain/text.js';
 import { pageByName } from '../../platform/paging.js';
 import { householdReach, isNotAmong, reachOf } from '../members/membership.js';
@@ -27,10 +27,23 @@ function createParameters() {
 const nameMatches = (search, bind) =>
   `e.name_key ~ ${bind(namePattern(search))} OR e.reading_key ~ ${bind(readingPattern(search))}`;
 
+const canOnlyBeName = (search) => !numberPart(search) && /[^ -~]/.test(comparisonKey(search));
+
+const MOST_CHARACTERS_LOOKED_UP = 6;
+
+/** The OFFSET makes the planner use the index of characters, also before it has statistics. */
+function entriesWithCharacters(kind, communityId, search, bind) {
+  const characters = 'name_characters(community_id, name_key, reading_key)';
+  const holdsEach = characterForms(search)
+    .slice(0, MOST_CHARACTERS_LOOKED_UP)
+    .map((forms) => `${characters} && string_to_array(${bind(forms)}, NULL)`);
+  return `(SELECT * FROM ${kind.table}
+    WHERE ${characters} @> ARRAY[${bind(communityId)}] AND ${holdsEach.join(' AND ')} OFFSET 0)`;
+}
+
 function contactMatches(search, bind) {
-  const [letters, digits] = [comparisonKey(search), numberPart(search)];
-  if (!digits && /[^ -~]/.test(letters)) return 'false';
-  const [address, number] = [bind(letters), bind(digits)];
+  if (canOnlyBeName(search)) return 'false';
+  const [address, number] = [bind(comparisonKey(search)), bind(numberPart(search))];
   return `strpos(e.listed_email, ${address}) > 0 OR strpos(e.listed_phone, ${number}) > 0 OR e.status = 'active' AND (
     SELECT strpos(email, ${address}) > 0 OR strpos(phone, ${number}) > 0 FROM users WHERE id = e.user_id)`;
 }
@@ -58,6 +71,8 @@ function entriesMatching(kind, communityId, { status = 'active', groupId, reach,
     source = `(SELECT held.* FROM ${kind.links} link, LATERAL (
       SELECT * FROM ${kind.table} WHERE id = link.${kind.key} LIMIT 1) held WHERE link.group_id = ${bind(groupId)})`;
   }
+  if (source === kind.table && search && canOnlyBeName(search))
+    source = entriesWithCharacters(kind, communityId, search, bind);
   return `FROM ${source} e WHERE ${conditions.join(' AND ')}`;
 }
 
