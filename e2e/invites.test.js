@@ -294,3 +294,34 @@ test('approving in bulk leaves out whoever applied after the ticking; a link is 
   await page.goto(url);
   await text(page, 'このリンクは使えません').waitFor();
 });
+
+test('an expired code is offered for extending, and a declined applicant is left out of all', async () => {
+  const community = await app.addCommunity();
+  const { admin } = community;
+  const link = await admin.ok.post('C/join-links', {});
+  const ask = (person, displayName) =>
+    person.ok.post('/api/join-requests', { token: tokenIn(link.url), displayName });
+  const declined = await app.addUser();
+  await admin.ok.post('C/join-requests/decline', { requestIds: [(await ask(declined, '再申請')).id] });
+  await ask(declined, '再申請');
+  for (const name of ['青木', '馬場']) await ask(await app.addUser(), name);
+  await letDaysPass(app, community, 8);
+
+  const requests = await app.open(admin, 'C/join-requests');
+  await requests.getByText('以前に却下した人').waitFor();
+  await requests.getByRole('checkbox', { name: /2人/ }).click();
+  await button(requests, /2人を承認/).waitFor();
+  assert.equal(await requests.getByRole('checkbox', { name: /再申請/ }).isChecked(), false);
+
+  const links = await app.open(admin, 'C/join-links');
+  await button(links, 'QRコードを作成').click();
+  await dialog(links)
+    .getByRole('button', { name: /日間に延長/ })
+    .click();
+  await dialog(links).waitFor({ state: 'detached' });
+  const { items } = await admin.ok.get('C/join-links');
+  assert.deepEqual(
+    items.map(({ url, expired }) => [url, expired]),
+    [[link.url, false]],
+  );
+});

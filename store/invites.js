@@ -9,6 +9,7 @@ export const {
   useInviteSummaryQuery,
   useInviteMutation,
   useResendInviteMutation,
+  useReaddressInviteMutation,
   useRevokeInviteMutation,
   useChangeInvitesMutation,
   useSendPastedRosterMutation,
@@ -41,6 +42,15 @@ export const {
   sendPastedRoster: build.mutation({ query: (options) => ({ ...options, method: 'post' }) }),
   resendInvite: build.mutation({
     query: ({ communityId, id }) => ({ communityId, url: `/invites/${id}/resend`, method: 'post' }),
+    invalidatesTags,
+  }),
+  readdressInvite: build.mutation({
+    query: ({ communityId, id, ...data }) => ({
+      communityId,
+      url: `/invites/${id}/readdress`,
+      method: 'post',
+      data,
+    }),
     invalidatesTags,
   }),
   revokeInvite: build.mutation({

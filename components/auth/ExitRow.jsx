@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch } from 'react-redux';
 import { useConfirm } from '../../context/DialogContext';
 import { deleteAccount, signOut, signOutEverywhere } from '../../store/auth';
+import { useDeletedCommunitiesQuery } from '../../store/communities';
 import { useIsOffline } from '../../store/connection';
 import { MenuRow } from '../ui/MenuRow';
 
@@ -19,8 +20,13 @@ export function ExitRow({ way }) {
   const isOffline = useIsOffline();
   const { action, icon, tone, worksOffline } = EXITS[way];
   const { label, ...question } = t(`account.exits.${way}`, { returnObjects: true });
+  const deleted = useDeletedCommunitiesQuery(undefined, { skip: way !== 'delete' }).data?.items ?? [];
+  const warnings = deleted
+    .filter(({ isOnlyAdmin }) => isOnlyAdmin)
+    .map(({ name }) => t('account.lastToRestore', { name }));
+  const body = [question.body, ...warnings].filter(Boolean).join('\n\n');
   async function leave() {
-    if (await confirm({ ...question, icon, tone })) await dispatch(action());
+    if (await confirm({ ...question, body, icon, tone })) await dispatch(action());
   }
   return (
     <MenuRow icon={icon} tone={tone} label={label} disabled={isOffline && !worksOffline} onPress={leave} />

@@ -79,15 +79,13 @@ export function InviteRow({ invite, onReaddress }) {
               {t('invites.until', { time: dateTime(invite.expiresAt) })}
             </Text>
           )}
-          {state === 'undeliverable' && (
-            <Button
-              small
-              variant="plain"
-              label={t('invites.readdress')}
-              disabled={isOffline}
-              onPress={onReaddress}
-            />
-          )}
+          <Button
+            small
+            variant="plain"
+            label={t('invites.readdress')}
+            disabled={isOffline}
+            onPress={onReaddress}
+          />
           <View className="flex-row">
             <Button
               small

@@ -3,11 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
 import { inviteInput } from '../../domain/invites';
 import { ROLES } from '../../domain/members';
-import { asDialled } from '../../domain/text';
-import { useHostQuery } from '../../store/api';
 import { useIsOffline } from '../../store/connection';
 import { useGroups } from '../../store/groups';
-import { useInviteMutation, useRevokeInviteMutation } from '../../store/invites';
+import { useInviteMutation } from '../../store/invites';
 import { showSuccess } from '../../utils/toast';
 import { GroupPicker } from '../groups/GroupPicker';
 import { useSending } from '../sending/useSending';
@@ -15,25 +13,22 @@ import { Button } from '../ui/Button';
 import { FormControl, FormSheet, FormText, useSchemaForm } from '../ui/form';
 import { Pills } from '../ui/Pills';
 import { Field } from '../ui/TextField';
+import { DestinationField } from './DestinationField';
 
 const BLANK = { destination: '', role: 'member', displayName: '', groupIds: [] };
 
-/** Invites one person, or gives the invite that it `replaces` another address. */
-export function InviteSheet({ replaces, onClose }) {
+export function InviteSheet({ onClose }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
   const { groups } = useGroups(communityId);
-  const host = useHostQuery().data;
   const isOffline = useIsOffline();
   const { wouldWait } = useSending();
   const [invite] = useInviteMutation();
-  const [revokeInvite] = useRevokeInviteMutation();
   const { control, submit, busy } = useSchemaForm({
     schema: inviteInput,
-    defaultValues: replaces ? { ...replaces, destination: asDialled(replaces.destination) } : BLANK,
+    defaultValues: BLANK,
     async onSubmit(values) {
-      const { id, alreadyMember, channel } = await invite({ communityId, ...values }).unwrap();
-      if (replaces && replaces.id !== id) await revokeInvite({ communityId, id: replaces.id }).unwrap();
+      const { alreadyMember, channel } = await invite({ communityId, ...values }).unwrap();
       onClose();
       const outcome = wouldWait(channel) ? 'sending.inviteWaits' : 'invites.sent';
       showSuccess(t(alreadyMember ? 'invites.sentToMember' : outcome));
@@ -45,7 +40,7 @@ export function InviteSheet({ replaces, onClose }) {
   return (
     <FormSheet
       control={control}
-      title={t(replaces ? 'invites.readdress' : 'invites.one')}
+      title={t('invites.one')}
       onClose={onClose}
       footer={
         <Button
@@ -57,15 +52,7 @@ export function InviteSheet({ replaces, onClose }) {
         />
       }
     >
-      <FormText
-        control={control}
-        name="destination"
-        label={t(`signIn.kinds.${host?.offersPhone === false ? 'email' : 'destination'}`)}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      <DestinationField control={control} />
       <Field label={t('fields.role')} hint={role === 'admin' && t('invites.adminHint')}>
         <FormControl
           as={Pills}

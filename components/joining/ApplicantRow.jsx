@@ -10,7 +10,7 @@ import { useDates } from '../ui/useDates';
 import { Decision } from './Decision';
 
 export function ApplicantRow({ request, checked, onToggle }) {
-  const { displayName, groupNames, membershipStatus, invitedName } = request;
+  const { displayName, groupNames, membershipStatus, invitedName, declinedAt } = request;
   const wasInvited = invitedName !== null;
   const { t } = useTranslation();
   const { dateTime } = useDates();
@@ -32,8 +32,9 @@ export function ApplicantRow({ request, checked, onToggle }) {
           <Text variant="caption">{asDialled(request.destination)}</Text>
         </View>
       </Checkable>
-      {(groupNames.length > 0 || membershipStatus || wasInvited) && (
+      {(groupNames.length > 0 || membershipStatus || wasInvited || declinedAt) && (
         <GroupBadges names={groupNames}>
+          {declinedAt && <Badge tone="danger" label={t('joinRequests.declinedBefore')} />}
           {membershipStatus && (
             <Badge
               tone={membershipStatus === 'removed' ? 'danger' : 'accent'}

@@ -7,10 +7,12 @@ import { MenuRow } from '../ui/MenuRow';
 /** A checkbox when `checked` is given, and otherwise a row that leads to the member. */
 export function MemberRow({ member, checked, ...props }) {
   const { t } = useTranslation();
+  const isListed = member.userId === null;
   const badges = (
     <View className="max-w-[45%] items-end gap-1">
       {member.role === 'admin' && <Badge tone="purple" label={t('roles.admin')} />}
-      {!member.profileComplete && <Badge tone="attention" label={t('members.profilePending')} />}
+      {isListed && <Badge tone="amber" label={t(`members.reach.${member.reach}`)} />}
+      {!isListed && !member.profileComplete && <Badge tone="attention" label={t('members.profilePending')} />}
     </View>
   );
   if (checked === undefined) return <MenuRow {...props}>{badges}</MenuRow>;

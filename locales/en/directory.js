@@ -1,4 +1,11 @@
 export default {
+  members: { reach: { account: 'Joined', invited: 'Invited', paper: 'On paper' } },
+  account: {
+    lastToRestore:
+      'You are the only administrator of the deleted “{{name}}”. Nobody will be able to restore it.',
+  },
+  joinRequests: { declinedBefore: 'Declined before' },
+  joinLinks: { replace: 'Make a new code instead' },
   fields: {
     reading: 'Reading',
     householdId: 'Household',

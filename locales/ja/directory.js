@@ -1,4 +1,11 @@
 export default {
+  members: { reach: { account: '参加済み', invited: '招待中', paper: '紙・電話' } },
+  account: {
+    lastToRestore:
+      '削除済みの「{{name}}」の管理者はあなただけです。アカウントを削除すると、誰も復元できなくなります。',
+  },
+  joinRequests: { declinedBefore: '以前に却下した人' },
+  joinLinks: { replace: '延長せず、新しいコードを作る' },
   fields: {
     reading: 'ふりがな',
     householdId: '世帯',

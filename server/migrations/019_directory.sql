@@ -78,9 +78,9 @@ CREATE INDEX children_by_reading ON children (community_id, sort_key, id) WHERE 
 CREATE FUNCTION name_characters(community uuid, name_key text, reading_key text) RETURNS text[]
 LANGUAGE sql IMMUTABLE AS 'SELECT string_to_array(name_key || reading_key, NULL) || community::text';
 CREATE INDEX ON memberships USING gin (name_characters(community_id, name_key, reading_key))
-  WITH (gin_pending_list_limit = 64);
+  WITH (gin_pending_list_limit = 256);
 CREATE INDEX ON children USING gin (name_characters(community_id, name_key, reading_key))
-  WITH (gin_pending_list_limit = 64);
+  WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE child_groups (
   community_id uuid NOT NULL,

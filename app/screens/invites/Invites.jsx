@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { BulkInviteActions } from '../../../components/invites/BulkInviteActions';
 import { InviteRow } from '../../../components/invites/InviteRow';
 import { InviteSheet } from '../../../components/invites/InviteSheet';
+import { ReaddressSheet } from '../../../components/invites/ReaddressSheet';
 import { SendingProgress } from '../../../components/invites/SendingProgress';
 import { useInvites } from '../../../components/invites/useInvites';
 import { WaitingApplicants } from '../../../components/invites/WaitingApplicants';
@@ -95,7 +96,8 @@ export function Invites({ navigation }) {
           )
         }
       />
-      {sheet && <InviteSheet {...sheet} onClose={() => setSheet(null)} />}
+      {sheet && !sheet.replaces && <InviteSheet onClose={() => setSheet(null)} />}
+      {sheet?.replaces && <ReaddressSheet invite={sheet.replaces} onClose={() => setSheet(null)} />}
     </Screen>
   );
 }

@@ -21,7 +21,11 @@ export function JoinRequests({ navigation }) {
   const query = useJoinRequestsInfiniteQuery({ communityId });
   const ids = itemsOf(query.currentData).map(({ id }) => id);
   const chosenIds = ids.filter((id) => tickedIds.includes(id));
-  const areAllChosen = chosenIds.length === ids.length;
+  // Someone who was declined before is approved only on their own tick.
+  const allIds = itemsOf(query.currentData)
+    .filter(({ declinedAt }) => !declinedAt)
+    .map(({ id }) => id);
+  const areAllChosen = allIds.every((id) => chosenIds.includes(id));
 
   return (
     <Screen
@@ -36,12 +40,12 @@ export function JoinRequests({ navigation }) {
           ids.length > 0 && (
             <>
               <Callout tone="amber" icon="shield-checkmark" text={t('joinRequests.hint')} />
-              {ids.length > 1 && (
+              {allIds.length > 1 && (
                 <ChoiceRow
                   multiple
-                  label={t('joinRequests.selectAll', { count: ids.length })}
+                  label={t('joinRequests.selectAll', { count: allIds.length })}
                   checked={areAllChosen}
-                  onPress={() => setTickedIds(areAllChosen ? [] : ids)}
+                  onPress={() => setTickedIds(areAllChosen ? [] : [...new Set([...chosenIds, ...allIds])])}
                 />
               )}
             </>

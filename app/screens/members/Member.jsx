@@ -29,10 +29,12 @@ export function Member({ route, navigation }) {
       <QueryState query={query}>
         {() => (
           <>
-            {!member.profileComplete && <Callout tone="attention" text={t('members.profilePendingDetail')} />}
-            <MemberContact member={member} />
+            {member.userId && !member.profileComplete && (
+              <Callout tone="attention" text={t('members.profilePendingDetail')} />
+            )}
+            {(member.email || member.phone) && <MemberContact member={member} />}
             <MemberGroups member={member} />
-            <AdminSwitch member={member} name={name} />
+            {member.userId && <AdminSwitch member={member} name={name} />}
             {membershipId === profile.id ? (
               <LeaveCommunity />
             ) : (

@@ -2,6 +2,7 @@ import {
   contactsOf,
   householdName,
   householdReach,
+  liveGroupsAmong,
   MEMBERSHIP_COLUMNS,
   reachOf,
 } from '../members/membership.js';
@@ -12,9 +13,7 @@ export const PERSON_COLUMNS = `${MEMBERSHIP_COLUMNS}, m.removal_reason, ${contac
   (SELECT id FROM invites WHERE membership_id = m.id AND accepted_by IS NULL LIMIT 1) AS invite_id,
   (SELECT coalesce(json_object_agg(column_id, value), '{}') FROM extra_values WHERE membership_id = m.id) AS extra_values`;
 
-const CHILD_GROUP_IDS = `ARRAY(
-  SELECT g.id FROM child_groups cg JOIN groups g ON g.id = cg.group_id
-  WHERE cg.child_id = c.id AND g.archived_at IS NULL ORDER BY g.position)`;
+const CHILD_GROUP_IDS = liveGroupsAmong('SELECT group_id FROM child_groups WHERE child_id = c.id');
 
 export const CHILD_COLUMNS = `c.id, c.community_id, c.household_id, c.status, c.name, c.reading, c.number, c.revision,
   ${CHILD_GROUP_IDS} AS group_ids, ${householdReach('c.household_id')} AS reach,

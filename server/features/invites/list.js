@@ -3,6 +3,7 @@ import { INVITE_STATUSES, OPEN_STATUSES } from '../../../domain/invites.js';
 import { namePattern, numberPart } from '../../../domain/nameSearch.js';
 import { comparisonKey } from '../../../domain/text.js';
 import { pageByInstant } from '../../platform/paging.js';
+import { liveGroupsAmong } from '../members/membership.js';
 import { awaitsNewcomer } from './pending.js';
 
 // These read the row of `invites` named `i`.
@@ -17,11 +18,12 @@ const IS_SENDING = '(i.queued AND i.accepted_by IS NULL AND i.expires_at > now()
 export const IS_WORTH_RESENDING = `NOT ${IS_SENDING} AND ${awaitsNewcomer('i')}`;
 
 /** A listed member's invitation shows the groups that they are in already, too. */
-export const invitedGroups = (column) => `ARRAY(
-  SELECT g.${column} FROM groups g WHERE g.archived_at IS NULL AND g.id = ANY(ARRAY(
-    SELECT group_id FROM invite_groups WHERE invite_id = i.id
-    UNION ALL SELECT group_id FROM membership_groups WHERE membership_id = i.membership_id))
-  ORDER BY g.position)`;
+export const invitedGroups = (column) =>
+  liveGroupsAmong(
+    `SELECT group_id FROM invite_groups WHERE invite_id = i.id
+     UNION SELECT group_id FROM membership_groups WHERE membership_id = i.membership_id`,
+    column,
+  );
 
 export const invitedName = (column) =>
   `coalesce((SELECT nullif(${column}, '') FROM memberships WHERE id = i.membership_id), i.${column})`;

@@ -4,10 +4,16 @@ import { Refusal } from '../../platform/refusal.js';
 
 // `membership` and `household` name rows in the caller's SQL.
 
-/** An array of one column of a membership's live groups, in the community's order. */
-export const liveGroups = (membership, column) => `ARRAY(
-  SELECT g.${column} FROM membership_groups mg JOIN groups g ON g.id = mg.group_id
-  WHERE mg.membership_id = ${membership}.id AND g.archived_at IS NULL ORDER BY g.position)`;
+/**
+ * An array of one column of the live groups whose ids a query gives, in the community's order.
+ * Without the LIMIT, a planner with no statistics reads every group of the host for each row.
+ */
+export const liveGroupsAmong = (groupIds, column = 'id') => `ARRAY(
+  SELECT g.${column} FROM (${groupIds}) held (group_id), LATERAL (SELECT * FROM groups WHERE id = held.group_id LIMIT 1) g
+  WHERE g.archived_at IS NULL ORDER BY g.position)`;
+
+export const liveGroups = (membership, column) =>
+  liveGroupsAmong(`SELECT group_id FROM membership_groups WHERE membership_id = ${membership}.id`, column);
 
 /** `account`, `invited` or `paper`. An invitation that has expired or bounced reaches nobody. */
 export const reachOf = (membership) => `(CASE WHEN ${membership}.user_id IS NOT NULL THEN 'account'
@@ -41,10 +47,8 @@ export const isNotAmong = (id, subquery) => `(${id} IN (${subquery})) IS FALSE`;
 export const MEMBERSHIP_COLUMNS = `m.id, m.community_id, m.user_id, m.role, m.status, m.display_name, m.reading,
   m.household_id, m.profile_complete, m.asked_to_regroup, m.joined_at, m.revision, ${reachOf('m')} AS reach,
   ${liveGroups('m', 'id')} AS group_ids,
-  ARRAY(SELECT g.id FROM membership_groups mg JOIN groups g ON g.id = mg.group_id
-        WHERE mg.membership_id = m.id AND mg.own AND g.archived_at IS NULL ORDER BY g.position) AS own_group_ids,
-  ARRAY(SELECT g.id FROM group_leaders gl JOIN groups g ON g.id = gl.group_id
-        WHERE gl.membership_id = m.id ORDER BY g.position) AS leads_group_ids`;
+  ${liveGroupsAmong('SELECT group_id FROM membership_groups WHERE membership_id = m.id AND own')} AS own_group_ids,
+  ${liveGroupsAmong('SELECT group_id FROM group_leaders WHERE membership_id = m.id')} AS leads_group_ids`;
 
 export const readMembership = (db, membershipId) =>
   db.one(`SELECT ${MEMBERSHIP_COLUMNS} FROM memberships m WHERE m.id = $1`, [membershipId]);

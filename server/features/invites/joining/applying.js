@@ -3,13 +3,13 @@ import { pageByInstant } from '../../../platform/paging.js';
 import { DAY } from '../../../platform/rateLimits.js';
 import { found, Refusal } from '../../../platform/refusal.js';
 import { lockCommunity } from '../../../platform/communityLock.js';
+import { liveGroupsAmong } from '../../members/membership.js';
 import { signalRequests } from '../admit.js';
 
 const REQUESTS_A_DAY = { code: 'too_many_join_requests', points: 20, seconds: DAY };
 
-const askedGroups = (column) => `ARRAY(
-  SELECT g.${column} FROM join_request_groups rg JOIN groups g ON g.id = rg.group_id
-  WHERE rg.request_id = r.id AND g.archived_at IS NULL ORDER BY g.position)`;
+const askedGroups = (column) =>
+  liveGroupsAmong('SELECT group_id FROM join_request_groups WHERE request_id = r.id', column);
 
 export const REQUEST_COLUMNS = `r.id, r.community_id, r.display_name, r.status, r.created_at,
   ${askedGroups('id')} AS group_ids, ${askedGroups('name')} AS group_names`;
