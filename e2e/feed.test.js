@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { todayIn } from '../domain/time.js';
+import { say } from '../server/features/chat/testing.js';
 import { addSchool, labelled, titlesFor } from '../server/features/posts/testing.js';
 import { goOffline } from './support/chat.js';
-import { button, checkScreen, control, eventually, field, startApp } from './support/index.js';
+import { savedBy } from './support/downloads.js';
+import { button, checkScreen, control, eventually, field, startApp, tab, text } from './support/index.js';
 import { card } from './support/posts.js';
 
 const app = await startApp();
@@ -176,4 +179,85 @@ test('a feed that a post covers draws and fetches nothing more', async () => {
   await page.getByRole('heading', { name: '既読・配信状況' }).waitFor();
   assert.ok((await page.locator('article').count()) < 15);
   assert.deepEqual(laterPages, []);
+});
+
+test('what awaits the reader is in sight at once, and the tabs count what has come', async () => {
+  const { id, admin, inA, publish } = await addSchool(app);
+  await publish({ type: 'survey', title: '総会の出欠', options: labelled('出席', '欠席') });
+  for (let number = 1; number <= 21; number++)
+    await publish({ title: `第${number}報`, body: '持ち物をご確認ください。' });
+  const page = await app.open(inA, 'C');
+  const awaiting = button(control(page, 'group', '回答待ちの投稿'), /総会の出欠/);
+  for (const shown of [awaiting, control(page, 'heading', '第20報')]) {
+    await shown.waitFor();
+    const { y, height } = await shown.boundingBox();
+    assert.ok(y + height < 770);
+  }
+
+  const socket = await admin.connect();
+  for (const words of ['こんにちは', 'よろしく']) await say(socket, id, words);
+  await tab(page, 'チャット、新着2件').waitFor();
+  await checkScreen(page, 'home-awaiting');
+  await tab(page, 'チャット').click();
+  await button(page, /全員/).click();
+  await text(page, 'こんにちは').waitFor();
+  await button(page, '戻る').click();
+  await control(page, 'tab', 'チャット').waitFor();
+
+  const office = await app.open(admin, 'C', { width: 1280 });
+  const notice = await inA.ok.post('C/notices', {
+    reason: 'absent',
+    targetName: '太郎',
+    date: todayIn('Asia/Tokyo'),
+  });
+  await tab(office, '連絡、新着1件').waitFor();
+  await admin.ok.patch(`C/notices/${notice.id}`, { checked: true });
+  await control(office, 'tab', '連絡').waitFor();
+});
+
+test('an event is on its card, under Upcoming and in a calendar file, and a post can be copied to translate', async () => {
+  const { inA, publish } = await addSchool(app);
+  await publish({ title: '去年の遠足', event: { date: '2020-05-01' } });
+  const event = {
+    date: `${new Date().getFullYear() + 1}-05-01`,
+    time: '09:00',
+    endTime: '15:00',
+    place: '校庭',
+  };
+  await publish({ type: 'survey', title: '運動会', body: '雨天順延です。', language: 'ja', event });
+  const page = await app.open(inA, 'C', {
+    locale: 'en-US',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  await text(card(page, '運動会'), /May 1.*09:00–15:00 校庭/).waitFor();
+  await control(page, 'checkbox', 'Upcoming').click();
+  await shows(page, '運動会');
+  await button(page, 'Open').click();
+  const file = await savedBy(button(page, 'Add to calendar'));
+  assert.match(String(file.bytes), /SUMMARY:運動会/);
+  assert.equal(await text(page, '雨天順延です。').getAttribute('lang'), 'ja');
+  await checkScreen(page, 'post-event');
+  await button(page, 'Copy all text').click();
+  await text(page, 'Copied.').waitFor();
+  assert.match(
+    await page.evaluate(() => navigator.clipboard.readText()),
+    /^運動会\n\n雨天順延です。\n\n.*校庭\nDeadline.*\n\n- 賛成\n- 反対$/,
+  );
+});
+
+test('a correction comes back under "Unread only", and can be marked as read where the post is open', async () => {
+  const { admin, inA, publish } = await addSchool(app);
+  const post = await publish({ title: '通常どおり登校' });
+  await inA.ok.post(`C/posts/${post.id}/read`);
+  const page = await app.open(inA, 'C');
+  await control(page, 'checkbox', '未読のみ').click();
+  await text(page, '未読の投稿はありません').waitFor();
+  await admin.ok.patch(`C/posts/${post.id}`, { title: '2時間遅れ', notifyAgain: true });
+  await shows(page, '2時間遅れ');
+
+  await Promise.all([page.waitForResponse('**/read'), button(page, '詳しく見る').click()]);
+  await admin.ok.patch(`C/posts/${post.id}`, { title: '休校', notifyAgain: true });
+  await text(page, '内容が更新されました').waitFor();
+  await button(page.getByRole('status'), '読みました').click();
+  await eventually(async () => (await titlesFor(inA, { unread: true })).length === 0);
 });

@@ -262,6 +262,25 @@ test('the sheet with the longest names fits one A4 page, and a link to this comp
   assert.equal(pdf.numPages, 1);
 });
 
+test('a double tap on Approve admits only the applicant whose row it began on', async () => {
+  const { admin } = await app.addCommunity();
+  const { url } = await admin.ok.post('C/join-links', {});
+  for (const displayName of ['小林 翼', '中村 陸'])
+    await (await app.addUser()).ok.post('/api/join-requests', { token: tokenIn(url), displayName });
+  const page = await app.open(admin, 'C/join-requests');
+  // The second tap lands in the very frame in which the next row takes the first one's place.
+  const secondTap = await button(row(page, '小林 翼'), '承認').evaluate(async (approve) => {
+    const { x, y, width, height } = approve.getBoundingClientRect();
+    const next = document.querySelector('[aria-label="中村 陸"]');
+    approve.click();
+    while (next.getBoundingClientRect().top > y) await new Promise(requestAnimationFrame);
+    return document.elementFromPoint(x + width / 2, y + height / 2).closest('[role=button]')?.textContent;
+  });
+  assert.equal(secondTap, undefined);
+  await button(row(page, '中村 陸'), '承認').click();
+  await text(page, '承認待ちの申請はありません').waitFor();
+});
+
 test('approving in bulk leaves out whoever applied after the ticking; a link is extended and revoked', async () => {
   const community = await app.addCommunity();
   const { admin } = community;

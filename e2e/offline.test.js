@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { say, textsIn } from '../server/features/chat/testing.js';
 import { postOf } from '../server/features/posts/testing.js';
@@ -256,4 +257,76 @@ test('a community that is gone from the picker is purged without being opened', 
   await page.goto(`${app.url}/c/${kept.id}`);
   await untilErased(page, left.id);
   await untilStored(page, '町内会');
+});
+
+test('a connection that hangs is called offline, filters then use the saved posts, and it recovers', async () => {
+  const { admin, hanako } = await addClub();
+  await admin.ok.post('C/posts', postOf({ type: 'survey', title: '総会の出欠' }));
+  const page = await app.open(hanako, '/favicon.png');
+  let held = null;
+  await page.routeWebSocket(/socket\.io/, (socket) =>
+    socket
+      .connectToServer()
+      .onMessage((message) => (held ? held.push(() => socket.send(message)) : socket.send(message))),
+  );
+  await page.goto(app.url);
+  await text(page, POST).waitFor();
+  held = [];
+  await page.route('**/api/**', () => {});
+  await text(page, 'オフライン').waitFor();
+  await page.getByRole('radio', { name: 'お知らせ' }).click();
+  await text(page, 'この端末に保存されている投稿だけ').waitFor();
+  await eventually(
+    async () => String(await page.getByRole('article').getByRole('heading').allTextContents()) === POST,
+  );
+
+  const late = held;
+  held = null;
+  for (const deliver of late) deliver();
+  await text(page, 'オフライン').waitFor({ state: 'hidden' });
+});
+
+test('a device that release 0.1.0 left starts afresh from the server, with its outbox and drafts', async () => {
+  const { id, admin, hanako } = await addClub();
+  const survey = await admin.ok.post('C/posts', postOf({ type: 'survey' }));
+  const { can, ...oldProfile } = await hanako.ok.get('C/profile');
+  const args = { communityId: id };
+  const entries = {
+    [`profile(${JSON.stringify(args)})`]: { endpointName: 'profile', originalArgs: args, data: oldProfile },
+  };
+  const clientId = randomUUID();
+  const left = {
+    'persist:savedQueries': { entries: JSON.stringify(entries), _persist: '{"version":1,"rehydrated":true}' },
+    [`ccn.outbox.${clientId}`]: {
+      clientId,
+      userId: hanako.userId,
+      communityId: id,
+      roomId: id,
+      text: '更新前の発言',
+      order: 1,
+    },
+    [`ccn.communityMemory.${id}.answer:${survey.id}`]: {
+      optionIds: [survey.options[1].id],
+      comment: '更新前の下書き',
+    },
+  };
+  const page = await app.open(hanako, '/favicon.png');
+  await page.evaluate((items) => {
+    for (const [key, value] of Object.entries(items)) localStorage.setItem(key, JSON.stringify(value));
+  }, left);
+  await page.goto(`${app.url}/c/${id}`);
+  await button(page, '回答する').click();
+  await text(page, '回答済みです。').waitFor();
+  const { myResponse } = await hanako.ok.get(`C/posts/${survey.id}`);
+  assert.deepEqual(myResponse, { optionIds: [survey.options[1].id], comment: '更新前の下書き' });
+  await eventually(async () => (await textsIn(admin, id)).includes('更新前の発言'));
+});
+
+test('a member of a deleted community is told so, and not that they are no member', async () => {
+  const { admin, hanako } = await addClub();
+  const page = await app.open(hanako, 'C');
+  await text(page, POST).waitFor();
+  await eventually(() => app.services.realtime.io.of('/').adapter.rooms.has(rooms.member(hanako.id)));
+  await admin.ok.delete('C', { name: 'さくら小学校PTA' });
+  await page.getByRole('alert').getByText('削除').waitFor();
 });

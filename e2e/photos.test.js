@@ -13,6 +13,19 @@ const app = await startApp();
 const photo = (scope, name) => scope.getByRole('img', { name });
 const loadedWidth = (image) => eventually(() => image.evaluate((img) => img.naturalWidth));
 
+/** Moves two fingers, each at first `from` and at last `to` pixels from the screen's middle. */
+async function pinch(page, from, to) {
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, ...offsets) =>
+    screen.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({ id, x: 195 + offset, y: 420 })),
+    });
+  await touch('touchStart', -from, from);
+  await touch('touchMove', -to, to);
+  await touch('touchEnd');
+}
+
 test('several photos are attached in one go, up to the limit', async () => {
   const page = await app.open((await addSchool(app)).admin, 'C/compose');
   const buffer = await blankPhoto().toBuffer();
@@ -32,7 +45,7 @@ test('a card shows light copies of its first photos, and a handout can be enlarg
   for (const name of ['1.jpg', '2.jpg', '3.jpg', '4.jpg'])
     attachmentIds.push((await admin.ok.post('C/attachments', formWith(handout, { name }))).id);
   await publish({ title: '学年だより', attachmentIds });
-  const page = await app.open(inA, 'C');
+  const page = await app.open(inA, 'C', { hasTouch: true });
   assert.equal(await loadedWidth(photo(card(page, '学年だより'), '3.jpg')), 800);
   await checkScreen(page, 'home-photos');
 
@@ -46,6 +59,9 @@ test('a card shows light copies of its first photos, and a handout can be enlarg
   await button(page, '拡大する').click();
   await isWide(975);
   await checkScreen(page, 'photo-viewer');
+  await button(page, '全体を表示').click();
+  await pinch(page, 50, 100);
+  await isWide(780);
   assert.equal((await savedBy(button(dialog(page), 'ダウンロード'))).name, '4.jpg');
   await page.keyboard.press('Escape');
   await dialog(page).waitFor({ state: 'detached' });

@@ -1,31 +1,36 @@
 import { addEndpoints } from './api';
 import { postChanged } from './heldPosts';
-import { postUrl, showOutcome } from './posts';
+import { fetchPost, postUrl, showOutcome } from './posts';
 
-const showAnswer = (fieldsOf) =>
-  showOutcome((reply, news) => postChanged({ ...news, fields: fieldsOf(reply) }));
+// Withdrawing what is already gone has no reply.
+const showAnswers = showOutcome(({ viewer }, { communityId, ...news }) =>
+  viewer ? postChanged({ ...news, fields: viewer }) : fetchPost(communityId, news.postId),
+);
 
-export const { useAnswerMutation, useWithdrawAnswerMutation } = addEndpoints((build) => ({
-  answer: build.mutation({
-    query: ({ communityId, postId, ...data }) => ({
-      communityId,
-      url: postUrl(postId, '/response'),
-      method: 'put',
-      data,
+export const { useAnswerMutation, useWithdrawAnswerMutation, useShownCountsQuery } = addEndpoints(
+  (build) => ({
+    /** `responses` are `[{respondentId, answers, comment, revision}]`, saved all together or not at all. */
+    answer: build.mutation({
+      query: ({ communityId, postId, responses }) => ({
+        communityId,
+        url: postUrl(postId, '/responses'),
+        method: 'put',
+        data: { responses },
+      }),
+      onQueryStarted: showAnswers,
     }),
-    onQueryStarted: showAnswer(({ optionIds, comment }) => ({
-      myResponse: { optionIds, comment },
-      unread: false,
-      unanswered: false,
-    })),
-  }),
-  withdrawAnswer: build.mutation({
-    query: ({ communityId, postId }) => ({
-      communityId,
-      url: postUrl(postId, '/response'),
-      method: 'delete',
+    withdrawAnswer: build.mutation({
+      query: ({ communityId, postId, respondentId, revision }) => ({
+        communityId,
+        url: postUrl(postId, `/responses/${respondentId}`),
+        method: 'delete',
+        params: { revision },
+      }),
+      onQueryStarted: showAnswers,
     }),
-    onQueryStarted: showAnswer(() => ({ myResponse: null })),
-    invalidatesTags: (data, error, { postId }) => [{ type: 'Post', id: postId }],
+    shownCounts: build.query({
+      query: ({ communityId, postId }) => ({ communityId, url: postUrl(postId, '/counts') }),
+      providesTags: ['Live'],
+    }),
   }),
-}));
+);

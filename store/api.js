@@ -23,6 +23,7 @@ export const api = createApi({
     'JoinLinks',
     'JoinRequests',
     'Notices',
+    'NoticeCount',
     'Posts',
     'PinnedPosts',
     'ScheduledPosts',

@@ -25,10 +25,17 @@ export const { useRoomsInfiniteQuery, useMessagesInfiniteQuery, useMarkRoomReadM
     }),
     markRoomRead: build.mutation({
       query: ({ communityId, roomId }) => ({ communityId, url: `/rooms/${roomId}/read`, method: 'post' }),
-      onQueryStarted: (opened, { dispatch }) => dispatch(patchRoom(opened, (room) => (room.unread = false))),
+      onQueryStarted: (opened, { dispatch }) =>
+        dispatch(patchRoom(opened, (room) => Object.assign(room, { unread: false, unreadCount: 0 }))),
     }),
   }),
 );
+
+/** How many messages wait in the member's rooms, besides the one that is open. */
+export const useUnreadMessageCount = (communityId, openRoomId) =>
+  itemsOf(useRoomsInfiniteQuery({ communityId }).currentData)
+    .filter(({ id }) => id !== openRoomId)
+    .reduce((sum, { unreadCount }) => sum + unreadCount, 0);
 
 /** Shows a stored message. One's own arrives twice: as the broadcast and as the acknowledgement. */
 export const receiveMessage = (message) => (dispatch, getState) => {
@@ -49,6 +56,7 @@ export const receiveMessage = (message) => (dispatch, getState) => {
       if (room.lastMessage?.position >= position) return;
       room.lastMessage = { position, text, senderName };
       room.unread = senderMembershipId !== profile?.id;
+      room.unreadCount = room.unread ? room.unreadCount + 1 : 0;
     }),
   );
   dispatch(messageUnqueued(clientId));

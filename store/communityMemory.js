@@ -3,7 +3,10 @@ import { recordsLoaded, takeRecords } from './offline/records';
 import { signedOut } from './session';
 
 /** The server says the user no longer belongs to this community. The payload is its id. */
-export const membershipLost = createAction('membershipLost');
+export const membershipLost = createAction('membershipLost', (communityId, refusal) => ({
+  payload: communityId,
+  meta: { refusal },
+}));
 
 /** Dispatching this gives the function that stops listening. */
 export const whenMembershipLost = (communityId, effect) =>

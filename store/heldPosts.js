@@ -7,6 +7,7 @@ const UNREVISED_FIELDS = new Set([
   'audienceMemberIds',
   'can',
   'myResponse',
+  'readMarkedBy',
   'responders',
   'respondents',
   'taken',

@@ -15,6 +15,7 @@ export const showNotice = (changed) => (dispatch, getState) => {
 
 export const {
   useNoticesInfiniteQuery,
+  useNoticeCountQuery,
   useNoticeTotalsQuery,
   useSendNoticeMutation,
   useCheckNoticeMutation,
@@ -26,6 +27,10 @@ export const {
   notices: build.infiniteQuery({
     ...paged(({ communityId, ...params }) => ({ communityId, url: '/notices', params })),
     providesTags: ['Notices', 'Live'],
+  }),
+  noticeCount: build.query({
+    query: ({ communityId }) => ({ communityId, url: '/notices/count' }),
+    providesTags: ['NoticeCount', 'Live'],
   }),
   noticeTotals: build.query({
     query: ({ communityId, ...params }) => ({ communityId, url: '/notices/totals', params }),

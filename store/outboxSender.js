@@ -22,7 +22,7 @@ async function settle({ clientId, communityId }, answer, dispatch) {
     case 'not_signed_in':
       return dispatch(endSession({ expired: true }));
     case 'not_member':
-      return dispatch(membershipLost(communityId));
+      return dispatch(membershipLost(communityId, answer.error));
     case 'not_found':
       return dispatch(messageRefused({ clientId, refusal: i18n.t('chat.notInRoom') }));
     default:

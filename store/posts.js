@@ -33,7 +33,7 @@ export const fetchPost = (communityId, postId) => (dispatch) => {
 };
 
 /**
- * For `onQueryStarted` of a write to a post: dispatches `toAction(reply, {postId, asOf})`.
+ * For `onQueryStarted` of a write to a post: dispatches `toAction(reply, {communityId, postId, asOf})`.
  * A refusal usually means that the post has changed, and after a lost reply it may have, so then it is fetched.
  */
 export const showOutcome =
@@ -41,7 +41,7 @@ export const showOutcome =
   ({ communityId, postId }, { dispatch, queryFulfilled }) => {
     const asOf = moment();
     return queryFulfilled.then(
-      ({ data }) => dispatch(toAction(data, { postId, asOf })),
+      ({ data }) => dispatch(toAction(data, { communityId, postId, asOf })),
       () => postId && dispatch(fetchPost(communityId, postId)),
     );
   };
@@ -67,6 +67,15 @@ const postsApi = addEndpoints((build) => ({
       params: { pinned: true, limit: LIMITS.maxPageSize },
     })),
     providesTags: ['PinnedPosts', 'Live'],
+  }),
+  // New posts reach the feed, so this is not fetched again for each.
+  markedPosts: build.query({
+    queryFn: listingIds(({ communityId, mark }) => ({
+      communityId,
+      url: '/posts',
+      params: { [mark]: true },
+    })),
+    providesTags: ['Live'],
   }),
   scheduledPosts: build.infiniteQuery({
     ...pagedIds(({ communityId }) => ({ communityId, url: '/scheduled-posts' })),
@@ -126,6 +135,7 @@ const postsApi = addEndpoints((build) => ({
 
 export const {
   useFeedInfiniteQuery,
+  useMarkedPostsQuery,
   useAudiencePreviewInfiniteQuery,
   useCreatePostMutation,
   useEditPostMutation,
@@ -157,12 +167,6 @@ export function usePinnedPosts(communityId) {
 export function useScheduledPosts(communityId) {
   const query = useScheduledPostsInfiniteQuery({ communityId });
   return { query, posts: usePosts(itemsOf(query.currentData)).filter((post) => !post.publishedAt) };
-}
-
-export function useHasNoPosts(communityId) {
-  const { currentData, hasNextPage } = useFeedInfiniteQuery({ communityId });
-  const holdsNone = useSelector((state) => !itemsOf(currentData).some((id) => selectPost(state, id)));
-  return currentData !== undefined && !hasNextPage && holdsNone;
 }
 
 export const changePost = (postId, fields) => postChanged({ postId, fields, asOf: moment() });

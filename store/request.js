@@ -43,7 +43,7 @@ export async function request({ communityId, url, ...options }, { dispatch, getS
     // A late reply to an earlier session says nothing about this one.
     if (token && token === selectToken(getState())) {
       if (response?.status === 401) dispatch(endSession({ expired: true }));
-      if (refusal.code === 'not_member') dispatch(membershipLost(communityId));
+      if (refusal.code === 'not_member') dispatch(membershipLost(communityId, refusal));
     }
     return { error: { status: response?.status ?? 0, ...refusal } };
   }

@@ -1,5 +1,6 @@
 import { newClientId } from '../utils/clientId';
 import { addEndpoints, paged, patchQuery } from './api';
+import { selectPost } from './heldPosts';
 import { changePost, postUrl } from './posts';
 import { socket } from './socket';
 import { fetchFile } from './transfers';
@@ -51,13 +52,13 @@ export function fetchArchive(store, { params, ...options }, { signal, onProgress
   ).finally(() => socket.off('export:progress', onMaking));
 }
 
-/** Those who follow a post up hear its whole tally, and a recruitment's audience only its places. */
+/** Those who follow a post up hear its tally, and a recruitment's audience its places. */
 export const showTally =
   ({ communityId, postId, ...tally }) =>
-  (dispatch) => {
-    const { responders, taken } = tally;
+  (dispatch, getState) => {
+    const { responders, taken = null } = tally;
     if ('audienceSize' in tally) dispatch(patchQuery('tally', { communityId, postId }, () => tally));
-    // A leader's share is not the number of places taken.
-    if (!tally.scope && (taken || !tally.options?.length))
-      dispatch(changePost(postId, { responders, ...(taken && { taken }) }));
+    // A leader's tally is of their own groups, and says nothing of the places left.
+    if (!tally.scope && selectPost(getState(), postId)?.type === 'recruitment')
+      dispatch(changePost(postId, { responders, taken }));
   };

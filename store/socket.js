@@ -1,5 +1,6 @@
 import { addListener } from '@reduxjs/toolkit';
 import { setupListeners } from '@reduxjs/toolkit/query/react';
+import { AppState } from 'react-native';
 import { io } from 'socket.io-client';
 import { i18n } from '../utils/i18n';
 import { watchNetwork } from '../utils/network';
@@ -9,6 +10,8 @@ import { wentOffline, wentOnline } from './connection';
 import { endSession, selectToken } from './session';
 
 const RETRY_MS = 2000;
+const PING_EVERY_MS = 4000;
+const PATIENCE_MS = 5000;
 
 export const socket = io(SERVER_URL, {
   autoConnect: false,
@@ -31,6 +34,32 @@ const refetchWhenBackOnline = (dispatch, { onOnline }) =>
     }),
   );
 
+/**
+ * Socket.IO takes up to 45 seconds to give up on a connection that hangs. While the app is in sight, this calls it
+ * offline after a few. The socket stays open, so a line that was only slow is back with its next answer.
+ */
+function watchForSilence(dispatch) {
+  let deadline;
+  const expectAnswer = () => (deadline = setTimeout(() => dispatch(wentOffline()), PATIENCE_MS));
+  function heard() {
+    clearTimeout(deadline);
+    deadline = undefined;
+    dispatch(wentOnline());
+  }
+  const pings = setInterval(() => {
+    if (deadline || !socket.connected || AppState.currentState === 'background') return;
+    expectAnswer();
+    socket.emit('ping', {}, heard);
+  }, PING_EVERY_MS);
+  expectAnswer();
+  const stopListening = listen('connect', heard);
+  return () => {
+    stopListening();
+    clearInterval(pings);
+    clearTimeout(deadline);
+  };
+}
+
 /** Keeps the socket connected, and applies the table of `events`, until the returned function is called. */
 export function openSocket({ dispatch, getState }, events) {
   let retryTimer;
@@ -43,7 +72,7 @@ export function openSocket({ dispatch, getState }, events) {
 
   const stops = [
     setupListeners(dispatch, refetchWhenBackOnline),
-    listen('connect', () => dispatch(wentOnline())),
+    watchForSilence(dispatch),
     listen('connect_error', ({ message }) =>
       message === 'not_signed_in' ? dispatch(endSession({ expired: true })) : handleLoss(),
     ),

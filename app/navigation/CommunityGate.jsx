@@ -10,6 +10,7 @@ import { useCommunityQuery, useProfileQuery } from '../../store/api';
 import { whenMembershipLost } from '../../store/communityMemory';
 import { useGroups } from '../../store/groups';
 import { useFeedInfiniteQuery } from '../../store/posts';
+import { request } from '../../store/request';
 import { listenToCommunity } from '../../store/socket';
 import { showError } from '../../utils/toast';
 import { CommunityNavigator } from './CommunityNavigator';
@@ -36,12 +37,15 @@ export function CommunityGate({ route, navigation }) {
   useEffect(
     () =>
       dispatch(
-        whenMembershipLost(communityId, () => {
-          showError({ status: 403, message: t('errors.not_member') });
+        whenMembershipLost(communityId, async ({ meta }, listener) => {
+          listener.unsubscribe();
           navigation.popTo('Communities');
+          // Only a refusal says why, as when the community was deleted or the last child has graduated.
+          const refusal = meta.refusal ?? (await request({ communityId }, listener)).error;
+          if (refusal) showError({ status: 403, ...refusal });
         }),
       ),
-    [communityId, dispatch, navigation, t],
+    [communityId, dispatch, navigation],
   );
 
   if (!community || !profile) {

@@ -41,6 +41,7 @@ function RailLayout({ state, navigation, children }) {
       {isWide && (
         <SideRail
           activeName={getFocusedRouteNameFromRoute(state.routes[0]) ?? 'Home'}
+          openRoomId={state.routes.at(-1).params?.roomId}
           onOpen={(screen) => navigation.popTo('Tabs', { screen })}
         />
       )}

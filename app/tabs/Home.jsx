@@ -6,15 +6,14 @@ import { WaitingApplicants } from '../../components/invites/WaitingApplicants';
 import { EmptyFeed, NoMatches } from '../../components/posts/EmptyFeed';
 import { Feed } from '../../components/posts/Feed';
 import { MarkFilters, TypeFilter } from '../../components/posts/FeedFilters';
-import { PinStrip } from '../../components/posts/PinStrip';
-import { ScheduledRow } from '../../components/posts/ScheduledRow';
+import { AwaitingPosts, PinStrip, ScheduledRow } from '../../components/posts/Shortcuts';
 import { IconButton } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
 import { useCommunity } from '../../context/CommunityContext';
 import { LIMITS } from '../../domain/limits';
 import { useIsOffline } from '../../store/connection';
-import { useHasNoPosts } from '../../store/posts';
+import { useHasNoPosts } from '../../store/feed';
 
 export function Home({ navigation }) {
   const { t } = useTranslation();
@@ -58,6 +57,7 @@ export function Home({ navigation }) {
       {!isBlank && <MarkFilters filters={filters} onChange={setFilter} />}
       {!isFiltered && (
         <>
+          <AwaitingPosts onShowAll={() => setFilter('unanswered', true)} />
           <SetupChecklist hasPosts={!isBlank} />
           {!isBlank && <NotificationHint />}
           <WaitingApplicants />

@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { ScrollView } from 'react-native';
-import { communityPowers } from '../../domain/policy';
+import { communityPowers, postPowers } from '../../domain/policy';
+import { contentOf } from '../../domain/posts';
 import { forgetToken, saveToken } from '../../utils/token';
 import { Root } from '../Root';
 import '../screens/later';
@@ -24,6 +25,25 @@ export const fileReply = (name, mimeType, content) => ({
     'content-disposition': `attachment; filename*=UTF-8''${encodeURIComponent(name)}`,
   },
 });
+
+/** An announcement to everyone as the server gives it, with `fields` changed. */
+export function postReply(fields, role = 'admin') {
+  const post = {
+    ...contentOf({ type: 'announcement', title: '運動会', audienceAll: true }),
+    id: 'p1',
+    communityId: COMMUNITY_ID,
+    revision: 1,
+    authorName: '山田 会長',
+    status: 'open',
+    publishedAt: '2027-04-01T00:00:00.000Z',
+    attachments: [],
+    targeted: true,
+    unread: true,
+    respondents: [],
+    ...fields,
+  };
+  return { ...post, can: postPowers({ isAdmin: role === 'admin', leadsGroupIds: [] }, post) };
+}
 
 const usualRoutes = (role) => ({
   'GET /host': { printsMail: false, offersPhone: true, sentryDsn: null },

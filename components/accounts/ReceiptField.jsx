@@ -3,7 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { pickPhoto } from '../../utils/pickFile';
-import { Attachment, Photo } from '../files/Attachment';
+import { Attachment } from '../files/Attachment';
+import { Photo } from '../files/Photo';
+import { Enlargeable } from '../files/PhotoViewer';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Field } from '../ui/TextField';
@@ -16,9 +18,12 @@ function Preview({ receipt, expense }) {
   if (!receipt.uri)
     return <Attachment url={`/expenses/${expense.id}/receipt?key=${expense.receiptKey}`} file={receipt} />;
   return (
-    <View className="overflow-hidden rounded-2xl border-2 border-line bg-card">
+    <Enlargeable
+      photos={[{ name: receipt.name, uri: receipt.uri }]}
+      className="overflow-hidden rounded-2xl border-2 border-line bg-card"
+    >
       <Photo label={t('transfers.photo', { name: receipt.name })} source={receipt.uri} />
-    </View>
+    </Enlargeable>
   );
 }
 

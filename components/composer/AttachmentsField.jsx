@@ -8,7 +8,7 @@ import { useIsOffline } from '../../store/connection';
 import { localRefusal } from '../../utils/localRefusal';
 import { forgetPickedFile } from '../../utils/pickedFiles';
 import { pickDocument, pickPhotos } from '../../utils/pickFile';
-import { isPhoto, PostPhoto } from '../posts/PostPhoto';
+import { isPhoto, PostPhoto } from '../posts/PostAttachments';
 import { Button, IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { ShortList } from '../ui/MovingRows';

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -8,20 +7,12 @@ import { useIsOffline } from '../../store/connection';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useAction } from '../ui/useAction';
+import { Photo } from './Photo';
+import { Enlargeable } from './PhotoViewer';
 import { useStoredSource } from './useStoredSource';
 
-/** Kept out of the disk cache, which would outlive a sign-out. */
-export const Photo = ({ label, ...props }) => (
-  <Image
-    accessibilityLabel={label}
-    cachePolicy="memory"
-    contentFit="contain"
-    style={{ width: '100%', height: 220 }}
-    {...props}
-  />
-);
-
-function StoredPhoto({ url, label }) {
+function StoredPhoto({ url, name }) {
+  const { t } = useTranslation();
   const source = useStoredSource(url);
   const isOffline = useIsOffline();
   const [failed, setFailed] = useState(false);
@@ -31,7 +22,12 @@ function StoredPhoto({ url, label }) {
     // A picture that could not be fetched gets another try when the connection returns.
     if (!isOffline) setFailed(false);
   }
-  return failed ? null : <Photo label={label} source={source} onError={() => setFailed(true)} />;
+  if (failed) return null;
+  return (
+    <Enlargeable photos={[{ name, url }]}>
+      <Photo label={t('transfers.photo', { name })} source={source} onError={() => setFailed(true)} />
+    </Enlargeable>
+  );
 }
 
 /** A stored file that downloads when pressed, with its picture if it is a photo. `url` is under the community. */
@@ -40,13 +36,13 @@ export function Attachment({ url, file: { name, mimeType, sizeBytes } }) {
   const download = useDownload();
   const [save, saving] = useAction(() => download({ url }));
   return (
-    <Pressable
-      role="button"
-      onPress={() => save()}
-      className={`min-w-[200px] overflow-hidden rounded-2xl border-2 border-line bg-card active:opacity-70 ${saving ? 'opacity-50' : ''}`}
-    >
-      {isShownInline(mimeType) && <StoredPhoto key={url} url={url} label={t('transfers.photo', { name })} />}
-      <View className="min-h-[54px] flex-row items-center gap-3 px-4 py-2">
+    <View className="min-w-[200px] overflow-hidden rounded-2xl border-2 border-line bg-card">
+      {isShownInline(mimeType) && <StoredPhoto key={url} url={url} name={name} />}
+      <Pressable
+        role="button"
+        onPress={() => save()}
+        className={`min-h-[54px] flex-row items-center gap-3 px-4 py-2 active:opacity-70 ${saving ? 'opacity-50' : ''}`}
+      >
         <View className="flex-1">
           <Text variant="label">{name}</Text>
           <Text variant="caption">{sizeInWords(sizeBytes)}</Text>
@@ -54,7 +50,7 @@ export function Attachment({ url, file: { name, mimeType, sizeBytes } }) {
         <View role="img" aria-label={t('transfers.download')}>
           <Icon name="download-outline" colour="accent-ink" />
         </View>
-      </View>
-    </Pressable>
+      </Pressable>
+    </View>
   );
 }

@@ -35,7 +35,7 @@ export function EmptyFeed() {
 export function NoMatches({ filters, onClear }) {
   const { t } = useTranslation();
   const [only, ...others] = Object.keys(filters);
-  const isCaughtUp = others.length === 0 && ['unread', 'unanswered'].includes(only);
+  const isCaughtUp = others.length === 0 && ['unread', 'unanswered', 'upcoming'].includes(only);
   const look = isCaughtUp
     ? { icon: 'checkmark-done', tone: 'success', title: t(`posts.empty.${only}`) }
     : { icon: 'search', tone: 'neutral', title: t('posts.empty.filtered') };

@@ -2,14 +2,19 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
-import { itemsOf } from '../../store/api';
-import { useFeedInfiniteQuery, usePosts } from '../../store/posts';
+import { useFeed } from '../../store/feed';
 import { Button } from '../ui/Button';
 import { PagedList } from '../ui/List';
-import { usableData } from '../ui/states';
+import { Text } from '../ui/Text';
 import { PostCard } from './PostCard';
 
 const NEAR_TOP = 24;
+
+const latestOf = (posts) =>
+  posts
+    .map(({ publishedAt }) => publishedAt)
+    .sort()
+    .at(-1) ?? null;
 
 const renderPost = (post) => <PostCard post={post} />;
 
@@ -17,9 +22,8 @@ const renderPost = (post) => <PostCard post={post} />;
 export function Feed({ filters, header, empty }) {
   const { t } = useTranslation();
   const list = useRef(null);
-  const query = useFeedInfiniteQuery({ communityId: useCommunity().communityId, ...filters });
+  const { query, posts, isFromSaved } = useFeed(useCommunity().community, filters);
   const [shownUntil, setShownUntil] = useState(null);
-  const posts = usePosts(itemsOf(usableData(query)));
   const isWaiting = (post) => shownUntil !== null && post.publishedAt > shownUntil;
   const waiting = posts.filter(isWaiting);
 
@@ -30,7 +34,7 @@ export function Feed({ filters, header, empty }) {
 
   function follow({ nativeEvent }) {
     const isAtTop = nativeEvent.contentOffset.y < NEAR_TOP;
-    setShownUntil((until) => (isAtTop ? null : (until ?? posts[0]?.publishedAt ?? null)));
+    setShownUntil((until) => (isAtTop ? null : (until ?? latestOf(posts))));
   }
 
   function showWaiting() {
@@ -45,8 +49,13 @@ export function Feed({ filters, header, empty }) {
         query={query}
         items={posts.filter((post) => !isWaiting(post))}
         renderItem={renderPost}
-        estimatedItemSize={300}
-        header={header}
+        estimatedItemSize={220}
+        header={
+          <>
+            {header}
+            {isFromSaved && <Text variant="caption">{t('posts.filter.savedOnly')}</Text>}
+          </>
+        }
         empty={empty}
         onScroll={follow}
         // An older post can still come or go above the reader, through a change of groups or a retraction.

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCommunity } from '../../context/CommunityContext';
 import { POST_TYPES } from '../../domain/posts';
+import { useHasUpcomingEvents } from '../../store/feed';
 import { Checkable } from '../ui/Checkable';
 import { Icon } from '../ui/Icon';
 import { Pills } from '../ui/Pills';
@@ -21,9 +23,10 @@ export function TypeFilter({ filters, onChange }) {
 
 export function MarkFilters({ filters, onChange }) {
   const { t } = useTranslation();
+  const offersUpcoming = useHasUpcomingEvents(useCommunity().community) || filters.upcoming;
   return (
     <View className="-mb-2 flex-row flex-wrap gap-x-2">
-      {['unread', 'unanswered'].map((name) => {
+      {['unread', 'unanswered', ...(offersUpcoming ? ['upcoming'] : [])].map((name) => {
         const colour = filters[name] ? 'accent-ink' : 'neutral-ink';
         return (
           <Checkable

@@ -3,21 +3,30 @@ import { View } from 'react-native';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
-import { isPhoto } from './PostPhoto';
+import { isPhoto } from './PostAttachments';
 import { useAudienceName } from './useAudienceName';
 
 const GROUPS_NAMED_IN_BRIEF = 3;
 
-function Fact({ icon, text, pressing }) {
-  const colour = pressing ? 'attention-ink' : 'neutral-ink';
+function Fact({ icon, text, tone }) {
+  const colour = `${tone ?? 'neutral'}-ink`;
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="max-w-full flex-row items-center gap-1.5">
       <Icon name={icon} size={16} colour={colour} />
-      <Text variant={pressing ? 'label' : 'caption'} colour={colour} className="flex-1">
+      <Text variant={tone ? 'label' : 'caption'} colour={colour} className="shrink">
         {text}
       </Text>
     </View>
   );
+}
+
+/** When and where a post's event is, or null. Its times are those of the community's clocks. */
+export function useEventWording({ event }) {
+  const { t } = useTranslation();
+  const { date } = useDates();
+  if (!event) return null;
+  const hours = event.endTime ? t('posts.hours', { from: event.time, to: event.endTime }) : event.time;
+  return [date(event.date), hours, event.place].filter(Boolean).join(' ');
 }
 
 /** Whom a post is for, and its times. */
@@ -25,9 +34,11 @@ export function PostFacts({ post, brief }) {
   const { t } = useTranslation();
   const { dateTime } = useDates();
   const audience = useAudienceName(post, brief ? GROUPS_NAMED_IN_BRIEF : undefined);
+  const event = useEventWording(post);
   const [pdf, ...others] = post.attachments.filter((file) => !isPhoto(file));
   return (
-    <View className="gap-1">
+    <View className={brief ? 'flex-row flex-wrap gap-x-3 gap-y-1' : 'gap-1'}>
+      {event && <Fact icon="calendar" tone="accent" text={event} />}
       <Fact icon="people-outline" text={t('posts.to', { audience })} />
       {post.scheduledFor && (
         <Fact icon="alarm-outline" text={t('posts.goesOut', { when: dateTime(post.scheduledFor) })} />
@@ -35,8 +46,15 @@ export function PostFacts({ post, brief }) {
       {post.deadline && (
         <Fact
           icon="time-outline"
-          pressing={post.unanswered}
+          tone={post.unanswered ? 'attention' : undefined}
           text={t('posts.deadline', { when: dateTime(post.deadline) })}
+        />
+      )}
+      {brief && post.countsShown && <Fact icon="bar-chart" tone="accent" text={t('posts.countsShown')} />}
+      {!brief && post.readMarkedBy && (
+        <Fact
+          icon="checkmark-done"
+          text={t('posts.readMarkedBy', { name: post.readMarkedBy.name || t('common.formerMember') })}
         />
       )}
       {brief && pdf && (

@@ -3,10 +3,21 @@ import { View } from 'react-native';
 import { Badge } from '../ui/Badge';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
-import { stripTone, TYPE_LOOKS } from './postLook';
-import { UnreadMark } from './UnreadMark';
+import { inLanguageOf, stripTone, TYPE_LOOKS } from './postLook';
 
-function Badges({ post }) {
+export function UnreadMark() {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-1.5">
+      <View className="h-2.5 w-2.5 rounded-full bg-accent" />
+      <Text variant="label" colour="accent-ink">
+        {t('posts.unread')}
+      </Text>
+    </View>
+  );
+}
+
+function Badges({ post, children }) {
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap items-center gap-1.5">
@@ -22,17 +33,13 @@ function Badges({ post }) {
           label={t(post.heldBecause ? 'posts.held.badge' : 'posts.scheduled')}
         />
       )}
+      {children}
     </View>
   );
 }
 
-function Byline({ post, brief }) {
-  const { t } = useTranslation();
-  const { dateTime } = useDates();
-  const name = post.authorName || t('common.formerMember');
+function Byline({ name, time, tone }) {
   const [initial] = name;
-  const tone = stripTone(post);
-  const times = [post.publishedAt && dateTime(post.publishedAt), brief && post.editedAt && t('posts.edited')];
   return (
     <View className="flex-row items-center gap-3">
       <View
@@ -44,34 +51,48 @@ function Byline({ post, brief }) {
         </Text>
       </View>
       <View className="flex-1">
-        <View className="flex-row items-start gap-2">
-          <Text variant="label" className="flex-1">
-            {name}
-          </Text>
-          {brief && post.unread && <UnreadMark />}
-        </View>
-        {post.publishedAt && <Text variant="caption">{times.filter(Boolean).join(' · ')}</Text>}
+        <Text variant="label">{name}</Text>
+        {time && <Text variant="caption">{time}</Text>}
       </View>
     </View>
   );
 }
 
-/** A post's author, badges and title. */
+/** A post's author, badges and title. `brief` is for its card. */
 export function PostHead({ post, brief }) {
   const { t } = useTranslation();
   const { dateTime } = useDates();
-  return (
-    <View className="gap-3">
-      <Byline post={post} brief={brief} />
-      <View className="gap-2">
-        <Badges post={post} />
-        <Text role="heading" aria-level={2} variant={brief ? 'heading' : 'title'}>
-          {post.title}
+  const name = post.authorName || t('common.formerMember');
+  const time = post.publishedAt && dateTime(post.publishedAt);
+  const title = (
+    <Text role="heading" aria-level={2} variant={brief ? 'heading' : 'title'} {...inLanguageOf(post)}>
+      {post.title}
+    </Text>
+  );
+  if (brief)
+    return (
+      <View className="gap-1">
+        <Badges post={post}>
+          {post.unread && (
+            <View className="ml-auto pr-1">
+              <UnreadMark />
+            </View>
+          )}
+        </Badges>
+        {title}
+        <Text variant="caption">
+          {[name, time, post.editedAt && t('posts.edited')].filter(Boolean).join(' · ')}
         </Text>
-        {!brief && post.editedAt && (
-          <Text variant="caption">{t('posts.editedAt', { when: dateTime(post.editedAt) })}</Text>
-        )}
       </View>
+    );
+  return (
+    <View className="gap-2">
+      <Byline name={name} time={time} tone={stripTone(post)} />
+      <Badges post={post} />
+      {title}
+      {post.editedAt && (
+        <Text variant="caption">{t('posts.editedAt', { when: dateTime(post.editedAt) })}</Text>
+      )}
     </View>
   );
 }

@@ -10,3 +10,7 @@ export function stripTone({ status, urgent, type }) {
   if (status === 'closed') return 'neutral';
   return urgent ? 'danger' : TYPE_LOOKS[type].tone;
 }
+
+/** Props for a text that the author wrote, so that browsers translate it and screen readers pronounce it. */
+export const inLanguageOf = ({ language }) =>
+  language ? { lang: language, accessibilityLanguage: language } : {};

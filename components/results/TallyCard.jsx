@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { slotsOf } from '../../domain/questions';
 import { percentOf } from '../../domain/responses';
 import { useIsOffline } from '../../store/connection';
 import { useTallyQuery } from '../../store/results';
+import { Places } from '../answers/Places';
 import { PostFacts } from '../posts/PostFacts';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -12,11 +14,12 @@ import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
 import { Bar } from './Bar';
 import { Figure } from './Figure';
-import { Places } from './Places';
 import { wordChosen, wordShare } from './wording';
 
 function Rate({ post, tally }) {
   const { t } = useTranslation();
+  // Where places are limited, a share of the whole audience would make a full list look like a failure.
+  if (post.capacity || slotsOf(post).some(({ capacity }) => capacity)) return null;
   const label = t('results.rate', { context: post.type });
   return (
     <Figure variant="strong" label={label} value={wordShare(t, tally)}>

@@ -3,6 +3,8 @@ import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
+import { useUnreadMessageCount } from '../../store/chat';
+import { useNoticeCountQuery } from '../../store/notices';
 import { followArrowKey } from '../ui/focus';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -15,18 +17,41 @@ const TABS = [
   { name: 'More', icon: 'grid', idleIcon: 'grid-outline', tone: 'neutral' },
 ];
 
-function Tabs({ activeName, onOpen, inRail, className }) {
+const MOST_COUNTED = 99;
+
+/** What is new behind each tab, by its name. */
+function useCounts(openRoomId) {
+  const { communityId, can } = useCommunity();
+  const notices = useNoticeCountQuery({ communityId }, { skip: !can.reviewNotices });
+  return { Chat: useUnreadMessageCount(communityId, openRoomId), Contact: notices.currentData?.count };
+}
+
+const Count = ({ count, inRail }) => (
+  <View
+    aria-hidden
+    className={`min-w-[20px] items-center rounded-full border border-card bg-danger-fill px-1 ${inRail ? 'ml-auto' : 'absolute left-1/2 top-0 ml-1'}`}
+  >
+    <Text variant="tab" colour="inverse">
+      {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
+    </Text>
+  </View>
+);
+
+function Tabs({ activeName, openRoomId, onOpen, inRail, className }) {
   const { t } = useTranslation();
+  const counts = useCounts(openRoomId);
   const shape = inRail ? 'flex-row gap-3 px-5' : 'min-w-target shrink grow justify-center px-1';
   return (
     <View role="tablist" aria-label={t('tabs.label')} className={className}>
       {TABS.map(({ name, icon, idleIcon, tone }) => {
         const active = name === activeName;
         const colour = active ? 'inverse' : 'neutral-ink';
+        const [label, count] = [t(`tabs.${name}`), counts[name]];
         return (
           <Pressable
             key={name}
             role="tab"
+            aria-label={count > 0 ? t('tabs.withNew', { label, count }) : undefined}
             aria-selected={active}
             onPress={() => onOpen(name)}
             onKeyDown={followArrowKey}
@@ -38,8 +63,9 @@ function Tabs({ activeName, onOpen, inRail, className }) {
               colour={colour}
               className="max-w-full shrink text-center"
             >
-              {t(`tabs.${name}`)}
+              {label}
             </Text>
+            {count > 0 && <Count count={count} inRail={inRail} />}
           </Pressable>
         );
       })}

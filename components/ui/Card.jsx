@@ -2,10 +2,10 @@ import { View } from 'react-native';
 import { Text } from './Text';
 
 /** `strip` names the tone of the thin line along the top. */
-export function Card({ strip, className = '', children, ...props }) {
+export function Card({ strip, tight, className = '', children, ...props }) {
   return (
     <View
-      className={`gap-3 overflow-hidden rounded-card border border-line bg-card p-5 ${className}`}
+      className={`overflow-hidden rounded-card border border-line bg-card ${tight ? 'gap-2 p-4' : 'gap-3 p-5'} ${className}`}
       {...props}
     >
       {strip && <View className={`absolute left-0 right-0 top-0 h-[3px] bg-${strip}`} />}

@@ -3,14 +3,14 @@ import { splitLinks } from '../../domain/links';
 import { showError } from '../../utils/toast';
 import { Text } from './Text';
 
-function WebLink({ url, colour }) {
+function WebLink({ link: { text, href }, colour }) {
   function open(event) {
     event.preventDefault();
-    Linking.openURL(url).catch(showError);
+    Linking.openURL(href).catch(showError);
   }
   return (
-    <Text role="link" href={url} onPress={open} colour={colour} className="underline">
-      {url}
+    <Text role="link" href={href} onPress={open} colour={colour} className="underline">
+      {text}
     </Text>
   );
 }
@@ -19,7 +19,7 @@ export function LinkedText({ text, linkColour = 'accent-ink', ...props }) {
   return (
     <Text {...props}>
       {splitLinks(text).map((part, index) =>
-        part.isLink ? <WebLink key={index} url={part.text} colour={linkColour} /> : part.text,
+        part.isLink ? <WebLink key={index} link={part} colour={linkColour} /> : part.text,
       )}
     </Text>
   );

@@ -37,6 +37,8 @@ export default {
     arrived_one: '{{count}} new post',
     arrived_other: '{{count}} new posts',
     filter: {
+      upcoming: 'Upcoming',
+      savedOnly: 'Showing only the posts saved on this device.',
       type: 'Type of post',
       search: 'Search posts',
       endSearch: 'Close search',
@@ -46,6 +48,7 @@ export default {
       clear: 'Show all posts',
     },
     empty: {
+      upcoming: 'No events are coming up',
       title: 'No posts yet',
       admin: 'Send your members their first announcement.',
       member: 'Announcements and surveys from your administrators will appear here.',

@@ -1,37 +1,4 @@
 export default {
-  answer: {
-    chooseOne: 'Choose one',
-    chooseSome: 'Choose all that apply',
-    seeOptions: 'See all {{total}} options and answer',
-    commentHint: 'Only administrators can read it.',
-    send: 'Send answer',
-    vote: 'Cast vote',
-    apply: 'Apply',
-    change: 'Save changes',
-    undo: 'Undo changes',
-    unsent: 'This has not been sent yet.',
-    unsentChanges: 'Your changes have not been sent yet.',
-    yours: 'Your answer: {{answer}}',
-    closed: 'This post has closed.',
-    outside: 'You are not in this post’s audience, so you cannot answer and are not counted.',
-    movedOut: 'You are no longer in this post’s audience. Your answer still counts, but cannot be changed.',
-    anonymous:
-      'This vote is anonymous: administrators see only the counts. The server keeps the link between you and your ballot so that you can change it.',
-    question: {
-      given: 'Answered. You can change it until the deadline.',
-      withdraw: 'Withdraw answer',
-      confirm: 'Withdraw your answer?',
-      consequence: 'You can answer again until the deadline.',
-    },
-    recruitment: {
-      given: 'You have applied.',
-      withdraw: 'Withdraw application',
-      confirm: 'Withdraw your application?',
-      consequence: 'Your place is freed for someone else.',
-    },
-    withdraw: 'Withdraw',
-    keep: 'Keep it',
-  },
   results: {
     title: 'Results',
     open: 'See full results',

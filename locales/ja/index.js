@@ -1,5 +1,6 @@
 import { joinParts } from '../options.js';
 import accounts from './accounts.js';
+import answering from './answering.js';
 import auth from './auth.js';
 import chat from './chat.js';
 import common from './common.js';
@@ -8,6 +9,7 @@ import composer from './composer.js';
 import delivery from './delivery.js';
 import directory from './directory.js';
 import exporting from './exports.js';
+import feed from './feed.js';
 import files from './files.js';
 import followUp from './followUp.js';
 import groups from './groups.js';
@@ -22,6 +24,7 @@ import sending from './sending.js';
 
 export default joinParts([
   accounts,
+  answering,
   auth,
   chat,
   common,
@@ -30,6 +33,7 @@ export default joinParts([
   delivery,
   directory,
   exporting,
+  feed,
   files,
   followUp,
   groups,

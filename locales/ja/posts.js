@@ -36,6 +36,8 @@ export default {
     pinned: '固定された投稿',
     arrived_other: '新しい投稿が{{count}}件あります',
     filter: {
+      upcoming: '今後の予定',
+      savedOnly: 'この端末に保存されている投稿だけを表示しています。',
       type: '投稿の種類',
       search: '投稿を検索',
       endSearch: '検索を閉じる',
@@ -45,6 +47,7 @@ export default {
       clear: 'すべての投稿を表示',
     },
     empty: {
+      upcoming: '今後の予定はありません',
       title: 'まだ投稿がありません',
       admin: '最初のお知らせをメンバーに届けましょう。',
       member: '管理者からのお知らせやアンケートが、ここに届きます。',

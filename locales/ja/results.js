@@ -1,37 +1,4 @@
 export default {
-  answer: {
-    chooseOne: '1つ選んでください',
-    chooseSome: '当てはまるものをすべて選んでください',
-    seeOptions: '{{total}}件の選択肢を見て回答する',
-    commentHint: '管理者にだけ表示されます。',
-    send: '回答する',
-    vote: '投票する',
-    apply: '応募する',
-    change: '変更を送信する',
-    undo: '変更をやめる',
-    unsent: 'まだ送信されていません。',
-    unsentChanges: '変更はまだ送信されていません。',
-    yours: 'あなたの回答：{{answer}}',
-    closed: '受付は終了しました。',
-    outside: '配信先に含まれていないため、回答はできません。集計の対象にもなりません。',
-    movedOut: '配信先から外れたため、回答は変更できません。この回答は集計に含まれます。',
-    anonymous:
-      '匿名投票です。管理者には票数だけが表示されます。あとから変更できるよう、どの票があなたのものかはサーバーに記録されます。',
-    question: {
-      given: '回答済みです。締切まで変更できます。',
-      withdraw: '回答を取り消す',
-      confirm: '回答を取り消しますか？',
-      consequence: '締切までは、もう一度回答できます。',
-    },
-    recruitment: {
-      given: '応募済みです。',
-      withdraw: '応募を取り消す',
-      confirm: '応募を取り消しますか？',
-      consequence: '空いた枠には、ほかの方が応募できるようになります。',
-    },
-    withdraw: '取り消す',
-    keep: 'そのままにする',
-  },
   results: {
     title: '集計結果',
     open: '結果を詳しく見る',

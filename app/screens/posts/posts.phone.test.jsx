@@ -1,29 +1,27 @@
 import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { Photo } from '../../../components/files/Attachment';
-import { contentOf } from '../../../domain/posts';
-import { COMMUNITY_ID, layOutLists, listOf, openApp, socket } from '../../testing';
+import { Photo } from '../../../components/files/Photo';
+import {
+  COMMUNITY_ID,
+  layOutLists,
+  listOf,
+  MEMBERSHIP_ID,
+  openApp,
+  postReply,
+  press,
+  socket,
+} from '../../testing';
 
 const POST_ID = '44444444-4444-4444-8444-444444444444';
 
-const published = (input) => ({
-  ...contentOf({ type: 'announcement', audienceAll: true, ...input }),
-  id: POST_ID,
-  communityId: COMMUNITY_ID,
-  authorName: '山田 会長',
-  status: 'open',
-  publishedAt: '2027-04-01T00:00:00.000Z',
-  attachments: [],
-  targeted: true,
-  unread: true,
-});
+const published = (fields, role) => postReply({ ...fields, id: POST_ID }, role);
 
 const button = (name) => screen.findByRole('button', { name });
 
 test("the phone's pickers set a deadline on the community's clocks, and a double tap sends once", async () => {
   const requests = await openApp('C/compose', {
     routes: {
-      'POST C/posts': ({ body }) => published(body),
+      'POST C/posts': ({ body }) => published({ title: body.title }),
       [`GET C/posts/${POST_ID}`]: published({ title: '集金のお願い' }),
     },
   });
@@ -57,7 +55,7 @@ test('a double tap on "Preview" cannot send the post unseen', async () => {
 });
 
 test('a card opens its post and marks it read, a link goes to the browser, and a retraction clears it', async () => {
-  const post = published({ title: '休校', body: '詳しくはhttps://example.jp/newsへ' });
+  const post = published({ title: '休校', body: '詳しくはhttps://example.jp/newsへ' }, 'member');
   const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   const markRead = jest.fn(() => '');
   await openApp('C', {
@@ -86,7 +84,7 @@ test("a post shows a photo's light copy, and fetches all of it only to enlarge i
   const attachments = [{ id: 'f1', name: '学年だより.jpg', mimeType: 'image/jpeg', sizeBytes: 500_000 }];
   await openApp(`C/posts/${POST_ID}`, {
     role: 'member',
-    routes: { [`GET C/posts/${POST_ID}`]: { ...published({ title: '10月号' }), attachments } },
+    routes: { [`GET C/posts/${POST_ID}`]: published({ title: '10月号', attachments }, 'member') },
   });
   const shownPaths = () =>
     screen.UNSAFE_getAllByType(Photo).map(({ props }) => props.source.uri.split(COMMUNITY_ID)[1]);
@@ -96,4 +94,32 @@ test("a post shows a photo's light copy, and fetches all of it only to enlarge i
   fireEvent.press(await button('拡大する'));
   await button('全体を表示');
   expect(shownPaths()).toEqual(['/attachments/f1?small=true', '/attachments/f1']);
+});
+
+test('a form is sent with what was typed, and with the revision that was on screen', async () => {
+  const questions = [
+    { id: 'q1', label: '出欠', kind: 'single', required: true, options: [{ id: 'o1', label: '参加' }] },
+    { id: 'q2', label: '人数', kind: 'number', required: true, options: [] },
+  ];
+  const respondents = [{ id: MEMBERSHIP_ID, name: '髙橋 花子', own: true, answered: false, response: null }];
+  const save = jest.fn(() => ({ viewer: { unanswered: false } }));
+  await openApp(`C/posts/${POST_ID}`, {
+    role: 'member',
+    routes: {
+      [`GET C/posts/${POST_ID}`]: published({ type: 'survey', questions, respondents }, 'member'),
+      [`PUT C/posts/${POST_ID}/responses`]: save,
+    },
+  });
+  await press('参加', 'radio');
+  await press('回答する');
+  expect(screen.getByText('次の項目を確認してください：人数')).toBeOnTheScreen();
+  fireEvent.changeText(screen.getByLabelText('人数'), '２人');
+  await press('回答する');
+  const answers = [
+    { questionId: 'q1', optionIds: ['o1'] },
+    { questionId: 'q2', number: '２人' },
+  ];
+  expect(save.mock.calls.map(([{ body }]) => body)).toEqual([
+    { responses: [{ respondentId: MEMBERSHIP_ID, revision: 0, answers }] },
+  ]);
 });

@@ -3,7 +3,8 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Modal } from 'react-native';
-import { COMMUNITY_ID, fileReply, layOutLists, listOf, openApp, socket } from '../../testing';
+import { plainQuestion } from '../../../domain/questions';
+import { COMMUNITY_ID, fileReply, layOutLists, listOf, openApp, postReply, socket } from '../../testing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 beforeEach(() => shareAsync.mockClear());
@@ -18,18 +19,12 @@ const tallyOf = (...counts) => ({
   invited: 0,
   options: options.map((option, place) => ({ ...option, count: counts[place] })),
 });
-const post = {
-  id: 'p1',
-  communityId: COMMUNITY_ID,
+const post = postReply({
   type: 'safety',
   title: '4/10 総会の出欠',
-  status: 'open',
-  publishedAt: '2027-03-31T00:00:00Z',
-  anonymous: false,
-  audienceAll: true,
-  attachments: [],
   options,
-};
+  questions: [{ id: 'q1', ...plainQuestion(options) }],
+});
 
 async function openResults(routes) {
   await openApp('C/posts/p1/results', {

@@ -137,6 +137,19 @@ test('a message holds 1 to 2,000 code points', async () => {
   assert.equal((await say(socket, id, 'x', 'not-a-uuid')).error.code, 'bad_input');
 });
 
+test("a room counts others' messages since the member opened it, unless they spoke last", async () => {
+  const { id, admin, hanako, socket } = await addClub();
+  const waiting = async (person) => (await person.ok.get('C/rooms')).items[0].unreadCount;
+  assert.equal(await waiting(admin), 0);
+  for (const text of ['一', '二']) await say(socket, id, text);
+  assert.deepEqual([await waiting(hanako), await waiting(admin)], [0, 2]);
+  await admin.ok.post(`C/rooms/${id}/read`);
+  await say(socket, id, '三');
+  assert.equal(await waiting(admin), 1);
+  await say(await admin.connect(), id, '四');
+  assert.deepEqual([await waiting(hanako), await waiting(admin)], [1, 0]);
+});
+
 test('"read by" leaves out the sender, and moves only when someone opens the room', async () => {
   const { id, admin, hanako, socket, addMember } = await addClub();
   const open = (person) => person.ok.post(`C/rooms/${id}/read`);

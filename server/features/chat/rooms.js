@@ -26,11 +26,19 @@ const FIND_ROOM = prepared(
 export const findRoom = async (db, member, roomId) =>
   found(await db.one(FIND_ROOM, [member.communityId, member.id, roomId]));
 
+// A tab shows "99+" from there on, so years of unread messages are never counted.
+const MOST_UNREAD_COUNTED = 100;
+
 export async function listRooms({ db, member, query: { cursor, limit } }) {
   const after = readCursor(cursor, z.tuple([z.boolean(), z.int32(), id])) ?? [null, null, null];
   const listed = await db.rows(
     `SELECT ${COLUMNS}, latest.preview AS last_message,
-       coalesce(latest.sender_membership_id <> $2 AND latest.position > coalesce(mark.position, 0), false) AS unread
+       coalesce(latest.sender_membership_id <> $2 AND latest.position > coalesce(mark.position, 0), false) AS unread,
+       CASE WHEN latest.sender_membership_id <> $2 THEN (
+         SELECT count(*) FILTER (WHERE sender_membership_id <> $2) FROM (
+           SELECT sender_membership_id FROM messages WHERE room_id = r.id AND position > coalesce(mark.position, 0)
+           ORDER BY position DESC LIMIT ${MOST_UNREAD_COUNTED}) newest
+       ) ELSE 0 END AS unread_count
      FROM chat_rooms r
      LEFT JOIN read_marks mark ON mark.membership_id = $2 AND mark.room_id = r.id
      LEFT JOIN LATERAL (

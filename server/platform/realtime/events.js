@@ -17,6 +17,9 @@ export const joinCommunity = {
   },
 };
 
+// Lets an app tell a quiet connection from one that hangs.
+const PING = { name: 'ping', payload: z.unknown(), handle: () => ({}) };
+
 // A browser cannot set a WebSocket's headers, so the app names its language beside the token.
 function translatorOf({ handshake: { auth, headers } }) {
   const asked = typeof auth.language === 'string' ? auth.language : headers['accept-language'];
@@ -44,7 +47,7 @@ export function serveSocketEvents(events, services) {
       authorize(db, { token: socket.handshake.auth.token, access: 'member', communityId });
     socket.join(rooms.user(session.userId));
 
-    for (const event of events) {
+    for (const event of [PING, ...events]) {
       socket.on(event.name, async (...args) => {
         const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : () => {};
         try {

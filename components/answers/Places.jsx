@@ -5,24 +5,26 @@ import { Badge } from '../ui/Badge';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
+const toneOf = (left) => (left === 0 ? 'attention' : 'success');
+
+export function PlacesLeft({ left }) {
+  const { t } = useTranslation();
+  if (left === null) return null;
+  const label = left === 0 ? t('results.full') : t('results.placesLeft', { count: left });
+  return <Badge tone={toneOf(left)} filled={left === 0} label={label} />;
+}
+
 export function Places({ capacity, applicants }) {
   const { t } = useTranslation();
   const left = placesLeft(capacity, applicants);
-  const tone = left === 0 ? 'attention' : 'success';
   const taken = t(capacity ? 'results.appliedOf' : 'results.applied', { people: applicants, capacity });
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="strong">{taken}</Text>
-        {left !== null && (
-          <Badge
-            tone={tone}
-            filled={left === 0}
-            label={left === 0 ? t('results.full') : t('results.placesLeft', { count: left })}
-          />
-        )}
+        <PlacesLeft left={left} />
       </View>
-      {left !== null && <ProgressBar label={taken} fraction={applicants / capacity} tone={tone} />}
+      {left !== null && <ProgressBar label={taken} fraction={applicants / capacity} tone={toneOf(left)} />}
     </View>
   );
 }

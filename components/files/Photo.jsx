@@ -1,22 +1,28 @@
+import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { isShownInline } from '../../domain/storage';
 import { useIsOffline } from '../../store/connection';
-import { Photo } from '../files/Attachment';
-import { useStoredSource } from '../files/useStoredSource';
 import { Icon } from '../ui/Icon';
+import { useStoredSource } from './useStoredSource';
 
-export const isPhoto = (file) => isShownInline(file.mimeType);
+/** Kept out of the disk cache, which would outlive a sign-out. */
+export const Photo = ({ label, ...props }) => (
+  <Image
+    accessibilityLabel={label}
+    cachePolicy="memory"
+    contentFit="contain"
+    style={{ width: '100%', height: 220 }}
+    {...props}
+  />
+);
 
-export const attachmentUrl = (file) => `/attachments/${file.id}`;
-
-/** An attached photo, filling its parent. Unless `full` is set it is the server's lighter copy. */
-export function PostPhoto({ file, full, contentFit = 'cover', onSize }) {
+/** Fills its parent with `photo`: `{name, url}` under the community, or `{name, uri}` on the device. */
+export function FillingPhoto({ photo: { name, url, uri }, contentFit = 'contain', onSize, ...props }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [isLoaded, setIsLoaded] = useState(false);
-  const source = useStoredSource(attachmentUrl(file) + (full ? '' : '?small=true'));
+  const stored = useStoredSource(url);
 
   function show(event) {
     setIsLoaded(true);
@@ -27,15 +33,15 @@ export function PostPhoto({ file, full, contentFit = 'cover', onSize }) {
     <View className="absolute inset-0 items-center justify-center">
       {!isLoaded && <Icon name="image-outline" size={28} colour="quiet" />}
       {/* Mounting it afresh after a lost connection has it fetched again. */}
-      {(isLoaded || !isOffline) && (
+      {(isLoaded || !isOffline || Boolean(uri)) && (
         <Photo
-          label={t('transfers.photo', { name: file.name })}
-          source={source}
-          allowDownscaling={!full}
+          label={t('transfers.photo', { name })}
+          source={uri ?? stored}
           contentFit={contentFit}
           contentPosition={contentFit === 'cover' ? 'top center' : 'center'}
           style={StyleSheet.absoluteFill}
           onLoad={show}
+          {...props}
         />
       )}
     </View>
