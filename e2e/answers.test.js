@@ -208,9 +208,19 @@ test('an anonymous vote tells voters what is kept, and shows administrators coun
   await radio(voter, '反対').click();
   await button(voter, '投票する').click();
 
+  const pages = [];
   for (const path of ['', '/results']) {
     const page = await app.open(admin, `C/posts/${post.id}${path}`);
+    await text(page, '3人中1人').waitFor();
+    await text(page, '受付を終了すると表示されます').waitFor();
+    assert.equal(await button(page, 'CSVを送る').count(), 0);
+    await checkScreen(page, 'results-sealed');
+    pages.push(page);
+  }
+  await admin.ok.post(`C/posts/${post.id}/close`);
+  for (const page of pages) {
     await figure(page, '反対 1人（100%）').waitFor();
+    await button(page, 'CSVを送る').waitFor();
     assert.doesNotMatch(await page.textContent('body'), /青木|馬場|グループ別|既読/);
     await checkScreen(page, 'results-anonymous');
   }

@@ -71,6 +71,7 @@ test('an anonymous vote saves its answers alone, the same in whatever order peop
   ]) {
     const post = await publish({ type: 'vote', anonymous: true });
     for (const voter of voters) await choose(voter, post, voter === inA ? '反対' : '賛成');
+    await admin.ok.post(`C/posts/${post.id}/close`);
     assert.equal(String((await sendCsv(admin, post)).bytes), `${HEADER},,"賛成",,\r\n,,"反対",,\r\n`);
   }
 });

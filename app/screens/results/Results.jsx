@@ -20,13 +20,14 @@ export function Results({ route }) {
   const query = usePost(useCommunity().communityId, route.params.postId);
   const post = query.currentData;
   const isCounted = post !== undefined && hasResults(post);
+  const isSealed = post?.anonymous && post.status === 'open';
   return (
     <Screen
       label={post && t(`postTypes.${post.type}`)}
       title={post?.title ?? t('results.title')}
       typedTitle={post !== undefined}
       scroll={!isCounted || post.anonymous}
-      footer={isCounted && <ExportButtons post={post} />}
+      footer={isCounted && !isSealed && <ExportButtons post={post} />}
     >
       <PostState query={query}>{(shown) => <Content post={shown} />}</PostState>
     </Screen>

@@ -36,5 +36,5 @@ export default {
       handle: remind,
     },
   ],
-  periodicTasks: [{ everyMs: 60_000, run: remindBeforeDeadlines }],
+  periodicTasks: [{ everyMs: 60_000, run: (services) => remindBeforeDeadlines(services, new Date()) }],
 };

@@ -116,7 +116,7 @@ const AWAITING_REMINDER = `
     AND NOT EXISTS (SELECT FROM reminders WHERE post_id = p.id AND before_deadline)`;
 
 /** Every process runs this. Each post is looked at again under its community's lock, so only one sends. */
-export async function remindBeforeDeadlines(services, now = new Date()) {
+export async function remindBeforeDeadlines(services, now) {
   const duePosts = async (db, postId) =>
     (await db.rows(AWAITING_REMINDER, [now, postId])).filter((post) => isTimeToRemind(post, now));
   for (const { id, communityId } of await duePosts(services.db, null)) {

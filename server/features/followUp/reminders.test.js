@@ -6,6 +6,7 @@ import { assertRefused, startTestServer } from '../../testing/index.js';
 import { queueEmptied } from '../../testing/queue.js';
 import { statesOf, watchDeliveries } from '../delivery/testing.js';
 import { addSchool, choose, fillIn, question } from '../results/testing.js';
+import followUp from './index.js';
 import { remindBeforeDeadlines } from './reminders.js';
 
 const server = await startTestServer();
@@ -117,6 +118,7 @@ test('it goes once to the unanswered, with two processes and after a night of do
   await choose(inA, post, '賛成');
   await queueEmptied(server.db);
   const runAt = (time) => remindBeforeDeadlines(server.services, new Date(`2090-04-${time}:00+09:00`));
+  await followUp.periodicTasks[0].run(server.services);
   for (const tooEarlyOrNight of ['08T17:00', '09T23:00', '10T03:00']) await runAt(tooEarlyOrNight);
   assert.deepEqual(await mailsTo(inA, inB), [2, 2]);
   await Promise.all([runAt('10T08:00'), runAt('10T08:00')]);
