@@ -34,13 +34,18 @@ export function requireStanding(member, access) {
   return member;
 }
 
+// The membership is found before its status is tested. Otherwise, just after an import, the planner walks an index
+// of all the community's active members for every request.
 const FIND_CALLERS = prepared(`
   SELECT caller.* FROM json_array_elements($1) WITH ORDINALITY AS asked (claim, place)
   LEFT JOIN LATERAL (
     SELECT s.id AS session_id, s.user_id, s.last_used_at < now() - interval '10 minutes' AS needs_renewal,
       ${MEMBER_COLUMNS}
     FROM sessions s
-    LEFT JOIN ${ACTIVE_MEMBERSHIPS} ON m.user_id = s.user_id AND m.community_id = (claim->>1)::uuid
+    LEFT JOIN LATERAL (
+      SELECT * FROM memberships WHERE user_id = s.user_id AND community_id = (claim->>1)::uuid LIMIT 1
+    ) m ON m.status = 'active' AND (SELECT deleted_at IS NULL FROM communities WHERE id = m.community_id)
+    LEFT JOIN communities c ON c.id = m.community_id
     WHERE s.token_hash = claim->>0 AND ${sessionIsLive('s')} LIMIT 1
   ) caller ON true ORDER BY place`);
 
