@@ -7,8 +7,8 @@ import { HostError } from './hostError.js';
  * `signal` ends it early.
  */
 export async function runScript(url, args, signal) {
-  // WebAssembly's optimizing compiler would take more memory than the work itself.
-  const child = fork(url, args, { execArgv: ['--liftoff-only', '--max-semi-space-size=2'] });
+  signal?.throwIfAborted();
+  const child = fork(url, args, { execArgv: ['--max-semi-space-size=2'] });
   const kill = () => child.kill('SIGKILL');
   let failure;
   child.on('message', (message) => (failure = message));

@@ -1,12 +1,13 @@
-import { mkdir, readdir, rm, stat } from 'node:fs/promises';
+import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
-import { DAY_MS, wallClock } from '../../../domain/time.js';
-import { WORKSPACE_PREFIX } from './layout.js';
+import { wallClock } from '../../../domain/time.js';
+import { HostError } from '../../platform/hostError.js';
 import { writeBackup } from './write.js';
 
 const DAYS_KEPT = 7;
 const HOUR_MS = 3_600_000;
 const NIGHT_HOUR = 3;
+const CUT_SHORT = /^daily-.*\.partial$/;
 const DAILY_NAME = /^daily-\d{4}-\d\d-\d\d\.tar\.gz$/;
 
 /**
@@ -21,26 +22,25 @@ export async function latestNight(db, now = Date.now()) {
   return zone && nightBefore(oldest) < nightBefore(now) ? nightBefore(now) : null;
 }
 
-async function removeAbandonedWorkspaces(dataDirectory) {
-  for (const name of await readdir(dataDirectory)) {
-    const folder = path.join(dataDirectory, name);
-    if (name.startsWith(WORKSPACE_PREFIX) && (await stat(folder)).mtimeMs < Date.now() - DAY_MS) {
-      await rm(folder, { recursive: true });
-    }
-  }
-}
-
 /** A server that was off during the night catches up when it starts. */
-async function keepDailyBackups({ config, db, signal }) {
+async function keepDailyBackups(services) {
+  const { config, db, log, signal } = services;
   const night = await latestNight(db);
   if (!night) return;
   const folder = path.join(config.DATA_DIR, 'backups');
   await mkdir(folder, { recursive: true });
-  const kept = (await readdir(folder)).filter((name) => DAILY_NAME.test(name)).sort();
+  const names = await readdir(folder);
+  const kept = names.filter((name) => DAILY_NAME.test(name)).sort();
   const today = `daily-${night}.tar.gz`;
   if (kept.includes(today)) return;
-  await removeAbandonedWorkspaces(config.DATA_DIR);
-  await writeBackup({ config, db }, path.join(folder, today), signal);
+  for (const name of names) if (CUT_SHORT.test(name)) await rm(path.join(folder, name));
+  try {
+    await writeBackup(services, path.join(folder, today));
+  } catch (error) {
+    if (!(error instanceof HostError) || signal.aborted) throw error;
+    // The log leaves out an error's own message, which here says what the host must do.
+    return log.error(`The daily backup failed. ${error.message}`);
+  }
   for (const name of kept.slice(0, 1 - DAYS_KEPT)) await rm(path.join(folder, name));
   await db.engine.vacuum(db, { evenLarge: true, signal });
 }

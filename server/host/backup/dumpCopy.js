@@ -7,4 +7,5 @@ import { dumpTables } from './dumpTables.js';
 await asScript(async (workspace) => {
   const db = await openDatabase({ DATA_DIR: workspace }, createLog('silent'));
   await db.snapshot((tx) => dumpTables(tx, db.engine, workspace));
+  await db.close();
 });

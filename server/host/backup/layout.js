@@ -1,10 +1,10 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import pg from 'pg';
 
 export const BACKUP_FORMAT = 1;
 export const MANIFEST = 'manifest.json';
-export const WORKSPACE_PREFIX = 'backup-work-';
+const WORKSPACE_PREFIX = 'backup-work-';
 // tar would read 16 MB at a time, for several files at once.
 export const ARCHIVE_READ_BYTES = 256 * 1024;
 
@@ -35,4 +35,10 @@ export async function inWorkspace({ DATA_DIR }, work) {
   } finally {
     await rm(workspace, { recursive: true, force: true });
   }
+}
+
+/** Clears what a killed process left. Call it only where no other backup can be under way. */
+export async function removeWorkspaces({ DATA_DIR }) {
+  for (const name of await readdir(DATA_DIR))
+    if (name.startsWith(WORKSPACE_PREFIX)) await rm(path.join(DATA_DIR, name), { recursive: true });
 }

@@ -1,15 +1,20 @@
 import { createWriteStream } from 'node:fs';
-import { cp, mkdir, rename, rm } from 'node:fs/promises';
+import { cp, mkdir, rename, rm, statfs } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
+import pLimit from 'p-limit';
+import { MB } from '../../../domain/limits.js';
 import { appliedMigrations } from '../../platform/database/migrate.js';
 import { HostError } from '../../platform/hostError.js';
 import { runScript } from '../../platform/runScript.js';
 import { dumpTables } from './dumpTables.js';
-import { ARCHIVE_READ_BYTES, inWorkspace, MANIFEST } from './layout.js';
+import { ARCHIVE_READ_BYTES, inWorkspace, MANIFEST, removeWorkspaces } from './layout.js';
 
-// The newest are the likeliest to be deleted again, so they are copied first.
+// For what the database writes meanwhile.
+const SPARE_BYTES = 200 * MB;
+
+// The newest are the likeliest to be deleted again, so they go first.
 const storedFiles = (tx) => tx.rows('SELECT id, community_id FROM stored_files ORDER BY created_at DESC');
 
 const pathIn = (root, { communityId, id }) => path.join(root, 'files', communityId, id);
@@ -42,7 +47,7 @@ function gatherFromPostgres({ config, db }, workspace) {
 }
 
 /** A snapshot would hold the only connection to the end, so another process reads a copy of the database. */
-async function gatherFromEmbedded({ config, db }, workspace, signal) {
+async function gatherFromEmbedded({ config, db, signal }, workspace) {
   const early = await storedFiles(db);
   const missing = await copyFiles(config, early, workspace);
   const earlyIds = idsOf(early);
@@ -86,19 +91,38 @@ async function pack(workspace, file, signal) {
   }
 }
 
-/** Gives `{files, lostFiles}`: how many stored files it holds, and the ids of those that the disk has lost. */
-export async function writeBackup(services, file, signal) {
-  const { config, db } = services;
+/** The embedded database stops when its disk is full, so a backup must not be what fills it. */
+async function requireSpace({ config, db }) {
+  // Both are there twice at the most: the database as a copy and as tables, the files as copies and in the archive.
+  const needed = await db.value(
+    'SELECT 2 * (pg_database_size(current_database()) + coalesce(sum(size_bytes), 0)) FROM stored_files',
+  );
+  const { bavail, bsize } = await statfs(config.DATA_DIR);
+  if (bavail * bsize < needed + SPARE_BYTES)
+    throw new HostError(`A backup needs ${Math.ceil((needed + SPARE_BYTES) / MB)} MB free in DATA_DIR.`);
+}
+
+async function write(services, file) {
+  const { config, db, signal } = services;
   if ((await appliedMigrations(db)).length === 0)
     throw new HostError('There is nothing to back up. Check DATA_DIR and DATABASE_URL.');
-  const gather = config.DATABASE_URL ? gatherFromPostgres : gatherFromEmbedded;
+  const isEmbedded = !config.DATABASE_URL;
+  if (isEmbedded) {
+    await removeWorkspaces(config);
+    await requireSpace(services);
+  }
   const outcome = await inWorkspace(config, async (workspace) => {
     await Promise.all(['tables', 'files'].map((folder) => mkdir(path.join(workspace, folder))));
-    const gathered = await gather(services, workspace, signal);
+    const gathered = await (isEmbedded ? gatherFromEmbedded : gatherFromPostgres)(services, workspace);
     if (!gathered) return null;
     await pack(workspace, file, signal);
     const { files, lostFiles } = gathered;
     return { files: files.length - lostFiles.length, lostFiles };
   });
-  return outcome ?? writeBackup(services, file, signal);
+  return outcome ?? write(services, file);
 }
+
+const oneAtATime = pLimit(1);
+
+/** Gives `{files, lostFiles}`: how many stored files it holds, and the ids of those that the disk has lost. */
+export const writeBackup = (services, file) => oneAtATime(write, services, file);

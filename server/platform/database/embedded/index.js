@@ -15,8 +15,8 @@ import { checkpoint, refreshStatistics, vacuum } from './upkeep.js';
 const DISK_ADVICE = 'Check that the disk of DATA_DIR has space, and that this user may write there.';
 const SHOWN_FOLDER = '/shown';
 
-// Left alone, V8 optimizes much of PostgreSQL on several threads at once, which keeps 75 MB and takes seconds.
-const WEBASSEMBLY_FLAGS = ['--wasm-num-compilation-tasks=1', '--wasm-tiering-budget=50000000'];
+// V8's second, optimizing compiler would make heavy SQL a third quicker, and keep 60 to 110 MB for it.
+const WEBASSEMBLY_FLAGS = ['--no-wasm-dynamic-tiering', '--no-wasm-tier-up'];
 
 /** SQL runs beside the server's own thread, so no statement stops its sockets, and each can have a core. */
 async function startThread(directory) {
