@@ -178,6 +178,10 @@ async function saveTogether(services, tx, { communityId, postId }, requests) {
  * and share one commit, which is what lets a whole community answer at once.
  */
 export const saveResponses = (services, { id: memberId, communityId }, postId, request) =>
-  services.db.batched(`answers ${communityId} ${postId}`, { ...request, memberId }, (requests) =>
-    services.db.transaction((tx) => saveTogether(services, tx, { communityId, postId }, requests)),
+  services.db.batched(
+    `answers ${communityId} ${postId}`,
+    { ...request, memberId },
+    (requests) =>
+      services.db.transaction((tx) => saveTogether(services, tx, { communityId, postId }, requests)),
+    { atOnce: 1 },
   );

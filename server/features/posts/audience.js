@@ -67,18 +67,3 @@ export async function requireAnswerable(tx, post) {
 /** Those who join its groups later will still find it, so an author may send it all the same. */
 export const reachesNobody = async (db, post) =>
   !post.audienceAll && !(await db.value(prepared('SELECT true FROM post_audience($1) LIMIT 1'), [post.id]));
-
-export const isOut = (post) => `(${post}.published_at IS NOT NULL AND ${post}.retracted_at IS NULL)`;
-
-const isActiveIn = (post, member) =>
-  `${member}.community_id = ${post}.community_id AND ${member}.status = 'active'`;
-
-// Without OFFSET 0 the planner may first collect every post that the member's groups have ever had.
-const groupsOverlap = (post, member) => `EXISTS (
-  SELECT FROM post_groups aimed WHERE aimed.post_id = ${post}.id AND aimed.group_id = ANY(ARRAY(
-    SELECT joined.group_id FROM membership_groups joined WHERE joined.membership_id = ${member}.id))
-  OFFSET 0)`;
-
-/** The post is addressed to this member, who is therefore notified, may answer and is counted. */
-export const isTargeted = (post, member) =>
-  `(${isActiveIn(post, member)} AND (${post}.audience_all OR ${groupsOverlap(post, member)} OR (${post}.to_chosen_people AND ${member}.id IN (SELECT membership_id FROM post_members WHERE post_id = ${post}.id))))`;

@@ -84,8 +84,11 @@ async function readFeeds(db, members, query) {
 
 /** A page of the member's feed, as the bytes of its JSON. Members who ask for it together share the queries. */
 export const readFeed = ({ db, member, query }) =>
-  db.batched(`feed ${member.communityId} ${JSON.stringify(query)}`, member, (members) =>
-    readFeeds(db, members, query),
+  db.batched(
+    `feed ${member.communityId} ${JSON.stringify(query)}`,
+    member,
+    (members) => readFeeds(db, members, query),
+    { atOnce: 1 },
   );
 
 export const listScheduled = ({ db, member, query }) =>

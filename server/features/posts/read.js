@@ -130,5 +130,3 @@ export async function findPost(db, member, postId) {
   const [post] = await presentPosts(db, member, sightings);
   return found(post);
 }
-
-export const isOpen = (post) => `is_open(${post}.status, ${post}.deadline)`;

@@ -7,13 +7,14 @@ const LARGEST_BATCH = 100;
  * Gives `batched(topic, key, readAll)`. Calls on one topic that arrive together share one `readAll(keys)`, which gives
  * a result for each key. Nothing is kept, so no answer is older than its call, and a removal holds at once.
  * A topic has no more batches under way than there are `connections`: the next one goes on filling while it waits,
- * and a crowd on one topic leaves room for the others.
+ * and a crowd on one topic leaves room for the others. `atOnce` lowers that number, for work that is cheaper in
+ * large batches or that would only wait for a lock.
  */
 export function createBatching(connections) {
   const loaders = new Map();
 
-  function createLoader(topic, readAll) {
-    const limit = pLimit(connections);
+  function createLoader(topic, readAll, { atOnce = connections } = {}) {
+    const limit = pLimit(atOnce);
     let unfinished = 0;
     let reading;
     async function run(dispatch) {
@@ -31,8 +32,8 @@ export function createBatching(connections) {
     });
   }
 
-  return (topic, key, readAll) => {
-    if (!loaders.has(topic)) loaders.set(topic, createLoader(topic, readAll));
+  return (topic, key, readAll, options) => {
+    if (!loaders.has(topic)) loaders.set(topic, createLoader(topic, readAll, options));
     return loaders.get(topic).load(key);
   };
 }
