@@ -6,6 +6,12 @@ const KANJI_FORMS =
     ' ',
   );
 
+const OTHER_FORMS = new RegExp(`[${KANJI_FORMS.map((forms) => forms.slice(1)).join('')}]`, 'gu');
+
+/** The same for 髙橋 and 高橋. */
+export const inCommonKanji = (key) =>
+  key.replace(OTHER_FORMS, (form) => KANJI_FORMS.find((forms) => forms.includes(form))[0]);
+
 const literally = (character) => character.replace(/[\\^$.*+?()[\]{}|]/, '\\$&');
 
 function formsOf(character) {

@@ -12,7 +12,6 @@ export const {
   useReaddressInviteMutation,
   useRevokeInviteMutation,
   useChangeInvitesMutation,
-  useSendPastedRosterMutation,
   useMyInvitesQuery,
   useInviteByTokenQuery,
   useAcceptInviteMutation,
@@ -39,7 +38,6 @@ export const {
     }),
     invalidatesTags,
   }),
-  sendPastedRoster: build.mutation({ query: (options) => ({ ...options, method: 'post' }) }),
   resendInvite: build.mutation({
     query: ({ communityId, id }) => ({ communityId, url: `/invites/${id}/resend`, method: 'post' }),
     invalidatesTags,

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { canGainGroups } from '../../domain/roster';
 import { GroupPicker } from '../groups/GroupPicker';
 import { Button } from '../ui/Button';
 import { Toggle } from '../ui/ChoiceRow';
@@ -9,33 +8,46 @@ import { Sheet } from '../ui/Sheet';
 
 const NAMES_SHOWN = 6;
 
-function NewGroups({ names, selfJoinGroups, onChange }) {
+const sampleOf = (names, t) =>
+  names.slice(0, NAMES_SHOWN).join(t('common.separator')) + (names.length > NAMES_SHOWN ? '…' : '');
+
+function NewGroups({ preview: { newGroups, selfJoinGroups }, onReread }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const close = () => setIsOpen(false);
-  const title = t('roster.newGroups', { count: names.length });
-  const openCount = names.filter((name) => selfJoinGroups.includes(name)).length;
-  const sample =
-    names.slice(0, NAMES_SHOWN).join(t('common.separator')) + (names.length > NAMES_SHOWN ? '…' : '');
-  const kinds = openCount > 0 ? t('roster.someOpen', { number: openCount }) : t('roster.allAssigned');
+  // Null while the sheet is closed.
+  const [ticked, setTicked] = useState(null);
+  const close = () => setTicked(null);
+  const title = t('roster.newGroups', { count: newGroups.length });
+  const kinds =
+    selfJoinGroups.length > 0
+      ? t('roster.someOpen', { number: selfJoinGroups.length })
+      : t('roster.allAssigned');
   return (
     <>
       <MenuRow
         icon="people"
         tone="purple"
         label={title}
-        detail={`${sample}\n${kinds}`}
-        onPress={() => setIsOpen(true)}
+        detail={`${sampleOf(newGroups, t)}\n${kinds}`}
+        onPress={() => setTicked(selfJoinGroups)}
       />
-      {isOpen && (
-        <Sheet title={title} onClose={close} footer={<Button label={t('common.done')} onPress={close} />}>
+      {ticked && (
+        <Sheet
+          title={title}
+          onClose={close}
+          footer={
+            <Button
+              label={t('common.done')}
+              onPress={() => onReread({ selfJoinGroups: ticked }).then(close)}
+            />
+          }
+        >
           <GroupPicker
             offerAll
             label={t('roster.selfJoin')}
             hint={t('roster.newGroupsHint')}
-            groups={names.map((name) => ({ id: name, name }))}
-            value={selfJoinGroups}
-            onChange={onChange}
+            groups={newGroups.map((name) => ({ id: name, name }))}
+            value={ticked}
+            onChange={setTicked}
           />
         </Sheet>
       )}
@@ -43,34 +55,33 @@ function NewGroups({ names, selfJoinGroups, onChange }) {
   );
 }
 
-/** Offers only the choices that make a difference to this roster. */
-export function ImportOptions({ rows, newGroups, options, onChange }) {
+/** Offers only the choices that make a difference to this roster, and any that has been switched. */
+export function ImportOptions({ source, preview, onReread, onSwitch }) {
   const { t } = useTranslation();
-  const concerned = {
-    addGroups: rows.filter(canGainGroups).length,
-    inviteFormer: rows.filter(({ standing }) => standing === 'former').length,
-  };
+  const { rows, openClasses, outcome } = preview;
+  const former = rows.filter(({ standing }) => standing === 'former').length;
+  // Once they are brought back, the preview no longer counts them.
+  const [formerAtFirst] = useState(former);
+  const switches = [
+    { name: 'assignClasses', isOn: true, matters: openClasses.length > 0 },
+    { name: 'addGroups', isOn: true, matters: outcome.regrouped > 0 },
+    { name: 'includeInactive', isOn: false, matters: rows.some(({ leftOutAs }) => leftOutAs === 'inactive') },
+    { name: 'inviteFormer', isOn: false, matters: former > 0 },
+  ];
   return (
     <>
-      {newGroups.length > 0 && (
-        <NewGroups
-          names={newGroups}
-          selfJoinGroups={options.selfJoinGroups}
-          onChange={(selfJoinGroups) => onChange({ selfJoinGroups })}
-        />
-      )}
-      {Object.entries(concerned).map(
-        ([option, count]) =>
-          count > 0 && (
-            <Toggle
-              key={option}
-              label={t(`roster.${option}`, { count })}
-              detail={t(`roster.${option}Detail`)}
-              value={options[option]}
-              onChange={(value) => onChange({ [option]: value })}
-            />
-          ),
-      )}
+      {preview.newGroups.length > 0 && <NewGroups preview={preview} onReread={onReread} />}
+      {switches
+        .filter(({ name, matters }) => matters || name in source)
+        .map(({ name, isOn }) => (
+          <Toggle
+            key={name}
+            label={t(`roster.${name}`, name === 'inviteFormer' ? { count: former || formerAtFirst } : {})}
+            detail={t(`roster.${name}Detail`, { names: sampleOf(openClasses, t) })}
+            value={source[name] ?? isOn}
+            onChange={(value) => onSwitch({ [name]: value })}
+          />
+        ))}
     </>
   );
 }

@@ -50,7 +50,7 @@ function SheetPicker({ preview, onApply, onClose }) {
 }
 
 /** Says which of a workbook's sheets were read, and has the roster read again from others. */
-export function SheetChoice({ source, preview, onReread }) {
+export function SheetChoice({ preview, onReread }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const { sheets, chosenSheets } = preview;
@@ -67,7 +67,9 @@ export function SheetChoice({ source, preview, onReread }) {
       {isOpen && (
         <SheetPicker
           preview={preview}
-          onApply={(ticked) => onReread({ file: source.file, sheets: ticked.join() })}
+          onApply={(ticked) =>
+            onReread({ sheets: ticked, columns: undefined, keepColumns: undefined, answers: [] })
+          }
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -12,16 +12,19 @@ const DEEPEST_TAG = 100;
 
 export const unreadable = () => new Refusal(400, 'roster_unreadable');
 
-/** Gives a zip's XML parts by path, each as a list of chunks. Bytes are counted, since stated sizes can lie. */
+/** Programs differ in the case and the slashes of a part's name. */
+export const partName = (name) => name.replaceAll('\\', '/').replace(/^\//, '').toLowerCase();
+
+/** Gives a zip's XML parts by `partName`, each as a list of chunks. Bytes are counted, since stated sizes can lie. */
 export async function unpack(bytes) {
   const parts = new Map();
   let partCount = 0;
   let unpacked = 0;
   const zip = new Unzip((file) => {
     if (++partCount > MOST_PARTS) throw unreadable();
-    if (!/\.(xml|rels)$/.test(file.name)) return;
+    if (!/\.(xml|rels)$/i.test(file.name)) return;
     const chunks = [];
-    parts.set(file.name, chunks);
+    parts.set(partName(file.name), chunks);
     file.ondata = (error, chunk) => {
       if (error) throw error;
       unpacked += chunk.length;

@@ -2,7 +2,18 @@ import { ROSTER_LIMITS } from '../../domain/roster.js';
 import { comparisonKey } from '../../domain/text.js';
 import { holdsContact, looksLikeEmail } from './contacts.js';
 import { isTick } from './groupNames.js';
-import { isRelative, kindOfContact, ownersOf, recency, roleOfHeading, seniority } from './headings.js';
+import {
+  isGuardians,
+  isRelative,
+  isSiblings,
+  isYoungChilds,
+  kindOfContact,
+  ownersOf,
+  recency,
+  roleOfHeading,
+  seniority,
+} from './headings.js';
+import { saysLeft } from './status.js';
 import { mostly } from './table.js';
 
 const SAMPLE_ROWS = 200;
@@ -24,20 +35,69 @@ function highestBy(columns, rank) {
 function oneName(columns) {
   const [whole] = withRole(columns, 'name');
   const parts = withRole(columns, 'namePart').slice(0, 2);
-  if (!whole) return parts;
+  // An address book's whole name may have the family name last.
+  if (!whole || (parts.length === 2 && /name/i.test(whole.heading))) return parts;
   const isPart = parts.length === 1 && !/氏名|full/i.test(whole.heading);
   return columns.filter((column) => column === whole || (isPart && column === parts[0]));
 }
 
-/** Each adult's name, the child's only when there is no other, and furigana as the last resort. */
-function chooseNames(columns) {
-  const all = withRole(columns, 'name', 'namePart');
-  if (all.length === 0) return withRole(columns, 'reading').slice(0, 1);
-  const senior = highestBy(all, seniority);
-  const adults = all.filter((column) => senior.includes(column) || column.owner === 'spouse');
-  return [...new Set(adults.map(({ owner }) => owner))].flatMap((owner) =>
-    oneName(adults.filter((column) => column.owner === owner)),
+const oneNameEach = (columns, personOf) =>
+  [...new Set(columns.map(personOf))].flatMap((person) =>
+    oneName(columns.filter((column) => personOf(column) === person)),
   );
+
+/** Parts the names into `adults` and `children`. A student or player who stands alone is the member. */
+function chooseNames(columns, contacts) {
+  const all = withRole(columns, 'name', 'namePart').filter(({ heading }) => !isSiblings(heading));
+  if (all.length === 0) return { adults: withRole(columns, 'reading').slice(0, 1), children: [] };
+  const senior = highestBy(all, seniority);
+  const areGuardians = (some) => some.length > 0 && some.every(({ heading }) => isGuardians(heading));
+  const areChildren =
+    seniority(senior[0].heading) <= 0 && (areGuardians(contacts) || isYoungChilds(senior[0].heading));
+  const adults = areChildren
+    ? []
+    : all.filter((column) => senior.includes(column) || column.owner === 'spouse');
+  const others = all.filter((column) => !adults.includes(column));
+  const declared = others.filter(({ heading }) => seniority(heading) < 0);
+  // Beside 保護者氏名, a plain 氏名 is the child's.
+  const implied = areChildren || areGuardians(senior) ? oneName(others) : [];
+  return {
+    adults: oneNameEach(adults, ({ owner }) => owner),
+    children: declared.length > 0 ? declared : implied,
+  };
+}
+
+/** Furigana is of the person whom its heading names, or else of the name beside it. */
+function chooseReadings(columns, { adults, children }) {
+  const names = columns.filter((column) => adults.includes(column) || children.includes(column));
+  const readings = withRole(columns, 'reading').filter((column) => !names.includes(column));
+  const areAhead = readings[0]?.index < names[0]?.index;
+  return readings.flatMap((reading) => {
+    const beside = areAhead
+      ? names.find(({ index }) => index > reading.index)
+      : names.findLast(({ index }) => index < reading.index);
+    const rank = seniority(reading.heading);
+    const isChilds = children.length > 0 && (rank === 0 ? children.includes(beside) : rank < 0);
+    const isOfUnusedName = withRole(columns, 'name').some(
+      (column) => column.index === reading.index + (areAhead ? 1 : -1) && !names.includes(column),
+    );
+    if (isOfUnusedName || isSiblings(reading.heading)) return [];
+    return [[reading, isChilds ? 'childReading' : 'reading']];
+  });
+}
+
+/** 番号 is a class number when it follows the class, and 備考 a status when it says 退会. */
+function chooseDetails(columns, { children }) {
+  const isNumber = ({ role, heading, index }) =>
+    role === 'number' || (/^(番号|no\.?)$/i.test(heading) && columns[index - 1]?.role === 'class');
+  const isStatus = ({ role, saysLeft }) => role === 'status' || ((!role || role === 'ignore') && saysLeft);
+  return [
+    ...withRole(columns, 'household')
+      .slice(0, 1)
+      .map((column) => [column, 'household']),
+    ...(children.length > 0 ? columns.filter(isNumber) : []).map((column) => [column, 'number']),
+    ...columns.filter(isStatus).map((column) => [column, 'status']),
+  ];
 }
 
 /** Whether a contact is the child's or a relative's. Where its heading does not say, its place may. */
@@ -84,18 +144,28 @@ export function guessColumns({ headings, people }, speller) {
   const owners = ownersOf(headings);
   const columns = Array.from({ length: width }, (_, index) => {
     const heading = headings[index] ?? '';
-    const values = people
-      .map(({ cells }) => cells[index])
-      .filter(Boolean)
-      .slice(0, SAMPLE_ROWS);
+    const filled = people.map(({ cells }) => cells[index]).filter(Boolean);
+    const values = filled.slice(0, SAMPLE_ROWS);
     const ticksGroup = speller.isKnown(heading) && values.some(isTick);
     const role = headings.length > 0 ? roleOfHeading(heading) : roleOfValues(values, speller);
-    return { heading, values, owner: owners[index], role: ticksGroup ? 'groups' : role };
+    return {
+      index,
+      heading,
+      values,
+      owner: owners[index],
+      role: ticksGroup ? 'groups' : role,
+      saysLeft: filled.some(saysLeft),
+    };
   });
+  const contacts = chooseContacts(columns);
+  const names = chooseNames(columns, contacts);
   const chosen = [
-    ...chooseNames(columns).map((column) => [column, 'name']),
-    ...chooseContacts(columns).map((column) => [column, 'contact']),
+    ...names.adults.map((column) => [column, 'name']),
+    ...names.children.map((column) => [column, 'child']),
+    ...contacts.map((column) => [column, 'contact']),
     ...chooseGroups(columns).map((column) => [column, column.role]),
+    ...chooseDetails(columns, names),
+    ...chooseReadings(columns, names),
   ];
   const roles = new Map(chosen.slice(0, ROSTER_LIMITS.usedColumns));
   return columns.map((column) => ({

@@ -13,7 +13,7 @@ const NUMBER =
 const LABEL =
   /\((父|母|本人|携帯|自宅|pc|father|mother|mobile|home)\)|(父|母|本人|携帯|自宅|電話|メール):?|\b(tel|mailto|e?-?mail|mobile|home):/gi;
 // A leading ' or ="…" is how exports keep a number's first zero.
-const BETWEEN_CONTACTS = /[\n,;、・/<>"]|^['=]/;
+const BETWEEN_CONTACTS = /[\n,;、・/<>"]|:::|^['=]/;
 const FORMATTED_AS_AMOUNT = /^\d{1,3}(,?\d{3}){3}(\.0+)?$/;
 
 /** Finds each address and number in running text. */
@@ -58,6 +58,7 @@ export function readContacts(cells, services) {
         cause: services.t(
           hidesContact(reading) ? 'rosterProblems.contactAmongWords' : `errors.${reading.problem}`,
         ),
+        isLandline: reading.problem === 'landline',
         isMistake: !['landline', 'phones_not_offered', 'country_not_served'].includes(reading.problem),
       })),
   };

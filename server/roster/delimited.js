@@ -6,7 +6,7 @@ import { entriesOnLine } from './plainList.js';
 import { createTable } from './table.js';
 
 // Mail programs write "Name" <address>, which is one cell.
-const QUOTED_MAILBOX = /(?<=^|[,;\t]) ?"([^"\n]{1,100})" ?(<[^<>\s]{1,254}>)/gm;
+const QUOTED_MAILBOX = /(?<=^|[,;\t]) ?"([^"\n]{1,100})" ?(<[^<>\s@]{1,64}@[^<>\s]{1,254}>)/gm;
 
 export const decodeText = (bytes) => Encoding.convert(bytes, { from: 'AUTO', to: 'UNICODE', type: 'string' });
 

@@ -4,23 +4,33 @@ import { isNumberedGroup } from './groupSpelling.js';
 
 const CHILD =
   /児童|生徒|園児|選手|部員|団員|塾生|[子こ]ども|子供|お子(?:さま|さん|様)?|第\d?子|長子|兄弟(?:姉妹)?|きょうだい|人目|child|student|pupil|player|sibling/;
-const ADULT = /保護者|世帯主|代表者|[父母]親?|parent|guardian|father|mother/;
+const GUARDIAN = /保護者|[父母]親?|parent|guardian|father|mother/;
+const ADULT = new RegExp(`世帯主|代表者|${GUARDIAN.source}`);
 const OWNERS = { father: /父(?![母兄])|father/, mother: /(?<!父)母|mother/, spouse: /配偶者|spouse/ };
 const SCHOOL_YEAR = /(?:令和|(?<![a-z])r)(\d+)(?:年度?)?|(20\d\d)(?:年度?)?|[今本新来]年度/;
 
 // Other people's contacts must not be invited, nor last year's classes joined.
 const UNWANTED =
   /緊急|勤務|職場|祖父|祖母|住所|備考|担任|旧|[前昨去]年|emergency|fax|grand|teacher|notes?$|remarks|previous|lastyear|^old|(school|company|organi[sz]ation|nick|middle|user)name/;
-const READING = /ふりがな|フリガナ|かな|カナ|よみ|ヨミ|読み|ローマ字|kana|phonetic/;
+// What address books export besides a person's own name and contacts.
+const ADDRESS_BOOK_EXTRAS =
+  /会社|秘書|マネージャ|business|companymain|assistant|manager|(pre|suf)fix|(additional|short|maiden|screen)name|(mail|phone|メール).*(type|label|displayname|表示名|種類)$/;
+const READING =
+  /ふりがな|フリガナ|かな|カナ|よみ|ヨミ|読み|ローマ字|kana|phonetic|reading|yomi|^(セイ|メイ|せい|めい)$/;
 
 // The first match decides.
 const ROLES = Object.entries({
+  household: /^(世帯|家庭|家族)(番号|no|id|コード)$|^(household|family)(no|number|id|code)$/,
+  number: /出席番号|^番$|class(no|number)$/,
+  // Consent to photographs, or the state of a payment, says nothing of who belongs.
+  status:
+    /^(?!.*(写真|撮影|画像|広報|photo|media|会費|支払|納|提出|pay)).*(状態|状況|在籍|ステータス|同意|承諾|加入$|入会$|退会|転出|status|consent|active$)/,
   contact:
     /^(?!.*(氏名|名前|name)$).*(メール|メアド|アドレス|mail|電話|携帯|ケータイ|^tel|tel$|phone|mobile|^cell|sms|連絡先|宛先|あて先|^contact(no|number)?$|^destination$)/,
   grade: /学年$|^[新現]?年$|grade$|^year$/,
   class: new RegExp(`^(新|現|${CHILD.source})*((組|クラス|学級)名?|class(name)?|homeroom)$`),
   groups:
-    /^(?!.*(希望|可否|有無|参加$|すか)).*(グループ|クラス|学級|年組|所属|登校班|^(班|チーム|地区|ブロック|委員会?|部会|コース)(名|番号|no)?$|group|team(s|name)?$|classes|block(s|name)?$|committee)/,
+    /^(?!.*(希望|可否|有無|参加$|すか)).*(グループ|クラス|学級|年組|所属|登校班|^(班|チーム|地区|ブロック|委員会?|部会|コース)(名|番号|no)?$|group|team(s|name)?$|classes|block(s|name)?$|committee|^(labels|categories|ラベル|分類)$)/,
   namePart: /(姓|名字|苗字|^氏|(^|氏名|名前)名|(first|last|given|family|sur|fore)name)$/,
   name: new RegExp(
     `氏名|名前|なまえ|姓名|芳名|表示名|name|^(${CHILD.source}|${ADULT.source}|会員|配偶者|member|spouse)名?$`,
@@ -46,16 +56,32 @@ const subjectOf = (heading) =>
     .replace(SCHOOL_YEAR, '')
     .replace(/(?<=.)\(.*\)|[\d()]/g, '');
 
-/** One of `COLUMN_ROLES`, `namePart`, `reading` for furigana, or undefined for a heading that says nothing. */
+/** One of `COLUMN_ROLES`, `namePart`, or undefined for a heading that says nothing. */
 export function roleOfHeading(heading) {
   if (holdsContact(heading) || isNumberedGroup(heading)) return undefined;
-  if (UNWANTED.test(keyOf(heading))) return 'ignore';
+  if (UNWANTED.test(keyOf(heading)) || ADDRESS_BOOK_EXTRAS.test(keyOf(heading))) return 'ignore';
   const subject = subjectOf(heading);
   const [role] = ROLES.find(([, pattern]) => pattern.test(subject)) ?? [];
   return role !== 'contact' && READING.test(keyOf(heading)) ? 'reading' : role;
 }
 
 export const isRelative = (heading) => /緊急|祖[父母]|emergency/.test(keyOf(heading));
+
+export const isGuardians = (heading) => GUARDIAN.test(keyOf(heading));
+
+/** A student or player may have an address of their own; these are too young. */
+export const isYoungChilds = (heading) => /児童|園児|[子こ]ども|子供|お子|第\d?子|child/.test(keyOf(heading));
+
+/** Brothers and sisters are mentioned in passing, and have rows of their own. */
+export const isSiblings = (heading) => /兄弟|姉妹|きょうだい|sibling/.test(keyOf(heading));
+
+export const isFamilyNamePart = (heading) =>
+  /姓|名字|苗字|^氏$|セイ|せい|last|family|sur/.test(keyOf(heading));
+
+/** A committee or a block is the adults' own, even on a child's row. */
+export const namesAdultsGroups = (heading) =>
+  seniority(heading) > 0 ||
+  (seniority(heading) === 0 && /委員|役員|部会|係|地区|ブロック|^班|committee|block/.test(keyOf(heading)));
 
 export const isBand = (cell) => BAND.test(subjectOf(cell));
 

@@ -3,7 +3,7 @@ import { isBand, roleOfHeading } from './headings.js';
 import { ROWS_ABOVE_PEOPLE } from './table.js';
 
 const MOST_TABLES = 12;
-const FOOTNOTE = /^(※|(合計|小計|計|以上|total)(?!\p{L}))/iu;
+const FOOTNOTE = /^(※|(合計|小計|総計|計|以上|total)(?!\p{L}))/iu;
 
 const textOf = (cells) => cells.join('\t').trim();
 const hasContact = ({ cells }) => cells.some(holdsContact);

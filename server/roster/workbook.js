@@ -2,7 +2,7 @@ import path from 'node:path/posix';
 import { decode } from 'saxen';
 import { LIMITS } from '../../domain/limits.js';
 import { ROSTER_LIMITS } from '../../domain/roster.js';
-import { unpack, unreadable, walkXml } from './archive.js';
+import { partName, unpack, unreadable, walkXml } from './archive.js';
 import { createTable, tooManyRows } from './table.js';
 
 // Cells are streamed into a bounded table. Building the whole grid would let one stray cell fill the memory.
@@ -11,6 +11,12 @@ const MOST_STRINGS = LIMITS.rosterRows * ROSTER_LIMITS.lastColumn;
 
 const isOn = (setting) => setting === '1' || setting === 'true';
 const isStrike = (tag, attributes) => tag === 'strike' && isOn(attributes().val ?? '1');
+
+/** What XML cannot hold is written `_xHHHH_`. */
+const unescaped = (text) =>
+  text
+    .replace(/_x([\da-f]{4})_/gi, (_, code) => String.fromCharCode(parseInt(code, 16)))
+    .replaceAll('\r', '');
 
 /** Calls `onValue` with the text of each `element`, without crossed-out words or the furigana that Excel keeps there. */
 function walkValues(part, element, { open, onValue }) {
@@ -33,7 +39,7 @@ function walkValues(part, element, { open, onValue }) {
       inText = false;
       if (tag === 'rPh') inFurigana = false;
       if (tag === 'r') isStruck = false;
-      if (tag === element) onValue(value.replace(/_x000D_|\r/g, ''));
+      if (tag === element) onValue(unescaped(value));
     },
   });
 }
@@ -109,20 +115,27 @@ async function elements(part, element) {
   return list;
 }
 
+const isOfType = (type) => (relation) => relation.Type?.endsWith(`/${type}`);
+
 /** Gives an .xlsx file's visible sheets, each `{name, read}`. */
 export async function openWorkbook(bytes) {
   const parts = await unpack(bytes);
-  const relations = await elements(parts.get('xl/_rels/workbook.xml.rels'), 'Relationship');
+  const targetOf = (folder, relation) =>
+    partName(path.resolve('/', folder, relation?.Target?.replaceAll('\\', '/') ?? ''));
+  const roots = parts.has('_rels/.rels') ? await elements(parts.get('_rels/.rels'), 'Relationship') : [];
+  const main = targetOf('', roots.find(isOfType('officeDocument')) ?? { Target: 'xl/workbook.xml' });
+  const { dir, base } = path.parse(main);
+  const relations = await elements(parts.get(path.join(dir, '_rels', `${base}.rels`)), 'Relationship');
   // Taking a part out keeps a thousand sheets from all pointing at one large part.
   function takePart(matches) {
-    const name = path.resolve('/xl', relations.find(matches)?.Target ?? '').slice(1);
+    const name = targetOf(dir, relations.find(matches));
     const part = parts.get(name);
     parts.delete(name);
     return part;
   }
 
   const strings = [];
-  const shared = takePart(({ Type }) => Type?.endsWith('/sharedStrings'));
+  const shared = takePart(isOfType('sharedStrings'));
   if (shared)
     await walkValues(shared, 'si', {
       onValue(value) {
@@ -130,13 +143,14 @@ export async function openWorkbook(bytes) {
       },
     });
 
-  const styles = takePart(({ Type }) => Type?.endsWith('/styles'));
+  const styles = takePart(isOfType('styles'));
   const struckStyles = styles ? await readStruckStyles(styles) : new Set();
 
-  const sheets = await elements(parts.get('xl/workbook.xml'), 'sheet');
+  const sheets = await elements(parts.get(main), 'sheet');
   const visible = sheets.filter(({ state = 'visible' }) => state === 'visible');
   return visible.map((sheet) => {
-    const part = takePart(({ Id }) => Id === sheet['r:id']);
+    const relationId = sheet[Object.keys(sheet).find((attribute) => attribute.endsWith(':id'))];
+    const part = takePart(({ Id }) => Id === relationId);
     return { name: decode(sheet.name ?? ''), read: () => readSheet(part, strings, struckStyles) };
   });
 }

@@ -64,13 +64,18 @@ test('a picked roster is uploaded from its place on the phone, and imported only
     assets: [{ uri: 'file:///名簿.xlsx', name: '名簿.xlsx', size: 9000 }],
   });
   const row = {
+    key: '0a0',
     line: 2,
     lines: [2],
     name: '佐藤 一郎',
     destination: '+819012345678',
     standing: 'new',
     groups: [],
-    missingGroups: [],
+    action: 'add',
+    willInvite: true,
+    children: [],
+    changes: [],
+    questions: [],
     notes: [],
     sheets: [],
   };
@@ -81,6 +86,10 @@ test('a picked roster is uploaded from its place on the phone, and imported only
         chosenSheets: [0],
         columns: [],
         newGroups: [],
+        openClasses: [],
+        missing: [],
+        counts: { households: 1, adults: 1, children: 0 },
+        outcome: { listed: 1, invited: 1, childrenAdded: 0, changed: 0, left: 0, childrenLeft: 0 },
         rows: [row],
       },
       'POST C/roster/import': { invited: 1 },
@@ -89,7 +98,7 @@ test('a picked roster is uploaded from its place on the phone, and imported only
   });
   const imports = () => requests.filter(({ route }) => route === 'POST C/roster/import');
   await press(/名簿ファイルを選ぶ/);
-  await screen.findByText('招待する人の確認');
+  await screen.findByText('取り込む内容の確認');
   layOutLists();
   await screen.findByText('090-1234-5678');
   expect(imports()).toEqual([]);

@@ -60,7 +60,7 @@ export async function findHolders(db, communityId, destinations) {
 }
 
 /** Bare invitations, each `{inviteId, membershipId}`, become those members' own, and hand over their groups. */
-async function adoptInvites(change, adoptions) {
+export async function adoptInvites(change, adoptions) {
   if (adoptions.length === 0) return;
   const given = await change.tx.rows(
     `WITH adopted AS (

@@ -20,6 +20,12 @@ export async function signalInvites({ realtime }, tx, communityId, invites) {
   );
 }
 
+/** Refuses unless the caller's daily allowance has room for `count` invites, and uses none of it. */
+export async function requireInviteAllowance({ rateLimits, session }, tx, count) {
+  await rateLimits.spend(tx, INVITES_A_DAY, session.userId, count);
+  await rateLimits.refund(tx, INVITES_A_DAY, session.userId, count);
+}
+
 /** Counts the invites against the caller's daily allowance, and queues their messages. */
 export async function queueInvites(context, tx, invites) {
   if (invites.length === 0) return;

@@ -96,7 +96,7 @@ const ROSTERS = {
       '氏名,メール',
       '校長,c@example.jp',
     ],
-    ['花子|a@example.jp|1年1組|3年2組', '愛|b@example.jp|1年1組', NO_CONTACT, '校長|c@example.jp'],
+    ['花子|a@example.jp|1年1組|3年2組', '愛|b@example.jp|1年1組', '校長|c@example.jp'],
   ],
   'a line for each block among the people': [
     [
@@ -225,7 +225,9 @@ test('whatever may leave somebody uninvited is noted', async () => {
       ['Not sent to b@example.jp. If that is another person, give them a row of their own.'],
       ['Not sent to 090-1111-0002. If that is another person, give them a row of their own.'],
       ['Not sent to “c.example.jp”. This is not an e-mail address.'],
-      ['The same contact is given for 伊藤 薫, so they count as one person.'],
+      ['伊藤 薫 on line 7 has another family name, but shares a contact or number, and so this household.'],
+      [],
+      [],
     ],
   );
 });

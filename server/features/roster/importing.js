@@ -1,90 +1,106 @@
-import { LIMITS } from '../../../domain/limits.js';
-import { planImport } from '../../../domain/roster.js';
-import { Refusal } from '../../platform/refusal.js';
-import { logAction } from '../members/actionLog.js';
+import pLimit from 'p-limit';
 import { asAdmin } from '../../platform/communityLock.js';
-import { changeDirectory } from '../members/changes.js';
-import { createGroups, readLiveGroups, tellGroupsChanged } from '../members/groups.js';
-import { placeAdults } from '../members/placements.js';
-import { addInvitedGroups, invitePeople } from '../invites/manage.js';
-import { createSpeller } from '../../roster/groupSpelling.js';
+import { Refusal } from '../../platform/refusal.js';
 import { readRoster } from '../../roster/reader.js';
-import { compareWithCommunity } from './standing.js';
+import { requireInviteAllowance } from '../invites/sending.js';
+import { logAction } from '../members/actionLog.js';
+import { changeDirectory } from '../members/changes.js';
+import { joinWrites } from './differences.js';
+import { readDirectory, readFingerprint } from './known.js';
+import { planImport, requireRoom } from './plan.js';
+import { keyOf, outcomeOf, presentPreview } from './preview.js';
+import { saveFamilies, saveGroupsAndColumns, saveLeavers } from './saving.js';
 
-async function readSent({ db, member, body, req, config, messenger, t }) {
+// While a transaction has the embedded database's one connection, every other request waits.
+const NEW_HOUSEHOLDS_AT_ONCE_EMBEDDED = 125;
+const ATTEMPTS = 3;
+
+const oneAtATime = pLimit(1);
+
+/** Reads and compares outside any transaction, so that a large roster holds up nobody. */
+async function readAndPlan({ db, member, body, req, config, messenger, t }) {
   if (!req.file && body.text === undefined) throw new Refusal(400, 'file_missing');
-  const groups = await readLiveGroups(db, member.communityId);
+  const directory = await readDirectory(db, member.communityId);
+  const { groups, extraColumns } = directory;
   const roster = await readRoster(
     { ...body, bytes: req.file?.buffer },
-    { config, messenger, t, speller: createSpeller(groups) },
+    { config, messenger, t, groups, extraColumns },
   );
-  return { roster, groups };
+  return { roster, directory, plan: await planImport(roster, directory, body, t) };
+}
+
+function refusalOf(plan, directory, t) {
+  try {
+    requireRoom(plan, directory);
+    return null;
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return t(`errors.${error.code}`, error.values);
+  }
 }
 
 export async function previewRoster(context) {
-  const { roster, groups } = await readSent(context);
-  const { rows, newGroups } = await compareWithCommunity(
-    context.db,
-    context.member.communityId,
-    roster.rows,
-    groups,
-  );
-  return { ...roster, newGroups, rows: rows.map(({ contacts, known, ...row }) => row) };
+  const { t } = context;
+  const { roster, directory, plan } = await readAndPlan(context);
+  return { ...(await presentPreview(roster, plan, t)), refusal: refusalOf(plan, directory, t) };
 }
 
-const applyRoster = asAdmin(async (context, tx) => {
-  const { member, body, roster } = context;
-  const { communityId } = member;
-  const groups = await readLiveGroups(tx, communityId);
-  const { toInvite, toRegroup, newGroups } = planImport(
-    await compareWithCommunity(tx, communityId, roster.rows, groups),
-    body,
-  );
-  const size = await tx.value(
-    `SELECT count(*) FROM memberships WHERE community_id = $1 AND status = 'active'`,
-    [communityId],
-  );
-  if (size + toInvite.length > LIMITS.membersPerCommunity)
-    throw new Refusal(409, 'too_many_members', { max: LIMITS.membersPerCommunity });
-
-  if (newGroups.length > 0) {
-    const wanted = newGroups.map((name) => ({ name, selfJoin: body.selfJoinGroups.includes(name) }));
-    groups.push(...(await createGroups(tx, communityId, wanted)));
-    tellGroupsChanged(context, tx, communityId);
-  }
-  const idsByName = new Map(groups.map(({ name, id }) => [name, id]));
-  const idsOf = (names) => names.map((name) => idsByName.get(name));
-  const [members, invitees] = ['member', 'invited'].map((wanted) =>
-    toRegroup.filter(({ standing }) => standing === wanted),
+const inDirectory = (context, work) =>
+  context.db.longWork(() =>
+    asAdmin((locked, tx) => changeDirectory(locked, tx, locked.member, work))(context),
   );
 
-  if (members.length > 0) {
-    const add = members.flatMap(({ known, missingGroups }) =>
-      idsOf(missingGroups).map((groupId) => [known.id, groupId]),
-    );
-    await changeDirectory(context, tx, member, (change) => placeAdults(change, { add }));
-  }
-  await addInvitedGroups(
-    tx,
-    communityId,
-    invitees.map(({ known, missingGroups }) => ({ id: known.id, groupIds: idsOf(missingGroups) })),
-  );
-  await invitePeople(
-    context,
-    tx,
-    'member',
-    toInvite.map((row) => ({
-      destination: row.destination,
-      displayName: row.name,
-      groupIds: idsOf(row.groups),
-    })),
-  );
+const writesOf = (families) => joinWrites(families.map(({ writes }) => writes));
 
-  const outcome = { invited: toInvite.length, regrouped: toRegroup.length, groupsCreated: newGroups.length };
-  if (outcome.invited + outcome.regrouped > 0) await logAction(tx, member, 'roster_imported', outcome);
+/**
+ * The first part holds every change to people who are here already. On the embedded database, further parts hold
+ * the rest of a long roster's new households: no limit can refuse those, and importing again completes them.
+ */
+function inParts(families, isEmbedded) {
+  if (!isEmbedded) return [families];
+  const isPlain = ({ isNew, writes }) => isNew && writes.adopted.length === 0;
+  const fresh = families.filter(isPlain);
+  const first = new Set(fresh.splice(0, NEW_HOUSEHOLDS_AT_ONCE_EMBEDDED));
+  const parts = [families.filter((family) => !isPlain(family) || first.has(family))];
+  while (fresh.length > 0) parts.push(fresh.splice(0, NEW_HOUSEHOLDS_AT_ONCE_EMBEDDED));
+  return parts;
+}
+
+/** Gives the outcome, or nothing if the directory changed between being read and being locked. */
+async function tryImport(context, isEmbedded) {
+  const { db, member, body } = context;
+  const fingerprint = await readFingerprint(db, member.communityId);
+  const { directory, plan } = await readAndPlan(context);
+  const outcome = outcomeOf(plan);
+  const changesSomething = Object.values(outcome).some(Boolean);
+  // A repeat finds nothing left to do, and so is not stale.
+  if (changesSomething && body.previewKey && body.previewKey !== keyOf(plan))
+    throw new Refusal(409, 'roster_stale');
+  if (!changesSomething && Object.values(plan.writes).every(({ length }) => length === 0)) return outcome;
+  requireRoom(plan, directory);
+
+  const [first, ...rest] = inParts(plan.families, isEmbedded);
+  const isSaved = await inDirectory(context, async (change) => {
+    if ((await readFingerprint(change.tx, member.communityId)) !== fingerprint) return false;
+    if (rest.length > 0) await requireInviteAllowance(context, change.tx, outcome.invited);
+    await saveGroupsAndColumns(change, plan);
+    await saveFamilies(change, writesOf(first));
+    await saveLeavers(change, plan.leavers);
+    if (changesSomething) await logAction(change.tx, member, 'roster_applied', outcome);
+    return true;
+  });
+  if (!isSaved) return undefined;
+  for (const part of rest) await inDirectory(context, (change) => saveFamilies(change, writesOf(part)));
   return outcome;
-});
+}
 
-/** The file is read before the transaction begins, so that a large one holds up nobody. */
-export const importRoster = async (context) =>
-  applyRoster({ ...context, roster: (await readSent(context)).roster });
+export async function importRoster(context) {
+  const isEmbedded = !context.config.DATABASE_URL;
+  const attempt = () => tryImport(context, isEmbedded);
+  for (let attempts = 0; attempts < ATTEMPTS; attempts++) {
+    // A repeat that started between two parts would list the remaining households a second time.
+    const outcome = await (isEmbedded ? oneAtATime(attempt) : attempt());
+    if (outcome) return outcome;
+  }
+  throw new Refusal(409, 'roster_stale');
+}

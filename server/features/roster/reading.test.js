@@ -156,14 +156,14 @@ test('columns can be reassigned', async () => {
   const csv = '保護者,児童名,メール,係\n花子,太郎,a@example.jp,図書';
   assert.deepEqual(
     (await preview(csv)).columns.map(({ role }) => role),
-    ['name', 'ignore', 'contact', 'ignore'],
+    ['name', 'child', 'contact', 'ignore'],
   );
   assert.deepEqual(peopleIn(await preview(csv, { columns: 'ignore,name,contact,groups' })), [
     '太郎|a@example.jp|図書',
   ]);
 });
 
-test('a workbook opens at its first visible sheet with contacts, and another can be chosen', async () => {
+test('a workbook opens at its visible sheet for each class, and one can be chosen', async () => {
   const sheet = (name, cell, state) => ({ name, state, xml: sheetData([cell]) });
   const file = workbookOf([
     sheet('昨年度', 'old@example.jp', 'hidden'),
@@ -174,7 +174,11 @@ test('a workbook opens at its first visible sheet with contacts, and another can
   const first = await preview(file);
   assert.deepEqual(
     [first.sheets, first.chosenSheets, peopleIn(first)],
-    [['表紙', '1年', '2年'], [1], ['|a@example.jp|1年']],
+    [
+      ['表紙', '1年', '2年'],
+      [1, 2],
+      ['|a@example.jp|1年', '|b@example.jp|2年'],
+    ],
   );
   assert.deepEqual(peopleIn(await preview(file, { sheets: 2 })), ['|b@example.jp|2年']);
 });
@@ -224,7 +228,13 @@ test('what is not a roster is refused with its cause', async () => {
 test('a damaged file is read or refused, and never breaks the server', () =>
   fc.assert(
     fc.asyncProperty(
-      fc.constantFrom('as-kept.xlsx', 'as-kept.csv', 'excel-unicode-text.txt'),
+      fc.constantFrom(
+        'as-kept.xlsx',
+        'as-kept.csv',
+        'excel-unicode-text.txt',
+        'households.csv',
+        'contacts.vcf',
+      ),
       fc.array(fc.tuple(fc.nat(), fc.nat(255)), { minLength: 1 }),
       async (name, changes) => {
         const bytes = fixture(name);

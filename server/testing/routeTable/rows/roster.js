@@ -6,4 +6,7 @@ const roster = () => ({ file: `氏名,メールアドレス,クラス\n髙橋 �
 export default {
   'POST C/roster/preview': [ADMINS, roster],
   'POST C/roster/import': [ADMINS, roster],
+  'GET C/roster/class-lists': [ADMINS],
+  'GET C/members.csv': [ADMINS],
+  'GET C/members.xlsx': [ADMINS],
 };
