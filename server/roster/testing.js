@@ -32,3 +32,13 @@ export function workbookOf(sheets, strings = '', styles = '') {
     level: 1,
   });
 }
+
+/** A school's roster of so many households, each with one child in one of 18 classes. */
+export const schoolRoster = (households, contactOf) =>
+  [
+    '世帯番号,学年,組,出席番号,児童氏名,ふりがな,保護者氏名,メールアドレス',
+    ...Array.from({ length: households }, (_, row) => {
+      const place = [1 + (row % 6), 1 + (Math.floor(row / 6) % 3), 1 + Math.floor(row / 18)];
+      return [row + 1, ...place, `児童 ${row + 1}`, 'じどう', `保護者 ${row + 1}`, contactOf(row)].join();
+    }),
+  ].join('\n');
