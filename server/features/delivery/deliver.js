@@ -58,23 +58,23 @@ async function compose({ config, db }, payloads) {
 const storedOutcome = ({ message, outcome }) =>
   message?.isOptedOut ? 'opted_out' : outcome === 'dropped' ? null : outcome;
 
-async function settle(services, tx, results) {
+async function settle(services, db, results) {
   // An UPDATE applies only one of several changes to a row.
   for (const ofRound of groupBy(results, ({ payload }) => payload.roundId).values()) {
     const payloads = ofRound.map(({ payload }) => payload);
-    await tx.run(SETTLE, [
+    await db.run(SETTLE, [
       ...keysOf(payloads),
       ofRound.map(storedOutcome),
       ofRound.map(({ failure }) => failure),
     ]);
     const [post] = ofRound[0].message
       ? [ofRound[0].message.post]
-      : await readWording(tx, [payloads[0].postId]);
-    if (post) tx.afterCommit(() => reachChanged(services, post));
+      : await readWording(db, [payloads[0].postId]);
+    if (post) reachChanged(services, post);
   }
 }
 
 const stillOwed = async (db, payloads) =>
   (await db.rows(FIND_DUE, keysOf(payloads))).map(({ index }) => payloads[index]);
 
-export const deliverPost = { compose, settle, stillOwed };
+export const deliverPost = { compose, settle, dropsSettled: true, stillOwed };

@@ -10,7 +10,7 @@ const WIDEN_EVERY_MS = 10_000;
 const MOST_PUT_OFFS = 105;
 
 /** The job goes back to its place, as if it had never been taken. */
-export const UNTRIED = { retry: {} };
+const UNTRIED = { retry: {} };
 
 function putOff({ putOffs = 0 }, mayGiveUp) {
   if (mayGiveUp && putOffs >= MOST_PUT_OFFS) return { outcome: 'failed', failure: 'put_off' };

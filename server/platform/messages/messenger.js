@@ -20,6 +20,8 @@ const noSms = localTransport(() => Promise.reject(new Undeliverable('sms_not_off
  *   it is sent, and mints any token in it. One without `to` is dropped.
  * - `settle(services, tx, results)`, optional, which stores what became of each `{payload, message, outcome,
  *   failure}`. The outcome is `sent`, `failed` or `dropped`.
+ * - `dropsSettled`, true if `compose` drops a payload that has been settled. `settle` then runs outside any
+ *   transaction, which is faster.
  * - `stillOwed(db, payloads)`, optional, which leaves out those that `compose` would drop.
  */
 export function createMessenger(services, kinds) {
