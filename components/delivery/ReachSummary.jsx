@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { showsReaders } from '../../domain/delivery';
 import { useReach } from '../../store/delivery';
-import { ExportButtons } from '../results/ExportButtons';
+import { ExportButtons } from '../exports/ExportButtons';
 import { Button } from '../ui/Button';
 import { ReachCard } from './ReachCard';
 

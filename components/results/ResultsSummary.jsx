@@ -6,7 +6,7 @@ import { itemsOf } from '../../store/api';
 import { useResultPeopleInfiniteQuery } from '../../store/results';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
-import { ExportButtons } from './ExportButtons';
+import { ExportButtons } from '../exports/ExportButtons';
 import { RemindOthers } from './RemindOthers';
 import { TallyCard } from './TallyCard';
 

@@ -5,6 +5,7 @@ import chat from './chat/index.js';
 import communities from './communities/index.js';
 import delivery from './delivery/index.js';
 import directory from './directory/index.js';
+import exports from './exports/index.js';
 import files from './files/index.js';
 import followUp from './followUp/index.js';
 import host from './host/index.js';
@@ -23,6 +24,7 @@ const features = [
   results,
   delivery,
   followUp,
+  exports,
   chat,
   auth,
   communities,

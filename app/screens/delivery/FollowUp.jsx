@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RecipientList } from '../../../components/delivery/RecipientList';
 import { RemindButton } from '../../../components/delivery/RemindButton';
 import { PostState } from '../../../components/posts/PostState';
-import { ExportSheet } from '../../../components/results/ExportSheet';
+import { ExportSheet } from '../../../components/exports/ExportSheet';
 import { Screen } from '../../../components/ui/Screen';
 import { EmptyState, QueryState, usableData } from '../../../components/ui/states';
 import { useCommunity } from '../../../context/CommunityContext';

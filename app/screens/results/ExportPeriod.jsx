@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PeriodPreview } from '../../../components/results/PeriodPreview';
+import { PeriodPreview } from '../../../components/exports/PeriodPreview';
 import { Button } from '../../../components/ui/Button';
 import { DateField } from '../../../components/ui/DateField';
 import { Pills } from '../../../components/ui/Pills';
@@ -16,7 +16,7 @@ import { fiscalPeriodAround } from '../../../domain/fiscalYear';
 import { issueWording } from '../../../domain/issues';
 import { todayIn } from '../../../domain/time';
 import { useIsOffline } from '../../../store/connection';
-import { fetchArchive, usePeriodPreviewQuery } from '../../../store/results';
+import { fetchArchive, usePeriodPreviewQuery } from '../../../store/exports';
 
 function presetsOf({ timeZone, fiscalStartMonth }) {
   const yearAt = (yearsLater) => fiscalPeriodAround(todayIn(timeZone), fiscalStartMonth, yearsLater);

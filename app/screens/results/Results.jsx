@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { PostState } from '../../../components/posts/PostState';
-import { ExportButtons } from '../../../components/results/ExportButtons';
+import { ExportButtons } from '../../../components/exports/ExportButtons';
 import { ResultLists } from '../../../components/results/ResultLists';
 import { TallyCard } from '../../../components/results/TallyCard';
 import { Screen } from '../../../components/ui/Screen';

@@ -1,10 +1,9 @@
-import { exportRoutes } from './exports/routes.js';
 import { hooks } from './hooks.js';
 import { tallyTask } from './liveTally.js';
 import { resultRoutes } from './routes.js';
 
 export default {
-  routes: [...resultRoutes, ...exportRoutes],
+  routes: resultRoutes,
   hooks,
   periodicTasks: [tallyTask],
 };

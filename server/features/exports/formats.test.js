@@ -3,12 +3,12 @@ import { after, test } from 'node:test';
 import { buffer } from 'node:stream/consumers';
 import fc from 'fast-check';
 import { unzipSync } from 'fflate';
-import { wallClock } from '../../../../domain/time.js';
-import { startTestServer } from '../../../testing/index.js';
-import { labelled } from '../../posts/testing.js';
-import { addSchool, cellsOf, choose, recordsOf } from '../testing.js';
-import { bulkClock } from '../../../platform/tables/clock.js';
-import { writeTable } from '../../../platform/tables/file.js';
+import { wallClock } from '../../../domain/time.js';
+import { startTestServer } from '../../testing/index.js';
+import { labelled } from '../posts/testing.js';
+import { addSchool, cellsOf, choose, recordsOf } from '../results/testing.js';
+import { bulkClock } from '../../platform/tables/clock.js';
+import { writeTable } from '../../platform/tables/file.js';
 
 const server = await startTestServer();
 after(server.close);

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { unzipSync } from 'fflate';
-import { assertRefused, startTestServer } from '../../../testing/index.js';
-import { inHours } from '../../posts/testing.js';
-import { addSchool, cellsOf, choose, recordsOf } from '../testing.js';
+import { assertRefused, startTestServer } from '../../testing/index.js';
+import { inHours } from '../posts/testing.js';
+import { addSchool, cellsOf, choose, recordsOf } from '../results/testing.js';
 
 const server = await startTestServer();
 after(server.close);

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { tmpdir } from 'node:os';
 import { after, test } from 'node:test';
-import { assertRefused, startTestServer } from '../../../testing/index.js';
-import { labelled } from '../../posts/testing.js';
-import { addSchool, choose, recordsOf } from '../testing.js';
+import { assertRefused, startTestServer } from '../../testing/index.js';
+import { labelled } from '../posts/testing.js';
+import { addSchool, choose, recordsOf } from '../results/testing.js';
 
 process.env.TZ = 'America/Los_Angeles';
 const server = await startTestServer();

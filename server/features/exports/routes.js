@@ -1,13 +1,13 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { archiveQuery, EXPORT_FORMATS, exportQuery } from '../../../../domain/exports.js';
-import { todayIn } from '../../../../domain/time.js';
-import { rooms } from '../../../platform/realtime/rooms.js';
-import { logAction } from '../../members/actionLog.js';
-import { readResults, splitGroupsOf } from '../countedPost.js';
-import { bulkClock } from '../../../platform/tables/clock.js';
-import { fileName, MIME_TYPES, writeTable } from '../../../platform/tables/file.js';
+import { archiveQuery, EXPORT_FORMATS, exportQuery } from '../../../domain/exports.js';
+import { todayIn } from '../../../domain/time.js';
+import { rooms } from '../../platform/realtime/rooms.js';
+import { logAction } from '../members/actionLog.js';
+import { readResults, splitGroupsOf } from '../results/countedPost.js';
+import { bulkClock } from '../../platform/tables/clock.js';
+import { fileName, MIME_TYPES, writeTable } from '../../platform/tables/file.js';
 import { filesOfPeriod, postsOfPeriod } from './period.js';
-import { asExport } from '../../../platform/tables/sendWhole.js';
+import { asExport } from '../../platform/tables/sendWhole.js';
 import { gather, tableOf } from './tables.js';
 
 const PREVIEW_ROWS = 5;
@@ -72,7 +72,7 @@ export const exportRoutes = [
       const onProgress = (progress) =>
         transferId &&
         realtime.emit([rooms.user(session.userId)], 'export:progress', { transferId, progress });
-      const { zipped } = await import('../../../platform/tables/zip.js');
+      const { zipped } = await import('../../platform/tables/zip.js');
       return {
         name: fileName([t('exports.period.fileName'), from, to], 'zip'),
         chunks: zipped(filesOfPeriod(context, posts, { from, to, format, t, clock, onProgress })),

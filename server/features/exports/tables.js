@@ -1,12 +1,12 @@
-import { tablesOf, wordingFor } from '../../../../domain/exports.js';
-import { memoize } from '../../../../domain/memoize.js';
-import { labelsOf, percentOf } from '../../../../domain/responses.js';
-import { optionsOf } from '../../../../domain/questions.js';
-import { wordRespondent } from '../../../../domain/tally.js';
-import { Refusal } from '../../../platform/refusal.js';
-import { requireNamed, splitGroupsOf } from '../countedPost.js';
-import { readRespondents } from '../everyRespondent.js';
-import { readBreakdown } from '../tally.js';
+import { tablesOf, wordingFor } from '../../../domain/exports.js';
+import { memoize } from '../../../domain/memoize.js';
+import { labelsOf, percentOf } from '../../../domain/responses.js';
+import { optionsOf } from '../../../domain/questions.js';
+import { wordRespondent } from '../../../domain/tally.js';
+import { Refusal } from '../../platform/refusal.js';
+import { requireNamed, splitGroupsOf } from '../results/countedPost.js';
+import { readRespondents } from '../results/everyRespondent.js';
+import { readBreakdown } from '../results/tally.js';
 
 // A table is `{header, items, rowOf}`. Rows are worded only as they are written, which keeps memory flat.
 // A cell is text, a number or null. `proseColumn` is the place of a column of free text.

@@ -1,9 +1,9 @@
-import { MOST_POSTS_IN_ARCHIVE, wordingFor } from '../../../../domain/exports.js';
-import { Refusal } from '../../../platform/refusal.js';
-import { aimedGroupsOf, readResults } from '../countedPost.js';
-import { countRespondents } from '../tally.js';
-import { midnightOf } from '../../../platform/tables/clock.js';
-import { fileName, writeTable } from '../../../platform/tables/file.js';
+import { MOST_POSTS_IN_ARCHIVE, wordingFor } from '../../../domain/exports.js';
+import { Refusal } from '../../platform/refusal.js';
+import { aimedGroupsOf, readResults } from '../results/countedPost.js';
+import { countRespondents } from '../results/tally.js';
+import { midnightOf } from '../../platform/tables/clock.js';
+import { fileName, writeTable } from '../../platform/tables/file.js';
 import { gather, headings, SEPARATOR, tableOf } from './tables.js';
 
 /** The posts with results that were published between two dates of the community's calendar, oldest first. */

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useDownload } from '../../context/UploadProgressContext';
 import { EXPORT_FORMATS, tablesOf, wordingFor } from '../../domain/exports';
 import { useIsOffline } from '../../store/connection';
-import { useExportPreviewQuery } from '../../store/results';
+import { useExportPreviewQuery } from '../../store/exports';
 import { GroupPicker } from '../groups/GroupPicker';
 import { Button } from '../ui/Button';
 import { Toggle } from '../ui/ChoiceRow';

@@ -1,0 +1,3 @@
+import { exportRoutes } from './routes.js';
+
+export default { routes: exportRoutes };
