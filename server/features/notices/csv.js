@@ -1,28 +1,27 @@
 import { REASONS } from '../../../domain/notices.js';
 import { bulkClock } from '../../platform/tables/clock.js';
-import { sendCsv } from '../../platform/tables/sendCsv.js';
+import { asCsvExport } from '../../platform/tables/csvExport.js';
 import { logAction } from '../members/actionLog.js';
 import { noticesDated } from './notices.js';
 import { totalNotices } from './totals.js';
 
-const send = ({ db, member, query: { from, to }, res, t }, name, table) =>
-  sendCsv(res, {
-    nameParts: [t(`notices.csv.${name}`), from, to],
-    table,
-    beforeSending: () => logAction(db, member, `${name}_exported`, { from, to }),
-  });
+const fileOf = ({ db, member, query: { from, to }, t }, name, table) => ({
+  nameParts: [t(`notices.csv.${name}`), from, to],
+  table,
+  beforeSending: () => logAction(db, member, `${name}_exported`, { from, to }),
+});
 
 const stateOf = ({ withdrawnAt, checked }) => (withdrawnAt ? 'withdrawn' : checked ? 'checked' : 'unchecked');
 
-export async function exportNotices(context) {
+export const exportNotices = asCsvExport(async (context) => {
   const { db, member, query, t } = context;
   const clock = bulkClock(member.timeZone);
-  await send(context, 'notices', {
+  return fileOf(context, 'notices', {
     header: [
       ...['date', 'time', 'reason', 'targetName', 'note'].map((field) => t(`fields.${field}`)),
       ...['sender', 'sentAt', 'state'].map((column) => t(`notices.csv.${column}`)),
     ],
-    items: await noticesDated(db, member.communityId, query),
+    items: await db.snapshot((tx) => noticesDated(tx, member.communityId, query)),
     rowOf: (notice) => [
       notice.date,
       notice.time ?? '',
@@ -34,9 +33,9 @@ export async function exportNotices(context) {
       t(`notices.${stateOf(notice)}`),
     ],
   });
-}
+});
 
-export async function exportTotals(context) {
+export const exportTotals = asCsvExport(async (context) => {
   const { t } = context;
   const { byReason, byPerson } = await totalNotices(context);
   const unnamed = Object.fromEntries(
@@ -46,7 +45,7 @@ export async function exportTotals(context) {
     ]),
   );
   const hasChildren = byPerson.some(({ childId }) => childId);
-  await send(context, 'notice_totals', {
+  return fileOf(context, 'notice_totals', {
     header: [
       t('fields.targetName'),
       ...(hasChildren ? [t('fields.groupIds'), t('notices.csv.sender')] : []),
@@ -63,4 +62,4 @@ export async function exportTotals(context) {
       ...REASONS.map((reason) => counts[reason]),
     ],
   });
-}
+});

@@ -23,18 +23,21 @@ const hostQueue = pLimit(EXPORTS_AT_ONCE.host);
 const queueOf = memoize(() => pLimit(EXPORTS_AT_ONCE.community));
 
 /**
- * Makes the whole file before sending any of it, so that a failure is a plain refusal and the client knows
+ * Makes a route's handler of `describe(context)`, which reads what it needs and gives `{name, chunks, beforeSending}`.
+ * Only a few exports are made at once, and the others wait before they have read anything.
+ *
+ * The whole file is made before any of it is sent, so that a failure is a plain refusal and the client knows
  * the length. A large one waits on disk, where a slow client ties up neither memory nor a place in the queue.
  */
-async function makeAndSend(res, queue, describe) {
-  let size = 0;
+export const asExport = (describe) => async (context) => {
+  const { res, member } = context;
   let file;
 
   async function make() {
     if (res.destroyed) return;
-    const { name, chunks, beforeSending } = await describe();
+    const { name, chunks, beforeSending } = await describe(context);
     const held = [];
-    let sizeOnDisk = 0;
+    let [size, sizeOnDisk] = [0, 0];
     for await (const chunk of chunks) {
       if (res.destroyed) return;
       held.push(chunk);
@@ -49,34 +52,16 @@ async function makeAndSend(res, queue, describe) {
     const rest = Buffer.concat(held);
     await file?.appendFile(rest);
     await beforeSending();
-    return { name, rest };
+    return { name, size, rest };
   }
 
   try {
-    const made = await queue(make);
+    const made = await queueOf(member.communityId)(() => hostQueue(make));
     if (!made) return;
-    res.attachment(made.name).setHeader('Content-Length', size);
+    res.attachment(made.name).setHeader('Content-Length', made.size);
     if (file) await pipeline(file.createReadStream({ start: 0 }), res);
     else res.end(made.rest);
   } finally {
     await file?.close();
   }
-}
-
-/**
- * Makes a route's handler of `describe(context)`, which reads what it needs and gives `{name, chunks, beforeSending}`.
- * Only a few exports are made at once, and the others wait before they have read anything.
- */
-export const asExport = (describe) => (context) =>
-  makeAndSend(
-    context.res,
-    (make) => queueOf(context.member.communityId)(() => hostQueue(make)),
-    () => describe(context),
-  );
-
-export const sendWhole = (res, described) =>
-  makeAndSend(
-    res,
-    (make) => make(),
-    () => described,
-  );
+};

@@ -51,7 +51,7 @@ const covers = (request, { groupId }) => Boolean(request) && (!groupId || reques
 
 /** Someone who asked in time can go on waiting at the link after it expires or is revoked. */
 export async function lookUpLink({ db, session: { userId }, body }) {
-  const [{ hasEnded, ...link }, earlier] = await db.snapshot(async (tx) => {
+  const [{ hasEnded, ...link }, earlier] = await db.atOneMoment(async (tx) => {
     const seen = await findLink(tx, userId, body.token);
     return [seen, await findMyRequest(tx, userId, seen.communityId)];
   });

@@ -4,8 +4,11 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 
 const LOG_FOLDER = 'pg_wal';
-const CHUNK = { highWaterMark: 1024 * 1024 };
+// Most of a small database's files are in PostgreSQL's two templates, which nothing here opens.
+const TEMPLATES = ['1', '4'].map((oid) => path.join('base', oid));
+const CHUNK = { highWaterMark: 256 * 1024 };
 
+// fs.copyFile counts on a file keeping its size, and a vacuum may shorten one.
 async function copyFile(source, target, signal) {
   try {
     await pipeline(createReadStream(source, CHUNK), createWriteStream(target, CHUNK), { signal });
@@ -17,7 +20,7 @@ async function copyFile(source, target, signal) {
 
 async function copyFolder(source, target, signal) {
   await mkdir(target, { recursive: true });
-  if (path.basename(source) === LOG_FOLDER) return;
+  if ([LOG_FOLDER, ...TEMPLATES].some((folder) => source.endsWith(path.sep + folder))) return;
   for (const entry of await readdir(source, { withFileTypes: true })) {
     const copy = entry.isDirectory() ? copyFolder : copyFile;
     await copy(path.join(source, entry.name), path.join(target, entry.name), signal);
