@@ -33,8 +33,16 @@ export const communityMemory = createSlice({
       .addCase(membershipLost, (state, { payload }) => {
         for (const id of Object.keys(state)) if (id.startsWith(memoryId(payload, ''))) delete state[id];
       }),
-  selectors: { selectRemembered: (state, communityId, key) => state[memoryId(communityId, key)] },
+  selectors: {
+    selectRemembered: (state, communityId, key) => state[memoryId(communityId, key)],
+    /** Everything whose key starts with `prefix`, by the rest of its key. */
+    selectAllRemembered(state, communityId, prefix) {
+      const start = memoryId(communityId, prefix);
+      const found = Object.entries(state).filter(([id, value]) => value && id.startsWith(start));
+      return Object.fromEntries(found.map(([id, value]) => [id.slice(start.length), value]));
+    },
+  },
 });
 
 export const { remembered } = communityMemory.actions;
-export const { selectRemembered } = communityMemory.selectors;
+export const { selectRemembered, selectAllRemembered } = communityMemory.selectors;

@@ -14,7 +14,7 @@ import { Icon } from '../ui/Icon';
 import { ShortList } from '../ui/MovingRows';
 import { Text } from '../ui/Text';
 import { Field } from '../ui/TextField';
-import { useDiscardUploads } from './useDraft';
+import { useDiscardUploads } from './savedDrafts';
 
 const pickPdf = async () => [await pickDocument('application/pdf')].filter(Boolean);
 

@@ -8,6 +8,7 @@ import { useAudienceName } from '../posts/useAudienceName';
 import { Pills } from '../ui/Pills';
 import { Text } from '../ui/Text';
 import { Field } from '../ui/TextField';
+import { ChosenPeople } from './ChosenPeople';
 import { Recipients } from './Recipients';
 
 function SentTo({ post }) {
@@ -21,6 +22,7 @@ export function AudienceFields({ form: { control, clearErrors }, sent }) {
   const groups = useGroups(useCommunity().communityId).query.currentData ?? [];
   const { field: everyone } = useController({ control, name: 'audienceAll' });
   const { field: chosen, fieldState } = useController({ control, name: 'audienceGroupIds' });
+  const { field: people } = useController({ control, name: 'audienceMemberIds' });
   // A group archived since the draft was begun stays in view, so that it can be unticked.
   const offered = groups
     .filter(
@@ -52,6 +54,9 @@ export function AudienceFields({ form: { control, clearErrors }, sent }) {
             onChange={chooseKind}
           />
         )}
+        {!everyone.value && !sent && people.value.length > 0 && (
+          <ChosenPeople value={people.value} onChange={people.onChange} />
+        )}
         {!everyone.value && (
           <GroupPicker
             showKind
@@ -64,7 +69,11 @@ export function AudienceFields({ form: { control, clearErrors }, sent }) {
             error={fieldState.error?.message}
           />
         )}
-        <Recipients audienceAll={everyone.value} audienceGroupIds={chosen.value} />
+        <Recipients
+          audienceAll={everyone.value}
+          audienceGroupIds={chosen.value}
+          audienceMemberIds={people.value}
+        />
       </View>
     </Field>
   );

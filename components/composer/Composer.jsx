@@ -19,14 +19,14 @@ import { useDraft } from './useDraft';
 import { useFixedFields } from './useFixedFields';
 
 /** Writes a new post, or edits `post`. `onSent` receives the saved post. */
-export function Composer({ post, isAnswered, onSent }) {
+export function Composer({ post, draftId, isAnswered, onSent }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const isOut = Boolean(post?.publishedAt);
   const sent = isOut ? post : undefined;
   const [previewed, setPreviewed] = useState(null);
   const [isUploading, setIsUploading] = useState(false);
-  const { form, send, discard, isResumed } = useDraft(post, setPreviewed);
+  const { form, send, discard, isResumed } = useDraft(post, draftId, setPreviewed);
   const { control } = form;
   const [type, attachments] = useWatch({ control, name: ['type', 'attachments'] });
   useFixedFields(form, sent, isAnswered);
@@ -66,7 +66,12 @@ export function Composer({ post, isAnswered, onSent }) {
       <SendingFields control={control} type={type} isOut={isOut} />
       {previewed && (
         <PreviewSheet
-          post={{ ...post, ...previewed, attachments }}
+          post={{
+            ...post,
+            ...previewed,
+            attachments,
+            toChosenPeople: previewed.audienceMemberIds.length > 0,
+          }}
           onSend={finish}
           onClose={() => setPreviewed(null)}
         />

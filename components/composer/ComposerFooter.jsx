@@ -12,9 +12,16 @@ import { useRecipients } from './useRecipients';
 const MOST_SCALE_WITH_AUDIENCE = 1.35;
 
 function Audience({ control }) {
-  const [audienceAll, audienceGroupIds] = useWatch({ control, name: ['audienceAll', 'audienceGroupIds'] });
-  const name = useAudienceName({ audienceAll, audienceGroupIds });
-  const { summary } = useRecipients({ audienceAll, audienceGroupIds });
+  const [audienceAll, audienceGroupIds, audienceMemberIds] = useWatch({
+    control,
+    name: ['audienceAll', 'audienceGroupIds', 'audienceMemberIds'],
+  });
+  const name = useAudienceName({
+    audienceAll,
+    audienceGroupIds,
+    toChosenPeople: audienceMemberIds.length > 0,
+  });
+  const { summary } = useRecipients({ audienceAll, audienceGroupIds, audienceMemberIds });
   return (
     <View className="flex-1 pl-1">
       {name ? (

@@ -53,6 +53,7 @@ export function PreviewSheet({ post, onSend, onClose }) {
           name={audienceName}
           audienceAll={post.audienceAll}
           audienceGroupIds={post.audienceGroupIds}
+          audienceMemberIds={post.audienceMemberIds}
         />
       )}
       <PostArticle post={{ authorName: profile.displayName, ...post }}>

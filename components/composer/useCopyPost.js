@@ -4,7 +4,7 @@ import { useCommunity } from '../../context/CommunityContext';
 import { copyOf } from '../../domain/postDraft';
 import { useGroups } from '../../store/groups';
 import { showSuccess } from '../../utils/toast';
-import { useConfirmDiscard, useSavedDraft } from './useDraft';
+import { useConfirmDiscard, useSavedDraft } from './savedDrafts';
 
 /** Gives a function that opens the composer on a copy of a post. */
 export function useCopyPost() {

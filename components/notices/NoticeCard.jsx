@@ -4,6 +4,7 @@ import { useCommunity } from '../../context/CommunityContext';
 import { useConfirm } from '../../context/DialogContext';
 import { useIsOffline } from '../../store/connection';
 import { useCheckNoticeMutation, useWithdrawNoticeMutation } from '../../store/notices';
+import { WriteToButton } from '../composer/WriteTo';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -90,6 +91,14 @@ export function NoticeCard({ notice }) {
         })}
       </Text>
       {can.reviewNotices && <CheckedMark notice={notice} />}
+      {senderName && notice.senderMembershipId !== profile.id ? (
+        <WriteToButton
+          variant="plain"
+          className="self-end"
+          label={t('composer.writeToSender')}
+          membershipIds={[notice.senderMembershipId]}
+        />
+      ) : null}
       {notice.senderMembershipId === profile.id && !withdrawnAt && <WithdrawButton notice={notice} />}
     </Card>
   );

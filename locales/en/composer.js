@@ -23,7 +23,23 @@ export default {
     timePassed: 'Please choose a time in the future.',
     deadlineBeforeSending: 'The deadline must come after the sending time.',
   },
+  errors: {
+    nobody_chosen: 'There is no member here to write to.',
+    too_many_chosen:
+      'A post can go to {{max, number}} chosen people at most, and these are {{chosen, number}}. Choose fewer, or post to their groups.',
+  },
   composer: {
+    writeTo: 'Write to these people',
+    writeToSender: 'Write to the sender',
+    chosen: {
+      label_one: '{{count, number}} chosen person',
+      label_other: '{{count, number}} chosen people',
+      private: 'Recipients do not see who else this goes to.',
+      remove: 'Remove {{name}} from the audience',
+      showAll: 'Show all',
+      left_one: '{{count, number}} who is no longer a member was taken out.',
+      left_other: '{{count, number}} who are no longer members were taken out.',
+    },
     title: 'New post',
     editTitle: 'Edit post',
     chosenGroups: 'Chosen groups',

@@ -23,7 +23,21 @@ export default {
     timePassed: '現在より後の日時を指定してください。',
     deadlineBeforeSending: '締切は配信日時より後にしてください。',
   },
+  errors: {
+    nobody_chosen: 'この一覧には、連絡できるメンバーがいません。',
+    too_many_chosen:
+      '一度に選べるのは{{max, number}}人までです（いまは{{chosen, number}}人）。人数を絞るか、グループ宛てに投稿してください。',
+  },
   composer: {
+    writeTo: 'この人たちに連絡',
+    writeToSender: '送信者に連絡',
+    chosen: {
+      label_other: '選んだ人（{{count, number}}人）',
+      private: '受け取った人には、ほかに誰に送ったかは表示されません。',
+      remove: '{{name}} を配信先から外す',
+      showAll: 'すべて表示',
+      left_other: '現在メンバーではない{{count, number}}人を外しました。',
+    },
     title: '投稿の作成',
     editTitle: '投稿の編集',
     chosenGroups: 'グループを選ぶ',

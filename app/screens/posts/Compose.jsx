@@ -1,5 +1,9 @@
 import { Composer } from '../../../components/composer/Composer';
 
-export const Compose = ({ navigation }) => (
-  <Composer onSent={(post) => navigation.replace('Post', { postId: post.id })} />
+export const Compose = ({ navigation, route }) => (
+  <Composer
+    key={route.params?.draftId}
+    draftId={route.params?.draftId}
+    onSent={(post) => navigation.replace('Post', { postId: post.id })}
+  />
 );
