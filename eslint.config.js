@@ -35,6 +35,7 @@ module.exports = defineConfig([
             barred('server/platform', 'server/features', 'server/host', 'server/roster'),
             // Files in, households out: the reader knows no database.
             barred('server/roster', 'server/features', 'server/host', 'server/platform/database'),
+            { ...barred('server/features/members', 'server/features/posts'), except: ['./testing.js'] },
             { ...barred('components/ui', 'components'), except: ['./ui'] },
           ],
         },

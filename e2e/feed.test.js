@@ -196,7 +196,7 @@ test('what awaits the reader is in sight at once, and the tabs count what has co
 
   const socket = await admin.connect();
   for (const words of ['こんにちは', 'よろしく']) await say(socket, id, words);
-  await tab(page, 'チャット、新着2件').waitFor();
+  await tab(page, 'チャット 2 件の新着').waitFor();
   await checkScreen(page, 'home-awaiting');
   await tab(page, 'チャット').click();
   await button(page, /全員/).click();
@@ -210,7 +210,7 @@ test('what awaits the reader is in sight at once, and the tabs count what has co
     targetName: '太郎',
     date: todayIn('Asia/Tokyo'),
   });
-  await tab(office, '連絡、新着1件').waitFor();
+  await tab(office, '連絡 1 件の新着').waitFor();
   await admin.ok.patch(`C/notices/${notice.id}`, { checked: true });
   await control(office, 'tab', '連絡').waitFor();
 });

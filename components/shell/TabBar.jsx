@@ -19,6 +19,8 @@ const TABS = [
 
 const MOST_COUNTED = 99;
 
+const inBrief = (count) => (count > MOST_COUNTED ? `${MOST_COUNTED}+` : count);
+
 /** What is new behind each tab, by its name. */
 function useCounts(openRoomId) {
   const { communityId, can } = useCommunity();
@@ -32,7 +34,7 @@ const Count = ({ count, inRail }) => (
     className={`min-w-[20px] items-center rounded-full border border-card bg-danger-fill px-1 ${inRail ? 'ml-auto' : 'absolute left-1/2 top-0 ml-1'}`}
   >
     <Text variant="tab" colour="inverse">
-      {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
+      {inBrief(count)}
     </Text>
   </View>
 );
@@ -51,7 +53,7 @@ function Tabs({ activeName, openRoomId, onOpen, inRail, className }) {
           <Pressable
             key={name}
             role="tab"
-            aria-label={count > 0 ? t('tabs.withNew', { label, count }) : undefined}
+            aria-label={count > 0 ? t('tabs.withNew', { label, number: inBrief(count) }) : undefined}
             aria-selected={active}
             onPress={() => onOpen(name)}
             onKeyDown={followArrowKey}

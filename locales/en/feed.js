@@ -14,6 +14,6 @@ export default {
       more_other: '{{count}} more await your answer',
     },
   },
-  tabs: { withNew: '{{label}}, {{count}} new' },
+  tabs: { withNew: '{{label}} {{number}} new' },
   errors: { not_copied: 'The text could not be copied. Select it and copy it instead.' },
 };

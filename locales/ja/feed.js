@@ -14,6 +14,6 @@ export default {
       more_other: '回答待ちがほかに{{count}}件あります',
     },
   },
-  tabs: { withNew: '{{label}}、新着{{count}}件' },
+  tabs: { withNew: '{{label}} {{number}} 件の新着' },
   errors: { not_copied: 'コピーできませんでした。本文を長押しするか、選択してコピーしてください。' },
 };

@@ -28,10 +28,9 @@ function Sections({ post }) {
         <Callout tone="danger" icon="warning" text={t(`posts.held.${post.heldBecause}`)} />
       )}
       <ReadMark post={post} />
-      <PostArticle post={post}>
-        <PostTools post={post} />
-      </PostArticle>
+      <PostArticle post={post} />
       <AnswerForm post={post} />
+      <PostTools post={post} />
       {post.countsShown && !post.can.showCounts && <ShownCounts post={post} />}
       {post.can.followUp && <ResultsSummary post={post} />}
       {isOut && post.can.followUp && <ReachSummary post={post} />}
