@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCommunity } from '../../context/CommunityContext';
+import { answersOf } from '../../domain/answers';
 import { valuesOf } from '../../domain/answerValues';
 import { optionsOf } from '../../domain/questions';
 import { Button } from '../ui/Button';
@@ -14,10 +16,18 @@ import { useAnswers } from './useAnswers';
 // A card shows all the options or none, as showing only the first few would favour them.
 const MOST_ROWS_IN_CARD = 6;
 
-const SavedAnswers = ({ post, compact }) =>
-  post.respondents
+function SavedAnswers({ post, compact }) {
+  const { profile } = useCommunity();
+  const { respondents, myResponse, questions } = post;
+  // Someone who has left the audience is told only of their choices.
+  if (respondents.length === 0 && myResponse) {
+    const response = { answers: answersOf(questions, myResponse) };
+    return <SavedAnswer compact post={post} respondent={{ id: profile.id, response }} />;
+  }
+  return respondents
     .filter(({ answered }) => answered)
     .map((respondent) => <SavedAnswer key={respondent.id} {...{ post, respondent, compact }} />);
+}
 
 /** An answered post takes one line of its card, unless it was answered there just now. */
 function CardAnswer({ post, answers }) {
@@ -60,7 +70,7 @@ function Answering({ post, compact }) {
 
 function whyNoAnswer(post) {
   if (post.status === 'closed') return 'answer.closed';
-  if (post.respondents.some(({ answered }) => answered)) return 'answer.movedOut';
+  if (post.myResponse) return 'answer.movedOut';
   return post.targeted && post.answerPer === 'child' ? 'answer.noChild' : 'answer.outside';
 }
 

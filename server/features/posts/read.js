@@ -72,9 +72,27 @@ async function addRespondents(db, sightings) {
   asking.forEach((sighting, place) => (sighting.respondents = lists[place]));
 }
 
+const OWN_RESPONSES = prepared(`
+  SELECT (
+    SELECT json_build_object('optionIds', option_ids, 'comment', comment) FROM responses
+    WHERE post_id = asked.post_id AND respondent_id = asked.membership_id)
+  FROM ROWS FROM (json_to_recordset($1) AS (post_id uuid, membership_id uuid))
+    WITH ORDINALITY AS asked (post_id, membership_id, place)
+  ORDER BY place`);
+
+/** An administrator still sees a post after leaving its audience, and the answer they gave still counts. */
+async function addEarlierResponses(db, sightings) {
+  const outside = sightings.filter(({ type, targeted }) => !targeted && type !== 'announcement');
+  if (outside.length === 0) return;
+  const pairs = outside.map(({ postId, membershipId }) => ({ post_id: postId, membership_id: membershipId }));
+  const responses = await db.column(OWN_RESPONSES, [JSON.stringify(pairs)]);
+  outside.forEach((sighting, place) => (sighting.earlierResponse = responses[place]));
+}
+
 /** The part of a post that follows a viewer's own reading and answering. */
-function viewerStateOf(post, { membershipId, householdId, targeted, unread, unanswered, respondents }) {
-  if (!respondents) return { unread, unanswered, myResponse: null, respondents: [] };
+function viewerStateOf(post, sighting) {
+  const { membershipId, householdId, targeted, unread, unanswered, respondents, earlierResponse } = sighting;
+  if (!respondents) return { unread, unanswered, myResponse: earlierResponse ?? null, respondents: [] };
   const member = { id: membershipId, householdId };
   const { type, answerPer, anonymous, questions } = post;
   const seen = { type, answerPer, anonymous, questions, targeted };
@@ -107,6 +125,7 @@ export async function presentInParts(db, members, sightings) {
     }),
   );
   await addRespondents(db, sightings);
+  await addEarlierResponses(db, sightings);
   return sightings.map((sighting) => {
     const member = members.get(sighting.membershipId);
     const { post, shared } = partsById.get(sighting.postId);
