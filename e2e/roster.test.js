@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { getDocumentProxy } from 'unpdf';
 import { householdsIn } from '../server/features/roster/testing.js';
 import { fixturePath, schoolRoster, sheetData, workbookOf } from '../server/roster/testing.js';
 import { chooseFile } from './support/chooseFile.js';
+import { savedBy } from './support/downloads.js';
 import { button, checkbox, checkScreen, field, radio, startApp, text } from './support/index.js';
 import { dialog } from './support/posts.js';
 
@@ -178,4 +180,30 @@ test("a neighbourhood's list keeps its addresses on request, and lists people on
   await button(page, '取り込んで2人を招待').click();
   await page.waitForURL('**/invites');
   assert.match(String((await admin.get('C/members.csv')).body), /小林 トメ.*桜町1-2-4/);
+});
+
+test('the directory is saved, imports back with no change, and prints a page for each class of 40', async () => {
+  const { admin } = await app.addCommunity();
+  const rows = schoolRoster(18 * 40, () => '').split('\n');
+  const twoClasses = rows.filter((line, index) => index === 0 || /^\d+,1,[12],/.test(line));
+  await admin.ok.post('C/roster/import', { text: twoClasses.join('\n') });
+  const page = await app.open(admin, 'C/invites/import');
+  await button(page, '今の名簿を出力する').click();
+  const { name, bytes } = await savedBy(button(dialog(page), /Excel/));
+  assert.match(name, /^名簿_\d{4}-\d\d-\d\d\.xlsx$/);
+
+  await page.getByRole('switch', { name: /グループを選ぶ/ }).click();
+  for (const group of ['1年1組', '1年2組']) await checkbox(page, group).click();
+  await checkScreen(page, 'roster-export');
+  await button(page, /クラス名簿を印刷/).click();
+  const lists = page.frameLocator('#print-frame').locator('html:has(h1)');
+  const paper = await page.context().newPage();
+  await paper.setContent(`<!doctype html>${await lists.evaluate((root) => root.outerHTML)}`);
+  assert.equal(await paper.locator('tbody tr').count(), 80);
+  const pdf = await getDocumentProxy(new Uint8Array(await paper.pdf({ preferCSSPageSize: true })));
+  assert.equal(pdf.numPages, 2);
+
+  await button(dialog(page), '閉じる').click();
+  await chooseRoster(page, { name, mimeType: 'application/zip', buffer: bytes });
+  assert.ok(await button(page, '変更はありません').isDisabled());
 });

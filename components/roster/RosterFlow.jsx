@@ -11,6 +11,7 @@ import { MenuRow } from '../ui/MenuRow';
 import { Screen } from '../ui/Screen';
 import { Field, TextField } from '../ui/TextField';
 import { useLeaveGuard } from '../ui/useLeaveGuard';
+import { DirectoryExport } from './DirectoryExport';
 import { RosterPreview } from './RosterPreview';
 import { useSendRoster } from './useSendRoster';
 
@@ -20,6 +21,7 @@ export function RosterFlow({ intro, onImported }) {
   const isOffline = useIsOffline();
   const send = useSendRoster();
   const [text, setText] = useState('');
+  const [isExporting, setIsExporting] = useState(false);
   const [errors, setErrors] = useState({});
   // A preview is kept with the source that gave it, so that what is imported is what was shown.
   const [reading, setReading] = useState(null);
@@ -77,6 +79,14 @@ export function RosterFlow({ intro, onImported }) {
         autoCapitalize="none"
         autoCorrect={false}
       />
+      <Button
+        small
+        variant="plain"
+        icon="share-outline"
+        label={t('roster.startFromDirectory')}
+        onPress={() => setIsExporting(true)}
+      />
+      {isExporting && <DirectoryExport onClose={() => setIsExporting(false)} />}
     </Screen>
   );
 }

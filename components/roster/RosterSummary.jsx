@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../ui/Card';
 import { SumRow } from '../ui/SumRow';
 import { Text } from '../ui/Text';
+import { kindOf } from './RosterRow';
 
 /** Whether all that an import does is to invite new people, which its button says in full. */
 export const onlyInvites = ({ listed, invited, childrenAdded, changed, left, childrenLeft }) =>
@@ -12,7 +13,17 @@ export function RosterSummary({ preview: { counts, outcome, rows } }) {
   if (onlyInvites(outcome) && counts.households === counts.adults) return null;
   const { listed, invited, childrenAdded, changed, left, childrenLeft } = outcome;
   const onPaper = rows.filter(({ action, willInvite }) => action === 'add' && !willInvite).length;
-  const sums = Object.entries({ listed, invited, onPaper, childrenAdded, changed, left, childrenLeft });
+  const toCheck = rows.filter((row) => kindOf(row) === 'look').length;
+  const sums = Object.entries({
+    toCheck,
+    listed,
+    invited,
+    onPaper,
+    childrenAdded,
+    changed,
+    left,
+    childrenLeft,
+  });
   return (
     <Card strip="accent" role="group" aria-label={t('roster.summary.title')}>
       <Text variant="strong">

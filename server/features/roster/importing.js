@@ -12,7 +12,7 @@ import { keyOf, outcomeOf, presentPreview } from './preview.js';
 import { saveFamilies, saveGroupsAndColumns, saveLeavers } from './saving.js';
 
 // While a transaction has the embedded database's one connection, every other request waits.
-const NEW_HOUSEHOLDS_AT_ONCE_EMBEDDED = 125;
+const NEW_HOUSEHOLDS_AT_ONCE_EMBEDDED = 100;
 const ATTEMPTS = 3;
 
 const oneAtATime = pLimit(1);

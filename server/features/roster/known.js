@@ -8,8 +8,8 @@ import { readLiveGroups } from '../members/groups.js';
 
 const TABLES = {
   people: `SELECT id, household_id, status, role, display_name AS name, reading, listed_email AS email,
-      listed_phone AS phone, listing_order, (SELECT email FROM users WHERE id = user_id) AS account_email,
-      (SELECT phone FROM users WHERE id = user_id) AS account_phone
+      listed_phone AS phone, listing_order, (SELECT email FROM users WHERE id = user_id AND user_id IS NOT NULL) AS account_email,
+      (SELECT phone FROM users WHERE id = user_id AND user_id IS NOT NULL) AS account_phone
     FROM memberships WHERE community_id = $1 AND merged_into IS NULL`,
   children: `SELECT id, household_id, status, name, reading, number
     FROM children WHERE community_id = $1 AND merged_into IS NULL`,
@@ -22,16 +22,18 @@ const TABLES = {
   extras: 'SELECT membership_id, column_id, value FROM extra_values WHERE community_id = $1',
 };
 
-const FINGERPRINT = `SELECT ${[
+const FINGERPRINTS = [
   ...Object.values(TABLES),
   'SELECT id, name, self_join, position FROM groups WHERE community_id = $1 AND archived_at IS NULL',
   'SELECT id, name FROM extra_columns WHERE community_id = $1',
-]
-  .map((table) => `(SELECT coalesce(sum(hash_record(each)), 0) FROM (${table}) each)`)
-  .join(` || ' ' || `)}`;
+].map((table) => `SELECT sum(hash_record(each)) FROM (${table}) each`);
 
 /** Differs once anything that `readDirectory` reads has changed. */
-export const readFingerprint = (db, communityId) => db.value(FINGERPRINT, [communityId]);
+export async function readFingerprint(db, communityId) {
+  const sums = [];
+  for (const sql of FINGERPRINTS) sums.push(await db.value(sql, [communityId]));
+  return sums.join();
+}
 
 /**
  * Gives `people` and `children`, those who have gone included, each with their `household` and the live groups that
@@ -39,7 +41,8 @@ export const readFingerprint = (db, communityId) => db.value(FINGERPRINT, [commu
  */
 export async function readDirectory(db, communityId) {
   const rows = {};
-  for (const [name, sql] of Object.entries(TABLES)) rows[name] = await db.rows(sql, [communityId]);
+  for (const [name, sql] of Object.entries(TABLES))
+    rows[name] = await db.longWork(() => db.rows(sql, [communityId]));
   const groups = await readLiveGroups(db, communityId);
   const groupNames = new Map(groups.map(({ id, name }) => [id, name]));
   const held = indexBy(rows.held, ({ holderId, groupId }) => groupNames.has(groupId) && holderId);
