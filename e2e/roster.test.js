@@ -179,7 +179,7 @@ test("a neighbourhood's list keeps its addresses on request, and lists people on
   await checkScreen(page, 'roster-neighbourhood');
   await button(page, '取り込んで2人を招待').click();
   await page.waitForURL('**/invites');
-  assert.match(String((await admin.get('C/members.csv')).body), /小林 トメ.*桜町1-2-4/);
+  assert.match(String((await admin.get('C/members.csv')).bytes), /小林 トメ.*桜町1-2-4/);
 });
 
 test('the directory is saved, imports back with no change, and prints a page for each class of 40', async () => {
