@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { isPressing } from '../../../domain/delivery.js';
 import { groupBy } from '../../platform/grouping.js';
 import { FAN_OUT } from '../../platform/lanes.js';
@@ -7,7 +8,8 @@ import { reachChanged } from './live.js';
 import { headline, readWording } from './wording.js';
 
 // The first messages leave, and other communities' work gets in, while the rest are still being queued.
-const PIECE = 500;
+const PIECE = 250;
+const LONGEST_REST_MS = 1000;
 const REMINDERS = ['unread', 'unanswered'];
 
 /**
@@ -99,10 +101,13 @@ export async function fanOutPost(services, round) {
   for (;;) {
     const [post] = await readWording(db, [round.postId]);
     if (!post) return;
+    const startedAt = Date.now();
     const people = await db.transaction((tx) => queuePiece(services, tx, post, round));
     reachChanged(services, post);
     await sendPush(services, post, people);
     if (people.length < PIECE) return;
+    // Without a rest, each of anyone else's queries would wait for a whole piece on the embedded database.
+    await sleep(Math.min(2 * (Date.now() - startedAt), LONGEST_REST_MS));
   }
 }
 
