@@ -8,7 +8,7 @@ export const respondentFilters = {
   hasAccount: flag.optional(),
 };
 
-const answerFilters = {
+export const answerFilters = {
   optionId: id.optional(),
   /** Those who wrote a number or a text for this question. */
   questionId: id.optional(),

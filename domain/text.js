@@ -1,5 +1,7 @@
 export const codePointLength = (text) => [...text].length;
 
+export const shortened = (text, length) => [...text].slice(0, length).join('');
+
 /** In Latin letters: a Japanese character is as wide as two. */
 export const widthOf = (text) => String(text ?? '').replace(/[^ -~]/gu, '..').length;
 

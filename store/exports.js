@@ -6,19 +6,25 @@ import { fetchFile } from './transfers';
 
 const SHARE_OF_MAKING = 0.9;
 
-export const { useExportPreviewQuery, usePeriodPreviewQuery } = addEndpoints((build) => ({
-  exportPreview: build.query({
-    query: ({ communityId, postId, ...params }) => ({
-      communityId,
-      url: postUrl(postId, '/results/preview'),
-      params,
+export const { useExportChoicesQuery, useExportPreviewQuery, usePeriodPreviewQuery } = addEndpoints(
+  (build) => ({
+    exportChoices: build.query({
+      query: ({ communityId, postId }) => ({ communityId, url: postUrl(postId, '/results/choices') }),
+      providesTags: ['Live'],
     }),
-    providesTags: (data, error, { postId }) => ['Live', { type: 'Results', id: postId }],
+    exportPreview: build.query({
+      query: ({ communityId, postId, ...params }) => ({
+        communityId,
+        url: postUrl(postId, '/results/preview'),
+        params,
+      }),
+      providesTags: (data, error, { postId }) => ['Live', { type: 'Results', id: postId }],
+    }),
+    periodPreview: build.query({
+      query: ({ communityId, ...params }) => ({ communityId, url: '/results/preview', params }),
+    }),
   }),
-  periodPreview: build.query({
-    query: ({ communityId, ...params }) => ({ communityId, url: '/results/preview', params }),
-  }),
-}));
+);
 
 /** `fetchFile` for a period's zip, where most of the wait is for the server to make it. */
 export function fetchArchive(store, { params, ...options }, { signal, onProgress }) {

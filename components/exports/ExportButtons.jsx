@@ -4,14 +4,17 @@ import { View } from 'react-native';
 import { useDownload } from '../../context/UploadProgressContext';
 import { useIsOffline } from '../../store/connection';
 import { Button } from '../ui/Button';
+import { exportOf } from './exportQuery';
 import { ExportSheet } from './ExportSheet';
 
-export function ExportButtons({ post }) {
+/** `shown` is the list on screen, which Send CSV sends. Without one, it sends all the answers. */
+export function ExportButtons({ post, shown }) {
   const { t } = useTranslation();
   const download = useDownload();
   const isOffline = useIsOffline();
   const [isChoosing, setIsChoosing] = useState(false);
   const hasAnswers = post.type !== 'announcement';
+  const { table, filters } = exportOf(shown);
   return (
     <View className="flex-row flex-wrap gap-2">
       {hasAnswers && (
@@ -21,7 +24,7 @@ export function ExportButtons({ post }) {
           icon="share-outline"
           label={t('exports.sendCsv')}
           disabled={isOffline}
-          onPress={() => download({ url: `/posts/${post.id}/results.csv` })}
+          onPress={() => download({ url: `/posts/${post.id}/results.csv`, params: { table, ...filters } })}
         />
       )}
       <Button
@@ -32,7 +35,7 @@ export function ExportButtons({ post }) {
         disabled={isOffline}
         onPress={() => setIsChoosing(true)}
       />
-      {isChoosing && <ExportSheet post={post} onClose={() => setIsChoosing(false)} />}
+      {isChoosing && <ExportSheet post={post} shown={shown} onClose={() => setIsChoosing(false)} />}
     </View>
   );
 }

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDownload } from '../../context/UploadProgressContext';
 import { EXPORT_FORMATS, tablesOf, wordingFor } from '../../domain/exports';
+import { NO_GROUP } from '../../domain/groups';
 import { useIsOffline } from '../../store/connection';
-import { useExportPreviewQuery } from '../../store/exports';
+import { useExportChoicesQuery, useExportPreviewQuery } from '../../store/exports';
 import { GroupPicker } from '../groups/GroupPicker';
 import { Button } from '../ui/Button';
 import { Toggle } from '../ui/ChoiceRow';
@@ -14,21 +15,38 @@ import { QueryState } from '../ui/states';
 import { Text } from '../ui/Text';
 import { Field } from '../ui/TextField';
 import { ExportPreview } from './ExportPreview';
+import { exportOf } from './exportQuery';
+import { ListLayout, useListLayout } from './ListLayout';
 
-export function ExportSheet({ post, initialTable, onClose }) {
+const NO_CHOICES = { groups: [], columns: [], extraColumns: [] };
+
+/** It opens on `shown`, the list on screen. That list's filters hold for as long as its table is chosen. */
+export function ExportSheet({ post, shown, onClose }) {
   const { t } = useTranslation();
   const download = useDownload();
   const isOffline = useIsOffline();
   const tables = tablesOf(post);
-  const [table, setTable] = useState(initialTable ?? tables[0]);
-  const [optionColumns, setOptionColumns] = useState(false);
+  const { table: shownTable = tables[0], filters } = exportOf(shown);
+  const { groupId, ...otherFilters } = filters;
+  const isOneGroup = groupId !== undefined && groupId !== NO_GROUP;
+  const [table, setTable] = useState(shownTable);
   // Null stands for every group.
-  const [groupIds, setGroupIds] = useState(null);
+  const [groupIds, setGroupIds] = useState(isOneGroup ? [groupId] : null);
+  const [keepsFilters, setKeepsFilters] = useState(true);
 
-  const offersColumns = post.options.length > 0 && ['answers', 'everyone'].includes(table);
-  const params = { table, optionColumns: offersColumns && optionColumns, groupIds: groupIds?.join() };
-  const preview = useExportPreviewQuery({ communityId: post.communityId, postId: post.id, ...params });
-  const groups = preview.data?.groups ?? [];
+  const thePost = { communityId: post.communityId, postId: post.id };
+  const choices = useExportChoicesQuery(thePost, { refetchOnMountOrArgChange: true });
+  const { groups } = choices.data ?? NO_CHOICES;
+  const layout = useListLayout(post, table, choices.data ?? NO_CHOICES);
+  const shownFilters = isOneGroup ? otherFilters : filters;
+  const offersFilters = table === shownTable && Object.keys(shownFilters).length > 0;
+  const params = {
+    table,
+    groupIds: groupIds?.join(),
+    ...(offersFilters && keepsFilters && shownFilters),
+    ...layout.params,
+  };
+  const preview = useExportPreviewQuery({ ...thePost, ...params }, { skip: !choices.data });
   const lacksGroups = groupIds?.length === 0;
   const word = wordingFor(t, post);
 
@@ -45,7 +63,7 @@ export function ExportSheet({ post, initialTable, onClose }) {
               className="grow"
               icon="share-outline"
               label={t(`exports.saveAs.${format}`)}
-              disabled={isOffline || lacksGroups}
+              disabled={isOffline || lacksGroups || !choices.data}
               onPress={() => download({ url: `/posts/${post.id}/results.${format}`, params })}
             />
           ))}
@@ -61,8 +79,8 @@ export function ExportSheet({ post, initialTable, onClose }) {
           onChange={setTable}
         />
       </Field>
-      {offersColumns && (
-        <Toggle label={t('fields.optionColumns')} value={optionColumns} onChange={setOptionColumns} />
+      {offersFilters && (
+        <Toggle label={t('exports.onlyShown')} value={keepsFilters} onChange={setKeepsFilters} />
       )}
       {groups.length > 0 && (
         <Toggle
@@ -74,10 +92,15 @@ export function ExportSheet({ post, initialTable, onClose }) {
       {groupIds && (
         <GroupPicker label={t('fields.groupIds')} groups={groups} value={groupIds} onChange={setGroupIds} />
       )}
+      <ListLayout layout={layout} />
       <Field label={t('exports.preview')} hint={lacksGroups && t('exports.chooseGroups')}>
         {!lacksGroups && (
           // The last preview stays until the next has come, so that the sheet does not jump.
-          <QueryState query={{ ...preview, currentData: preview.isError ? undefined : preview.data }}>
+          <QueryState
+            query={
+              choices.data ? { ...preview, currentData: preview.isError ? undefined : preview.data } : choices
+            }
+          >
             {(data) => <ExportPreview preview={data} isOutdated={!preview.currentData} />}
           </QueryState>
         )}

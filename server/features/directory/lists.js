@@ -174,10 +174,12 @@ function countEntries(db, communityId, groupId) {
   );
 }
 
-/** `uses` lets screens keep out of sight what the community has not asked for. */
+/** Lets screens keep out of sight what the community has not asked for. */
+export const readUses = (db, communityId) => db.one(READ_USES, [communityId]);
+
 export async function summariseDirectory({ db, member, query }) {
   const [uses, counts] = await Promise.all([
-    db.one(READ_USES, [member.communityId]),
+    readUses(db, member.communityId),
     member.isAdmin ? countEntries(db, member.communityId, query.groupId) : undefined,
   ]);
   return { uses, counts };

@@ -4,7 +4,10 @@ import { aimedGroupsOf, readResults } from '../results/countedPost.js';
 import { countRespondents } from '../results/tally.js';
 import { midnightOf } from '../../platform/tables/clock.js';
 import { fileName, writeTable } from '../../platform/tables/file.js';
-import { gather, headings, SEPARATOR, tableOf } from './tables.js';
+import { SEPARATOR } from './columns.js';
+import { gather } from './gather.js';
+import { headings } from './summary.js';
+import { tableOf } from './tables.js';
 
 /** The posts with results that were published between two dates of the community's calendar, oldest first. */
 export async function postsOfPeriod(db, { communityId, timeZone }, { from, to }) {
@@ -49,7 +52,7 @@ function indexTable(items, { from, to, t, clock }) {
       clock(post.publishedAt),
       post.anonymous ? word('cells.anonymousVote') : t(`postTypes.${post.type}`),
       post.title,
-      post.sentTo ?? word('cells.everyone'),
+      post.sentTo,
       word(post.isOpen ? 'cells.open' : 'cells.closed'),
       post.endsAt && clock(post.endsAt),
       post.audienceSize,
@@ -59,41 +62,58 @@ function indexTable(items, { from, to, t, clock }) {
   };
 }
 
-const sentTo = (post) =>
-  post.audienceAll
-    ? null
-    : aimedGroupsOf(post)
-        .map(({ name }) => name)
-        .join(SEPARATOR);
+function sentTo(post, word) {
+  if (post.audienceAll) return word('cells.everyone');
+  const chosenPeople = post.toChosenPeople ? [word('cells.chosenPeople')] : [];
+  return [...aimedGroupsOf(post).map(({ name }) => name), ...chosenPeople].join(SEPARATOR);
+}
 
 /** A sealed vote is listed with its turnout, and has no tables. */
-async function readPostOfPeriod(tx, post) {
+async function readPostOfPeriod(tx, post, member) {
   if (post.isSealed) return { post, total: (await countRespondents(tx, post)).total, tables: [] };
-  const answers = await gather(tx, post, { table: 'answers' });
-  const summary = await gather(tx, post, { table: 'summary' });
-  return { post, total: summary.content.total, tables: [answers, summary] };
+  const summary = await gather(tx, post, member, { table: 'summary' });
+  const { total } = summary.content;
+  const answers =
+    total.responders > 0
+      ? await gather(tx, post, member, { table: 'answers' })
+      : { ...summary, kind: 'answers', content: [], extraColumns: [] };
+  return { post, total, tables: [answers, summary] };
 }
 
 function ignoreRetracted(error) {
   if (error.code !== 'not_found') throw error;
 }
 
-/** The files of a period's zip. Only one post's people are in memory at a time. */
+/** The files of a period's zip. The next post is read while one is written, and no others are in memory. */
 export async function* filesOfPeriod(context, posts, { from, to, format, t, clock, onProgress }) {
+  const { db, member } = context;
+  function startReading(listed) {
+    const read = (tx, post) => readPostOfPeriod(tx, post, member);
+    const reading = readResults(context, listed.id, read, { isLong: true }).catch(ignoreRetracted);
+    // A failure is met when its post's time comes, unless the export has been given up by then.
+    reading.catch(() => {});
+    return reading;
+  }
   const index = [];
+  let next = posts[0] && startReading(posts[0]);
   for (const [place, listed] of posts.entries()) {
-    const results = await readResults(context, listed.id, readPostOfPeriod, { isLong: true }).catch(
-      ignoreRetracted,
-    );
+    const results = await next;
+    next = posts[place + 1] && startReading(posts[place + 1]);
     if (results) {
       const { post, total, tables } = results;
       const number = index.length + 1;
       const numbered = `${String(number).padStart(3, '0')}_${post.title.trim()}`;
       for (const gathered of tables) {
-        const table = tableOf(gathered, { t, clock });
+        const table = tableOf(gathered, { db, t, clock });
         yield [fileName([numbered, table.name], format), await writeTable(table, format)];
       }
-      index.push({ ...listed, ...total, number, anonymous: post.anonymous, sentTo: sentTo(post) });
+      index.push({
+        ...listed,
+        ...total,
+        number,
+        anonymous: post.anonymous,
+        sentTo: sentTo(post, wordingFor(t)),
+      });
     }
     onProgress((place + 1) / posts.length);
   }

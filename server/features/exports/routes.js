@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { archiveQuery, EXPORT_FORMATS, exportQuery } from '../../../domain/exports.js';
 import { todayIn } from '../../../domain/time.js';
 import { rooms } from '../../platform/realtime/rooms.js';
@@ -8,18 +8,23 @@ import { bulkClock } from '../../platform/tables/clock.js';
 import { fileName, MIME_TYPES, writeTable } from '../../platform/tables/file.js';
 import { filesOfPeriod, postsOfPeriod } from './period.js';
 import { asExport } from '../../platform/tables/sendWhole.js';
-import { gather, tableOf } from './tables.js';
+import { batchesOf } from '../../platform/tables/batches.js';
+import { readChoices } from './choices.js';
+import { gather } from './gather.js';
+import { tableOf } from './tables.js';
 
 const PREVIEW_ROWS = 5;
 
-async function askedTable(context) {
-  const { member, params, query, t } = context;
-  const gathered = await readResults(context, params.postId, (tx, post) => gather(tx, post, query), {
+async function askedTable(context, format) {
+  const { db, member, params, t } = context;
+  // Only a workbook has sheets.
+  const query = { ...context.query, sheetPerGroup: format === 'xlsx' && context.query.sheetPerGroup };
+  const gathered = await readResults(context, params.postId, (tx, post) => gather(tx, post, member, query), {
     isLong: true,
   });
-  // Sorting a long list is enough work for one turn.
-  await nextTurn();
-  return { ...gathered, table: tableOf(gathered, { ...query, t, clock: bulkClock(member.timeZone) }) };
+  // A long list has just been sorted.
+  await letOthersRun();
+  return { ...gathered, table: tableOf(gathered, { db, t, clock: bulkClock(member.timeZone) }) };
 }
 
 const fileRoute = (format) => ({
@@ -29,9 +34,12 @@ const fileRoute = (format) => ({
   query: exportQuery,
   produces: MIME_TYPES[format],
   handle: asExport(async (context) => {
-    const { db, member } = context;
-    const { post, kind, table } = await askedTable(context);
-    const suffix = kind === 'answers' ? [] : [table.name];
+    const { db, member, t } = context;
+    const { post, kind, table } = await askedTable(context, format);
+    const suffix = [
+      ...(kind === 'answers' ? [] : [table.name]),
+      ...(table.sheets ? [t('exports.byGroup')] : []),
+    ];
     return {
       name: fileName([post.title, todayIn(member.timeZone), ...suffix, ...table.scope], format),
       chunks: await writeTable(table, format),
@@ -50,14 +58,19 @@ export const exportRoutes = [
     query: exportQuery,
     async handle(context) {
       const { post, table } = await askedTable(context);
-      const { header, items, rowOf } = table;
-      return {
-        header,
-        rows: items.slice(0, PREVIEW_ROWS).map(rowOf),
-        rowCount: items.length,
-        groups: splitGroupsOf(post),
-      };
+      const firstRows = [];
+      for await (const rows of batchesOf({ ...table, items: table.items.slice(0, PREVIEW_ROWS) }))
+        firstRows.push(...rows);
+      const [header, ...rows] = firstRows;
+      return { header, rows, rowCount: table.items.length, groups: splitGroupsOf(post) };
     },
+  },
+  {
+    path: '/posts/:postId/results/choices',
+    access: 'leader',
+    summary: "List the groups and the optional columns that are worth offering for a post's files",
+    handle: (context) =>
+      readResults(context, context.params.postId, (tx, post) => readChoices(tx, post, context.member)),
   },
   {
     path: '/results.zip',

@@ -1,161 +1,86 @@
-import { tablesOf, wordingFor } from '../../../domain/exports.js';
-import { memoize } from '../../../domain/memoize.js';
-import { labelsOf, percentOf } from '../../../domain/responses.js';
+import { wordingFor } from '../../../domain/exports.js';
 import { optionsOf } from '../../../domain/questions.js';
-import { wordRespondent } from '../../../domain/tally.js';
-import { Refusal } from '../../platform/refusal.js';
-import { requireNamed, splitGroupsOf } from '../results/countedPost.js';
-import { readRespondents } from '../results/everyRespondent.js';
-import { readBreakdown } from '../results/tally.js';
+import { shortened } from '../../../domain/text.js';
+import { withAnswers } from '../results/everyRespondent.js';
+import { withExtraValues } from './choices.js';
+import { answerColumns, readColumns } from './columns.js';
+import { nameOfOthers, summaryTable } from './summary.js';
 
-// A table is `{header, items, rowOf}`. Rows are worded only as they are written, which keeps memory flat.
-// A cell is text, a number or null. `proseColumn` is the place of a column of free text.
+// In a file's name, beside the title, the date and a group.
+const LONGEST_FILTER_NAME = 16;
 
-export const SEPARATOR = '; ';
-
-export const headings = (word, ...columns) => columns.map((column) => word(`columns.${column}`));
-
-/** Gives a function from a person's groups to their names, in the community's order. */
-function groupNamer({ groups }) {
-  const placesById = new Map(groups.map(({ id }, place) => [id, place]));
-  return memoize((groupIds) => {
-    const places = groupIds.flatMap((id) => placesById.get(id) ?? []).sort((one, other) => one - other);
-    return places.map((place) => groups[place].name).join(SEPARATOR) || null;
-  });
+/** A sheet for each group that counts anyone, and a last one for the people in none of them. */
+function sheetsOf({ post, sheetGroups, content: people, t }, scope) {
+  const isIn = (person) => (group) => person.groupIds.includes(group.id);
+  const others = people.filter((person) => !sheetGroups.some(isIn(person)));
+  const sheets = [
+    ...sheetGroups.map((group) => [group.name, people.filter((person) => isIn(person)(group))]),
+    ...(others.length > 0 || sheetGroups.length === 0 ? [[nameOfOthers(post, t), others]] : []),
+  ];
+  return sheets.map(([name, items]) => ({ sheetName: name, title: `${name}  ${post.title}`, scope, items }));
 }
 
-/** With several questions, an option is named with its own. */
-const namedOptions = (post) =>
-  post.questions.length > 1
-    ? post.questions.flatMap((question) =>
-        question.options.map(({ id, label }) => ({ id, label: `${question.label}: ${label}` })),
-      )
-    : optionsOf(post.questions);
+function listTable(layout, filterScope) {
+  const { db, post, kind, content: items, extraColumns, sheetGroups } = layout;
+  const columns = (kind === 'reads' ? readColumns : answerColumns)({ ...layout, items });
 
-function answerTable(items, { post, optionColumns, t, word, groupNamesOf, clock }) {
-  const columns = ['name', 'groups', 'answer', 'comment', 'answeredAt'];
-  const options = namedOptions(post);
-  const extra = optionColumns ? options : [];
-  const chosenNothing = post.type === 'recruitment' ? word('cells.applied') : null;
-  const unanswered = word('cells.unanswered');
-  const wordAnswer = memoize((optionIds) => labelsOf(options, optionIds).join(SEPARATOR) || chosenNothing);
+  async function* complete(people) {
+    for await (const batch of withAnswers(db, post, people))
+      yield extraColumns.length > 0 ? withExtraValues(db, batch) : batch;
+  }
+  function newTotal() {
+    const totals = columns.map((column) => column.newTotal?.());
+    return {
+      add: (person) => totals.forEach((total) => total?.add(person)),
+      row: () => totals.map((total) => total?.cell() ?? null),
+    };
+  }
   return {
-    header: [...headings(word, ...columns), ...extra.map(({ label }) => label)],
-    proseColumn: columns.indexOf('comment'),
+    header: columns.map(({ heading }) => heading),
+    proseColumn: columns.findIndex(({ name }) => name === 'comment'),
     items,
-    rowOf: (person) => [
-      post.anonymous ? null : wordRespondent(t, person),
-      groupNamesOf(person.groupIds),
-      person.optionIds ? wordAnswer(person.optionIds) : unanswered,
-      person.comment ?? null,
-      person.answeredAt ? clock(person.answeredAt) : null,
-      ...extra.map(({ id }) => (person.optionIds ? Number(person.optionIds.includes(id)) : null)),
-    ],
+    complete,
+    rowOf: (person) => columns.map(({ cellOf }) => cellOf(person)),
+    ...(sheetGroups && { sheets: sheetsOf(layout, filterScope), newTotal }),
   };
 }
 
-function summaryTable({ total, groups, others }, { post, isNarrowed, t, word }) {
-  const rest = { ...others, name: t(post.audienceAll ? 'results.noGroup' : 'results.otherGroups') };
-  const ifSplit = (cells) => (groups.length > 0 ? cells : []);
-  return {
-    header: [
-      ...headings(word, 'group', 'audienceSize', 'responders', 'unanswered', 'rate'),
-      ...namedOptions(post).map(({ label }) => label),
-      ...ifSplit(headings(word, 'shared')),
-    ],
-    items: [
-      { ...total, name: word(isNarrowed ? 'cells.totalOfChosen' : 'cells.total') },
-      ...groups,
-      ...(rest.audienceSize > 0 ? [rest] : []),
-    ],
-    rowOf: ({ name, audienceSize, responders, counts, shared }) => [
-      name,
-      audienceSize,
-      responders,
-      audienceSize - responders,
-      percentOf(responders, audienceSize),
-      ...counts,
-      ...ifSplit([shared]),
-    ],
-  };
-}
-
-function readTable(people, { t, word, groupNamesOf, clock }) {
-  const [read, unread] = [word('cells.read'), word('cells.unread')];
-  return {
-    header: headings(word, 'name', 'groups', 'status', 'readAt'),
-    items: [...people.filter((person) => person.readAt), ...people.filter((person) => !person.readAt)],
-    rowOf: (person) => [
-      wordRespondent(t, person),
-      groupNamesOf(person.groupIds),
-      person.readAt ? read : unread,
-      person.readAt && clock(person.readAt),
-    ],
-  };
-}
-
-/**
- * An anonymous vote's rows are made from its counts, one for each choice, so that nothing of the voters can
- * reach the file and nothing ties one voter's choices together.
- */
-async function readBallots(tx, post) {
-  const { counts } = (await readBreakdown(tx, post)).total;
-  return optionsOf(post.questions).flatMap(({ id }, place) =>
-    Array(counts[place]).fill({ groupIds: [], optionIds: [id] }),
-  );
-}
-
-const readThose = (keep) => async (tx, post) => (await readRespondents(tx, post)).filter(keep);
-const readResponders = readThose((person) => person.optionIds);
-
-/** What each kind of table reads, and how it lays that out. */
-const TABLES = {
-  answers: {
-    read: (tx, post) => (post.anonymous ? readBallots : readResponders)(tx, post),
-    layOut: answerTable,
-  },
-  everyone: { read: (tx, post) => readRespondents(tx, post), layOut: answerTable },
-  unanswered: { read: readThose((person) => !person.optionIds), layOut: answerTable },
-  summary: { read: readBreakdown, layOut: summaryTable },
-  reads: {
-    read: (tx, post) => readRespondents(tx, post, { order: 'roster', withReads: true }),
-    layOut: readTable,
-  },
-};
-
-function scopeOf([first, ...more], word) {
+function groupScopeOf([first, ...more], word) {
   if (!first) return [];
   return [more.length > 0 ? word('groupAndMore', { name: first.name, more: more.length }) : first.name];
 }
 
-/**
- * Lays out what `gather` gave, with what a file's name and a printed page say of it: the post's `title`, the
- * table's own `name`, a `scope` that is empty unless it is cut to some groups, and when it was `madeAt`.
- */
-export function tableOf({ post, kind, chosenGroups, content }, { optionColumns, t, clock }) {
-  const word = wordingFor(t, post);
-  const isNarrowed = chosenGroups.length > 0;
-  const groupNamesOf = groupNamer(post);
-  return {
-    ...TABLES[kind].layOut(content, { post, isNarrowed, optionColumns, t, word, clock, groupNamesOf }),
-    title: post.title,
-    name: word(`tables.${kind}`),
-    scope: scopeOf(chosenGroups, word),
-    madeAt: word('madeAt', { time: clock(Date.now()) }),
+function filterScopeOf({ post, filters, t, word }) {
+  const labelOf = (known) => (wanted) => known.find(({ id }) => id === wanted).label;
+  const wordings = {
+    groupId: () => t('results.noGroup'),
+    optionId: labelOf(optionsOf(post.questions)),
+    questionId: labelOf(post.questions),
+    commented: () => word('filters.commented'),
+    needsHelp: () => word('filters.needsHelp'),
+    hasAccount: (hasAccount) => word(hasAccount ? 'filters.withAccount' : 'filters.withoutAccount'),
   };
+  const name = Object.entries(filters)
+    .map(([filter, value]) => wordings[filter](value))
+    .join(' ');
+  return name ? [shortened(name, LONGEST_FILTER_NAME)] : [];
 }
 
-/** Refuses what the post does not offer; otherwise reads the `content` of that `kind` of table. */
-export async function gather(tx, post, { table: kind = tablesOf(post)[0], groupIds = [] }) {
-  const isOffered = tablesOf(post).includes(kind);
-  if (!isOffered || groupIds.length > 0) requireNamed(post);
-  if (!isOffered) throw new Refusal(400, 'takes_no_answers');
-  if (post.isSealed) throw new Refusal(409, 'sealed');
-  if (!groupIds.every((id) => post.groups.some((group) => group.id === id)))
-    throw new Refusal(400, 'group_not_in_results');
-
-  const scope = groupIds.length > 0 ? groupIds : post.scope;
-  const chosenGroups = post.groups.filter(({ id }) => scope?.includes(id));
-  const split = groupIds.length > 0 ? chosenGroups : splitGroupsOf(post);
-  return { post, kind, chosenGroups, content: await TABLES[kind].read(tx, { ...post, scope }, split) };
+/**
+ * Lays out what `gather` gave, with what a file's name and a printed page say of it: the post's `title`, the
+ * table's own `name`, a `scope` that is empty unless it is narrowed, and when it was `madeAt`.
+ */
+export function tableOf(gathered, { db, t, clock }) {
+  const { post, kind, chosenGroups } = gathered;
+  const word = wordingFor(t, post);
+  const layout = { ...gathered, db, t, word, clock };
+  const filterScope = filterScopeOf(layout);
+  return {
+    ...(kind === 'summary' ? summaryTable(layout) : listTable(layout, filterScope)),
+    title: post.title,
+    name: word(`tables.${kind}`),
+    scope: [...groupScopeOf(chosenGroups, word), ...filterScope],
+    // An anonymous vote's workbook depends on its counts alone, so that two copies can be compared.
+    madeAt: post.anonymous ? '' : word('madeAt', { time: clock(Date.now()) }),
+  };
 }

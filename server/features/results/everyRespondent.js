@@ -1,31 +1,41 @@
 import { memoize } from '../../../domain/memoize.js';
 import { isChoice } from '../../../domain/questions.js';
+import { prepared } from '../../platform/database/queries.js';
 import { statement } from '../../platform/database/statement.js';
 import { requireNamed } from './countedPost.js';
+import { isOnList } from './lists.js';
 import { respondentsOf } from './respondents.js';
 
 // Arrays and instants come as text and milliseconds: the driver's parsers would take longer than the query.
 const inMilliseconds = (column) => `round(date_part('epoch', ${column}) * 1000)`;
 const idsIn = (array) => (array === '{}' ? [] : array.slice(1, -1).split(','));
 
+const nameOf = (membershipId) => `(SELECT display_name FROM memberships WHERE id = ${membershipId})`;
+
 // An application keeps the time of its turn when it is edited.
 const answerColumns = (post) => `option_ids::text, comment,
   ${inMilliseconds(post.type === 'recruitment' ? 'created_at' : 'updated_at')} AS answered_at`;
 
-const SAVED_BY = 'via, (SELECT display_name FROM memberships WHERE id = saved_by) AS saved_by_name';
+const ENTERED_BY = `CASE WHEN via = 'entered' THEN ${nameOf('saved_by')} END AS entered_by_name`;
+const SAVED_BY = `via, ${nameOf('saved_by')} AS saved_by_name`;
 const DETAILS = `reading, class_number, household_id, household_name, household_number,
   reach, adult_ids::text, turn, ${SAVED_BY}`;
+const READS = `${inMilliseconds('read_at')} AS read_at, ${nameOf('read_entered_by')} AS read_entered_by_name`;
 
 // Those without a class number come after those with one.
 const ROSTER_KEY = `coalesce(lpad(class_number::text, 10, '0'), '~') || sort_key`;
 
-const everyRespondent = (post, { order, withDetails, withReads }) =>
+const hasWritten = (post) => !post.questions.every(isChoice);
+
+const everyRespondent = (post, { order, list = 'all', filters, withDetails, withReads, answersLater }) =>
   statement(
     (bind) => `
-    SELECT respondent_id AS id, display_name, has_left_unnamed AS has_left, group_ids::text, arrival, ${answerColumns(post)},
+    SELECT respondent_id AS id, display_name, has_left_unnamed AS has_left, group_ids::text, arrival, ${ENTERED_BY},
       CASE WHEN ${order === 'roster'} OR arrival IS NULL THEN ${ROSTER_KEY} END AS roster_key
-      ${withDetails ? `, ${DETAILS}` : ''} ${withReads ? `, ${inMilliseconds('read_at')} AS read_at` : ''}
-    FROM ${respondentsOf(post, bind, { withHousehold: withDetails })} who`,
+      ${answersLater && hasWritten(post) ? '' : `, ${answerColumns(post)}`}
+      ${withDetails ? `, ${DETAILS}` : ''} ${withReads ? `, ${READS}` : ''}
+    FROM ${respondentsOf(post, bind, { withHousehold: withDetails })} who
+    WHERE ${isOnList(post, bind, { ...filters, list })}`,
   );
 
 const comesFirst = (one, other) =>
@@ -42,13 +52,16 @@ function inRosterOrder(respondents, groups) {
 }
 
 /**
- * Everyone whom a post counts within its `scope`, each `{id, displayName, hasLeft, groupIds, optionIds, comment,
- * answeredAt}`. `optionIds` is null for those who have not answered, and `hasLeft` is set only for the nameless.
+ * Everyone whom a post counts within its `scope`, each `{id, displayName, hasLeft, groupIds, arrival, optionIds,
+ * comment, answeredAt, enteredByName}`. `arrival` and `optionIds` are null for those who have not answered, and
+ * `hasLeft` is set only for the nameless.
  *
+ * - `answersLater` leaves out what `withAnswers` would read again.
+ * - `list` and `filters` narrow them as they do the lists on screen.
  * - `order`: `answers` is the order of first answers, and then the rest as on a roster. `roster` is by group,
  *   class number and reading; someone in several of `groups` comes under the first.
  * - `withDetails` adds `reading, classNumber, householdId, householdName, householdNumber, reach, adultIds,
- *   turn, via, savedByName`, and `withReads` adds `readAt`.
+ *   turn, via, savedByName`, and `withReads` adds `readAt, readEnteredByName`.
  */
 export async function readRespondents(tx, post, { order = 'answers', groups = post.groups, ...extras } = {}) {
   const respondents = await tx.manyRows(...everyRespondent(requireNamed(post), { order, ...extras }));
@@ -56,7 +69,7 @@ export async function readRespondents(tx, post, { order = 'answers', groups = po
   const sharedIdsIn = memoize(idsIn);
   for (const respondent of respondents) {
     respondent.groupIds = sharedIdsIn(respondent.groupIds);
-    respondent.optionIds &&= sharedIdsIn(respondent.optionIds);
+    if (respondent.optionIds) respondent.optionIds = sharedIdsIn(respondent.optionIds);
     if (respondent.adultIds) respondent.adultIds = idsIn(respondent.adultIds);
   }
   if (order === 'roster') return inRosterOrder(respondents, groups);
@@ -67,30 +80,33 @@ export async function readRespondents(tx, post, { order = 'answers', groups = po
 
 const ANSWERS_PER_BATCH = 200;
 
+const answersOfEach = (post) =>
+  prepared(`
+    SELECT answer.* FROM unnest($2::uuid[]) WITH ORDINALITY AS asked (id, place) LEFT JOIN LATERAL (
+      SELECT ${answerColumns(post)}, ${ENTERED_BY}, ${SAVED_BY}, written FROM responses
+      WHERE post_id = $1 AND respondent_id = asked.id LIMIT 1
+    ) answer ON true ORDER BY place`);
+
 /**
- * Yields `respondents` a batch at a time and with `written`: `{questionId: number or text}`.
- * A form's texts can come to hundreds of megabytes, so they are never all held, and no connection is held
- * between batches. Each answer is read again whole, so that one changed meanwhile is not half old and half new.
+ * Yields `respondents` a batch at a time, with `optionIds` (null without an answer), `comment`, `answeredAt` and,
+ * where numbers or texts are asked for, `written`. Those can come to hundreds of megabytes, so they are never all
+ * held, and no connection is held between batches. Each answer is read whole, never half old and half new.
  */
-export async function* withWrittenAnswers(db, post, respondents) {
+export async function* withAnswers(db, post, respondents) {
   for (let start = 0; start < respondents.length; start += ANSWERS_PER_BATCH) {
     const batch = respondents.slice(start, start + ANSWERS_PER_BATCH);
-    if (post.questions.every(isChoice)) {
-      yield batch.map((respondent) => ({ ...respondent, written: {} }));
+    if (!hasWritten(post)) {
+      yield batch;
       continue;
     }
-    const answers = await db.rows(
-      `SELECT answer.* FROM unnest($2::uuid[]) WITH ORDINALITY AS asked (id, place) LEFT JOIN LATERAL (
-         SELECT ${answerColumns(post)}, ${SAVED_BY}, written FROM responses
-         WHERE post_id = $1 AND respondent_id = asked.id LIMIT 1
-       ) answer ON true ORDER BY place`,
-      [post.id, batch.map(({ id, optionIds }) => optionIds && id)],
-    );
+    const answers = await db.rows(answersOfEach(post), [
+      post.id,
+      batch.map(({ id, arrival }) => arrival && id),
+    ]);
     yield answers.map((answer, place) => ({
       ...batch[place],
       ...answer,
       optionIds: answer.optionIds && idsIn(answer.optionIds),
-      written: answer.written ?? {},
     }));
   }
 }

@@ -4,7 +4,7 @@ import { assertRefused, startTestServer } from '../../testing/index.js';
 import { eraseChildren } from '../members/erasing.js';
 import { mergeMembers } from '../members/merging.js';
 import { readCountedPost } from './countedPost.js';
-import { readRespondents, withWrittenAnswers } from './everyRespondent.js';
+import { readRespondents, withAnswers } from './everyRespondent.js';
 import { addSchool, choose, fillIn, question } from './testing.js';
 
 const server = await startTestServer();
@@ -38,7 +38,7 @@ async function wholeList(post, options) {
   const counted = await readCountedPost(server.db, post.id);
   const respondents = await server.db.snapshot((tx) => readRespondents(tx, counted, options));
   const listed = [];
-  for await (const batch of withWrittenAnswers(server.db, counted, respondents)) listed.push(...batch);
+  for await (const batch of withAnswers(server.db, counted, respondents)) listed.push(...batch);
   return listed;
 }
 

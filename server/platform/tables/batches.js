@@ -1,18 +1,29 @@
+// A table is `{header, items, rowOf}`, and a cell is text, a number or null. Rows are worded only as they are
+// written, which keeps memory flat. Where the items are too large to hold, `complete(items)` yields them in
+// full, a few at a time. A workbook also reads:
+//
+// - `title`, `name`, `scope` and `madeAt`, which are printed on each page, and `proseColumn`, a column of free text;
+// - `newTotal()`, which gives `{add(item), row()}` for a last row;
+// - `sheets`, each holding those of the table's fields that differ for it.
+
 const BATCH_WEIGHT = 120_000;
 const CELL_WEIGHT = 30;
 
 /** A table's rows, header first, in batches that each take only a moment to write, however long the cells. */
-export function* batchesOf({ header, items, rowOf }) {
+export async function* batchesOf({ header, items, rowOf, complete = (all) => [all] }, onItem) {
   let batch = [header];
   let weight = 0;
-  for (const item of items) {
-    if (weight > BATCH_WEIGHT) {
-      yield batch;
-      [batch, weight] = [[], 0];
+  for await (const completed of complete(items)) {
+    for (const item of completed) {
+      if (weight > BATCH_WEIGHT) {
+        yield batch;
+        [batch, weight] = [[], 0];
+      }
+      onItem?.(item);
+      const row = rowOf(item);
+      batch.push(row);
+      for (const cell of row) weight += CELL_WEIGHT + (cell?.length ?? 0);
     }
-    const row = rowOf(item);
-    batch.push(row);
-    for (const cell of row) weight += CELL_WEIGHT + (cell?.length ?? 0);
   }
   yield batch;
 }

@@ -8,9 +8,9 @@ const OPTIONS = {
   escapeFormulae: /^[=+\-@\t\r＝＋－＠]/,
 };
 
-export function* write(table) {
+export async function* write(table) {
   let start = Papa.BYTE_ORDER_MARK;
-  for (const rows of batchesOf(table)) {
+  for await (const rows of batchesOf(table)) {
     yield Buffer.from(`${start}${Papa.unparse(rows, OPTIONS)}\r\n`);
     start = '';
   }

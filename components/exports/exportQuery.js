@@ -1,0 +1,16 @@
+const TABLE_OF_LIST = {
+  responses: 'answers',
+  'non-responders': 'unanswered',
+  breakdown: 'summary',
+  reads: 'reads',
+};
+
+/** An export's `table` and `filters` for the list on screen: `{list, ...filters}`, as that list's route takes them. */
+export function exportOf({ list, ...filters } = {}) {
+  return {
+    table: TABLE_OF_LIST[list],
+    filters: Object.fromEntries(
+      Object.entries(filters).filter(([, value]) => value !== undefined && value !== null),
+    ),
+  };
+}

@@ -1,0 +1,177 @@
+import { memoize } from '../../../domain/memoize.js';
+import { isChoice } from '../../../domain/questions.js';
+import { wordRespondent } from '../../../domain/tally.js';
+
+// The columns of a list of respondents. Each is `{heading, cellOf(person)}`, and one that a total row counts has
+// `newTotal()`, which gives `{add(person), cell()}`.
+
+export const SEPARATOR = '; ';
+
+/** With several questions, an option is named with its own. */
+export const optionHeading = (post, question, option) =>
+  post.questions.length > 1 ? `${question.label}: ${option.label}` : option.label;
+
+function summed(heading, cellOf) {
+  function newTotal() {
+    let sum = 0;
+    return { add: (person) => (sum += cellOf(person) ?? 0), cell: () => sum };
+  }
+  return { heading, cellOf, newTotal };
+}
+
+/** A total with a line for each of `kinds`, which are `{label, holds(person)}`. */
+const countsOf = (kinds) => () => {
+  const counts = kinds.map(() => 0);
+  return {
+    add: (person) => kinds.forEach(({ holds }, place) => holds(person) && counts[place]++),
+    cell: () => kinds.map(({ label }, place) => `${label}: ${counts[place]}`).join('\n'),
+  };
+};
+
+function labelsChosen(options, optionIds) {
+  let labels = null;
+  for (const { id, label } of options)
+    if (optionIds?.includes(id)) labels = labels === null ? label : labels + SEPARATOR + label;
+  return labels;
+}
+
+function questionColumn(question, { word }) {
+  const { id, kind, options } = question;
+  const heading = question.label || word('columns.answer');
+  const writtenBy = (person) => person.written?.[id] ?? null;
+  if (!isChoice(question))
+    return kind === 'number' ? summed(heading, writtenBy) : { heading, cellOf: writtenBy };
+  return {
+    heading,
+    cellOf: (person) => labelsChosen(options, person.optionIds),
+    newTotal: countsOf(
+      options.map((option) => ({
+        label: option.label,
+        holds: (person) => person.optionIds?.includes(option.id),
+      })),
+    ),
+  };
+}
+
+/** A column for each question. The first also says who has not answered, and who applied without choosing. */
+function questionColumns(layout) {
+  const { post, word } = layout;
+  const [first = { heading: word('columns.answer'), cellOf: () => null }, ...others] = post.questions.map(
+    (question) => questionColumn(question, layout),
+  );
+  const unanswered = word('cells.unanswered');
+  const choseNothing = post.type === 'recruitment' ? word('cells.applied') : null;
+  const cellOf = (person) => (person.optionIds ? (first.cellOf(person) ?? choseNothing) : unanswered);
+  return [{ ...first, cellOf }, ...others];
+}
+
+const optionColumns = (post) =>
+  post.questions.flatMap((question) =>
+    question.options.map((option) =>
+      summed(optionHeading(post, question, option), ({ optionIds }) =>
+        optionIds ? Number(optionIds.includes(option.id)) : null,
+      ),
+    ),
+  );
+
+/** Gives a function from a person's groups to their names, in the community's order. */
+function groupNamer({ groups }) {
+  const placesById = new Map(groups.map(({ id }, place) => [id, place]));
+  return memoize((groupIds) => {
+    const places = groupIds.flatMap((id) => placesById.get(id) ?? []).sort((one, other) => one - other);
+    return places.map((place) => groups[place].name).join(SEPARATOR) || null;
+  });
+}
+
+/** Columns headed by their names in `cells`, leaving out those that are false. */
+const named = (word, cells) =>
+  Object.entries(cells).flatMap(([name, cellOf]) =>
+    cellOf ? { name, heading: word(`columns.${name}`), cellOf } : [],
+  );
+
+/** `states` are what the total row counts beside the names: `{label, holds(person)}`. */
+function personColumns({ post, columns, items, showsHouseholdNumbers, t, word }, states) {
+  const groupNamesOf = groupNamer(post);
+  const has = (column) => columns.includes(column);
+  const [name, ...others] = named(word, {
+    name: (person) => (post.anonymous ? null : wordRespondent(t, person)),
+    reading: has('reading') && ((person) => person.reading || null),
+    groups: (person) => groupNamesOf(person.groupIds),
+    classNumber: has('classNumber') && ((person) => person.classNumber),
+    household:
+      has('household') && post.answerPer !== 'household' && ((person) => person.householdName || null),
+    householdNumber:
+      has('household') &&
+      showsHouseholdNumbers &&
+      items.some((person) => person.householdNumber) &&
+      ((person) => person.householdNumber || null),
+  });
+  return [
+    { ...name, newTotal: countsOf([{ label: word('cells.sum'), holds: () => true }, ...states]) },
+    ...others,
+  ];
+}
+
+const directoryColumns = ({ extraColumns }) =>
+  extraColumns.map(({ id, name }) => ({
+    heading: name,
+    cellOf: (person) =>
+      [...new Set(person.extraValues.map((values) => values[id]).filter(Boolean))].join(SEPARATOR) || null,
+  }));
+
+const wordHelper = (t, displayName) => wordRespondent(t, { displayName, hasLeft: true });
+const enteredByWording = ({ t, word }) =>
+  memoize((name) => word('cells.enteredBy', { name: wordHelper(t, name) }));
+
+export function answerColumns(layout) {
+  const { post, kind, columns, items, t, word, clock } = layout;
+  const wordEntered = enteredByWording(layout);
+  const isEntered = (person) => typeof person.enteredByName === 'string';
+  // A single question for each member keeps its five columns, so there the comment says who entered an answer.
+  const isForm = post.questions.length > 1 || post.answerPer !== 'member';
+  const hasSavedBy = columns.includes('savedBy') || (isForm && items.some(isEntered));
+
+  function savedBy(person) {
+    if (isEntered(person)) return wordEntered(person.enteredByName);
+    if (!person.optionIds) return null;
+    return person.savedByName === null ? wordRespondent(t, person) : wordHelper(t, person.savedByName);
+  }
+  function comment(person) {
+    if (hasSavedBy || !isEntered(person)) return person.comment ?? null;
+    return `${person.comment ? `${person.comment} ` : ''}[${wordEntered(person.enteredByName)}]`;
+  }
+  const states = [
+    { label: word('cells.answered'), holds: (person) => person.optionIds },
+    { label: word('cells.unanswered'), holds: (person) => !person.optionIds },
+  ];
+  return [
+    ...personColumns(layout, kind === 'everyone' ? states : []),
+    ...questionColumns(layout),
+    ...named(word, {
+      comment,
+      answeredAt: (person) => (person.answeredAt ? clock(person.answeredAt) : null),
+      turn: columns.includes('turn') && ((person) => person.turn),
+      savedBy: hasSavedBy && savedBy,
+    }),
+    ...directoryColumns(layout),
+    ...(layout.optionColumns ? optionColumns(post) : []),
+  ];
+}
+
+export function readColumns(layout) {
+  const { word, clock } = layout;
+  const wordEntered = enteredByWording(layout);
+  const [read, unread] = [word('cells.read'), word('cells.unread')];
+  function status({ readAt, readEnteredByName }) {
+    if (!readAt) return unread;
+    return readEnteredByName === null ? read : `${read} [${wordEntered(readEnteredByName)}]`;
+  }
+  return [
+    ...personColumns(layout, [
+      { label: read, holds: (person) => person.readAt },
+      { label: unread, holds: (person) => !person.readAt },
+    ]),
+    ...named(word, { status, readAt: (person) => person.readAt && clock(person.readAt) }),
+    ...directoryColumns(layout),
+  ];
+}
