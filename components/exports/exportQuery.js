@@ -2,6 +2,8 @@ const TABLE_OF_LIST = {
   responses: 'answers',
   'non-responders': 'unanswered',
   breakdown: 'summary',
+  summary: 'summary',
+  safety: 'everyone',
   reads: 'reads',
 };
 
@@ -10,7 +12,7 @@ export function exportOf({ list, ...filters } = {}) {
   return {
     table: TABLE_OF_LIST[list],
     filters: Object.fromEntries(
-      Object.entries(filters).filter(([, value]) => value !== undefined && value !== null),
+      Object.entries(filters).filter(([, value]) => ![undefined, null, ''].includes(value)),
     ),
   };
 }

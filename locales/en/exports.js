@@ -42,6 +42,7 @@ export default {
     filters: {
       commented: 'With a comment',
       needsHelp: 'Need help',
+      unreachable: 'Not reached',
       withAccount: 'With an account',
       withoutAccount: 'No account',
     },

@@ -41,6 +41,7 @@ export default {
     filters: {
       commented: 'コメントあり',
       needsHelp: '支援が必要',
+      unreachable: '連絡が届かない人',
       withAccount: 'アカウントあり',
       withoutAccount: 'アカウントなし',
     },

@@ -25,7 +25,9 @@ function Readers({ post, reachQuery }) {
       <QueryState query={reachQuery}>
         {(reach) => <RecipientList post={post} reach={reach} onExport={() => setIsExporting(true)} />}
       </QueryState>
-      {isExporting && <ExportSheet post={post} initialTable="reads" onClose={() => setIsExporting(false)} />}
+      {isExporting && (
+        <ExportSheet post={post} shown={{ list: 'reads' }} onClose={() => setIsExporting(false)} />
+      )}
     </>
   );
 }

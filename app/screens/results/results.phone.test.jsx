@@ -90,6 +90,7 @@ test('"Send CSV" writes the server’s bytes unchanged, under one byte-order mar
 test('the sheet shares a workbook, and a long name keeps its date and table', async () => {
   const name = `${'総会の出欠'.repeat(12)}_2027-04-01_集計表.xlsx`;
   await openResults({
+    'GET C/posts/p1/results/choices': { groups: [], columns: [], extraColumns: [] },
     'GET C/posts/p1/results/preview': ({ params }) => ({
       header: [params.table],
       rows: [],
@@ -137,6 +138,7 @@ test('a period’s zip shows how far the server has come, and is then shared', a
 
 test('an export from the sheet shows its progress over the sheet', async () => {
   await openResults({
+    'GET C/posts/p1/results/choices': { groups: [], columns: [], extraColumns: [] },
     'GET C/posts/p1/results/preview': { header: ['名前'], rows: [], rowCount: 0, groups: [] },
     'GET C/posts/p1/results.xlsx': () => new Promise(() => {}),
   });

@@ -1,6 +1,7 @@
 import { tablesOf } from '../../../domain/exports.js';
 import { NO_GROUP } from '../../../domain/groups.js';
 import { optionsOf } from '../../../domain/questions.js';
+import { answerFilters, respondentFilters } from '../../../domain/resultInputs.js';
 import { Refusal } from '../../platform/refusal.js';
 import { requireNamed, splitGroupsOf } from '../results/countedPost.js';
 import { readRespondents } from '../results/everyRespondent.js';
@@ -33,13 +34,13 @@ async function readPeople(tx, post, { kind, order, groups, filters, withDetails 
 }
 
 /** The filters of a query that narrow anything. One real group is left to `groupIds`. */
-function filtersIn({ groupId, hasAccount, optionId, questionId, commented, needsHelp }) {
-  const narrowing = { groupId: groupId === NO_GROUP && groupId, optionId, questionId, commented, needsHelp };
-  return Object.fromEntries([
-    ...Object.entries(narrowing).filter(([, value]) => value),
-    ...(hasAccount === undefined ? [] : [['hasAccount', hasAccount]]),
-  ]);
-}
+const filtersIn = (query) =>
+  Object.fromEntries(
+    Object.keys({ ...respondentFilters, ...answerFilters })
+      .filter((name) => (name === 'hasAccount' ? query[name] !== undefined : query[name]))
+      .filter((name) => name !== 'groupId' || query.groupId === NO_GROUP)
+      .map((name) => [name, query[name]]),
+  );
 
 function requireKnown(post, groupIds, { optionId, questionId }) {
   const isAmong = (known, id) => !id || known.some((each) => each.id === id);

@@ -56,6 +56,8 @@ function filterScopeOf({ post, filters, t, word }) {
     groupId: () => t('results.noGroup'),
     optionId: labelOf(optionsOf(post.questions)),
     questionId: labelOf(post.questions),
+    search: (typed) => typed,
+    unreachable: () => word('filters.unreachable'),
     commented: () => word('filters.commented'),
     needsHelp: () => word('filters.needsHelp'),
     hasAccount: (hasAccount) => word(hasAccount ? 'filters.withAccount' : 'filters.withoutAccount'),
