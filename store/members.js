@@ -23,8 +23,6 @@ export const {
   useChangeRoleMutation,
   useRegroupMembersMutation,
   useRemoveMembersMutation,
-  useNewYearPreviewQuery,
-  useStartNewYearMutation,
   useActionLogInfiniteQuery,
 } = addEndpoints((build) => ({
   members: build.infiniteQuery({ ...paged(readAt('/members')), providesTags: ['Members', 'Live'] }),
@@ -54,10 +52,5 @@ export const {
   }),
   regroupMembers: build.mutation(rollChange('post', '/members/regroup')),
   removeMembers: build.mutation(rollChange('post', '/members/remove')),
-  newYearPreview: build.query({
-    query: ({ communityId, ...data }) => ({ communityId, url: '/new-year/preview', method: 'post', data }),
-    keepUnusedDataFor: 0,
-  }),
-  startNewYear: build.mutation(rollChange('post', '/new-year')),
   actionLog: build.infiniteQuery({ ...paged(readAt('/log')), providesTags: ROLL_TAGS }),
 }));

@@ -15,6 +15,7 @@ import followUp from './followUp.js';
 import groups from './groups.js';
 import invites from './invites.js';
 import members from './members.js';
+import newYear from './newYear.js';
 import notices from './notices.js';
 import postRules from './postRules.js';
 import posts from './posts.js';
@@ -39,6 +40,7 @@ export default joinParts([
   groups,
   invites,
   members,
+  newYear,
   notices,
   postRules,
   posts,

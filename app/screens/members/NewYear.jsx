@@ -11,7 +11,7 @@ import { useCommunity } from '../../../context/CommunityContext';
 import { useConfirm } from '../../../context/DialogContext';
 import { useIsOffline } from '../../../store/connection';
 import { useGroups } from '../../../store/groups';
-import { useNewYearPreviewQuery, useStartNewYearMutation } from '../../../store/members';
+import { useNewYearPreviewQuery, useStartNewYearMutation } from '../../../store/newYear';
 import { showSuccess } from '../../../utils/toast';
 
 const STEPS = Object.entries({

@@ -1,0 +1,96 @@
+export default {
+  newYear: {
+    title: 'New year',
+    step: 'Step {{number}} of {{total}}: {{name}}',
+    steps: {
+      groups: 'Groups',
+      leavers: 'Leavers',
+      regroup: 'Choosing again',
+      admins: 'Handover',
+      preview: 'Preview',
+    },
+    reset: 'Start again',
+    resetTitle: 'Clear your choices and start again?',
+    intro:
+      'Nothing changes until you confirm on the last step. Invite this year’s newcomers afterwards, so that they join the new groups.',
+    renew: 'Create new groups with the same names',
+    renewDetail: 'They start empty and show nothing from last year.',
+    archiveHint: 'Their members can still read what was sent. Untick any group that carries on as it is.',
+    leaverGroupsHint: 'Choose groups whose members leave, such as the final year. You can also choose none.',
+    sparing:
+      'People who are also in another group, such as a younger child’s class, stay. So do those who remain administrators.',
+    disregardedHint: 'Tick groups such as committees. Being in one of these is not a reason to stay.',
+    none: 'None',
+    leaversHint: 'Such as those moving away. They leave whatever their groups.',
+    choosePeople: 'Choose people',
+    ask: 'Ask those who stay to choose groups again',
+    askDetail: 'They are asked the next time they open the app.',
+    announce: 'Send everyone an announcement',
+    announceDetail: 'It goes by e-mail or SMS too, for those who rarely open the app. Leavers do not get it.',
+    message: 'The announcement',
+    announcementTitle: 'Please choose your groups for the new year',
+    announcementBody:
+      'A new year has begun. Please open the app and choose this year’s groups. Until you do, posts to the new groups will not reach you.',
+    newAdminsHint: 'Skip this if there is no handover.',
+    retiringHint:
+      'Those you tick become members, and leave with a leaving group like anyone else. You yourself stay.',
+    archivedTitle: 'Groups to archive: {{number, number}}',
+    willRenew: 'New, empty groups take their names.',
+    willNotRenew: 'No new groups are created.',
+    scheduledPosts_one:
+      'A scheduled post is aimed at these groups and will not reach the new ones. Please check its audience.',
+    scheduledPosts_other:
+      '{{count, number}} scheduled posts are aimed at these groups and will not reach the new ones. Please check their audience.',
+    leaversTitle: 'People who leave: {{number, number}}',
+    andOthers_one: 'and one other',
+    andOthers_other: 'and {{count, number}} others',
+    spared_one: 'One person in the leaving groups stays.',
+    spared_other: '{{count, number}} people in the leaving groups stay.',
+    review: 'Check person by person',
+    reviewHint: 'Those who are ticked will leave.',
+    leaves: 'Leaves',
+    reasons: {
+      self: 'You',
+      admin: 'Administrator',
+      otherGroup: 'Other group',
+      kept: 'Kept',
+    },
+    ungroupedTitle: 'People left in no group: {{number, number}}',
+    ungroupedHint: 'Until they choose or are assigned, they get only posts to everyone.',
+    willAsk_one: 'The one person who stays is asked to choose again. No announcement is sent.',
+    willAsk_other:
+      'The {{count, number}} people who stay are asked to choose again. No announcement is sent.',
+    willAskAndAnnounce_one: 'An announcement asks the one person who stays to choose again.',
+    willAskAndAnnounce_other: 'An announcement asks the {{count, number}} people who stay to choose again.',
+    willNotAsk: 'Nobody is asked to choose again.',
+    toAssign: 'Members cannot choose these, so an administrator must assign them afterwards: {{names}}',
+    showEveryone: 'See everyone',
+    adminsTitle: 'Administrators afterwards: {{number, number}}',
+    youStepDown: 'You will no longer be an administrator. To leave as well, use your profile afterwards.',
+    start: 'Start the new year',
+    confirmTitle: 'Start the new year?',
+    confirmBody:
+      'Groups archived: {{archived, number}}. People removed: {{removed, number}}. Anyone removed needs a new invitation to return.',
+    confirm: 'Start',
+    started: 'The new year has started.',
+  },
+  fields: {
+    archiveGroupIds: 'Groups to archive',
+    leaverGroupIds: 'Groups that leave',
+    disregardedGroupIds: 'Groups that do not count',
+    leaverIds: 'Others who leave',
+    newAdminIds: 'New administrators',
+    retiringAdminIds: 'Administrators who step down',
+  },
+  validation: {
+    newAdminLeaves: 'Someone who leaves or steps down cannot be one.',
+  },
+  errors: {
+    new_year_removes_self: 'You cannot be among the leavers. Please leave from your profile afterwards.',
+    preview_outdated: 'Members or groups have changed since the preview. Please check it again.',
+  },
+  actions: {
+    new_year_started:
+      'Started a new year (groups archived: {{archived, number}}, people removed: {{removed, number}})',
+  },
+};

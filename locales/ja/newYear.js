@@ -1,0 +1,90 @@
+export default {
+  newYear: {
+    title: '年度更新',
+    step: '{{number}}/{{total}}　{{name}}',
+    steps: {
+      groups: 'グループの入れ替え',
+      leavers: '卒業・退会する人',
+      regroup: 'グループの選び直し',
+      admins: '管理者の引き継ぎ',
+      preview: '内容の確認',
+    },
+    reset: '最初から',
+    resetTitle: '選んだ内容を消して、最初からやり直しますか？',
+    intro:
+      '最後の画面で確認するまで、何も変更されません。新入生など新しい人の招待は、新年度を開始したあとに行ってください。',
+    renew: '同じ名前で新しいグループを作る',
+    renewDetail: '新しいグループは0人から始まり、前年度の連絡は表示されません。',
+    archiveHint:
+      'これまでの連絡は、当時のメンバーが引き続き読めます。そのまま使うグループはチェックを外してください。',
+    leaverGroupsHint: '6年生など、メンバーが退会するグループを選んでください。なければ、そのまま進めます。',
+    sparing: '下のお子さまのクラスなど、ほかのグループにも入っている人と、管理者を続ける人は残ります。',
+    disregardedHint: '役員や委員会など、下のお子さまがいるかどうかに関係のないグループを選んでください。',
+    none: 'なし',
+    leaversHint: '転校や引っ越しをする人など。グループに関係なく退会します。',
+    choosePeople: 'メンバーから選ぶ',
+    ask: '残る人にグループを選び直してもらう',
+    askDetail: '次にアプリを開いたとき、グループを選ぶ画面が表示されます。',
+    announce: '全員にお知らせを送る',
+    announceDetail: 'アプリを開かない人にも、メールやSMSで届きます。退会する人には届きません。',
+    message: 'お知らせの本文',
+    announcementTitle: '新年度のグループを選んでください',
+    announcementBody:
+      '新年度になりました。アプリを開いて、今年度のグループを選んでください。選ぶまでは、新しいグループ宛ての連絡が届きません。',
+    newAdminsHint: '引き継ぎがなければ、そのまま進めます。',
+    retiringHint:
+      'チェックした人はメンバーに戻ります。卒業するグループの人は、あなたを除いて退会の対象になります。',
+    archivedTitle: 'アーカイブするグループ：{{number, number}}件',
+    willRenew: '同じ名前の新しいグループを、0人の状態で作ります。',
+    willNotRenew: '新しいグループは作りません。',
+    scheduledPosts_other:
+      'これらのグループ宛ての予約投稿が{{count, number}}件あります。新しいグループには届かないため、配信先を確認してください。',
+    leaversTitle: '退会する人：{{number, number}}人',
+    andOthers_other: 'ほか{{count, number}}人',
+    spared_other: '卒業するグループのうち、{{count, number}}人は残ります。',
+    review: '1人ずつ確認する',
+    reviewHint: 'チェックの付いた人が退会します。',
+    leaves: '退会',
+    reasons: {
+      self: 'あなた',
+      admin: '管理者',
+      otherGroup: 'ほかにも所属',
+      kept: '残す',
+    },
+    ungroupedTitle: 'グループなしになる人：{{number, number}}人',
+    ungroupedHint: '自分で選ぶか管理者が割り当てるまで、全員宛ての連絡だけが届きます。',
+    willAsk_other: '残る{{count, number}}人に、グループの選び直しをお願いします。お知らせは送りません。',
+    willAskAndAnnounce_other: '残る{{count, number}}人に、お知らせでグループの選び直しをお願いします。',
+    willNotAsk: 'グループの選び直しはお願いしません。',
+    toAssign: '次のグループは自分では選べません。開始後に管理者が割り当ててください：{{names}}',
+    showEveryone: '全員を見る',
+    adminsTitle: '新年度の管理者：{{number, number}}人',
+    youStepDown: 'あなたは管理者ではなくなります。退会する場合は、開始後にプロフィールから行えます。',
+    start: 'この内容で新年度を開始',
+    confirmTitle: '新年度を開始しますか？',
+    confirmBody:
+      'グループ{{archived, number}}件をアーカイブし、{{removed, number}}人が退会します。退会した人が戻るには、あらためて招待が必要です。',
+    confirm: '開始する',
+    started: '新年度を開始しました。',
+  },
+  fields: {
+    archiveGroupIds: 'アーカイブするグループ',
+    leaverGroupIds: '卒業するグループ',
+    disregardedGroupIds: '残る理由にしないグループ',
+    leaverIds: '個別に退会する人',
+    newAdminIds: '新しく管理者になる人',
+    retiringAdminIds: '管理者をやめる人',
+  },
+  validation: {
+    newAdminLeaves: '退会する人や管理者をやめる人は選べません。',
+  },
+  errors: {
+    new_year_removes_self:
+      '自分自身は退会する人に含められません。開始後に、プロフィールから退会してください。',
+    preview_outdated:
+      '確認したあとに、メンバーやグループが変わりました。最新の内容をもう一度確認してください。',
+  },
+  actions: {
+    new_year_started: '新年度を開始しました（アーカイブ {{archived, number}}件、退会 {{removed, number}}人）',
+  },
+};
