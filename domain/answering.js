@@ -31,6 +31,13 @@ function whyNotTheirs(member, post, capacity, saved) {
   return saved && capacity === 'entered' && saved.via !== 'entered' ? 'answered_themselves' : undefined;
 }
 
+/** A link may have been forwarded, so it casts no vote, and touches only what the same browser gave. */
+function whyNotThroughLink(post, saved, { via, browserHash }) {
+  if (via !== 'link') return undefined;
+  if (post.type === 'vote') return 'vote_needs_sign_in';
+  return saved && !(browserHash && saved.browserHash === browserHash) ? 'answered_elsewhere' : undefined;
+}
+
 /** Places that the respondent already holds stay theirs, and the rest are taken all together or not at all. */
 function checkPlaces(post, saved, optionIds) {
   if (!saved && post.capacity && post.responders >= post.capacity) return refused('full');
@@ -49,15 +56,13 @@ function commentFor(post, typed, saved) {
 
 /**
  * Decides on `given`, as `responseInput` parses it. Gives `{faults}`, `{isRepeat}`, or the `response` to keep.
- * `via` is `app` or `link`.
+ * `via` is `app`, or `link` with the `browserHash` that tells its browser from others.
  */
-export function checkAnswer({ member, post, respondent, given, via = 'app' }) {
+export function checkAnswer({ member, post, respondent, given, via = 'app', browserHash }) {
   const saved = respondent.response;
   const capacity = capacityToAnswer(member, post, respondent);
-  const obstacle = whyNotAnswerable(post) ?? whyNotTheirs(member, post, capacity, saved);
+  const obstacle = whyNotAnswerable(post) ?? whyNotThroughLink(post, capacity && saved, { via, browserHash }) ?? whyNotTheirs(member, post, capacity, saved);
   if (obstacle) return refused(obstacle);
-  // A link may have been forwarded.
-  if (via === 'link' && post.type === 'vote') return refused('vote_needs_sign_in');
 
   const { faults, optionIds, written } = readAnswers(post.questions, given);
   if (faults.length > 0) return { faults };
@@ -66,6 +71,7 @@ export function checkAnswer({ member, post, respondent, given, via = 'app' }) {
     written,
     comment: commentFor(post, given.comment, saved),
     via: capacity === 'entered' ? 'entered' : via,
+    ...(browserHash && { browserHash }),
   };
   const isSame = saved && isSameResponse(response, saved);
   // Confirming what was entered for them makes it their own.
@@ -75,12 +81,14 @@ export function checkAnswer({ member, post, respondent, given, via = 'app' }) {
 }
 
 /** Gives `{faults}`, `{isRepeat}` where there is nothing to withdraw, or a null `response`. */
-export function checkWithdrawal({ member, post, respondent, given }) {
+export function checkWithdrawal({ member, post, respondent, given, via, browserHash }) {
   const saved = respondent.response;
+  const capacity = capacityToAnswer(member, post, respondent);
   const isRelease = post.type === 'recruitment' && postPowers(member, post).releasePlaces;
   const obstacle =
     whyNotAnswerable(post) ??
-    (!isRelease && whyNotTheirs(member, post, capacityToAnswer(member, post, respondent), saved));
+    whyNotThroughLink(post, capacity && saved, { via, browserHash }) ??
+    (!isRelease && whyNotTheirs(member, post, capacity, saved));
   if (obstacle) return refused(obstacle);
   if (!saved) return { isRepeat: true };
   return isStale(given.revision, saved) ? refused('stale') : { response: null };

@@ -16,6 +16,11 @@ export const codeAnswer = codeRequest.extend({
     .refine((code) => code.length === CODE.digits && !/\D/.test(code), problem('validation.code')),
 });
 
+/** A link's token takes the place of the address that it went to. */
+const byLink = (schema) => schema.omit({ destination: true }).extend({ token: requiredText(200) });
+
+export const [linkCodeRequest, linkCodeAnswer] = [codeRequest, codeAnswer].map(byLink);
+
 const kind = z
   .enum(['email', 'phone'])
   .optional()

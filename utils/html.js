@@ -1,17 +1,6 @@
-class Markup {
-  constructor(source) {
-    this.source = source;
-  }
-}
+import { html } from '../domain/html';
 
-function render(value) {
-  if (value instanceof Markup) return value.source;
-  if (Array.isArray(value)) return value.map(render).join('');
-  return String(value ?? '').replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
-
-/** A template tag that escapes every value except other `html` templates. */
-export const html = (strings, ...values) => new Markup(String.raw({ raw: strings }, ...values.map(render)));
+export { html };
 
 const a4Source = ({ language, title, body, styles }) =>
   html`<!doctype html>

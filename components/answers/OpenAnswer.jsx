@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SEND_LABELS, wordWhoSees } from '../../domain/answerWording';
 import { placesLeft } from '../../domain/responses';
 import { useIsOffline } from '../../store/connection';
 import { Button } from '../ui/Button';
@@ -10,29 +11,15 @@ import { FieldError } from '../ui/TextField';
 import { RespondentFields } from './RespondentFields';
 import { SavedAnswer } from './SavedAnswer';
 
-const SEND_LABELS = {
-  survey: 'answer.send',
-  safety: 'answer.send',
-  vote: 'answer.vote',
-  recruitment: 'answer.apply',
-};
-
 const idOf = ({ respondent }) => respondent.id;
 
 function WhoSees({ post, compact }) {
   const { t } = useTranslation();
-  const isShared = post.answerPer !== 'member';
   // That administrators see an answer goes without saying on a card.
   if (compact && !post.anonymous && !post.leadersHelp) return null;
-  const sentences = post.anonymous
-    ? ['anonymous', isShared && 'householdSeesVote']
-    : [post.leadersHelp ? 'leadersSee' : 'adminsSee', isShared && 'householdSees'];
   return (
     <Text variant="caption" className="px-1">
-      {sentences
-        .filter(Boolean)
-        .map((key) => t(`answer.${key}`))
-        .join(t('answer.betweenSentences'))}
+      {wordWhoSees(t, post)}
     </Text>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useConfirm } from '../../context/DialogContext';
+import { answerSectionOf } from '../../domain/answerWording';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { ChoiceRow } from '../ui/ChoiceRow';
@@ -8,12 +9,10 @@ import { Text } from '../ui/Text';
 import { CommentField, QuestionFields } from './QuestionFields';
 import { Given, SavedAnswer } from './SavedAnswer';
 
-const wordingOf = ({ type }) => (type === 'recruitment' ? 'answer.recruitment' : 'answer.question');
-
 function WithdrawButton({ post, name, onWithdraw, disabled }) {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const wording = wordingOf(post);
+  const wording = answerSectionOf(post);
   async function withdraw() {
     const agreed = await confirm({
       title: t(`${wording}.confirm`, { context: name && 'named', name }),
@@ -107,7 +106,7 @@ export function RespondentFields({
       {!post.anonymous && (compact ? values.comment !== saved.comment : !isTicked || isChanged) && (
         <CommentField {...fields} faults={entry.faults} />
       )}
-      {isSettled && <Given text={t(`${wordingOf(post)}.given`)} response={response} />}
+      {isSettled && <Given text={t(`${answerSectionOf(post)}.given`)} response={response} />}
       {isSettled && !compact && (
         <WithdrawButton
           post={post}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { wordEvent } from '../../domain/dates';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
@@ -20,13 +21,11 @@ function Fact({ icon, text, tone }) {
   );
 }
 
-/** When and where a post's event is, or null. Its times are those of the community's clocks. */
+/** When and where a post's event is, or null. */
 export function useEventWording({ event }) {
   const { t } = useTranslation();
-  const { date } = useDates();
-  if (!event) return null;
-  const hours = event.endTime ? t('posts.hours', { from: event.time, to: event.endTime }) : event.time;
-  return [date(event.date), hours, event.place].filter(Boolean).join(' ');
+  const dates = useDates();
+  return event ? wordEvent(t, dates, event) : null;
 }
 
 /** Whom a post is for, and its times. */

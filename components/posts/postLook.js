@@ -1,15 +1,4 @@
-export const TYPE_LOOKS = {
-  announcement: { icon: 'megaphone', tone: 'accent' },
-  survey: { icon: 'clipboard', tone: 'purple' },
-  vote: { icon: 'checkbox', tone: 'amber' },
-  recruitment: { icon: 'people', tone: 'success' },
-  safety: { icon: 'shield-checkmark', tone: 'danger' },
-};
-
-export function stripTone({ status, urgent, type }) {
-  if (status === 'closed') return 'neutral';
-  return urgent ? 'danger' : TYPE_LOOKS[type].tone;
-}
+export { stripTone, TYPE_LOOKS } from '../../domain/postLook';
 
 /** Props for a text that the author wrote, so that browsers translate it and screen readers pronounce it. */
 export const inLanguageOf = ({ language }) =>

@@ -14,6 +14,7 @@ import files from './files.js';
 import followUp from './followUp.js';
 import groups from './groups.js';
 import invites from './invites.js';
+import links from './links.js';
 import members from './members.js';
 import newYear from './newYear.js';
 import notices from './notices.js';
@@ -39,6 +40,7 @@ export default joinParts([
   followUp,
   groups,
   invites,
+  links,
   members,
   newYear,
   notices,

@@ -70,6 +70,8 @@ export default {
   inviteMessage: {
     subject: '[{{community}}] You are invited',
     email:
+      'You are invited to the contact network of {{community}}.\n\nOpen this link and press Join, and its messages will come to this address. You need no password and no app.\n{{url}}\n\nIt is valid until {{expiry}}.\n\nIf you were not expecting this, you can decline at the same link.',
+    email_admin:
       'You are invited to the contact network of {{community}} (role: {{role}}).\n\nTo join, open this link and sign in with this e-mail address:\n{{url}}\n\nIt is valid until {{expiry}}.\n\nIf you were not expecting this, you can delete it.',
     sms: 'You are invited to join {{community}}. Valid until {{expiry}}.\n{{url}}',
     approvedSubject: '[{{community}}] Your request was approved',

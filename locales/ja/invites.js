@@ -66,6 +66,8 @@ export default {
   inviteMessage: {
     subject: '【{{community}}】連絡網への招待',
     email:
+      '「{{community}}」の連絡網に招待されました。\n\n次のリンクを開いて「参加する」を押すと、連絡がこのメールアドレスに届くようになります。パスワードやアプリは不要です。\n{{url}}\n\n有効期限：{{expiry}}\n\nお心当たりがない場合は、同じリンクから辞退できます。',
+    email_admin:
       '「{{community}}」の連絡網に、{{role}}として招待されました。\n\n次のリンクを開き、このメールアドレスでログインして参加してください。\n{{url}}\n\n有効期限：{{expiry}}\n\nお心当たりがない場合は、このメールを削除してください。',
     sms: '「{{community}}」の連絡網への招待です（{{expiry}}まで）\n{{url}}',
     approvedSubject: '【{{community}}】参加が承認されました',

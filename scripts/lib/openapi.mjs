@@ -60,7 +60,7 @@ function describe(route) {
 export function openApiText() {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'session', { type: 'http', scheme: 'bearer' });
-  for (const route of routes) registry.registerPath(describe(route));
+  for (const route of routes.filter(({ isPage }) => !isPage)) registry.registerPath(describe(route));
   const { version } = JSON.parse(readFileSync(inRoot('package.json')));
   const info = { title: 'Community Contact Network', version };
   const document = new OpenApiGeneratorV31(registry.definitions).generateDocument({ openapi: '3.1.0', info });

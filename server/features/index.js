@@ -10,6 +10,7 @@ import files from './files/index.js';
 import followUp from './followUp/index.js';
 import host from './host/index.js';
 import invites from './invites/index.js';
+import links from './links/index.js';
 import members from './members/index.js';
 import newYear from './newYear/index.js';
 import notices from './notices/index.js';
@@ -21,6 +22,7 @@ import roster from './roster/index.js';
 const features = [
   posts,
   answers,
+  links,
   results,
   delivery,
   followUp,

@@ -10,6 +10,8 @@ ALTER TABLE responses
   -- The member who last saved it; null where that is the respondent.
   ADD COLUMN saved_by uuid,
   ADD COLUMN via text NOT NULL DEFAULT 'app' CHECK (via IN ('app', 'link', 'entered')),
+  -- Of the key held by the browser that last saved it through a personal link; otherwise null.
+  ADD COLUMN browser_hash text,
   ADD COLUMN revision integer NOT NULL DEFAULT 1,
   ADD CHECK (num_nonnulls(membership_id, household_id, child_id) = 1),
   ADD PRIMARY KEY (post_id, respondent_id),

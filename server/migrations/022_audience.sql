@@ -68,7 +68,7 @@ LANGUAGE sql STABLE AS $$
     (SELECT json_build_object(
         'id', r.id, 'optionIds', r.option_ids, 'written', r.written, 'comment', r.comment, 'via', r.via,
         'savedBy', (SELECT json_build_object('id', id, 'name', display_name) FROM memberships WHERE id = r.saved_by),
-        'revision', r.revision, 'createdAt', r.created_at, 'updatedAt', r.updated_at)
+        'browserHash', r.browser_hash, 'revision', r.revision, 'createdAt', r.created_at, 'updatedAt', r.updated_at)
       FROM responses r WHERE r.post_id = post AND r.respondent_id = asked.respondent_id)
   FROM post_respondents(post) asked, LATERAL (
     SELECT display_name AS name, sort_key, user_id IS NOT NULL AS has_account

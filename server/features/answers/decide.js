@@ -3,7 +3,7 @@ import { checkAnswer, checkWithdrawal, whyNotAnswerable } from '../../../domain/
 import { capacityToAnswer, withoutPowers } from '../../../domain/policy.js';
 import { refusalOf, refusalOfFaults } from './refusals.js';
 
-// A request is `{memberId, entries, isWithdrawal, isSeveral, via, t}`. An entry is a `responseInput`,
+// A request is `{memberId, entries, isWithdrawal, isSeveral, via, browserHash, t}`. An entry is a `responseInput`,
 // with a `respondentId` unless it is for the member or their household.
 
 export const respondentIdOf = (post, member, { respondentId }) =>
@@ -42,7 +42,7 @@ function missingRespondent(post, member, entry) {
  * or throws a refusal and leaves it as it was.
  */
 export function decide(state, request) {
-  const { entries, isWithdrawal, via } = request;
+  const { entries, isWithdrawal, via, browserHash } = request;
   const caller = state.members.get(request.memberId);
   if (!caller) throw refusalOf({ code: 'not_member' });
   const member = via === 'link' ? withoutPowers(caller) : caller;
@@ -58,7 +58,7 @@ export function decide(state, request) {
     const respondent = state.respondents.get(respondentIdOf(post, member, given));
     if (!respondent || (!given.respondentId && !post.targeted))
       throw refusalOf(missingRespondent(post, member, given));
-    const verdict = (isWithdrawal ? checkWithdrawal : checkAnswer)({ member, post, respondent, given, via });
+    const verdict = (isWithdrawal ? checkWithdrawal : checkAnswer)({ member, post, respondent, given, via, browserHash });
     faults.push(...(verdict.faults ?? []).map((fault) => ({ ...fault, respondent })));
     if (verdict.faults) continue;
     const { isRepeat, response } = verdict;

@@ -8,6 +8,7 @@ const STATUS = {
   post_not_out: 409,
   answers_closed: 409,
   answered_themselves: 409,
+  answered_elsewhere: 409,
   stale: 409,
   ballot_cast_by_other: 409,
   full: 409,

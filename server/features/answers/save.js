@@ -33,15 +33,15 @@ async function load(tx, postId, requests) {
 
 const SAVE_RESPONSES = prepared(`
   INSERT INTO responses (id, community_id, post_id, membership_id, household_id, child_id,
-    option_ids, written, comment, via, saved_by, revision, created_at, updated_at)
+    option_ids, written, comment, via, browser_hash, saved_by, revision, created_at, updated_at)
   SELECT id, $1, $2, CASE WHEN $3 = 'member' THEN "respondentId" END,
     CASE WHEN $3 = 'household' THEN "respondentId" END, CASE WHEN $3 = 'child' THEN "respondentId" END,
-    "optionIds", written, comment, via, ("savedBy"->>'id')::uuid, revision, "createdAt", "updatedAt"
+    "optionIds", written, comment, via, "browserHash", ("savedBy"->>'id')::uuid, revision, "createdAt", "updatedAt"
   FROM json_to_recordset($4) AS given (id uuid, "respondentId" uuid, "optionIds" uuid[], written jsonb, comment text,
-    via text, "savedBy" json, revision integer, "createdAt" timestamptz, "updatedAt" timestamptz)
+    via text, "browserHash" text, "savedBy" json, revision integer, "createdAt" timestamptz, "updatedAt" timestamptz)
   ON CONFLICT (post_id, respondent_id) DO UPDATE
-  SET (option_ids, written, comment, via, saved_by, revision, updated_at) = (excluded.option_ids, excluded.written,
-    excluded.comment, excluded.via, excluded.saved_by, excluded.revision, excluded.updated_at)`);
+  SET (option_ids, written, comment, via, browser_hash, saved_by, revision, updated_at) = (excluded.option_ids,
+    excluded.written, excluded.comment, excluded.via, excluded.browser_hash, excluded.saved_by, excluded.revision, excluded.updated_at)`);
 
 const MARK_READ = prepared(`
   INSERT INTO post_reads AS mark (community_id, post_id, membership_id)

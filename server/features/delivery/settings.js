@@ -1,5 +1,17 @@
 import { notificationSettingsInput, pushTokenInput } from '../../../domain/deliveryInputs.js';
 
+export const readSettings = async (db, member) =>
+  (await db.one('SELECT push, messages FROM notification_settings WHERE membership_id = $1', [member.id])) ?? { push: true, messages: true };
+
+export const saveSettings = (db, member, { push, messages }) =>
+  db.one(
+    `INSERT INTO notification_settings AS s (community_id, membership_id, push, messages)
+     VALUES ($1, $2, coalesce($3, true), coalesce($4, true))
+     ON CONFLICT (membership_id) DO UPDATE SET push = coalesce($3, s.push), messages = coalesce($4, s.messages)
+     RETURNING push, messages`,
+    [member.communityId, member.id, push, messages],
+  );
+
 export const settingsRoutes = [
   {
     method: 'post',
@@ -22,13 +34,7 @@ export const settingsRoutes = [
     path: '/notification-settings',
     access: 'member',
     summary: 'Read how the caller is told of posts',
-    async handle({ db, member }) {
-      const saved = await db.one(
-        'SELECT push, messages FROM notification_settings WHERE membership_id = $1',
-        [member.id],
-      );
-      return saved ?? { push: true, messages: true };
-    },
+    handle: ({ db, member }) => readSettings(db, member),
   },
   {
     method: 'patch',
@@ -36,13 +42,6 @@ export const settingsRoutes = [
     access: 'member',
     summary: 'Turn push or e-mail and SMS on or off, except for urgent posts and safety checks',
     body: notificationSettingsInput,
-    handle: ({ db, member, body }) =>
-      db.one(
-        `INSERT INTO notification_settings AS s (community_id, membership_id, push, messages)
-         VALUES ($1, $2, coalesce($3, true), coalesce($4, true))
-         ON CONFLICT (membership_id) DO UPDATE SET push = coalesce($3, s.push), messages = coalesce($4, s.messages)
-         RETURNING push, messages`,
-        [member.communityId, member.id, body.push, body.messages],
-      ),
+    handle: ({ db, member, body }) => saveSettings(db, member, body),
   },
 ];

@@ -1,21 +1,17 @@
 import { lockCommunity } from '../../platform/communityLock.js';
 import { channelOf } from '../../platform/destination.js';
-import { HOUR } from '../../platform/rateLimits.js';
 import { Refusal } from '../../platform/refusal.js';
 import { digest } from '../../platform/secrets.js';
 import { ensureAccount } from '../auth/account.js';
-import { networkOf } from '../auth/codeLimits.js';
+import { countIfWrong } from '../auth/wrongLinks.js';
 import { hintAt, recordDecline } from './accept.js';
 import { admitPeople } from './admit.js';
 
 // What the holder of an invitation's link can do without signing in. None of it gives a session.
 
-// Only wrong links count, so a whole school on one Wi-Fi can join at once.
-const WRONG_LINKS = { code: 'too_many_wrong_links', points: 2000, seconds: HOUR };
-
 const READ_BY_TOKEN = `
   SELECT i.id, i.community_id, c.name AS community_name, i.destination, i.role, i.language, i.membership_id,
-    i.display_name, i.expires_at,
+    i.display_name, i.expires_at, c.time_zone, i.accepted_by,
     CASE WHEN i.accepted_by IS NULL THEN CASE WHEN i.expires_at > now() THEN 'pending' ELSE 'expired' END
       WHEN EXISTS (SELECT FROM memberships WHERE user_id = i.accepted_by AND community_id = c.id AND status = 'active')
       THEN 'accepted' ELSE 'used' END AS status
@@ -23,14 +19,9 @@ const READ_BY_TOKEN = `
   JOIN communities c ON c.id = i.community_id AND c.deleted_at IS NULL
   WHERE t.token_hash = $1`;
 
-const readByToken = (db, token) => db.one(READ_BY_TOKEN, [digest(token)]);
+export const readByToken = (db, token) => db.one(READ_BY_TOKEN, [digest(token)]);
 
-async function tryToken({ db, rateLimits, req }, token) {
-  await rateLimits.spend(db, WRONG_LINKS, networkOf(req));
-  const invite = await readByToken(db, token);
-  if (invite) await rateLimits.refund(db, WRONG_LINKS, networkOf(req));
-  return invite;
-}
+const tryToken = (context, token) => countIfWrong(context, readByToken(context.db, token));
 
 /** Runs `work(tx, invite)` under the community's lock. It may have been used, changed or revoked meanwhile. */
 async function withInvite(context, token, work) {
@@ -55,7 +46,9 @@ function describe(invite) {
     language,
     status,
     expiresAt,
+    timeZone: invite.timeZone,
     needsSignIn: role === 'admin',
+    needsName: !invite.membershipId && !invite.displayName,
   };
 }
 
@@ -63,7 +56,7 @@ function describe(invite) {
 export const peekAtInvite = async (context, token) => describe(await tryToken(context, token));
 
 /** Joins in one press: holding the link proves the address. Gives what `peekAtInvite` would give afterwards. */
-export const confirmInvite = (context, token) =>
+export const confirmInvite = (context, token, displayName) =>
   withInvite(context, token, async (tx, invite) => {
     const shown = describe(invite);
     if (shown.status === 'accepted') return shown;
@@ -71,7 +64,7 @@ export const confirmInvite = (context, token) =>
     if (shown.status === 'expired') throw new Refusal(409, 'invite_expired');
     const { id: inviteId, destination, communityId } = invite;
     const userId = await ensureAccount(tx, { channel: shown.channel, destination }, context.language);
-    await admitPeople(context, tx, communityId, [{ userId, role: 'member', inviteId }]);
+    await admitPeople(context, tx, communityId, [{ userId, role: 'member', inviteId, displayName }]);
     return { ...shown, status: 'accepted' };
   });
 

@@ -6,16 +6,19 @@ import { eraseInvites, voidInvites } from './manage.js';
 import { forgetStaleInvites } from './retention.js';
 import { inviteRoutes } from './routes.js';
 import { renewUnsentInvites, sendInvite } from './sending.js';
+import { noteWaitingPost, sendWaitingNote, waitingNoteHooks } from './waitingNote.js';
 
 export default {
   routes: [...inviteRoutes, ...joiningRoutes],
-  messageKinds: { sendInvite, sendApproval, sendDecline, sendWaitingCount },
+  messageKinds: { sendInvite, sendApproval, sendDecline, sendWaitingCount, sendWaitingNote },
+  jobHandlers: { noteWaitingPost },
   periodicTasks: [
     { everyMs: 60 * 60_000, run: renewUnsentInvites },
     { everyMs: 5 * 60_000, run: announceWaitingRequests },
     { everyMs: 6 * 60 * 60_000, run: forgetStaleInvites },
   ],
   hooks: {
+    ...waitingNoteHooks,
     entriesWillMerge: mergeInvites,
     peopleWillBeErased: dropInvites,
     accountWillBeDeleted: eraseInvites,

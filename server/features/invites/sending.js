@@ -40,14 +40,15 @@ export async function queueInvites(context, tx, invites) {
   await signalInvites(context, tx, communityId, invites);
 }
 
-function inviteMessage({ destination, role, language, expiresAt, communityId, name, timeZone }, url) {
+function inviteMessage({ destination, role, language, expiresAt, communityId, name, timeZone }, section, linkOf) {
   const t = translator(language);
   const expiry = dateFormat(language, { timeZone, dateStyle: 'long', timeStyle: 'short' }).format(expiresAt);
-  const values = { community: name, role: t(`roles.${role}`), url, expiry };
+  const values = { community: name, role: t(`roles.${role}`), expiry, url: linkOf(''), declineUrl: linkOf('/decline') };
   return {
     to: destination,
-    subject: t('inviteMessage.subject', values),
-    text: t(`inviteMessage.${channelOf(destination)}`, values),
+    fromName: name,
+    subject: t(`${section}.subject`, values),
+    text: t(`${section}.${channelOf(destination)}`, { ...values, context: role }),
     communityId,
   };
 }
@@ -65,11 +66,9 @@ export const renewUnsentInvites = ({ db }, ids) =>
     [ids],
   );
 
-async function compose(services, payloads) {
-  const { config, db } = services;
-  const ids = idsOf(payloads);
+/** For each of these invites that is still open, a message in the words of `section`, with a link of its own. */
+export async function composeInvitations({ config, db }, ids, section) {
   const tokens = ids.map(() => mintToken());
-  await renewUnsentInvites(services, ids);
   const invites = await db.rows(
     `WITH live AS (
        SELECT i.id, i.destination, i.role, i.expires_at, i.community_id, c.name, c.time_zone,
@@ -85,8 +84,13 @@ async function compose(services, payloads) {
   );
   return ids.map((id, index) => {
     const invite = invites.find((each) => each.id === id);
-    return invite && inviteMessage(invite, linkTo(config, `invite/${tokens[index]}`));
+    return invite && inviteMessage(invite, section, (page) => linkTo(config, `invite/${tokens[index]}${page}`));
   });
+}
+
+async function compose(services, payloads) {
+  await renewUnsentInvites(services, idsOf(payloads));
+  return composeInvitations(services, idsOf(payloads), 'inviteMessage');
 }
 
 // Should its deleted community come back, a dropped one shows as expired rather than as sent.

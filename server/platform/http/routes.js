@@ -12,8 +12,10 @@ const readJson = express.json({ limit: LIMITS.jsonBytes });
 
 export const languageOf = (req) => req.acceptsLanguages(...LANGUAGES) || LANGUAGES[0];
 
-export const fullPath = ({ access, path }) =>
-  access === 'public' || access === 'user' ? `/api${path}` : `/api/communities/:communityId${path}`;
+export function fullPath({ access, path, isPage }) {
+  if (isPage) return path;
+  return access === 'public' || access === 'user' ? `/api${path}` : `/api/communities/:communityId${path}`;
+}
 
 /** A parameter named `…Id` that is not an id can match nothing. */
 const checkedParams = (params) =>
@@ -29,6 +31,7 @@ const checkedParams = (params) =>
  * `access` is `public`, `user`, `member`, `leader` or `admin`; the last three put the path under the community.
  * `readBody` is middleware for bodies other than JSON. What `handle` returns is sent as JSON, nothing
  * as 204, unless it has answered through `res` itself.
+ * One that `isPage` stands outside the API, and `onError(services)` gives the middleware that draws its refusals.
  */
 export function mountRoute(app, route, services) {
   async function checkAccess(req, res, next) {
@@ -58,6 +61,6 @@ export function mountRoute(app, route, services) {
 
   // An upload may take minutes, in which its sender may be removed or demoted.
   const readUpload = route.readBody && [route.readBody(services), checkAccess];
-  const steps = [checkAccess, route.body && readJson, readUpload, answer];
+  const steps = [checkAccess, route.body && readJson, readUpload, answer, route.onError?.(services)];
   app[route.method](fullPath(route), steps.filter(Boolean));
 }
