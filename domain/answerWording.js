@@ -8,7 +8,8 @@ export const SEND_LABELS = {
 };
 
 /** The catalogue's section on having given, and on withdrawing, this post's kind of answer. */
-export const answerSectionOf = ({ type }) => (type === 'recruitment' ? 'answer.recruitment' : 'answer.question');
+export const answerSectionOf = ({ type }) =>
+  type === 'recruitment' ? 'answer.recruitment' : 'answer.question';
 
 export function wordWhoSees(t, { answerPer, anonymous, leadersHelp }) {
   const isShared = answerPer !== 'member';

@@ -61,7 +61,10 @@ function commentFor(post, typed, saved) {
 export function checkAnswer({ member, post, respondent, given, via = 'app', browserHash }) {
   const saved = respondent.response;
   const capacity = capacityToAnswer(member, post, respondent);
-  const obstacle = whyNotAnswerable(post) ?? whyNotThroughLink(post, capacity && saved, { via, browserHash }) ?? whyNotTheirs(member, post, capacity, saved);
+  const obstacle =
+    whyNotAnswerable(post) ??
+    whyNotThroughLink(post, capacity && saved, { via, browserHash }) ??
+    whyNotTheirs(member, post, capacity, saved);
   if (obstacle) return refused(obstacle);
 
   const { faults, optionIds, written } = readAnswers(post.questions, given);

@@ -5,7 +5,7 @@ import { letDaysPass, sendInvite, tokenIn } from '../server/features/invites/tes
 import { queueEmptied } from '../server/testing/queue.js';
 import { button, checkScreen, field, startApp, text } from './support/index.js';
 import { dialog } from './support/posts.js';
-import { signInWithCode } from './support/signIn.js';
+import { signInByLink, signInWithCode } from './support/signIn.js';
 
 const app = await startApp();
 
@@ -37,9 +37,11 @@ test('an invited person joins through the link in their mail', async () => {
 
   const [link] = (await app.gateways.next('suzuki@example.jp')).text.match(/http\S+/);
   const guest = await app.open(null, link);
-  await text(guest, '招待が届いたメールアドレス').waitFor();
+  await guest.getByRole('link', { name: 'ログインする' }).click();
+  await button(guest, '確認コードを送る').waitFor();
+  await text(guest, 'さくら小学校PTA').waitFor();
   await checkScreen(guest, 'invites-sign-in');
-  await signInWithCode(app, guest, 'suzuki@example.jp');
+  await signInByLink(app, guest, 'suzuki@example.jp');
   await text(guest, 'コミュニティへの招待').waitFor();
   await text(guest, '管理者として招待').waitFor();
   await checkScreen(guest, 'invites-invitation');
@@ -48,17 +50,18 @@ test('an invited person joins through the link in their mail', async () => {
   await text(row(page, '鈴木 愛'), '参加済み').waitFor();
 
   await guest.goto(link);
+  await guest.getByRole('link', { name: 'アプリを開く' }).click();
   await guest.waitForURL(`**/c/${admin.communityId}`);
 });
 
 test("a link opened under someone else's account survives changing accounts, and says when it has expired", async () => {
   const community = await app.addCommunity();
   const { token } = await sendInvite(app, community.admin, { destination: 'partner@example.jp' });
-  const page = await app.open(await app.addUser(), `/invite/${token}`, { locale: 'en-US' });
+  const page = await app.open(await app.addUser(), `/invite/${token}?app=1`, { locale: 'en-US' });
   await text(page, 'p***@example.jp').waitFor();
   await checkScreen(page, 'invites-other-account');
   await button(page, 'Sign in with that address').click();
-  await signInWithCode(app, page, 'partner@example.jp');
+  await signInByLink(app, page, 'partner@example.jp');
   await page.getByRole('heading', { name: 'Your invitation', exact: true }).waitFor();
   await page.route('**/invites/accept', (route) =>
     letDaysPass(app, community, 7).then(() => route.continue()),

@@ -26,7 +26,7 @@ const PARAMS = {
   expenseId: (await admin.ok.post('C/expenses', { date: '2020-04-08', amount: 800, category: 'Tea' })).id,
 };
 const TOKENS = {
-  Invitation: (await sendInvite(app, admin, { destination: guest.email })).token,
+  Invitation: `${(await sendInvite(app, admin, { destination: guest.email })).token}?app=1`,
   Join: tokenIn(joinLink.url),
 };
 

@@ -6,7 +6,11 @@ const SIGN_OUT_TIMEOUT_MS = 5000;
 
 const postTo = (url) => (data) => ({ method: 'post', url, data });
 
+/** A step of signing in names its address, or the `token` of a link that went there. */
+const signInStep = (step) => (data) => postTo(`/auth${data.token ? '/link' : ''}/${step}`)(data);
+
 export const {
+  useSignInLinkQuery,
   useRequestSignInCodeMutation,
   useReadCodeStatusMutation,
   useSignInMutation,
@@ -16,9 +20,10 @@ export const {
   useSaveDestinationMutation,
   useRemoveDestinationMutation,
 } = addEndpoints((build) => ({
-  requestSignInCode: build.mutation({ query: postTo('/auth/code') }),
-  readCodeStatus: build.mutation({ query: postTo('/auth/code/status') }),
-  signIn: build.mutation({ query: postTo('/auth/verify') }),
+  signInLink: build.query({ query: (token) => postTo('/auth/link')({ token }), keepUnusedDataFor: 0 }),
+  requestSignInCode: build.mutation({ query: signInStep('code') }),
+  readCodeStatus: build.mutation({ query: signInStep('code/status') }),
+  signIn: build.mutation({ query: signInStep('verify') }),
   me: build.query({ query: () => ({ url: '/me' }), providesTags: ['Me'] }),
   saveLanguage: build.mutation({
     query: (language) => ({ method: 'patch', url: '/me', data: { language } }),

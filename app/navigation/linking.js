@@ -7,7 +7,7 @@ const pathsOf = (screens) => Object.fromEntries(screens.map(({ name, path }) => 
 
 /** A screen opened by its address lies over its own `tab`, so that is where Back leads. */
 function stateOverOwnTab(path, options) {
-  const state = getStateFromPath(path, options);
+  const state = getStateFromPath(path.split('#')[0], options);
   const [tabs, opened] = state?.routes.at(-1).state?.routes ?? [];
   const tab = communityScreens.find(({ name }) => name === opened?.name)?.tab;
   if (tab) tabs.state = { routes: [{ name: tab }] };

@@ -10,8 +10,8 @@ import { useAction } from '../ui/useAction';
 import { CodeInput } from './CodeInput';
 import { CodeStatus } from './CodeStatus';
 
-/** Takes the code sent to `destination`, and submits it at the last digit. */
-export function CodeForm({ destination, clientId, submitLabel, onSubmit, onResend, onBack }) {
+/** Takes the code sent to `destination`, and submits it at the last digit. With a link's `token`, that address is masked. */
+export function CodeForm({ destination, token, clientId, submitLabel, onSubmit, onResend, onBack }) {
   const { t } = useTranslation();
   const [resends, setResends] = useState(0);
   const [code, setCode] = useState('');
@@ -42,7 +42,7 @@ export function CodeForm({ destination, clientId, submitLabel, onSubmit, onResen
         <Text colour="neutral-ink">{t('sending.code.enter', { minutes: CODE.minutes })}</Text>
         <Text variant="strong">{address}</Text>
       </View>
-      <CodeStatus key={resends} destination={destination} clientId={clientId} />
+      <CodeStatus key={resends} destination={destination} token={token} clientId={clientId} />
       <CodeInput value={code} onChange={change} error={error} />
       <Button label={submitLabel} busy={submitting} onPress={() => submit(code)} />
       <View className="gap-3 border-t border-line pt-4">

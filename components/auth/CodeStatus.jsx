@@ -7,7 +7,7 @@ import { Text } from '../ui/Text';
 const ASK_AGAIN_MS = { sending: 1000, held: 5000, unanswered: 5000 };
 
 /** Says what became of the code that this device asked for. Give it a new `key` for each new code. */
-export function CodeStatus({ destination, clientId }) {
+export function CodeStatus({ destination, token, clientId }) {
   const { t } = useTranslation();
   const [readStatus] = useReadCodeStatusMutation();
   const [{ state, reason }, setStatus] = useState({});
@@ -16,7 +16,7 @@ export function CodeStatus({ destination, clientId }) {
     let timer;
     let isShown = true;
     async function ask() {
-      const status = (await readStatus({ destination, clientId })).data ?? { state: 'unanswered' };
+      const status = (await readStatus({ destination, token, clientId })).data ?? { state: 'unanswered' };
       if (!isShown) return;
       setStatus(status);
       if (status.state in ASK_AGAIN_MS) timer = setTimeout(ask, ASK_AGAIN_MS[status.state]);
@@ -26,7 +26,7 @@ export function CodeStatus({ destination, clientId }) {
       isShown = false;
       clearTimeout(timer);
     };
-  }, [readStatus, destination, clientId]);
+  }, [readStatus, destination, token, clientId]);
 
   if (state === 'refused') {
     const text = t('sending.code.refused', { reason: t(`undeliverable.${reason}`) });

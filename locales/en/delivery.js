@@ -10,7 +10,10 @@ export default {
     attachments: 'Attachments:',
     aside: ' ({{note}})',
     kinds: { multiple: 'choose all that apply', number: 'a number', text: 'in your own words' },
-    answerPer: { household: 'Please answer once for your household.', child: 'Please answer for each child.' },
+    answerPer: {
+      household: 'Please answer once for your household.',
+      child: 'Please answer for each child.',
+    },
     openToRead: 'Please open this link and press “Mark as read”, so that the administrators know:',
     openToAnswer: 'You can answer here, without signing in:',
     openToVote: 'To vote, open this link and sign in:',

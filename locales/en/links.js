@@ -66,7 +66,8 @@ export default {
   errors: {
     link_dead:
       'This link has expired, or its post is no longer there for you. Please use a newer message, or sign in to the app.',
-    answered_elsewhere: 'There is already an answer, so yours was not sent. Please sign in to see or change it.',
+    answered_elsewhere:
+      'There is already an answer, so yours was not sent. Please sign in to see or change it.',
     choose_who: 'Please choose who is applying.',
   },
 };

@@ -22,7 +22,7 @@ const castFor = async (route, scene) => {
 
 function leaksIn(reply, { role, caller }, request) {
   if (role === 'admin') return [];
-  const secrets = role === 'member' ? [FOR_ADMINS] : [FOR_ADMINS, FOR_AUDIENCE];
+  const secrets = ['member', 'linkHolder'].includes(role) ? [FOR_ADMINS] : [FOR_ADMINS, FOR_AUDIENCE];
   const ownAddresses = [caller.email, caller.phone, request.body?.destination];
   return [
     ...secrets.filter((secret) => reply.includes(secret)),

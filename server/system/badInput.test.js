@@ -67,17 +67,18 @@ function* spoil(route, request) {
   const parts = {
     params: Object.keys(request.params),
     query: fieldsOf(route.query),
-    body: fieldsOf(route.body ?? route.payload),
+    body: route.isPage ? Object.keys(request.body ?? {}) : fieldsOf(route.body ?? route.payload),
   };
   for (const [part, names] of Object.entries(parts)) {
-    const isJson = part === 'body' && request.file === undefined;
+    const isJson = part === 'body' && request.file === undefined && !route.isPage;
     for (const name of names) {
       for (const value of valuesFor(name))
         yield { ...request, [part]: { ...request[part], [name]: isJson ? value : asText(value) } };
     }
   }
   if (parts.body.length > 0)
-    for (const body of valuesFor('body')) yield { ...request, body, file: undefined };
+    for (const body of valuesFor('body'))
+      yield { ...request, body: route.isPage ? asText(body) : body, file: undefined };
   if (route.upload) for (const value of valuesFor('file')) yield { ...request, file: asText(value) };
 }
 
@@ -97,7 +98,8 @@ for (const route of routes) {
     const caller = await scene[allowedRole(route)];
     const sound = await requestFor(route, scene, caller);
     for (const request of [...spoil(route, sound), sound]) {
-      const { status, body } = await send(route, caller, request);
+      const { status, body, bytes } = await send(route, caller, request);
+      if (route.isPage) assert.doesNotMatch(String(bytes), /(errors|validation|linkPage)\.\w|undefined/);
       assertHandled(body?.error, request);
       assert.ok(status < 500);
     }

@@ -30,7 +30,7 @@ async function connect(url, token, communityId) {
  */
 export function createClient(url, { token, communityId } = {}) {
   async function request(method, path, body, headers) {
-    const isJson = body !== undefined && !(body instanceof FormData);
+    const isJson = body !== undefined && !(body instanceof FormData || body instanceof URLSearchParams);
     const reply = await fetch(url + path.replace(/^C/, `/api/communities/${communityId}`), {
       method: method.toUpperCase(),
       body: isJson ? JSON.stringify(body) : body,

@@ -17,7 +17,7 @@ export function Invitation({ route, navigation }) {
 
   async function switchAccount() {
     await dispatch(signOut());
-    keepLink(`/invite/${encodeURIComponent(token)}`);
+    keepLink(`/invite/${encodeURIComponent(token)}?app=1`);
   }
 
   if (query.error?.code === 'invite_for_other') {

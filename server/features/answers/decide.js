@@ -58,7 +58,14 @@ export function decide(state, request) {
     const respondent = state.respondents.get(respondentIdOf(post, member, given));
     if (!respondent || (!given.respondentId && !post.targeted))
       throw refusalOf(missingRespondent(post, member, given));
-    const verdict = (isWithdrawal ? checkWithdrawal : checkAnswer)({ member, post, respondent, given, via, browserHash });
+    const verdict = (isWithdrawal ? checkWithdrawal : checkAnswer)({
+      member,
+      post,
+      respondent,
+      given,
+      via,
+      browserHash,
+    });
     faults.push(...(verdict.faults ?? []).map((fault) => ({ ...fault, respondent })));
     if (verdict.faults) continue;
     const { isRepeat, response } = verdict;

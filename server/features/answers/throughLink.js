@@ -9,10 +9,14 @@ import { saveResponses } from './save.js';
 
 /** `{member, post}` for each of these members whom the post is addressed to. A whole audience opens it at once. */
 async function readForAudience(db, postId, membershipIds) {
-  const members = new Map((await readMembers(db, membershipIds)).map((member) => [member.id, withoutPowers(member)]));
+  const members = new Map(
+    (await readMembers(db, membershipIds)).map((member) => [member.id, withoutPowers(member)]),
+  );
   const sightings = (await readSightings(db, postId, [...members.keys()])).filter(({ targeted }) => targeted);
   const parts = await presentInParts(db, members, sightings);
-  const posts = new Map(parts.map(({ shared, own }, place) => [sightings[place].membershipId, { ...shared, ...own }]));
+  const posts = new Map(
+    parts.map(({ shared, own }, place) => [sightings[place].membershipId, { ...shared, ...own }]),
+  );
   return membershipIds.map((id) => posts.has(id) && { member: members.get(id), post: posts.get(id) });
 }
 
@@ -26,7 +30,9 @@ async function asBrowserSees(db, post, browserHash) {
           [post.id, answeredIds, browserHash],
         )
       : [];
-  const respondents = post.respondents.map((each) => (givenIds.includes(each.id) ? each : { ...each, response: null }));
+  const respondents = post.respondents.map((each) =>
+    givenIds.includes(each.id) ? each : { ...each, response: null },
+  );
   return { ...post, respondents, myResponse: null };
 }
 

@@ -1,7 +1,8 @@
 import { prepared } from '../../platform/database/queries.js';
 import { groupBy } from '../../platform/grouping.js';
+import { mintLinks } from '../links/tokens.js';
 import { reachChanged } from './live.js';
-import { readWording, wordMessage } from './wording.js';
+import { createWording, readWording } from './wording.js';
 
 const keysOf = (payloads) =>
   ['postId', 'id', 'roundId'].map((key) => payloads.map((payload) => payload[key]));
@@ -34,24 +35,28 @@ const SETTLE = prepared(`
     AS job (post_id, membership_id, round_id, outcome, failure)
   WHERE d.post_id = job.post_id AND d.membership_id = job.membership_id AND d.membership_id = ANY($2)`);
 
-/** Words each member's message from the post as it stands now. */
-async function compose({ config, db }, payloads) {
+/** Words each member's message from the post as it stands now, with a personal link of its own. */
+async function compose(services, payloads) {
+  const { db } = services;
   const due = await db.rows(FIND_DUE, keysOf(payloads));
   const messages = payloads.map(() => null);
   if (due.length === 0) return messages;
   const posts = await readWording(db, [...new Set(payloads.map(({ postId }) => postId))]);
-  for (const { index, ...recipient } of due) {
-    const post = posts.find(({ postId }) => postId === payloads[index].postId);
+  const recipients = [];
+  for (const recipient of due) {
+    const { id: membershipId, postId } = payloads[recipient.index];
+    const post = posts.find((each) => each.postId === postId);
     if (!post) continue;
-    messages[index] = recipient.takesMessages
-      ? {
-          post,
-          to: recipient.destination,
-          communityId: post.communityId,
-          ...wordMessage(post, recipient, config.PUBLIC_URL),
-        }
-      : { post, isOptedOut: true };
+    if (recipient.takesMessages)
+      recipients.push({ ...recipient, post, postId, membershipId, communityId: post.communityId });
+    else messages[recipient.index] = { post, isOptedOut: true };
   }
+  const links = await mintLinks(services, recipients);
+  const word = createWording();
+  recipients.forEach((recipient, place) => {
+    const { index, post, communityId, destination } = recipient;
+    messages[index] = { post, communityId, to: destination, ...word(post, recipient, links[place]) };
+  });
   return messages;
 }
 

@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { newNumber } from '../../testing/destinations.js';
 import { startTestServer } from '../../testing/index.js';
 import { queueEmptied } from '../../testing/queue.js';
+import { personalTokenIn } from '../links/testing.js';
 import { addSchool, inHours, postEventsOf } from '../posts/testing.js';
 import { fanOutPost } from './fanOut.js';
 import { statesOf, watchDeliveries } from './testing.js';
@@ -28,15 +29,18 @@ test('mail holds title, full text and link in each language; an SMS holds title 
   const body = `髙橋です①\n.\n<b>{{title}}</b> $t(app.name)\n${'あ'.repeat(9000)}`;
   const title = '地震 {{tag}} $t(app.name)';
   const post = await publish({ type: 'safety', title, body, urgent: true, deadline: '2099-03-31T15:30:00Z' });
-  const link = `${server.url}/c/${id}/posts/${post.id}`;
 
   const [[japanese], [english], [sms]] = await Promise.all([inA, maria, grandfather].map(messagesTo));
   assert.equal(japanese.subject, `【緊急】【安否確認】${title} - さくら小学校PTA`);
   assert.equal(english.subject, `[Urgent] [Safety check] ${title} - さくら小学校PTA`);
   for (const { text } of [japanese, english])
-    for (const part of [title, body, link]) assert.ok(text.includes(part));
+    for (const part of [title, body, `${server.url}/r/${personalTokenIn(text)}?`])
+      assert.ok(text.includes(part));
   assert.match(japanese.text, /締切：2099年4月1日水曜日 0:30/);
-  assert.equal(sms.text, `${japanese.subject}\n${link}`);
+  assert.equal(
+    sms.text,
+    `${japanese.subject}\n${server.url}/r/${personalTokenIn(sms.text)}?openExternalBrowser=1`,
+  );
 
   const [push] = await pushesTo(maria);
   assert.deepEqual(push, {

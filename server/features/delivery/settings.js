@@ -1,7 +1,9 @@
 import { notificationSettingsInput, pushTokenInput } from '../../../domain/deliveryInputs.js';
 
 export const readSettings = async (db, member) =>
-  (await db.one('SELECT push, messages FROM notification_settings WHERE membership_id = $1', [member.id])) ?? { push: true, messages: true };
+  (await db.one('SELECT push, messages FROM notification_settings WHERE membership_id = $1', [
+    member.id,
+  ])) ?? { push: true, messages: true };
 
 export const saveSettings = (db, member, { push, messages }) =>
   db.one(

@@ -36,9 +36,13 @@ function wordQuestion(t, { label, kind, required, options }) {
   const aside = (note) => t('notification.aside', { note });
   const heading = label && `■ ${required ? label : t('common.optional', { label })}`;
   const rows = options.map(
-    ({ label: option, capacity }) => `・${option}${capacity ? aside(t('notification.capacity', { capacity })) : ''}`,
+    ({ label: option, capacity }) =>
+      `・${option}${capacity ? aside(t('notification.capacity', { capacity })) : ''}`,
   );
-  return joined([joined([heading, kind !== 'single' && aside(t(`notification.kinds.${kind}`))], '').trim(), ...rows], '\n');
+  return joined(
+    [joined([heading, kind !== 'single' && aside(t(`notification.kinds.${kind}`))], '').trim(), ...rows],
+    '\n',
+  );
 }
 
 function wordMail(post, recipient) {
@@ -48,7 +52,8 @@ function wordMail(post, recipient) {
   const facts = [
     event && t('notification.event', { event: wordEvent(t, datesIn(language, timeZone), event) }),
     capacity && t('notification.places', { capacity }),
-    deadline && t('notification.deadline', { time: dateFormat(language, { ...DEADLINE, timeZone }).format(deadline) }),
+    deadline &&
+      t('notification.deadline', { time: dateFormat(language, { ...DEADLINE, timeZone }).format(deadline) }),
     answerPer !== 'member' && t(`notification.answerPer.${answerPer}`),
   ];
   const paragraphs = [
@@ -65,7 +70,10 @@ function wordMail(post, recipient) {
     fromName: communityName,
     subject,
     text: `${above}\n${url}\n\n${below}`,
-    headers: { 'List-Unsubscribe': `<${unsubscribeUrl}>`, 'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click' },
+    headers: {
+      'List-Unsubscribe': `<${unsubscribeUrl}>`,
+      'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+    },
   });
 }
 

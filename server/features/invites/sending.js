@@ -40,10 +40,20 @@ export async function queueInvites(context, tx, invites) {
   await signalInvites(context, tx, communityId, invites);
 }
 
-function inviteMessage({ destination, role, language, expiresAt, communityId, name, timeZone }, section, linkOf) {
+function inviteMessage(
+  { destination, role, language, expiresAt, communityId, name, timeZone },
+  section,
+  linkOf,
+) {
   const t = translator(language);
   const expiry = dateFormat(language, { timeZone, dateStyle: 'long', timeStyle: 'short' }).format(expiresAt);
-  const values = { community: name, role: t(`roles.${role}`), expiry, url: linkOf(''), declineUrl: linkOf('/decline') };
+  const values = {
+    community: name,
+    role: t(`roles.${role}`),
+    expiry,
+    url: linkOf(''),
+    declineUrl: linkOf('/decline'),
+  };
   return {
     to: destination,
     fromName: name,
@@ -84,7 +94,9 @@ export async function composeInvitations({ config, db }, ids, section) {
   );
   return ids.map((id, index) => {
     const invite = invites.find((each) => each.id === id);
-    return invite && inviteMessage(invite, section, (page) => linkTo(config, `invite/${tokens[index]}${page}`));
+    return (
+      invite && inviteMessage(invite, section, (page) => linkTo(config, `invite/${tokens[index]}${page}`))
+    );
   });
 }
 

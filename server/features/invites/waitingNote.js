@@ -48,16 +48,20 @@ const FIND_OWED = `
   JOIN invites i ON i.id = note.invite_id JOIN posts p ON p.id = note.post_id WHERE ${IS_WAITED_FOR} ORDER BY place`;
 
 async function stillOwed(db, payloads) {
-  const places = await db.column(FIND_OWED, [payloads.map(({ id }) => id), payloads.map(({ postId }) => postId)]);
+  const places = await db.column(FIND_OWED, [
+    payloads.map(({ id }) => id),
+    payloads.map(({ postId }) => postId),
+  ]);
   return places.map((place) => payloads[place]);
 }
 
 async function compose(services, payloads) {
   const owed = await stillOwed(services.db, payloads);
   const messages = new Map();
-  await services.db.run(`UPDATE invites SET expires_at = ${FRESH_EXPIRY} WHERE id = ANY($1) AND role = 'member'`, [
-    owed.map(({ id }) => id),
-  ]);
+  await services.db.run(
+    `UPDATE invites SET expires_at = ${FRESH_EXPIRY} WHERE id = ANY($1) AND role = 'member'`,
+    [owed.map(({ id }) => id)],
+  );
   for (const [urgent, notes] of groupBy(owed, (note) => note.urgent)) {
     const ids = notes.map(({ id }) => id);
     const composed = await composeInvitations(services, ids, `waitingNote.${urgent ? 'urgent' : 'ordinary'}`);

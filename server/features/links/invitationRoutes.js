@@ -24,7 +24,8 @@ async function join(context) {
   const { invite, frame } = await open(context);
   const typed = (invite.needsName && formOf(req).get('displayName')) || '';
   const { error } = inviteInput.shape.displayName.safeParse(typed, { error: issueWording(frame.t) });
-  if (error) return sendPage(context, invitationPage(frame, invite, { typed, fault: error.issues[0].message }), 400);
+  if (error)
+    return sendPage(context, invitationPage(frame, invite, { typed, fault: error.issues[0].message }), 400);
   // A new account's mail is in the language in which its owner read this page.
   await confirmInvite({ ...context, language: frame.language }, params.token, isBlank(typed) ? '' : typed);
   res.redirect(303, frame.urlOf());

@@ -60,7 +60,8 @@ function answer(visit) {
   const responses = entries.filter(({ isSent }) => isSent).map((entry) => responseOf(post, entry));
   async function save() {
     if (post.type === 'vote') throw new Refusal(403, 'vote_needs_sign_in');
-    if (responses.length === 0) throw new Refusal(400, entries.length > 0 ? 'choose_who' : 'unknown_question');
+    if (responses.length === 0)
+      throw new Refusal(400, entries.length > 0 ? 'choose_who' : 'unknown_question');
     await visit.answer(responses, t);
   }
   return drawAfter(visit, save, { done: 'sent', entries });
@@ -108,7 +109,11 @@ export const postPages = [
     path: '/attachments/:attachmentId',
     summary: "Download one of the post's attachments",
     work: ({ storage, res, post, params }) =>
-      storage.send(res, post.communityId, found(post.attachments.find(({ id }) => id === params.attachmentId)).id),
+      storage.send(
+        res,
+        post.communityId,
+        found(post.attachments.find(({ id }) => id === params.attachmentId)).id,
+      ),
   },
   {
     method: 'get',
@@ -120,7 +125,8 @@ export const postPages = [
     method: 'get',
     path: '/unsubscribe',
     summary: 'Offer to turn ordinary mail off or on; changes nothing',
-    work: async (visit) => sendPage(visit, mailSettingPage(visit.frame, await readSettings(visit.db, visit.member))),
+    work: async (visit) =>
+      sendPage(visit, mailSettingPage(visit.frame, await readSettings(visit.db, visit.member))),
   },
   { method: 'post', path: '/unsubscribe', summary: 'Turn ordinary mail off', work: unsubscribe },
   {
@@ -132,4 +138,6 @@ export const postPages = [
       res.redirect(303, frame.urlOf('/unsubscribe'));
     },
   },
-].map(({ path, work, ...route }) => asPage({ ...route, path: `/r/:token${path}`, handle: throughLink(work) }));
+].map(({ path, work, ...route }) =>
+  asPage({ ...route, path: `/r/:token${path}`, handle: throughLink(work) }),
+);

@@ -1,4 +1,5 @@
 import nodemailer from 'nodemailer';
+import addressparser from 'nodemailer/lib/addressparser/index.js';
 import { isOnAnotherMachine } from '../config.js';
 import { readMailError } from './mailReplies.js';
 
@@ -33,16 +34,17 @@ export const senderOf = ({ MAIL_FROM }) => MAIL_FROM ?? 'no-reply@localhost';
 
 export function createMail(config) {
   const pool = nodemailer.createTransport(mailServerUrl(config.SMTP_URL));
+  const [sender] = addressparser(senderOf(config));
   const chosen = Number(new URL(config.SMTP_URL).searchParams.get('maxConnections'));
 
   return {
     connections: chosen || DEFAULTS.maxConnections,
     connectionsALane: chosen || CONNECTIONS_A_LANE,
     patienceMs: 40_000,
-    async send({ to, subject, text, headers }, { signal }) {
+    async send({ to, fromName, subject, text, headers }, { signal }) {
       try {
         await pool.sendMail({
-          from: senderOf(config),
+          from: fromName ? { name: fromName.replace(/\s+/g, ' '), address: sender.address } : sender,
           // Given as an object, an address is never read as a list.
           to: { address: to },
           subject,

@@ -16,8 +16,8 @@ const noSms = localTransport(() => Promise.reject(new Undeliverable('sms_not_off
 
 /**
  * Sends what is queued. `kinds` maps each kind of message to:
- * - `compose(services, payloads)`, which gives a message `{to, subject, text, headers}` for each, just before
- *   it is sent, and mints any token in it. One without `to` is dropped.
+ * - `compose(services, payloads)`, which gives a message `{to, fromName, subject, text, headers}` for each, just
+ *   before it is sent, and mints any token in it. One without `to` is dropped.
  * - `settle(services, tx, results)`, optional, which stores what became of each `{payload, message, outcome,
  *   failure}`. The outcome is `sent`, `failed` or `dropped`.
  * - `dropsSettled`, true if `compose` drops a payload that has been settled. `settle` then runs outside any

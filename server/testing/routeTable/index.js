@@ -20,7 +20,8 @@ export async function requestFor(route, scene, caller) {
 
 export function send(route, caller, { params, query, body, file, headers }) {
   const path = fullPath(route).replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name]));
-  const content = file === undefined ? body : formWith(file, { field: route.upload, fields: body });
+  const plain = route.isPage && body ? new URLSearchParams(body) : body;
+  const content = file === undefined ? plain : formWith(file, { field: route.upload, fields: body });
   return caller[route.method](`${path}?${new URLSearchParams(query)}`, content, headers);
 }
 

@@ -43,6 +43,8 @@ export function createScene(server, community) {
       (await server.addCommunity()).addMember({ role: 'admin', email: newAddress(), phone: newNumber() }),
 
     stranger: () => visiting(),
+    /** Has been forwarded a member's mail, and is not signed in. */
+    linkHolder: () => visiting(),
     otherAdmin: async () => visiting(await scene.elsewhere),
     async applicant() {
       const person = visiting(await server.addUser({ email: newAddress(), phone: newNumber() }));

@@ -9,7 +9,8 @@ import { callout, caption, hidden, postingForm, signInButton, submitButton } fro
 
 const hasNoPlace = (post) =>
   placesLeft(post.capacity, post.responders) === 0 ||
-  (slotsOf(post).length > 0 && slotsOf(post).every(({ id, capacity }) => placesLeft(capacity, post.taken[id]) === 0));
+  (slotsOf(post).length > 0 &&
+    slotsOf(post).every(({ id, capacity }) => placesLeft(capacity, post.taken[id]) === 0));
 
 const isEditable = (post, { answered, response }) =>
   post.status === 'open' && post.type !== 'vote' && (answered ? Boolean(response) : !hasNoPlace(post));
@@ -49,7 +50,9 @@ const valueLines = (t, post, values) => [
     (question) =>
       html`<div>
         ${question.label && caption(authored(post, question.label))}
-        <p class="written">${wordValue(question, values[question.id], t('common.separator')) || t('answer.leftBlank')}</p>
+        <p class="written">
+          ${wordValue(question, values[question.id], t('common.separator')) || t('answer.leftBlank')}
+        </p>
       </div>`,
   ),
   values.comment && html`<p class="written">${values.comment}</p>`,
@@ -62,8 +65,8 @@ function settledPart({ t }, post, { respondent, typed }) {
   if (!answered && !isUnsent) return null;
   const state = t(post.type === 'recruitment' ? 'answer.recruitment.given' : 'answer.answered');
   return html`<section class="stack tight">
-    ${isNamed(post, respondent) && html`<h2>${t('answer.person', respondent)}</h2>`} ${answered && given(state)}
-    ${response && valueLines(t, post, valuesOf(post.questions, response))}
+    ${isNamed(post, respondent) && html`<h2>${t('answer.person', respondent)}</h2>`}
+    ${answered && given(state)} ${response && valueLines(t, post, valuesOf(post.questions, response))}
     ${isUnsent && [html`<p class="toned attention">${t('linkPage.unsent')}</p>`, valueLines(t, post, typed.values)]}
   </section>`;
 }
@@ -72,7 +75,12 @@ function openPart({ t }, post, { respondent, typed, values, faults }) {
   const { own, response } = respondent;
   const field = (key) => ({ name: fieldName(respondent, key), value: values[key], fault: faults[key] });
   const isTicked = post.questions.length === 0 && !response && isNamed(post, respondent);
-  const applies = { type: 'checkbox', name: fieldName(respondent, 'applies'), value: 'yes', checked: typed?.applies };
+  const applies = {
+    type: 'checkbox',
+    name: fieldName(respondent, 'applies'),
+    value: 'yes',
+    checked: typed?.applies,
+  };
   const fields = html`<div class="stack ${response && !typed ? 'success' : 'accent'}">
     ${hidden(fieldName(respondent, 'revision'), response?.revision ?? 0)}
     ${response && given(t(`${answerSectionOf(post)}.given`))}
@@ -106,7 +114,9 @@ function withdrawal({ t, urlOf, browserKey }, post, { respondent }) {
     submitButton(t('answer.withdraw'), 'danger'),
   ]);
   return html`<details>
-    <summary>${isNamed(post, respondent) ? t('answer.theirs', { whose: t('answer.person', respondent), answer: label }) : label}</summary>
+    <summary>
+      ${isNamed(post, respondent) ? t('answer.theirs', { whose: t('answer.person', respondent), answer: label }) : label}
+    </summary>
     ${form}
   </details>`;
 }
@@ -114,7 +124,8 @@ function withdrawal({ t, urlOf, browserKey }, post, { respondent }) {
 function answerForm(frame, post, parts) {
   const { t, urlOf, browserKey } = frame;
   const saved = parts.filter(({ respondent }) => respondent.response);
-  const isEditing = saved.length > 0 && parts.every(({ respondent }) => respondent.response || !respondent.own);
+  const isEditing =
+    saved.length > 0 && parts.every(({ respondent }) => respondent.response || !respondent.own);
   return [
     postingForm(urlOf(), [
       hidden('browser', browserKey),
@@ -149,7 +160,11 @@ function explanation(frame, post, parts) {
   if (post.status === 'closed') return callout('neutral', t('answer.closed'));
   if (parts.length === 0) return callout('neutral', t('answer.noChild'));
   if (post.type === 'vote')
-    return [questionList(post), caption(wordWhoSees(t, post)), signInButton(frame, t('linkPage.signInToVote'))];
+    return [
+      questionList(post),
+      caption(wordWhoSees(t, post)),
+      signInButton(frame, t('linkPage.signInToVote')),
+    ];
   const shut = parts.filter(({ isOpen }) => !isOpen).map(({ respondent }) => respondent);
   return [
     shut.some(({ own, answered }) => own && !answered) && callout('attention', t('errors.full')),

@@ -11,13 +11,25 @@ const faultLine = (name, fault) => fault && html`<p class="toned danger" id="${n
 const describedBy = (name, fault) => fault && html`aria-describedby="${name}.fault"`;
 
 /** With `isLong` a textarea, whose first line break a browser drops. */
-export function textField({ name, label, value, fault, isLong, inputMode = 'text', placeholder, autocomplete = 'off' }) {
-  const attributes = html`class="field" id="${name}" name="${name}" ${describedBy(name, fault)} ${fault && html`aria-invalid="true"`}`;
+export function textField({
+  name,
+  label,
+  value,
+  fault,
+  isLong,
+  inputMode = 'text',
+  placeholder,
+  autocomplete = 'off',
+}) {
+  const attributes = html`class="field" id="${name}" name="${name}" ${describedBy(name, fault)}
+  ${fault && html`aria-invalid="true"`}`;
   // prettier-ignore
   const input = isLong
     ? html`<textarea ${attributes} rows="3">\n${value}</textarea>`
     : html`<input type="text" ${attributes} value="${value}" inputmode="${inputMode}" placeholder="${placeholder}" autocomplete="${autocomplete}" />`;
-  return html`<div class="stack tight"><label class="strong" for="${name}">${label}</label>${input}${faultLine(name, fault)}</div>`;
+  return html`<div class="stack tight">
+    <label class="strong" for="${name}">${label}</label>${input}${faultLine(name, fault)}
+  </div>`;
 }
 
 export function placesBadge(t, left) {
@@ -28,7 +40,15 @@ export function placesBadge(t, left) {
 }
 
 export const optionRow = ({ type, name, value, label, checked, disabled, badge }) =>
-  html`<label class="option"><input type="${type}" name="${name}" value="${value}" ${checked && 'checked'} ${disabled && 'disabled'} />${label}${badge}</label>`;
+  html`<label class="option"
+    ><input
+      type="${type}"
+      name="${name}"
+      value="${value}"
+      ${checked && 'checked'}
+      ${disabled && 'disabled'}
+    />${label}${badge}</label
+  >`;
 
 function choices(t, post, { kind, required, options }, { name, label, value, held, fault }) {
   const type = kind === 'single' ? 'radio' : 'checkbox';
@@ -36,7 +56,15 @@ function choices(t, post, { kind, required, options }, { name, label, value, hel
     const left = placesLeft(capacity, post.taken?.[id] ?? 0);
     const disabled = left === 0 && !held.includes(id);
     const checked = value.includes(id) && !disabled;
-    return optionRow({ type, name, value: id, label: authored(post, text), checked, disabled, badge: placesBadge(t, left) });
+    return optionRow({
+      type,
+      name,
+      value: id,
+      label: authored(post, text),
+      checked,
+      disabled,
+      badge: placesBadge(t, left),
+    });
   });
   // Without a script, nothing else takes back a radio button.
   if (type === 'radio' && !required)
@@ -56,6 +84,7 @@ export function questionField(t, post, question, field) {
   const optional = !required && t('common.optional', { label: '' });
   const label = question.label ? [authored(post, question.label), optional] : undefined;
   if (isChoice(question)) return choices(t, post, question, { ...field, label });
-  const look = kind === 'text' ? { isLong: true } : { inputMode: 'numeric', placeholder: t('answer.numberExample') };
+  const look =
+    kind === 'text' ? { isLong: true } : { inputMode: 'numeric', placeholder: t('answer.numberExample') };
   return textField({ ...field, ...look, label: label ?? authored(post, post.title) });
 }

@@ -1,7 +1,16 @@
 import { datesIn } from '../../../../domain/dates.js';
 import { html } from '../../../../domain/html.js';
 import { textField } from './fields.js';
-import { callout, caption, cardPage, linkButton, postingForm, signInButton, submitButton, textLink } from './layout.js';
+import {
+  callout,
+  caption,
+  cardPage,
+  linkButton,
+  postingForm,
+  signInButton,
+  submitButton,
+  textLink,
+} from './layout.js';
 
 const joinedPage = (frame, { t, hint, appUrl } = frame) =>
   cardPage(frame, {
@@ -17,7 +26,8 @@ const joinedPage = (frame, { t, hint, appUrl } = frame) =>
 
 function wayIn(frame, { needsSignIn, needsName }, { typed = '', fault }) {
   const { t, urlOf, hint, appUrl } = frame;
-  if (needsSignIn) return [html`<p>${t('errors.invite_needs_sign_in')}</p>`, signInButton(frame, t('linkPage.signIn'))];
+  if (needsSignIn)
+    return [html`<p>${t('errors.invite_needs_sign_in')}</p>`, signInButton(frame, t('linkPage.signIn'))];
   const label = t('common.optional', { label: t('linkPage.yourName') });
   return [
     html`<p>${t('linkPage.joinExplained', { hint })}</p>`,

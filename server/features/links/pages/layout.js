@@ -4,14 +4,16 @@ import { STYLES } from './styles.js';
 // Each is named in itself, for the reader who cannot read the other.
 const OTHER_LANGUAGE = { ja: ['en', 'English'], en: ['ja', '日本語'] };
 
-export const hidden = (name, value) => value !== undefined && html`<input type="hidden" name="${name}" value="${value}" />`;
+export const hidden = (name, value) =>
+  value !== undefined && html`<input type="hidden" name="${name}" value="${value}" />`;
 
 export const callout = (tone, content, role) =>
   html`<div class="callout ${tone}" ${role && html`role="${role}"`}>${content}</div>`;
 
 export const caption = (text) => html`<p class="caption">${text}</p>`;
 
-export const linkButton = (url, label, look = 'accent') => html`<a class="button ${look}" href="${url}">${label}</a>`;
+export const linkButton = (url, label, look = 'accent') =>
+  html`<a class="button ${look}" href="${url}">${label}</a>`;
 
 export const textLink = (url, label) => html`<a class="link" href="${url}">${label}</a>`;
 

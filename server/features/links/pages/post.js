@@ -19,7 +19,8 @@ function head({ t }, dates, post) {
   ];
   return html`<div class="stack tight">
     <p class="row">
-      ${urgent && badge('filled danger', t('posts.urgent'))} ${badge(TYPE_LOOKS[type].tone, t(`postTypes.${type}`))}
+      ${urgent && badge('filled danger', t('posts.urgent'))}
+      ${badge(TYPE_LOOKS[type].tone, t(`postTypes.${type}`))}
       ${anonymous && badge('neutral', t('posts.anonymous'))}
       ${post.unanswered && !anonymous && badge('filled attention', t('posts.unanswered'))}
       ${status === 'closed' && badge('neutral', t('posts.closed'))}
@@ -51,20 +52,32 @@ function body(post) {
 
 // Photos are links too, so that the page stays light on a slow connection.
 const attachmentRow = ({ urlOf }, { id, name, sizeBytes }) =>
-  html`<a class="file" href="${urlOf(`/attachments/${id}`)}"><span>${name}</span><span class="caption">${sizeInWords(sizeBytes)}</span></a>`;
+  html`<a class="file" href="${urlOf(`/attachments/${id}`)}"
+    ><span>${name}</span><span class="caption">${sizeInWords(sizeBytes)}</span></a
+  >`;
 
 /** Answering marks a post as read too, so an anonymous vote shows nothing of it. */
 function readMark({ t, urlOf }, post) {
   if (!showsReaders(post)) return null;
   const isMain = post.type === 'announcement';
-  if (!post.unread) return isMain && html`<p id="read" class="toned success part" role="status">✓ ${t('linkPage.read')}</p>`;
+  if (!post.unread)
+    return isMain && html`<p id="read" class="toned success part" role="status">✓ ${t('linkPage.read')}</p>`;
   return postingForm(urlOf('/read'), submitButton(t('posts.markRead'), isMain ? 'accent' : 'neutral tinted'));
 }
 
 function notice({ t }, post, parts, { done, refusal }) {
   if (refusal) {
     const links = faultLinks(t, post, parts);
-    return callout('danger', links.length > 0 ? html`${t('answer.unsent')}<ul>${links}</ul>` : refusal.message, 'alert');
+    return callout(
+      'danger',
+      links.length > 0
+        ? html`${t('answer.unsent')}
+            <ul>
+              ${links}
+            </ul>`
+        : refusal.message,
+      'alert',
+    );
   }
   if (!done) return null;
   const missing = post.respondents.filter(({ own, answered }) => own && !answered).map(({ name }) => name);
@@ -97,7 +110,9 @@ export function postPage(frame, post, outcome = {}) {
     ],
     footer: [
       linkButton(appUrl, t('linkPage.openInApp'), 'accent tinted'),
-      html`<div>${caption(t('linkPage.keepToYourself'))}${textLink(urlOf('/unsubscribe'), t('linkPage.mail.open'))}</div>`,
+      html`<div>
+        ${caption(t('linkPage.keepToYourself'))}${textLink(urlOf('/unsubscribe'), t('linkPage.mail.open'))}
+      </div>`,
     ],
   });
 }
