@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { digest } from '../../platform/secrets.js';
+import { translator } from '../../platform/translate.js';
 import { nextCode } from '../../testing/codes.js';
 import { newAddress, newNumber } from '../../testing/destinations.js';
 import { assertRefused, createClient, startTestServer } from '../../testing/index.js';
 import { queueEmptied } from '../../testing/queue.js';
 import { formWith } from '../../testing/uploads.js';
-import { digest } from '../../platform/secrets.js';
 import { addSchool, answer, choice, inHours, labelled } from '../posts/testing.js';
 import { createVisitor, filledIn, personalTokenIn } from './testing.js';
 import { forgetExpiredLinks } from './tokens.js';
@@ -197,7 +198,7 @@ test('a slot that filled meanwhile is named, and a full or closed post has no fo
 
   const adminPath = await nextPath(admin);
   const full = await visitor().open(adminPath);
-  assert.deepEqual([full.hasForm(), /full/.test(full.words)], [false, true]);
+  assert.deepEqual([full.hasForm(), full.words.includes(translator('en')('errors.full'))], [false, true]);
   const open = await browser.open(path);
   await admin.ok.post(`C/posts/${post.id}/close`);
   const late = await open.submit(filledIn(post, inA, '午後', '間に合わず'));
@@ -302,8 +303,12 @@ test('mail comes from the community, lists what the post holds, and has one link
     attachmentIds: [(await admin.ok.post('C/attachments', formWith('%PDF-1.4', { name: 'map.pdf' }))).id],
   });
   const { subject, text, headers } = await gateways.next(parent.email);
-  assert.deepEqual(headers.get('from').value, [{ name, address: 'renraku@example.jp' }]);
-  assert.equal(subject, `[Survey] =?UTF-8?B?QkFOSw==?= - ${name}`);
+  const asSeen = (words) => words.replaceAll('\u2060', '');
+  assert.deepEqual(
+    headers.get('from').value.map((from) => [asSeen(from.name), from.address]),
+    [[name, 'renraku@example.jp']],
+  );
+  assert.equal(asSeen(subject), `[Survey] =?UTF-8?B?QkFOSw==?= - ${name}`);
   assert.match(
     text,
     /■ Coming\?\n・Yes\n・No\n\n■ How many \(optional\) \(a number\)\n\nAttachments:\n・map\.pdf\n\nWhen and where: Wed, Apr 1, 2099 Gym\nDeadline: .*March 1, 2099.*\nPlease answer once/,

@@ -32,6 +32,9 @@ export function mailServerUrl(SMTP_URL) {
 
 export const senderOf = ({ MAIL_FROM }) => MAIL_FROM ?? 'no-reply@localhost';
 
+// Mail programs decode whatever looks like `=?charset?…?=`. An unseen joiner keeps that as it was typed.
+const asHeaderText = (text) => text.replace(/[\r\n]+/g, ' ').replaceAll('=?', '=\u2060?');
+
 export function createMail(config) {
   const pool = nodemailer.createTransport(mailServerUrl(config.SMTP_URL));
   const [sender] = addressparser(senderOf(config));
@@ -44,10 +47,10 @@ export function createMail(config) {
     async send({ to, fromName, subject, text, headers }, { signal }) {
       try {
         await pool.sendMail({
-          from: fromName ? { name: fromName.replace(/\s+/g, ' '), address: sender.address } : sender,
+          from: fromName ? { name: asHeaderText(fromName), address: sender.address } : sender,
           // Given as an object, an address is never read as a list.
           to: { address: to },
-          subject,
+          subject: subject && asHeaderText(subject),
           text,
           // Keeps out-of-office replies away.
           headers: { 'Auto-Submitted': 'auto-generated', ...headers },
