@@ -7,7 +7,7 @@ import { signInByLink } from './support/signIn.js';
 
 const app = await startApp();
 
-const linkIn = async (address) => (await app.gateways.next(address)).text.match(/http\S+/)[0];
+const linkIn = async (address) => (await app.gateways.next(address)).text.split('\n').find((line) => line.startsWith(app.url));
 const link = (page, name) => control(page, 'link', name);
 const form = (questions, fields) => ({ type: 'survey', options: undefined, questions, ...fields });
 

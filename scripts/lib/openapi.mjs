@@ -7,7 +7,13 @@ import { inRoot } from './files.mjs';
 
 export const OPENAPI_FILE = inRoot('docs/openapi.json');
 
-const CALLERS = { public: 'Anyone', user: 'Anyone signed in', member: 'Members', leader: 'Administrators and leaders', admin: 'Administrators' };
+const CALLERS = {
+  public: 'Anyone',
+  user: 'Anyone signed in',
+  member: 'Members',
+  leader: 'Administrators and leaders',
+  admin: 'Administrators',
+};
 
 const refusal = z
   .object({
