@@ -7,7 +7,8 @@ import { signInByLink } from './support/signIn.js';
 
 const app = await startApp();
 
-const linkIn = async (address) => (await app.gateways.next(address)).text.split('\n').find((line) => line.startsWith(app.url));
+const linkIn = async (address) =>
+  (await app.gateways.next(address)).text.split('\n').find((line) => line.startsWith(app.url));
 const link = (page, name) => control(page, 'link', name);
 const form = (questions, fields) => ({ type: 'survey', options: undefined, questions, ...fields });
 
@@ -74,7 +75,7 @@ test('a parent goes from the invitation through a year of posts by mail alone, w
   const readers = async () =>
     (await admin.ok.get(`${news}/recipients?show=read`)).items.map((each) => each.displayName);
   assert.deepEqual(await readers(), []);
-  await send('既読にする');
+  await send('読みました');
   assert.deepEqual(await readers(), ['髙橋 花子']);
 
   const survey = await receive({ type: 'survey', title: '会費の改定について' });

@@ -11,7 +11,7 @@ export default {
     aside: '（{{note}}）',
     kinds: { multiple: '複数選択可', number: '数を記入', text: '自由記入' },
     answerPer: { household: '世帯ごとに1回ご回答ください。', child: 'お子さんごとにご回答ください。' },
-    openToRead: '次のリンクを開いて「既読にする」を押すと、お読みになったことが管理者に伝わります。',
+    openToRead: '次のリンクを開いて「読みました」を押すと、お読みになったことが管理者に伝わります。',
     openToAnswer: '次のリンクからご回答いただけます。ログインは不要です。',
     openToVote: '次のリンクからログインして、投票してください。',
     footer:

@@ -102,7 +102,8 @@ function stepsOn({ admin, groups: groupIds }, people, posts) {
       return { post, notified: audienceOf(post).filter(isNewTo) };
     }),
     notifyAgain: onPost(async (post) => {
-      await admin.ok.patch(`C/posts/${post.id}`, { notifyAgain: true });
+      post.corrections = (post.corrections ?? 0) + 1;
+      await admin.ok.patch(`C/posts/${post.id}`, { body: `訂正${post.corrections}`, notifyAgain: true });
       return { post, notified: audienceOf(post) };
     }),
     retract: onPost(async (post) => {

@@ -89,7 +89,11 @@ test('an unconfirmed address hears only that a message is waiting: weekly, at on
     [false, true, true, false, true],
   );
   assert.match((await (await open(tokenIn(notes[3].text))).submit()).words, /You have joined/);
-  assert.match((await messagesTo(invited)).at(-1).subject, /^\[Safety check\] 秘密の題/);
+  const waited = (await messagesTo(invited)).slice(notes.length);
+  assert.deepEqual(
+    waited.map(({ subject }) => subject.includes('秘密の題')),
+    Array(7).fill(true),
+  );
 });
 
 test('declining through a note ends the notes, for a bare invitation too', async () => {

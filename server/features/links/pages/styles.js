@@ -18,7 +18,8 @@ const CSS = `
 ${TONES.map(toneClass).join('')}
 *{box-sizing:border-box;margin:0;min-width:0}
 body{max-width:720px;margin:auto;padding:16px;background:var(--page);color:var(--ink);
-  font:1rem/1.65 system-ui,'Hiragino Sans','Noto Sans CJK JP','Yu Gothic',sans-serif;overflow-wrap:anywhere}
+  font:1rem/1.65 system-ui,'Hiragino Sans','Noto Sans CJK JP','Yu Gothic',sans-serif;overflow-wrap:anywhere;
+  word-break:auto-phrase}
 body,main,footer,.stack{display:grid;grid-template-columns:100%;gap:16px}
 .tight{gap:8px}
 .row{display:flex;flex-wrap:wrap;align-items:center;gap:6px 12px}
@@ -26,7 +27,7 @@ header{justify-content:space-between}
 .brand{font-size:1.125rem;font-weight:900;line-height:1.35}
 .brand:before{content:'';display:inline-block;width:10px;height:10px;margin-right:8px;border-radius:50%;
   vertical-align:.1em;background:var(--accent)}
-h1{font-size:1.5rem;font-weight:900;line-height:1.35;word-break:auto-phrase}
+h1{font-size:1.5rem;font-weight:900;line-height:1.35}
 h2{font-size:1.125rem;font-weight:800}
 a{color:var(--accent-ink)}
 .link,summary{display:inline-block;padding:10px 0;min-height:44px;font-weight:700;color:var(--accent-ink);cursor:pointer}
