@@ -45,17 +45,17 @@ export const faultLinks = (t, post, parts) =>
 
 const given = (text) => html`<p class="toned success">✓ ${text}</p>`;
 
+const asWritten = (text) => html`<p class="written">${text}</p>`;
+
 const valueLines = (t, post, values) => [
   post.questions.map(
     (question) =>
       html`<div>
         ${question.label && caption(authored(post, question.label))}
-        <p class="written">
-          ${wordValue(question, values[question.id], t('common.separator')) || t('answer.leftBlank')}
-        </p>
+        ${asWritten(wordValue(question, values[question.id], t('common.separator')) || t('answer.leftBlank'))}
       </div>`,
   ),
-  values.comment && html`<p class="written">${values.comment}</p>`,
+  values.comment && asWritten(values.comment),
 ];
 
 /** For a respondent who has no fields: what is saved if this browser gave it, and anything typed in vain. */
