@@ -50,7 +50,17 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'no-restricted-imports': [
         'error',
-        { patterns: [{ regex: '/(testing|e2e|bench|scripts)\\b', message: 'This is not shipped.' }] },
+        {
+          patterns: [{ regex: '/(testing|e2e|bench|scripts)\\b', message: 'This is not shipped.' }],
+          paths: Object.entries({
+            'react-native': ['FlatList', 'SectionList', 'VirtualizedList', 'Switch'],
+            'react-i18next': ['Trans', 'IcuTrans'],
+          }).map(([name, importNames]) => ({
+            name,
+            importNames,
+            message: 'metro.config.js leaves this out of the web app.',
+          })),
+        },
       ],
     },
   },

@@ -10,12 +10,16 @@ import { DialogProvider } from '../context/DialogContext';
 import { UploadProgressProvider } from '../context/UploadProgressContext';
 import { SOCKET_EVENTS } from '../store/events';
 import { openSocket } from '../store/socket';
+import { addWords } from '../utils/i18n';
 import { forgetLink } from '../utils/launchLink';
+import feedWords from '../utils/words/feedWords';
 import { CommunityGate } from './navigation/CommunityGate';
 import { ScreenPrefetch } from './navigation/laterScreen';
 import { linking } from './navigation/linking';
 import { personalScreens } from './navigation/screens';
 import { NotFound } from './screens/NotFound';
+
+addWords(feedWords);
 
 const Stack = createNativeStackNavigator();
 

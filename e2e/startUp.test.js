@@ -35,7 +35,7 @@ test('the signed-in app is tried again after a failed download', async () => {
 });
 
 test('Japanese stands in until English can be downloaded, and what was typed stays', async () => {
-  const page = await openWithout(/\/english-/, null, { locale: 'en-US' });
+  const page = await openWithout(/\/englishWords-/, null, { locale: 'en-US' });
   await button(page, '確認コードを送る').waitFor();
   await destinationField(page).fill('hanako@example.jp');
   await page.unrouteAll();

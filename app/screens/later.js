@@ -1,4 +1,6 @@
 // What is not on the way to the feed or to a post. On the web it is one download, made after those have shown.
+import '../../utils/words/addLaterWords';
+
 export { ShownCounts } from '../../components/answers/ShownCounts';
 export { ReachSummary } from '../../components/delivery/ReachSummary';
 export { ManageSheet } from '../../components/posts/ManageSheet';

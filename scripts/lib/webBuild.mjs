@@ -1,9 +1,11 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { filesIn, fingerprint, holds, inRoot } from './files.mjs';
 import { runExpo, step } from './run.mjs';
-import { deferSharedCode, renameForRelease, trimFonts } from './webDownloads.mjs';
+import { deferSharedCode, renameForRelease } from './webDownloads.mjs';
+import { trimmedFonts } from './webFonts.mjs';
+import { wordsByDownload } from './webWords.mjs';
 
 const SOURCES = [
   ...[
@@ -22,6 +24,19 @@ const SOURCES = [
   ...['app', 'babel', 'metro', 'tailwind'].map((tool) => `${tool}.config.js`),
 ];
 const STAMP = 'dist/.sources';
+
+/** metro.config.js has the export take these in place of the files of the same names. */
+async function writeTrimmedFiles() {
+  const folder = inRoot('dist-trimmed');
+  await rm(folder, { recursive: true, force: true });
+  await mkdir(folder);
+  const words = Object.entries(wordsByDownload()).map(([name, catalogues]) => [
+    `${name}.js`,
+    `export default ${JSON.stringify(catalogues)};`,
+  ]);
+  for (const [name, content] of [...words, ...(await trimmedFonts())])
+    await writeFile(inRoot(folder, name), content);
+}
 
 async function precompress(file) {
   const bytes = await readFile(inRoot(file));
@@ -43,9 +58,9 @@ export async function ensureWebBuild() {
   const sources = fingerprint(filesIn(...SOURCES).filter((file) => !file.includes('.test.')));
   if (holds(STAMP, sources)) return;
   step('Building the web app (a minute or two, the first time)');
+  await writeTrimmedFiles();
   runExpo(['export', '--platform', 'web']);
   await deferSharedCode();
-  await trimFonts();
   await renameForRelease(sources);
   await describeRelease();
   await Promise.all(

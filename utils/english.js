@@ -1,2 +1,0 @@
-// This file gives the download its name.
-export { default } from '../locales/en';

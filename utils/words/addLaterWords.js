@@ -1,0 +1,4 @@
+import { addWords } from '../i18n';
+import laterWords from './laterWords';
+
+addWords(laterWords);

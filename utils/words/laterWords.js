@@ -1,0 +1,2 @@
+// Filled by the web build: see signInWords.js.
+export default {};
