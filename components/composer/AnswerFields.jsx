@@ -1,85 +1,57 @@
-import { useFieldArray } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { LIMITS } from '../../domain/limits';
-import { Button, IconButton } from '../ui/Button';
-import { Callout } from '../ui/Callout';
+import { useCommunity } from '../../context/CommunityContext';
+import { ANSWER_PER } from '../../domain/questions';
 import { Toggle } from '../ui/ChoiceRow';
 import { FormControl, FormText } from '../ui/form';
-import { ShortList } from '../ui/MovingRows';
+import { Pills } from '../ui/Pills';
 import { Field } from '../ui/TextField';
+import { AskingFields } from './AskingFields';
+import { QuorumField } from './QuorumField';
+import { StartingPoint } from './StartingPoint';
+import { useAudience, useRecipients } from './useRecipients';
 
-function OptionFields({ control }) {
+function AnswerPerField({ offered, value, onChange }) {
   const { t } = useTranslation();
-  const { fields, append, remove } = useFieldArray({ control, name: 'options' });
+  const units = ANSWER_PER.filter((unit) => unit === value || offered.includes(unit));
+  if (units.length < 2) return null;
   return (
-    <Field label={t('fields.options')}>
-      <ShortList ids={fields.map(({ id }) => id)} className="gap-1.5">
-        {fields.map(({ id }, index) => {
-          const number = index + 1;
-          const label = t('composer.option', { number });
-          return (
-            <View key={id} className="flex-row gap-2">
-              <FormText
-                hideLabel
-                control={control}
-                name={`options.${index}.label`}
-                label={label}
-                placeholder={label}
-                className="flex-1"
-              />
-              {fields.length > LIMITS.minOptions && (
-                <View className="pt-1">
-                  <IconButton
-                    icon="close"
-                    colour="quiet"
-                    label={t('composer.removeOption', { number })}
-                    onPress={() => remove(index)}
-                  />
-                </View>
-              )}
-            </View>
-          );
-        })}
-      </ShortList>
-      {fields.length < LIMITS.maxOptions && (
-        <Button
-          small
-          variant="tinted"
-          icon="add"
-          className="self-start"
-          label={t('composer.addOption')}
-          onPress={() => append({ label: '' })}
-        />
-      )}
+    <Field label={t('fields.answerPer')} hint={value !== 'member' && t('composer.answerPer.hint')}>
+      <Pills
+        wrap
+        label={t('fields.answerPer')}
+        options={units.map((unit) => ({ value: unit, label: t(`composer.answerPer.${unit}`) }))}
+        value={value}
+        onChange={onChange}
+      />
     </Field>
   );
 }
 
-/** How a post of this type is answered. */
-export function AnswerFields({ control, type, isOut, isAnswered }) {
+/** How a post of any type but an announcement is answered. */
+export function AnswerFields({ form, type, isOut, isAnswered }) {
   const { t } = useTranslation();
-  if (type === 'announcement') return null;
-  if (type === 'recruitment') {
-    const label = t('common.optional', { label: t('fields.capacity') });
-    return (
-      <FormText
-        control={control}
-        name="capacity"
-        inputMode="numeric"
-        label={label}
-        hint={t('composer.capacityHint')}
-      />
-    );
-  }
-  if (isAnswered) return <Callout tone="neutral" icon="lock-closed" text={t('errors.options_fixed')} />;
+  const { can } = useCommunity();
+  const { control } = form;
+  const isAnonymous = useWatch({ control, name: 'anonymous' });
+  // The last audience's reply stands in while the next is counted, so that the field does not come and go.
+  const offered = useRecipients(useAudience(control)).query.data?.pages[0].answerPer ?? ['member'];
   return (
     <>
-      <OptionFields control={control} />
-      {type === 'survey' && (
-        <FormControl as={Toggle} control={control} name="multiSelect" label={t('fields.multiSelect')} />
+      {!isOut && <StartingPoint form={form} type={type} hasChildren={offered.includes('child')} />}
+      <AskingFields form={form} type={type} isAnswered={isAnswered} />
+      {type === 'recruitment' && (
+        <FormText
+          control={control}
+          name="capacity"
+          inputMode="numeric"
+          label={t('common.optional', { label: t('fields.capacity') })}
+          hint={t('composer.capacityHint')}
+        />
       )}
-      {type === 'vote' && (
+      {!isOut && <FormControl as={AnswerPerField} control={control} name="answerPer" offered={offered} />}
+      {type === 'vote' && <QuorumField control={control} />}
+      {type === 'vote' && (can.postToAnyone || isAnonymous) && (
         <FormControl
           as={Toggle}
           control={control}

@@ -24,7 +24,8 @@ const Thumbnail = ({ file }) => (
   </View>
 );
 
-export function AttachmentsField({ form, isUploading, onUploading }) {
+/** `children` join its row of buttons. */
+export function AttachmentsField({ form, isUploading, onUploading, children }) {
   const { t } = useTranslation();
   const upload = useUpload();
   const discardUploads = useDiscardUploads();
@@ -90,6 +91,7 @@ export function AttachmentsField({ form, isUploading, onUploading }) {
           label={t('composer.addPdf')}
           onPress={() => attach(pickPdf())}
         />
+        {children}
       </View>
     </Field>
   );

@@ -32,7 +32,8 @@ function Person({ name, onRemove }) {
 export function ChosenPeople({ value, onChange }) {
   const { t } = useTranslation();
   // Asked about once, so that the names stay in place while some are removed.
-  const [audienceMemberIds] = useState(value);
+  const [audienceMemberIds, setAudienceMemberIds] = useState(value);
+  if (value.some((id) => !audienceMemberIds.includes(id))) setAudienceMemberIds(value);
   const [showsAll, setShowsAll] = useState(false);
   const { query } = useRecipients({ audienceGroupIds: [], audienceMemberIds });
   const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = query;
@@ -49,6 +50,7 @@ export function ChosenPeople({ value, onChange }) {
     if (left > 0) keepMembers();
   }, [left]);
 
+  if (value.length === 0 && left === 0) return null;
   const shown = showsAll ? people : people.slice(0, NAMED_AT_FIRST);
   return (
     <Field label={t('composer.chosen.label', { count: value.length })} hint={t('composer.chosen.private')}>

@@ -1,4 +1,4 @@
-import { useFormState, useWatch } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAudienceName } from '../posts/useAudienceName';
@@ -6,22 +6,15 @@ import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { FieldError } from '../ui/TextField';
 import { useTextScale } from '../ui/useTextScale';
-import { useRecipients } from './useRecipients';
+import { useAudience, useRecipients } from './useRecipients';
 
 // Larger text would make the footer crowd out the form.
 const MOST_SCALE_WITH_AUDIENCE = 1.35;
 
 function Audience({ control }) {
-  const [audienceAll, audienceGroupIds, audienceMemberIds] = useWatch({
-    control,
-    name: ['audienceAll', 'audienceGroupIds', 'audienceMemberIds'],
-  });
-  const name = useAudienceName({
-    audienceAll,
-    audienceGroupIds,
-    toChosenPeople: audienceMemberIds.length > 0,
-  });
-  const { summary } = useRecipients({ audienceAll, audienceGroupIds, audienceMemberIds });
+  const audience = useAudience(control);
+  const name = useAudienceName(audience);
+  const { summary } = useRecipients(audience);
   return (
     <View className="flex-1 pl-1">
       {name ? (

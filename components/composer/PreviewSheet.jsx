@@ -5,15 +5,17 @@ import { useIsOffline } from '../../store/connection';
 import { PostArticle } from '../posts/PostArticle';
 import { useAudienceName } from '../posts/useAudienceName';
 import { Button } from '../ui/Button';
-import { ChoiceRow, Toggle } from '../ui/ChoiceRow';
+import { Callout } from '../ui/Callout';
+import { Toggle } from '../ui/ChoiceRow';
 import { DOUBLE_TAP_MS } from '../ui/MovingRows';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
+import { FormPreview } from './FormPreview';
 import { Recipients } from './Recipients';
 
 const GROUPS_NAMED = 12;
 
-export function PreviewSheet({ post, onSend, onClose }) {
+/** `post` is what `request` would make. `onSend` takes the request, and whether it corrects a post that is out. */
+export function PreviewSheet({ post, request, onSend, onClose }) {
   const { t } = useTranslation();
   const { profile } = useCommunity();
   const audienceName = useAudienceName(post, GROUPS_NAMED);
@@ -35,7 +37,11 @@ export function PreviewSheet({ post, onSend, onClose }) {
         value={notifyAgain}
         onChange={setNotifyAgain}
       />
-      <Button label={t('common.save')} disabled={disabled} onPress={() => onSend({ notifyAgain })} />
+      <Button
+        label={t('common.save')}
+        disabled={disabled}
+        onPress={() => onSend({ ...request, notifyAgain }, true)}
+      />
     </>
   ) : (
     <Button
@@ -43,26 +49,17 @@ export function PreviewSheet({ post, onSend, onClose }) {
       tone={post.urgent ? 'danger' : 'accent'}
       label={t(post.scheduledFor ? 'composer.schedule' : 'composer.send')}
       disabled={disabled}
-      onPress={onSend}
+      onPress={() => onSend(request, false)}
     />
   );
   return (
     <Sheet title={t('composer.preview')} onClose={onClose} footer={send}>
-      {(!post.publishedAt || notifyAgain) && (
-        <Recipients
-          name={audienceName}
-          audienceAll={post.audienceAll}
-          audienceGroupIds={post.audienceGroupIds}
-          audienceMemberIds={post.audienceMemberIds}
-        />
+      {(!post.publishedAt || notifyAgain) && <Recipients name={audienceName} post={post} />}
+      {post.publishedAt && request.urgent && (
+        <Callout tone="danger" icon="warning" text={t('composer.madeUrgent')} />
       )}
       <PostArticle post={{ authorName: profile.displayName, ...post }}>
-        {post.options.map(({ label }) => (
-          <ChoiceRow key={label} disabled label={label} multiple={post.multiSelect} />
-        ))}
-        {post.capacity !== null && (
-          <Text variant="strong">{t('composer.places', { count: post.capacity })}</Text>
-        )}
+        <FormPreview post={post} />
       </PostArticle>
     </Sheet>
   );

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
 import { itemsOf } from '../../store/api';
 import { useGroups } from '../../store/groups';
+import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
 import { ShowMore } from '../ui/ShowMore';
 import { Text } from '../ui/Text';
@@ -14,12 +15,13 @@ function Names({ query }) {
   const { groupName } = useGroups(useCommunity().communityId);
   return (
     <View role="group" aria-label={t('composer.recipients')} className="gap-2 px-4 pb-4">
-      {itemsOf(query.currentData).map(({ id, displayName, groupIds }) => (
+      {itemsOf(query.currentData).map(({ id, displayName, groupIds, reach }) => (
         <View key={id} className="flex-row flex-wrap items-baseline gap-x-2">
           <Text>{displayName || t('members.unnamed')}</Text>
           <Text variant="caption" colour="neutral-ink">
             {groupIds.map(groupName).join(t('common.separator'))}
           </Text>
+          {reach !== 'account' && <Badge tone="attention" label={t('composer.byPaper')} />}
         </View>
       ))}
       {query.hasNextPage && <ShowMore query={query} />}
@@ -27,11 +29,36 @@ function Names({ query }) {
   );
 }
 
-/** How many people an audience holds right now. It opens to show who they are. */
-export function Recipients({ name, ...audience }) {
+function Figures({ post: { type, answerPer, anonymous }, counts }) {
   const { t } = useTranslation();
+  const leftOut = anonymous ? counts.leftOutIfAnonymous[answerPer] : 0;
+  const respondents = { household: counts.households, child: counts.children }[answerPer];
+  const isCountedApart = type !== 'announcement' && answerPer !== 'member';
+  const cautions = [
+    ['withoutAccount', counts.invited + counts.paper],
+    ['invitees', counts.invitees],
+    [`leftOut.${answerPer}`, leftOut],
+  ];
+  return (
+    <>
+      {isCountedApart && (
+        <Text variant="label">{t(`composer.counted.${answerPer}`, { count: respondents - leftOut })}</Text>
+      )}
+      {cautions
+        .filter(([, count]) => count > 0)
+        .map(([key, count]) => (
+          <Text key={key} variant="caption" colour="attention-ink">
+            {t(`composer.${key}`, { count })}
+          </Text>
+        ))}
+    </>
+  );
+}
+
+/** How many people the post would reach and count right now. It opens to show who they are. */
+export function Recipients({ name, post }) {
   const [isOpen, setIsOpen] = useState(false);
-  const { query, counts, summary } = useRecipients(audience);
+  const { query, counts, summary } = useRecipients(post);
   const tone = counts?.recipients === 0 ? 'attention' : 'accent';
   return (
     <View className={`rounded-2xl bg-${tone}-tint`}>
@@ -47,15 +74,11 @@ export function Recipients({ name, ...audience }) {
           <Text variant="strong" colour={`${tone}-ink`}>
             {summary}
           </Text>
-          {counts?.invitees > 0 && (
-            <Text variant="caption" colour="attention-ink">
-              {t('composer.invitees', { count: counts.invitees })}
-            </Text>
-          )}
+          {counts && <Figures post={post} counts={counts} />}
         </View>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} colour={`${tone}-ink`} />
       </Pressable>
-      {isOpen && counts?.recipients > 0 && <Names query={query} />}
+      {isOpen && counts?.members > 0 && <Names query={query} />}
     </View>
   );
 }

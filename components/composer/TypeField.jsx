@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
-import { BLANK_OPTIONS, usualDeadline } from '../../domain/postDraft';
+import { BLANK_OPTIONS, draftOption, usualDeadline } from '../../domain/postDraft';
 import { differences, POST_TYPES } from '../../domain/posts';
 import { TYPE_LOOKS } from '../posts/postLook';
 import { Checkable } from '../ui/Checkable';
@@ -32,7 +32,9 @@ export function TypeField({ form }) {
   const { t } = useTranslation();
   const { timeZone } = useCommunity().community;
   const current = useWatch({ control: form.control, name: 'type' });
-  const safetyOptions = t('posts.safetyOptions', { returnObjects: true }).map((label) => ({ label }));
+  const safetyOptions = t('posts.safetyOptions', { returnObjects: true }).map((label, index) =>
+    draftOption({ label, needsHelp: index > 0 }),
+  );
   const usualFor = (type) => ({
     title: type === 'safety' ? t('postTypes.safety') : '',
     options: type === 'safety' ? safetyOptions : BLANK_OPTIONS,
@@ -42,6 +44,11 @@ export function TypeField({ form }) {
   function choose(type) {
     const own = differences(usualFor(current), form.getValues());
     for (const [name, value] of Object.entries(usualFor(type))) if (!own[name]) form.setValue(name, value);
+    if ((type === 'recruitment') !== (current === 'recruitment')) {
+      const { questions, questionsAside } = form.getValues();
+      form.setValue('questions', questionsAside);
+      form.setValue('questionsAside', questions);
+    }
     form.setValue('type', type);
     form.clearErrors();
   }

@@ -4,13 +4,34 @@ import { useCommunity } from '../../context/CommunityContext';
 import { useConfirm } from '../../context/DialogContext';
 import { useClosePostMutation, useEditPostMutation, useRetractPostMutation } from '../../store/posts';
 import { showSuccess } from '../../utils/toast';
+import { outcomeOf } from '../composer/outcome';
 import { useCopyPost } from '../composer/useCopyPost';
+import { Toggle } from '../ui/ChoiceRow';
 import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
+import { useAction } from '../ui/useAction';
 
-/** What an administrator can do to a post. */
+// Sending these would only be refused: they need an edit first.
+const HELD_UNTIL_EDITED = ['deadline_passed', 'group_archived'];
+
+function CountsSwitch({ target, isShown }) {
+  const { t } = useTranslation();
+  const [editPost] = useEditPostMutation();
+  const [change] = useAction((countsShown) => editPost({ ...target, countsShown }).unwrap());
+  return (
+    <Toggle
+      label={t('fields.countsShown')}
+      detail={t('composer.countsShownDetail')}
+      value={isShown}
+      onChange={change}
+    />
+  );
+}
+
+/** What an administrator, or the leader whose post it is, can do to it. */
 export function ManageSheet({ post, onClose }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'posts.manage' });
+  const { t: word } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const copyPost = useCopyPost();
@@ -18,17 +39,18 @@ export function ManageSheet({ post, onClose }) {
   const [closePost] = useClosePostMutation();
   const [retractPost] = useRetractPostMutation();
   const target = { communityId: useCommunity().communityId, postId: post.id };
+  // A confirmation holds only for the post that it was asked about.
+  const asShown = { ...target, revision: post.revision };
   const isOut = post.publishedAt !== null;
-  const isOpen = post.status === 'open';
+  const isOpen = !isOut || post.status === 'open';
 
-  const confirmed = (name, look, act) => ({
+  const confirmed = (name, look, act, wordOutcome = () => t(`${name}.done`)) => ({
     ...look,
     label: t(`${name}.label`),
     async act() {
       const words = { title: t(`${name}.title`), body: t(`${name}.body`), confirmLabel: t(`${name}.label`) };
       if (!(await confirm({ ...look, ...words, cancelLabel: t('keep') }))) return;
-      await act();
-      showSuccess(t(`${name}.done`));
+      showSuccess(wordOutcome(await act()));
     },
   });
 
@@ -40,7 +62,13 @@ export function ManageSheet({ post, onClose }) {
       act: () => navigation.navigate('EditPost', { postId: post.id }),
     },
     !isOut &&
-      confirmed('sendNow', { icon: 'send' }, () => editPost({ ...target, scheduledFor: null }).unwrap()),
+      !HELD_UNTIL_EDITED.includes(post.heldBecause) &&
+      confirmed(
+        'sendNow',
+        { icon: 'send' },
+        () => editPost({ ...asShown, scheduledFor: null }).unwrap(),
+        (sent) => word(outcomeOf(sent)),
+      ),
     isOut && {
       icon: 'bookmark',
       tone: 'amber',
@@ -53,9 +81,9 @@ export function ManageSheet({ post, onClose }) {
     { icon: 'copy', tone: 'purple', label: t('copy'), act: () => copyPost(post) },
     isOut &&
       isOpen &&
-      confirmed('close', { icon: 'lock-closed', tone: 'attention' }, () => closePost(target).unwrap()),
+      confirmed('close', { icon: 'lock-closed', tone: 'attention' }, () => closePost(asShown).unwrap()),
     confirmed(isOut ? 'retract' : 'cancel', { icon: 'trash', tone: 'danger' }, async () => {
-      await retractPost(target).unwrap();
+      await retractPost({ ...asShown, scheduled: !isOut }).unwrap();
       navigation.goBack();
     }),
   ];
@@ -67,6 +95,9 @@ export function ManageSheet({ post, onClose }) {
 
   return (
     <Sheet title={t('title')} onClose={onClose}>
+      {!isOpen && post.type !== 'announcement' && post.can.showCounts && (
+        <CountsSwitch target={target} isShown={post.countsShown} />
+      )}
       {actions.filter(Boolean).map(({ act, ...row }) => (
         <MenuRow key={row.icon} {...row} onPress={() => choose(act)} />
       ))}

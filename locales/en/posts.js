@@ -113,7 +113,6 @@ export default {
         label: 'Send now',
         title: 'Send this post now?',
         body: 'Its audience is notified without waiting for the scheduled time.',
-        done: 'Sent.',
       },
       keep: 'Not now',
     },

@@ -14,7 +14,7 @@ export function EditPost({ route, navigation }) {
   const query = usePost(communityId, postId);
   const post = query.currentData;
   const tally = useTallyQuery({ communityId, postId }, { skip: !post?.publishedAt || !isQuestion(post) });
-  const isAnswered = tally.currentData?.responders > 0;
+  const isAnswered = (tally.currentData ?? post)?.responders > 0;
   if (post)
     return (
       <Composer

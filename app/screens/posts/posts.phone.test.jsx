@@ -42,6 +42,31 @@ test("the phone's pickers set a deadline on the community's clocks, and a double
   ]);
 });
 
+test('a starting point, an event and an added motion are sent as one form', async () => {
+  const requests = await openApp('C/compose', {
+    routes: { 'POST C/posts': published(), [`GET C/posts/${POST_ID}`]: published() },
+  });
+  await press('投票', 'radio');
+  await press(/書面総会のひな形/);
+  await press('質問を追加');
+  fireEvent.changeText(screen.getAllByLabelText('質問文').at(-1), '第4号議案');
+  await press('行事の日時');
+  await press('開催日');
+  const picker = screen.UNSAFE_getAllByType('DateTimePicker').at(-1);
+  await act(async () => picker.props.onValueChange({}, new Date(2099, 4, 10)));
+  await press('内容を確認');
+  fireEvent.press(await screen.findByRole('button', { name: '配信する', disabled: false }));
+  await button('管理');
+  const { body } = requests.find(({ route }) => route === 'POST C/posts');
+  expect(body).toMatchObject({
+    answerPer: 'household',
+    quorum: { numerator: 1, denominator: 2, moreThan: true },
+    event: { date: '2099-05-10', time: null },
+    language: 'ja',
+  });
+  expect(body.questions[3]).toEqual({ ...body.questions[0], label: '第4号議案' });
+});
+
 test('a double tap on "Preview" cannot send the post unseen', async () => {
   await openApp('C/compose');
   fireEvent.changeText(await screen.findByLabelText('タイトル'), '書きかけ');

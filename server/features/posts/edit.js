@@ -173,5 +173,7 @@ export const editPost = asManager(async (context, tx, before) => {
       throw new Refusal(409, 'counts_after_close');
   }
   await (before.publishedAt ? correct : reschedule)(context, tx, before, edit, { revision, notifyAgain });
-  return presentSaved(tx, member, before.id, !before.publishedAt && !edit.content.scheduledFor);
+  // A repeat of "send now" gets the same reply as the first.
+  const wasToGoOut = !before.publishedAt || asked.scheduledFor === null;
+  return presentSaved(tx, member, before.id, wasToGoOut && !edit.content.scheduledFor);
 });

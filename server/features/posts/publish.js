@@ -8,15 +8,17 @@ import { digest } from '../../platform/secrets.js';
 import { validate } from '../../platform/validate.js';
 import { logAction } from '../members/actionLog.js';
 import { setAttachments } from './attachments.js';
-import { addAudience, reachesNobody, requireAnswerable, requireMayAddress } from './audience.js';
+import { addAudience, requireAnswerable, requireMayAddress } from './audience.js';
 import { savePost, saveSearchKey, settleContent } from './content.js';
 import { emitNew, emitUpdate } from './events.js';
 import { findPost, readPost } from './read.js';
 
-/** The reply to whoever has just saved a post, which says so if it went out to nobody. */
+const IS_SENT_TO_ANYONE = prepared('SELECT true FROM post_audience($1) WHERE has_account LIMIT 1');
+
+/** The reply to whoever has just saved a post, which says so if it went out and nobody could be notified. */
 export async function presentSaved(db, member, postId, wentOut) {
   const post = await findPost(db, member, postId);
-  return wentOut && !post.targeted && (await reachesNobody(db, post))
+  return wentOut && !post.targeted && !(await db.value(IS_SENT_TO_ANYONE, [postId]))
     ? { ...post, reachesNobody: true }
     : post;
 }
