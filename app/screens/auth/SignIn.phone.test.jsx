@@ -46,3 +46,26 @@ test('signing out empties the keychain and the cache, even when the server fails
   expect(readToken()).toBeNull();
   await waitFor(async () => expect(await savedOnDevice()).not.toContain('さくら小学校PTA'));
 });
+
+test("a mail's link names its community, and signs in without an address being typed", async () => {
+  const requests = await openApp('C/more#link=TOKEN', {
+    signedIn: false,
+    routes: {
+      ...routes,
+      'POST /auth/link': { communityName: 'みどり町内会', hint: 'h***@example.jp', channel: 'email' },
+      'POST /auth/link/code': {},
+      'POST /auth/link/verify': routes['POST /auth/verify'],
+    },
+  });
+  await screen.findByText('みどり町内会');
+  expect(screen.queryByLabelText(DESTINATION)).toBeNull();
+  await press('確認コードを送る');
+  fireEvent(await screen.findByLabelText('確認コード'), 'change', { nativeEvent: { text: '123456' } });
+  await screen.findByRole('tab', { name: 'その他', selected: true });
+  expect(requests.find(({ route }) => route === 'POST /auth/link/verify').body.token).toBe('TOKEN');
+});
+
+test('a dead link asks for the address', async () => {
+  await openApp('C/more#link=DEAD', { routes, signedIn: false });
+  expect(await screen.findByLabelText(DESTINATION)).toBeOnTheScreen();
+});

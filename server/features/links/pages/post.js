@@ -56,13 +56,15 @@ const attachmentRow = ({ urlOf }, { id, name, sizeBytes }) =>
     ><span>${name}</span><span class="caption">${sizeInWords(sizeBytes)}</span></a
   >`;
 
-/** Answering marks a post as read too, so an anonymous vote shows nothing of it. */
+/**
+ * Answering marks a post as read too, so an anonymous vote shows nothing of it. Above a form the button is small
+ * and comes first, where nobody takes it for the one that sends their answer.
+ */
 function readMark({ t, urlOf }, post) {
-  if (!showsReaders(post)) return null;
-  const isMain = post.type === 'announcement';
-  if (!post.unread)
-    return isMain && html`<p id="read" class="toned success part" role="status">✓ ${t('linkPage.read')}</p>`;
-  return postingForm(urlOf('/read'), submitButton(t('posts.markRead'), isMain ? 'accent' : 'neutral tinted'));
+  if (!showsReaders(post) || post.respondents.some(({ response }) => response)) return null;
+  if (!post.unread) return html`<p id="read" class="toned success" role="status">✓ ${t('linkPage.read')}</p>`;
+  const look = post.type === 'announcement' ? 'accent' : 'neutral tinted small';
+  return postingForm(urlOf('/read'), html`<div>${submitButton(t('posts.markRead'), look)}</div>`);
 }
 
 function notice({ t }, post, parts, { done, refusal }) {
@@ -104,8 +106,8 @@ export function postPage(frame, post, outcome = {}) {
         facts(frame, dates, post),
         body(post),
         post.attachments.map((file) => attachmentRow(frame, file)),
-        answersSection(frame, post, parts),
         readMark(frame, post),
+        answersSection(frame, post, parts),
       ]),
     ],
     footer: [

@@ -44,7 +44,7 @@ summary{display:list-item}
 .badge{padding:2px 10px;border-radius:1em;font-size:.8125rem;font-weight:700;color:var(--text);background:var(--tint)}
 .badge.filled{color:var(--inverse);background:var(--fill)}
 .callout{padding:12px 16px;border-radius:16px;font-weight:700;color:var(--text);background:var(--tint)}
-.callout a{display:inline-block;padding:8px 0;color:inherit}
+.callout a{display:block;padding:8px 0;color:inherit}
 ul{padding-left:1.25em}
 fieldset{padding:0;border:0}
 .respondent{padding-left:12px;border-left:4px solid var(--line)}
@@ -63,6 +63,7 @@ legend{padding:0;margin-bottom:8px;font-weight:700}
 .button{display:block;width:100%;min-height:52px;padding:12px 16px;border:0;border-radius:16px;font:inherit;
   font-weight:800;text-align:center;text-decoration:none;color:var(--inverse);background:var(--fill);cursor:pointer}
 .button.tinted{color:var(--text);background:var(--tint)}
+.button.small{width:auto;min-height:44px;padding:8px 16px}
 .button:active,.option:active,.file:active{opacity:.7}
 `.replace(/\n\s*/g, '');
 
