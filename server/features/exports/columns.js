@@ -28,14 +28,26 @@ const countsOf = (kinds) => () => {
   };
 };
 
-function labelsChosen(options, optionIds) {
-  let labels = null;
-  for (const { id, label } of options)
-    if (optionIds?.includes(id)) labels = labels === null ? label : labels + SEPARATOR + label;
-  return labels;
+/** Gives a function from an answer's option ids to each question's labels, in the options' order. */
+function labelReader({ questions }) {
+  const options = questions.flatMap((question, place) =>
+    question.options.map((option) => ({ ...option, place })),
+  );
+  const ranks = new Map(options.map(({ id }, rank) => [id, rank]));
+  // Each cell of a row asks about the same answer.
+  let lastIds, labels;
+  return (optionIds) => {
+    if (optionIds === lastIds) return labels;
+    [lastIds, labels] = [optionIds, questions.map(() => null)];
+    for (const rank of optionIds.map((id) => ranks.get(id)).sort((one, other) => one - other)) {
+      const { place, label } = options[rank];
+      labels[place] = labels[place] === null ? label : labels[place] + SEPARATOR + label;
+    }
+    return labels;
+  };
 }
 
-function questionColumn(question, { word }) {
+function questionColumn(question, word, labelsOf) {
   const { id, kind, options } = question;
   const heading = question.label || word('columns.answer');
   const writtenBy = (person) => person.written?.[id] ?? null;
@@ -43,7 +55,7 @@ function questionColumn(question, { word }) {
     return kind === 'number' ? summed(heading, writtenBy) : { heading, cellOf: writtenBy };
   return {
     heading,
-    cellOf: (person) => labelsChosen(options, person.optionIds),
+    cellOf: (person) => (person.optionIds ? labelsOf(person.optionIds) : null),
     newTotal: countsOf(
       options.map((option) => ({
         label: option.label,
@@ -54,10 +66,10 @@ function questionColumn(question, { word }) {
 }
 
 /** A column for each question. The first also says who has not answered, and who applied without choosing. */
-function questionColumns(layout) {
-  const { post, word } = layout;
+function questionColumns({ post, word }) {
+  const labelsIn = labelReader(post);
   const [first = { heading: word('columns.answer'), cellOf: () => null }, ...others] = post.questions.map(
-    (question) => questionColumn(question, layout),
+    (question, place) => questionColumn(question, word, (optionIds) => labelsIn(optionIds)[place]),
   );
   const unanswered = word('cells.unanswered');
   const choseNothing = post.type === 'recruitment' ? word('cells.applied') : null;

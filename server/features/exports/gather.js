@@ -74,6 +74,8 @@ export async function gather(tx, wholePost, member, query) {
   if (kind === 'summary') return { ...asked, content: await readBreakdown(tx, post, groups) };
 
   const order = query.order ?? (sheetPerGroup ? 'roster' : 'answers');
+  // Sheets are cut from one list, so that someone in two groups is in their place on both.
+  const leadingGroups = sheetPerGroup ? [] : order === 'roster' ? groups : post.groups;
   return {
     ...asked,
     extraColumns: await readAskedColumns(tx, post, member, { columns, extraColumnIds }),
@@ -81,13 +83,12 @@ export async function gather(tx, wholePost, member, query) {
     sheetGroups:
       sheetPerGroup &&
       (await readBreakdown(tx, post, groups)).groups.filter((group) => group.audienceSize > 0),
-    // Sheets are cut from one list, so that someone in two groups is in their place on both.
     content: post.anonymous
       ? await readBallots(tx, post)
       : await readPeople(tx, post, {
           kind,
           order,
-          groups: sheetPerGroup ? [] : groups,
+          groups: leadingGroups,
           filters,
           withDetails,
         }),

@@ -2,12 +2,15 @@ import { MOST_POSTS_IN_ARCHIVE, wordingFor } from '../../../domain/exports.js';
 import { Refusal } from '../../platform/refusal.js';
 import { aimedGroupsOf, readResults } from '../results/countedPost.js';
 import { countRespondents } from '../results/tally.js';
+import { readingAhead } from '../../platform/tables/batches.js';
 import { midnightOf } from '../../platform/tables/clock.js';
 import { fileName, writeTable } from '../../platform/tables/file.js';
 import { SEPARATOR } from './columns.js';
 import { gather } from './gather.js';
 import { headings } from './summary.js';
 import { tableOf } from './tables.js';
+
+const POSTS_READ_AHEAD = 2;
 
 /** The posts with results that were published between two dates of the community's calendar, oldest first. */
 export async function postsOfPeriod(db, { communityId, timeZone }, { from, to }) {
@@ -84,21 +87,15 @@ function ignoreRetracted(error) {
   if (error.code !== 'not_found') throw error;
 }
 
-/** The files of a period's zip. The next post is read while one is written, and no others are in memory. */
+/** The files of a period's zip. Only the post being written and the next few are in memory. */
 export async function* filesOfPeriod(context, posts, { from, to, format, t, clock, onProgress }) {
   const { db, member } = context;
-  function startReading(listed) {
-    const read = (tx, post) => readPostOfPeriod(tx, post, member);
-    const reading = readResults(context, listed.id, read, { isLong: true }).catch(ignoreRetracted);
-    // A failure is met when its post's time comes, unless the export has been given up by then.
-    reading.catch(() => {});
-    return reading;
-  }
+  const readPost = (tx, post) => readPostOfPeriod(tx, post, member);
+  const read = ({ id }) => readResults(context, id, readPost, { isLong: true }).catch(ignoreRetracted);
   const index = [];
-  let next = posts[0] && startReading(posts[0]);
-  for (const [place, listed] of posts.entries()) {
-    const results = await next;
-    next = posts[place + 1] && startReading(posts[place + 1]);
+  let done = 0;
+  for await (const results of readingAhead(posts, read, POSTS_READ_AHEAD)) {
+    const listed = posts[done++];
     if (results) {
       const { post, total, tables } = results;
       const number = index.length + 1;
@@ -115,7 +112,7 @@ export async function* filesOfPeriod(context, posts, { from, to, format, t, cloc
         sentTo: sentTo(post, wordingFor(t)),
       });
     }
-    onProgress((place + 1) / posts.length);
+    onProgress(done / posts.length);
   }
   const table = indexTable(index, { from, to, t, clock });
   yield [fileName(['000', table.name], format), await writeTable(table, format)];

@@ -94,6 +94,27 @@ test('only the administrator who asked hears how far the zip has come', async ()
   assert.deepEqual(other.payloads('export:progress'), []);
 });
 
+test('a post that is retracted while the zip is made is left out', async (t) => {
+  const { admin, publish } = await addSchool(server);
+  await publish({ type: 'vote', title: '予算' });
+  const retracted = await publish({ type: 'vote', title: '取り消し' });
+  await publish({ type: 'vote', title: '役員' });
+  // The posts have been listed by the time that the first is read.
+  const { db } = server.services;
+  const { snapshot } = db;
+  let retracting;
+  t.mock.method(db, 'snapshot', async (read) => {
+    await (retracting ??= admin.ok.delete(`C/posts/${retracted.id}`));
+    return snapshot(read);
+  });
+  const files = unzipSync((await admin.get(`C/results.zip?${EVER}`)).bytes);
+  assert.deepEqual(
+    Object.keys(files).filter((name) => name.includes('Answers')),
+    ['001_予算_Answers.csv', '002_役員_Answers.csv'],
+  );
+  assert.equal(recordsOf(files['000_Posts.csv']).length, 3);
+});
+
 test('a member, a bad period and too many posts are refused, and nothing is logged', async () => {
   const { id, admin, inA } = await addSchool(server);
   await server.db.run(

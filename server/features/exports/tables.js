@@ -1,6 +1,7 @@
 import { wordingFor } from '../../../domain/exports.js';
 import { optionsOf } from '../../../domain/questions.js';
 import { shortened } from '../../../domain/text.js';
+import { inBatches } from '../../platform/tables/batches.js';
 import { withAnswers } from '../results/everyRespondent.js';
 import { withExtraValues } from './choices.js';
 import { answerColumns, readColumns } from './columns.js';
@@ -8,6 +9,7 @@ import { nameOfOthers, summaryTable } from './summary.js';
 
 // In a file's name, beside the title, the date and a group.
 const LONGEST_FILTER_NAME = 16;
+const EXTRAS_PER_BATCH = 200;
 
 /** A sheet for each group that counts anyone, and a last one for the people in none of them. */
 function sheetsOf({ post, sheetGroups, content: people, t }, scope) {
@@ -25,8 +27,10 @@ function listTable(layout, filterScope) {
   const columns = (kind === 'reads' ? readColumns : answerColumns)({ ...layout, items });
 
   async function* complete(people) {
-    for await (const batch of withAnswers(db, post, people))
-      yield extraColumns.length > 0 ? withExtraValues(db, batch) : batch;
+    for await (const answered of withAnswers(db, post, people)) {
+      if (extraColumns.length === 0) yield answered;
+      else for (const batch of inBatches(answered, EXTRAS_PER_BATCH)) yield withExtraValues(db, batch);
+    }
   }
   function newTotal() {
     const totals = columns.map((column) => column.newTotal?.());

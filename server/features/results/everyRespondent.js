@@ -2,6 +2,7 @@ import { memoize } from '../../../domain/memoize.js';
 import { isChoice } from '../../../domain/questions.js';
 import { prepared } from '../../platform/database/queries.js';
 import { statement } from '../../platform/database/statement.js';
+import { inBatches, readingAhead } from '../../platform/tables/batches.js';
 import { requireNamed } from './countedPost.js';
 import { isOnList } from './lists.js';
 import { respondentsOf } from './respondents.js';
@@ -93,20 +94,16 @@ const answersOfEach = (post) =>
  * held, and no connection is held between batches. Each answer is read whole, never half old and half new.
  */
 export async function* withAnswers(db, post, respondents) {
-  for (let start = 0; start < respondents.length; start += ANSWERS_PER_BATCH) {
-    const batch = respondents.slice(start, start + ANSWERS_PER_BATCH);
-    if (!hasWritten(post)) {
-      yield batch;
-      continue;
-    }
+  if (!hasWritten(post)) return yield respondents;
+  async function complete(batch) {
     const answers = await db.rows(answersOfEach(post), [
       post.id,
       batch.map(({ id, arrival }) => arrival && id),
     ]);
-    yield answers.map((answer, place) => ({
-      ...batch[place],
-      ...answer,
-      optionIds: answer.optionIds && idsIn(answer.optionIds),
-    }));
+    return answers.map((answer, place) => {
+      answer.optionIds &&= idsIn(answer.optionIds);
+      return Object.assign({}, batch[place], answer);
+    });
   }
+  yield* readingAhead(inBatches(respondents, ANSWERS_PER_BATCH), complete);
 }

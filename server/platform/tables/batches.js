@@ -27,3 +27,20 @@ export async function* batchesOf({ header, items, rowOf, complete = (all) => [al
   }
   yield batch;
 }
+
+export const inBatches = (items, size) =>
+  Array.from({ length: Math.ceil(items.length / size) }, (_, place) =>
+    items.slice(place * size, (place + 1) * size),
+  );
+
+/** Yields `read(item)` for each item, with the next `ahead` of them being read while the caller uses one. */
+export async function* readingAhead(items, read, ahead = 1) {
+  const readings = [];
+  for (const item of items) {
+    readings.push(read(item));
+    // A failure is thrown when its time comes, unless the caller has given up by then.
+    readings.at(-1).catch(() => {});
+    if (readings.length > ahead) yield await readings.shift();
+  }
+  while (readings.length > 0) yield await readings.shift();
+}
