@@ -135,11 +135,16 @@ const LATIN_LETTERS_TO_A_JAPANESE = 4;
 // Chinese shares the kanji, but Japanese this long always has kana.
 const MOST_KANJI_WITHOUT_KANA = 40;
 
-/** The language of a post, told by its script. Latin letters could be many, so there the app's language decides. */
-export function languageOf({ title, body }, appLanguage) {
+/**
+ * The language of a post. Its script tells Japanese from the rest, which keep the mark they have.
+ * Latin letters could be many languages, and count as English only for someone who uses the app in it.
+ */
+export function languageOf({ title, body, language }, appLanguage) {
   const words = `${title} ${body}`.replace(/https?:[!-~]+/g, '');
   const count = (letters) => words.match(letters)?.length ?? 0;
   const [kana, kanji, latin] = [/[ぁ-ヿｦ-ﾟ]/g, /[一-鿿]/g, /[a-z]/gi].map(count);
-  if (latin > (kana + kanji) * LATIN_LETTERS_TO_A_JAPANESE) return appLanguage === 'en' ? 'en' : null;
-  return kana > 0 || (kanji > 0 && kanji <= MOST_KANJI_WITHOUT_KANA) ? 'ja' : null;
+  const other = language === 'ja' ? null : language;
+  if (latin > (kana + kanji) * LATIN_LETTERS_TO_A_JAPANESE)
+    return other ?? (appLanguage === 'en' ? 'en' : null);
+  return kana > 0 || (kanji > 0 && kanji <= MOST_KANJI_WITHOUT_KANA) ? 'ja' : other;
 }

@@ -44,14 +44,16 @@ test('the faults of a lone question with no words are found where it was typed',
 });
 
 test("a post's language is told from its words, and left open where they do not tell", () => {
-  for (const [title, appLanguage, language] of [
+  for (const [title, appLanguage, language, marked = null] of [
     ['運動会のお知らせ', 'en', 'ja'],
     ['PTA総会 https://example.jp/general-meeting/agenda', 'ja', 'ja'],
     ['Sports day at さくら小学校: please bring a hat and water', 'en', 'en'],
     ['Festa de verão', 'ja', null],
+    ['Festa de verão', 'en', 'pt', 'pt'],
+    ['Sports day', 'en', 'en', 'ja'],
     ['운동회', 'ja', null],
   ])
-    assert.equal(languageOf({ title, body: '' }, appLanguage), language, title);
+    assert.equal(languageOf({ title, body: '', language: marked }, appLanguage), language, title);
 });
 
 test('an edit takes what others saved, and disputes only what both rewrote', () => {

@@ -20,6 +20,7 @@ const askedIn = (post) =>
 test('a form is built, reordered, mended where it is at fault, and copied whole', async () => {
   const { admin } = await addSchool(app);
   const page = await app.open(admin, 'C/compose');
+  await text(page, '3人に届きます').waitFor();
   await checkScreen(page, 'compose-plain');
   await control(page, 'radio', 'アンケート').click();
   await field(page, 'タイトル').fill('夏祭り');
@@ -35,7 +36,7 @@ test('a form is built, reordered, mended where it is at fault, and copied whole'
   await button(page, '質問を追加').click();
   await button(page, '質問 4 を削除').click();
   await button(page, '質問 1 を下へ').click();
-  await button(page, '行事の日時').click();
+  await button(page, '＋行事').click();
   await field(page, /^場所/).fill('校庭');
   await control(page, 'switch', /締切の前日/).click();
   await button(page, '内容を確認').click();
@@ -214,4 +215,18 @@ test("writing to a notice's sender leaves a draft of 0.1.0 as it was", async () 
   await sendDraft(page);
   const { title, questions } = await newestFor(inB);
   assert.deepEqual([title, questions[0].options.map(({ needsHelp }) => needsHelp)], ['訓練', [false, true]]);
+});
+
+test('a copy to chosen people drops whoever has left, and one more can be taken out', async () => {
+  const { admin, inA, inB, addMember, publish } = await addSchool(app);
+  const leaver = await addMember();
+  const post = await publish({ audienceAll: false, audienceMemberIds: [inA.id, inB.id, leaver.id] });
+  await admin.ok.delete(`C/members/${leaver.id}`);
+  const page = await app.open(admin, `C/posts/${post.id}`);
+  await manage(page, 'コピーして新規作成');
+  await text(page, 'メンバーではない1人を外しました').waitFor();
+  await button(page, '馬場 を配信先から外す').click();
+  await text(page, '1人に届きます').waitFor();
+  await sendDraft(page);
+  assert.deepEqual((await newestFor(admin)).audienceMemberIds, [inA.id]);
 });

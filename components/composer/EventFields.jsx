@@ -14,7 +14,7 @@ export function AddEventButton({ form }) {
   if (useWatch({ control: form.control, name: 'event' })) return null;
   return (
     <AddButton
-      icon="calendar"
+      icon={null}
       label={t('composer.event.add')}
       onPress={() => form.setValue('event', BLANK_EVENT)}
     />

@@ -8,13 +8,17 @@ import { Text } from '../ui/Text';
 export function FormPreview({ post }) {
   const { t } = useTranslation();
   const { answerPer, quorum, capacity } = post;
+  function wordOption(option) {
+    if (option.capacity) return t('composer.slots.limited', option);
+    return option.needsHelp ? t('composer.needsHelp.marked', option) : option.label;
+  }
   const questions = questionsIn(post).map((question, index) => ({
     ...question,
     id: `question${index}`,
     options: question.options.map((option) => ({
       id: option.label,
-      label: option.needsHelp ? t('composer.needsHelp.marked', option) : option.label,
-      capacity: option.capacity ?? null,
+      label: wordOption(option),
+      capacity: null,
     })),
   }));
   const terms = [

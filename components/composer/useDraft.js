@@ -79,7 +79,7 @@ export function useDraft({ post, draftId, isAnswered, onValid }) {
     const { attachments } = form.getValues();
     const toChosenPeople = input.audienceMemberIds.length > 0;
     onValid({
-      post: { ...post, ...input, ...request, attachments, toChosenPeople },
+      post: { ...post, ...input, ...request, attachments, toChosenPeople, heldBecause: null },
       request: post ? { ...request, postId: post.id, revision: edit.revision } : request,
     });
   }

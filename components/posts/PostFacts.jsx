@@ -39,7 +39,7 @@ export function PostFacts({ post, brief }) {
     <View className={brief ? 'flex-row flex-wrap gap-x-3 gap-y-1' : 'gap-1'}>
       {event && <Fact icon="calendar" tone="accent" text={event} />}
       <Fact icon="people-outline" text={t('posts.to', { audience })} />
-      {post.scheduledFor && (
+      {post.scheduledFor && !post.heldBecause && (
         <Fact icon="alarm-outline" text={t('posts.goesOut', { when: dateTime(post.scheduledFor) })} />
       )}
       {post.deadline && (

@@ -89,6 +89,7 @@ export default {
       label: 'Slots and their places (empty for no limit)',
       name: 'Slot {{number}}',
       capacity: 'Places in slot {{number}}',
+      limited: '{{label}} (places: {{capacity, number}})',
       remove: 'Remove slot {{number}}',
       add: 'Add a slot',
       removeAll: { label: 'Do without slots', title: 'Remove every slot?' },
@@ -159,7 +160,7 @@ export default {
       },
     },
     event: {
-      add: 'Event date',
+      add: '+ Event',
       remove: 'Remove the event',
       date: 'Day of the event',
       time: 'Starts (optional)',

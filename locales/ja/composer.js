@@ -78,6 +78,7 @@ export default {
       label: '枠と人数（空欄は制限なし）',
       name: '枠 {{number}}',
       capacity: '枠 {{number}} の人数',
+      limited: '{{label}}（定員{{capacity, number}}）',
       remove: '枠 {{number}} を削除',
       add: '枠を追加',
       removeAll: { label: '枠に分けない', title: 'すべての枠を削除しますか？' },
@@ -148,7 +149,7 @@ export default {
       },
     },
     event: {
-      add: '行事の日時',
+      add: '＋行事',
       remove: '行事の予定を外す',
       date: '開催日',
       time: '開始（任意）',

@@ -50,7 +50,7 @@ test('a starting point, an event and an added motion are sent as one form', asyn
   await press(/書面総会のひな形/);
   await press('質問を追加');
   fireEvent.changeText(screen.getAllByLabelText('質問文').at(-1), '第4号議案');
-  await press('行事の日時');
+  await press('＋行事');
   await press('開催日');
   const picker = screen.UNSAFE_getAllByType('DateTimePicker').at(-1);
   await act(async () => picker.props.onValueChange({}, new Date(2099, 4, 10)));
