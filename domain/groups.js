@@ -18,4 +18,5 @@ export const groupChange = groupForm
   .partial()
   .extend({ revision });
 
-export const groupOrder = z.object({ groupIds: groupIdList });
+/** `shownIds` is the saved order that the new one was made from. */
+export const groupOrder = z.object({ groupIds: groupIdList, shownIds: groupIdList.optional() });

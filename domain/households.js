@@ -46,10 +46,12 @@ export const householdForm = z.object({
 
 export const householdChange = householdForm.partial().extend({ revision });
 
-/** Those who leave their households to make a new one. */
+/** Those who leave their households to make a new one. A split names the household that it showed. */
 export const householdInput = householdForm.partial().extend({
   membershipIds: idList(LIMITS.adultsPerHousehold).min(1),
   childIds: idList(LIMITS.childrenPerHousehold).default([]),
+  fromId: id.optional(),
+  fromRevision: revision,
   clientId: id.optional(),
 });
 

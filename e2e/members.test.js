@@ -38,7 +38,7 @@ test('a group is created once its kind is chosen, and a taken name loses nothing
 });
 
 test('groups are renamed, reordered, archived and restored', async () => {
-  const { admin } = await addSchool();
+  const { admin, groups } = await addSchool();
   const page = await app.open(admin, 'C/groups');
   await button(page, /1年1組.*2人/).waitFor();
   await checkScreen(page, 'groups');
@@ -53,6 +53,8 @@ test('groups are renamed, reordered, archived and restored', async () => {
   await button(page, '1年2組').click();
   await checkScreen(page, 'group-order');
   await button(page, '3年2組 この下へ').click();
+  await admin.ok.put('C/groups/order', { groupIds: [groups['3年2組']] });
+  await text(page, '変更後の順番：3年2組、1年1組、1年2組、本部役員').waitFor();
   await button(page, '保存').click();
 
   await button(page, /1年1組.*2人/).click();
@@ -76,6 +78,7 @@ test('renaming a group does not reopen it after another administrator has made i
   await button(page, /3年2組/).click();
   await field(page, 'グループ名').fill('選考委員');
   await admin.ok.patch(`C/groups/${groups['3年2組']}`, { selfJoin: false });
+  await text(page, /変更後の.*管理者が割り当てる/).waitFor();
   await button(page, '保存').click();
   await button(page, /選考委員.*管理者が割り当てる/).waitFor();
 });
@@ -189,6 +192,7 @@ test('removing everyone spares the administrator, and closes the screens of the 
   await button(page, '該当する全員を選ぶ').click();
   await button(page, '退会させる').click();
   await text(page, 'あなたを除く2人を退会させますか').waitFor();
+  await text(dialog(page), 'Maria Fernanda dos Santos Lima、髙橋 花子').waitFor();
   await checkScreen(page, 'members-remove');
   await button(dialog(page), '退会させる').click();
 

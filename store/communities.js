@@ -31,6 +31,7 @@ export const {
     onQueryStarted: onSuccess(({ communityId }, community) =>
       api.util.updateQueryData('community', { communityId }, () => community),
     ),
+    invalidatesTags: (_, error) => (error ? ['Community'] : []),
   }),
   deleteCommunity: build.mutation({
     query: ({ communityId, ...data }) => ({ method: 'delete', communityId, data }),

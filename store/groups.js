@@ -31,12 +31,15 @@ const { useGroupsQuery } = groupsApi;
 // Rows of long lists call useGroups as they scroll into view; socket events keep it fresh in between.
 const FRESH_SECONDS = 30;
 
-/** `groups` are the live ones in order. `groupName` knows the archived ones too. */
+/** `groups` are the live ones in order, and `archivedGroups` the rest, latest first. `groupName` knows both. */
 export function useGroups(communityId) {
   const query = useGroupsQuery({ communityId }, { refetchOnMountOrArgChange: FRESH_SECONDS });
   const all = query.currentData ?? [];
   return {
     groups: all.filter((group) => !group.archived),
+    archivedGroups: all
+      .filter((group) => group.archived)
+      .sort((a, b) => b.archivedAt.localeCompare(a.archivedAt)),
     groupName: (groupId) => all.find((group) => group.id === groupId)?.name ?? '',
     query,
   };

@@ -30,6 +30,8 @@ const screens = [
   { name: 'GroupOrder', path: 'groups/order', tab: 'More', needs: 'manageDirectory' },
   { name: 'Members', path: 'members', tab: 'More', needs: 'manageDirectory' },
   { name: 'Member', path: 'members/:membershipId', tab: 'More', needs: 'manageDirectory' },
+  { name: 'Household', path: 'households/:householdId', tab: 'More', needs: 'manageDirectory' },
+  { name: 'ExtraColumns', path: 'extra-columns', tab: 'More', needs: 'manageDirectory' },
   { name: 'NewYear', path: 'new-year', tab: 'More', needs: 'manageDirectory' },
   { name: 'ActionLog', path: 'log', tab: 'More', needs: 'manageCommunity' },
   { name: 'NewNotice', path: 'contact/new', tab: 'Contact' },

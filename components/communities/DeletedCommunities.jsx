@@ -23,7 +23,7 @@ export function DeletedCommunities() {
     <Section title={t('picker.deleted')}>
       <ShortList ids={deleted.map(({ id }) => id)} className="gap-2">
         {deleted.map(({ id, name, purgeAt }) => (
-          <Card key={id}>
+          <Card key={id} tight>
             <Text variant="strong">{name}</Text>
             <Text variant="caption">{t('picker.purgeAt', { time: dateTime(purgeAt) })}</Text>
             <Button

@@ -1,38 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
-import { useIsOffline } from '../../store/connection';
 import { useChangeGroupMutation, useGroups } from '../../store/groups';
 import { showSuccess } from '../../utils/toast';
-import { Button } from '../ui/Button';
+import { RecordSheet } from '../directory/RecordSheet';
 import { Callout } from '../ui/Callout';
 import { FormText } from '../ui/form';
-import { Sheet } from '../ui/Sheet';
+import { MenuRow } from '../ui/MenuRow';
 import { Text } from '../ui/Text';
 import { useGroupForm } from './useGroupForm';
 
-/** Restores a group, under another name if this year's has taken its own. */
+/** Leads to who was in a group, and restores it, under another name if this year's has taken its own. */
 export function ArchivedGroupSheet({ group, onClose }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { communityId } = useCommunity();
-  const isOffline = useIsOffline();
   const [changeGroup] = useChangeGroupMutation();
   const form = useGroupForm({
     group,
     others: useGroups(communityId).groups,
-    async onSubmit({ name }) {
-      await changeGroup({ communityId, groupId: group.id, name, archived: false }).unwrap();
+    async onSubmit({ name }, changes) {
+      await changeGroup({ communityId, groupId: group.id, ...changes, archived: false }).unwrap();
       onClose();
       showSuccess(t('groups.wasRestored', { name }));
     },
   });
+
+  function showMembers() {
+    onClose();
+    navigation.navigate('Members', { groupId: group.id });
+  }
+
   return (
-    <Sheet
-      title={group.name}
-      onClose={onClose}
-      footer={
-        <Button label={t('groups.restore')} busy={form.busy} disabled={isOffline} onPress={form.submit} />
-      }
-    >
+    <RecordSheet form={form} title={group.name} saveLabel={t('groups.restore')} onClose={onClose}>
+      <MenuRow icon="people" label={t('directory.formerMembers')} onPress={showMembers} />
       <Text>{t('groups.restoreBody', { count: group.memberCount })}</Text>
       {group.selfJoin && <Callout tone="attention" icon="warning" text={t('groups.openingWarning')} />}
       <FormText
@@ -41,6 +42,6 @@ export function ArchivedGroupSheet({ group, onClose }) {
         label={t('groups.name')}
         hint={t('groups.restoreNameHint')}
       />
-    </Sheet>
+    </RecordSheet>
   );
 }

@@ -15,9 +15,9 @@ const fitsHalfARow = (name, textScale) => widthOf(name) * textScale <= LETTERS_I
 
 /**
  * Chooses any number of `groups`; `value` holds their ids. `showKind` marks those that anyone can join,
- * and `offerAll` adds a button that ticks every group shown.
+ * and `offerAll` adds a button that ticks every group shown. Each says how many are in it, to those who may know.
  */
-export function GroupPicker({ label, hint, groups, value, onChange, error, showKind, offerAll }) {
+export function GroupPicker({ label, hint, groups, value, onChange, error, showKind, offerAll, hideCounts }) {
   const { t } = useTranslation();
   const textScale = useTextScale();
   const [search, setSearch] = useState('');
@@ -26,6 +26,14 @@ export function GroupPicker({ label, hint, groups, value, onChange, error, showK
   const shown = groups.filter((group) => comparisonKey(group.name).includes(key));
   const chosen = groups.filter((group) => value.includes(group.id));
   const areChosen = (some) => some.every((group) => value.includes(group.id));
+
+  const detailOf = ({ memberCount: count, selfJoin }) =>
+    [
+      !hideCounts && count >= 0 && t('common.people', { count }),
+      showKind && selfJoin && t('groups.anyoneCanJoin'),
+    ]
+      .filter(Boolean)
+      .join(' · ');
 
   function toggle(some) {
     const ids = some.map((group) => group.id);
@@ -68,7 +76,7 @@ export function GroupPicker({ label, hint, groups, value, onChange, error, showK
             <ChoiceRow
               multiple
               label={group.name}
-              detail={showKind && group.selfJoin ? t('groups.anyoneCanJoin') : null}
+              detail={detailOf(group)}
               checked={value.includes(group.id)}
               onPress={() => toggle([group])}
             />

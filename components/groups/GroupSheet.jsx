@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,12 +7,13 @@ import { useCommunity } from '../../context/CommunityContext';
 import { useConfirm } from '../../context/DialogContext';
 import { useIsOffline } from '../../store/connection';
 import { useChangeGroupMutation, useCreateGroupMutation, useGroups } from '../../store/groups';
+import { newClientId } from '../../utils/clientId';
 import { showSuccess } from '../../utils/toast';
-import { Button } from '../ui/Button';
+import { blaming, RecordSheet } from '../directory/RecordSheet';
 import { Callout } from '../ui/Callout';
-import { FormSheet } from '../ui/form';
 import { MenuRow } from '../ui/MenuRow';
 import { GroupFields } from './GroupFields';
+import { GroupLeaders } from './Leaders';
 import { useGroupForm } from './useGroupForm';
 
 function GroupActions({ group, onClose, onArchive }) {
@@ -43,6 +45,7 @@ function GroupActions({ group, onClose, onArchive }) {
         label={t('groups.showMembers', { number: group.memberCount })}
         onPress={showMembers}
       />
+      <GroupLeaders group={group} />
       <MenuRow
         icon="archive"
         tone="attention"
@@ -60,32 +63,34 @@ export function GroupSheet({ group, onClose }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
   const { groups } = useGroups(communityId);
-  const isOffline = useIsOffline();
+  // As the sheet opened: a new group whose reply was lost must not be refused for having its own name.
+  const [others] = useState(groups.filter(({ id }) => id !== group?.id));
+  const [clientId] = useState(newClientId);
   const [createGroup] = useCreateGroupMutation();
   const [changeGroup] = useChangeGroupMutation();
 
   async function save(values, message) {
     const saving = group
       ? changeGroup({ communityId, groupId: group.id, ...values })
-      : createGroup({ communityId, ...values });
-    const { name } = await saving.unwrap();
+      : createGroup({ communityId, clientId, ...values });
+    const { name } = await saving.unwrap().catch(blaming('name', /name_taken/));
     onClose();
     showSuccess(t(message, { name }));
   }
 
   const form = useGroupForm({
     group,
-    others: groups.filter(({ id }) => id !== group?.id),
+    others,
     onSubmit: (_, changes) => save(changes, group ? 'common.saved' : 'groups.created'),
   });
   const selfJoin = useWatch({ control: form.control, name: 'selfJoin' });
 
   return (
-    <FormSheet
-      control={form.control}
+    <RecordSheet
+      form={form}
       title={t(group ? 'groups.edit' : 'groups.create')}
+      fields={{ selfJoin: { word: (isOpen) => t(isOpen ? 'groups.open' : 'groups.assigned') } }}
       onClose={onClose}
-      footer={<Button label={t('common.save')} busy={form.busy} disabled={isOffline} onPress={form.submit} />}
     >
       <GroupFields form={form} autoFocus={!group} />
       {selfJoin && group?.selfJoin === false && (
@@ -95,9 +100,9 @@ export function GroupSheet({ group, onClose }) {
         <GroupActions
           group={group}
           onClose={onClose}
-          onArchive={() => save({ archived: true }, 'groups.wasArchived')}
+          onArchive={() => save({ archived: true, revision: group.revision }, 'groups.wasArchived')}
         />
       )}
-    </FormSheet>
+    </RecordSheet>
   );
 }

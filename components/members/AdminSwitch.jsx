@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
 import { useConfirm } from '../../context/DialogContext';
 import { useIsOffline } from '../../store/connection';
-import { useChangeRoleMutation } from '../../store/members';
+import { useChangeMemberMutation } from '../../store/members';
 import { showSuccess } from '../../utils/toast';
 import { Toggle } from '../ui/ChoiceRow';
 import { useAction } from '../ui/useAction';
@@ -14,7 +14,7 @@ export function AdminSwitch({ member, name }) {
   const { communityId, profile } = useCommunity();
   const confirm = useConfirm();
   const isOffline = useIsOffline();
-  const [changeRole] = useChangeRoleMutation();
+  const [changeMember] = useChangeMemberMutation();
   const isSelf = member.id === profile.id;
 
   const [setAdmin, busy] = useAction(async (isAdmin) => {
@@ -27,7 +27,8 @@ export function AdminSwitch({ member, name }) {
       icon: 'shield-checkmark',
     });
     if (!isSure) return;
-    await changeRole({ communityId, membershipId: member.id, role: isAdmin ? 'admin' : 'member' }).unwrap();
+    const { id, revision } = member;
+    await changeMember({ communityId, id, revision, role: isAdmin ? 'admin' : 'member' }).unwrap();
     showSuccess(t('common.saved'));
     if (isSelf) navigation.popTo('Tabs');
   });

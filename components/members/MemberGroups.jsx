@@ -10,17 +10,20 @@ import { Button } from '../ui/Button';
 import { Section } from '../ui/Card';
 import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
+import { ChildrensGroups, heldThroughChildren } from './FixedGroups';
 import { PendingMoves } from './GroupMoves';
 import { useGroupEdits } from './useGroupEdits';
 import { useMemberWording } from './useMemberWording';
 
-function GroupsSheet({ member, title, onClose }) {
+function GroupsSheet({ member, household, title, onClose }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
   const { groups } = useGroups(communityId);
   const isOffline = useIsOffline();
   const [regroupMembers] = useRegroupMembersMutation();
-  const { groupIds, change, isChanged, choose } = useGroupEdits(groups, member.groupIds);
+  const ofChildren = heldThroughChildren(groups, member, household);
+  const choices = groups.filter((group) => !ofChildren.includes(group));
+  const { groupIds, change, isChanged, choose } = useGroupEdits(choices, member.ownGroupIds);
 
   async function save() {
     await regroupMembers({ communityId, membershipIds: [member.id], ...change }).unwrap();
@@ -39,13 +42,14 @@ function GroupsSheet({ member, title, onClose }) {
         </>
       }
     >
-      <GroupPicker label={t('fields.groupIds')} groups={groups} value={groupIds} onChange={choose} />
+      <ChildrensGroups groups={ofChildren} />
+      <GroupPicker label={t('fields.groupIds')} groups={choices} value={groupIds} onChange={choose} />
     </Sheet>
   );
 }
 
 /** Names a member's groups, and lets an administrator change them. */
-export function MemberGroups({ member }) {
+export function MemberGroups({ member, household, children }) {
   const { t } = useTranslation();
   const { label: name, detail: groupNames } = useMemberWording()(member);
   const [isOpen, setIsOpen] = useState(false);
@@ -58,7 +62,10 @@ export function MemberGroups({ member }) {
         detail={t('members.regroup')}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <GroupsSheet member={member} title={name} onClose={() => setIsOpen(false)} />}
+      {children}
+      {isOpen && (
+        <GroupsSheet member={member} household={household} title={name} onClose={() => setIsOpen(false)} />
+      )}
     </Section>
   );
 }

@@ -1,16 +1,17 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ReadingField } from '../directory/RecordSheet';
 import { GroupPicker } from '../groups/GroupPicker';
-import { Badge } from '../ui/Badge';
 import { FormText } from '../ui/form';
+import { ChangedMeanwhile } from '../ui/recordForm';
 import { QueryState } from '../ui/states';
-import { Field } from '../ui/TextField';
+import { ChildrensGroups, FixedGroups } from './FixedGroups';
 
 /** Takes what `useProfileForm` gives. */
-export function ProfileFields({ form, edits, assigned, choices, query }) {
+export function ProfileFields({ form, edits, assigned, ofChildren, choices, query, asksReading }) {
   const { t } = useTranslation();
   return (
     <>
+      <ChangedMeanwhile changes={form.changedMeanwhile} />
       <FormText
         control={form.control}
         name="displayName"
@@ -19,19 +20,14 @@ export function ProfileFields({ form, edits, assigned, choices, query }) {
         hint={t('profile.nameHint')}
         autoComplete="name"
       />
-      {assigned.length > 0 && (
-        <Field label={t('profile.assigned')} hint={t('profile.assignedHint')}>
-          <View className="flex-row flex-wrap gap-2">
-            {assigned.map((group) => (
-              <Badge key={group.id} icon="lock-closed" tone="purple" label={group.name} />
-            ))}
-          </View>
-        </Field>
-      )}
+      {asksReading && <ReadingField control={form.control} />}
+      <ChildrensGroups groups={ofChildren} />
+      <FixedGroups groups={assigned} label={t('profile.assigned')} hint={t('profile.assignedHint')} />
       <QueryState query={query}>
         {() =>
           choices.length > 0 && (
             <GroupPicker
+              hideCounts
               label={t('profile.groups')}
               hint={t('profile.groupsHint')}
               groups={choices}

@@ -13,6 +13,7 @@ import feed from './feed.js';
 import files from './files.js';
 import followUp from './followUp.js';
 import groups from './groups.js';
+import households from './households.js';
 import invites from './invites.js';
 import links from './links.js';
 import members from './members.js';
@@ -39,6 +40,7 @@ export default joinParts([
   files,
   followUp,
   groups,
+  households,
   invites,
   links,
   members,

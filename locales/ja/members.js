@@ -61,13 +61,17 @@ export default {
       body: 'メンバーとして残ります。管理者に戻るには、ほかの管理者の操作が必要です。',
       confirm: '管理者をやめる',
     },
-    remove: '退会させる',
     removeOne: 'このメンバーを退会させる',
-    removeTitle: '{{name}}さんを退会させますか？',
     removeManyTitle_other: '{{count, number}}人を退会させますか？',
     removeOthersTitle_other: 'あなたを除く{{count, number}}人を退会させますか？',
-    removeBody:
-      'すぐに連絡が届かなくなり、投稿やファイルも見られなくなります。これまでの回答は残ります。戻るには、あらためて招待が必要です。',
+    removing: {
+      title: '{{name}}さんを退会させますか？',
+      body: 'すぐに連絡が届かなくなり、投稿やファイルも見られなくなります。これまでの回答は残ります。世帯に大人がいなくなると、子どもも名簿から外れます。参加し直すには、あらためて招待が必要です。',
+      confirm: '退会させる',
+      done: '{{name}}さんを退会させました。',
+    },
+    andOthers: 'ほか{{number, number}}人',
+    writeTo: 'この人たちに連絡',
     removed_other: '{{count, number}}人を退会させました。',
   },
   log: {

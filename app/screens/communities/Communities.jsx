@@ -51,6 +51,7 @@ function Picker({ navigation }) {
         />
       }
     >
+      <DeletedCommunities />
       <MyInvitations />
       <QueryState query={query}>
         {() =>
@@ -75,7 +76,6 @@ function Picker({ navigation }) {
           )
         }
       </QueryState>
-      <DeletedCommunities />
     </Screen>
   );
 }

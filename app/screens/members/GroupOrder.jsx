@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
+import { ChangedMeanwhile } from '../../../components/ui/recordForm';
 import { Screen } from '../../../components/ui/Screen';
 import { QueryState } from '../../../components/ui/states';
 import { Text } from '../../../components/ui/Text';
@@ -49,6 +50,8 @@ export function GroupOrder({ navigation }) {
   const isOffline = useIsOffline();
   const [orderGroups] = useOrderGroupsMutation();
   const [arranged, setArranged] = useState([]);
+  // The saved order when the first move was made.
+  const [startedFrom, setStartedFrom] = useState(null);
   const [movingId, setMovingId] = useState(null);
   const liveIds = groups.map((group) => group.id);
   const groupIds = [...new Set([...arranged, ...liveIds])].filter((id) => liveIds.includes(id));
@@ -59,11 +62,12 @@ export function GroupOrder({ navigation }) {
   function moveTo(place) {
     const others = groupIds.filter((id) => id !== movingId);
     setArranged([...others.slice(0, place), movingId, ...others.slice(place)]);
+    if (!isChanged) setStartedFrom(liveIds.join());
     setMovingId(null);
   }
 
   async function save() {
-    await orderGroups({ communityId, groupIds }).unwrap();
+    await orderGroups({ communityId, groupIds, shownIds: liveIds }).unwrap();
     showSuccess(t('common.saved'));
     navigation.popTo('Groups');
   }
@@ -73,6 +77,12 @@ export function GroupOrder({ navigation }) {
       title={t('groups.reorder')}
       footer={<Button label={t('common.save')} disabled={isOffline || !isChanged} onPress={save} />}
     >
+      <ChangedMeanwhile
+        changes={isChanged && startedFrom !== liveIds.join() && { groupIds: groups.map(({ name }) => name) }}
+        fields={{
+          groupIds: { label: t('directory.groupOrder'), word: (names) => names.join(t('common.separator')) },
+        }}
+      />
       <Text colour="neutral-ink">{t('groups.reorderHint')}</Text>
       <QueryState query={query}>
         {() => (

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArchivedGroupSheet } from '../../../components/groups/ArchivedGroupSheet';
 import { GroupSheet } from '../../../components/groups/GroupSheet';
+import { useDirectoryWording } from '../../../components/members/useMemberWording';
 import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import { List } from '../../../components/ui/List';
@@ -19,14 +20,17 @@ const NEW = 'new';
 function GroupRow({ group, onPress }) {
   const { t } = useTranslation();
   const { dateTime } = useDates();
+  const { listOf, nameOf } = useDirectoryWording();
   const kind = group.selfJoin
     ? { icon: 'people', tone: 'accent', detail: t('groups.open') }
     : { icon: 'lock-closed', tone: 'purple', detail: t('groups.assigned') };
   const look = group.archived
     ? { icon: 'archive', tone: 'neutral', detail: dateTime(group.archivedAt) }
     : kind;
+  const leaders = listOf((group.leaders ?? []).map(nameOf));
+  const detail = leaders ? `${look.detail}\n${t('leaders.named', { names: leaders })}` : look.detail;
   return (
-    <MenuRow {...look} label={group.name} onPress={onPress}>
+    <MenuRow {...look} detail={detail} label={group.name} onPress={onPress}>
       <Badge label={t('common.people', { count: group.memberCount })} />
     </MenuRow>
   );
@@ -34,13 +38,10 @@ function GroupRow({ group, onPress }) {
 
 export function Groups({ navigation }) {
   const { t } = useTranslation();
-  const { groups, query } = useGroups(useCommunity().communityId);
+  const { groups, archivedGroups: archived, query } = useGroups(useCommunity().communityId);
   const isOffline = useIsOffline();
   const [wantsArchived, setWantsArchived] = useState(false);
   const [openId, setOpenId] = useState(null);
-  const archived = (query.currentData ?? [])
-    .filter((group) => group.archived)
-    .sort((a, b) => b.archivedAt.localeCompare(a.archivedAt));
   const showsArchived = wantsArchived && archived.length > 0;
   const open = query.currentData?.find((group) => group.id === openId);
   const OpenSheet = open?.archived ? ArchivedGroupSheet : GroupSheet;

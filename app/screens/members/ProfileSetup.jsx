@@ -16,8 +16,8 @@ export function ProfileSetup() {
   const { profile } = useCommunity();
   const isOffline = useIsOffline();
   const editor = useProfileForm();
-  const { choices, assigned, edits, query } = editor;
-  const isInNoGroup = choices.length > 0 && assigned.length + edits.groupIds.length === 0;
+  const { choices, assigned, ofChildren, edits, query } = editor;
+  const isInNoGroup = choices.length > 0 && assigned.length + ofChildren.length + edits.groupIds.length === 0;
   return (
     <Screen
       title={t('profile.title')}

@@ -45,7 +45,11 @@ export async function formHousehold(context, tx) {
   const { communityId } = member;
   const householdId = idForCreate(member.id, body.clientId);
   const earlier = await readHousehold(tx, communityId, householdId);
-  if (earlier) return earlier;
+  const areAmong = (ids, entries) => ids.every((id) => entries.some((entry) => entry.id === id));
+  if (earlier && areAmong(body.membershipIds, earlier.members) && areAmong(body.childIds, earlier.children))
+    return earlier;
+  if (earlier) throw new Refusal(409, 'already_added');
+  if (body.fromId) requireRevision(await requireHousehold(tx, communityId, body.fromId), body.fromRevision);
   const adultIds = await activeAmong(tx, communityId, body.membershipIds);
   if (adultIds.length < body.membershipIds.length) throw new Refusal(400, 'unknown_member');
   for (const id of body.childIds)

@@ -56,7 +56,7 @@ const routes = [
     method: 'get',
     path: '/members/ids',
     access: 'admin',
-    summary: 'Give the id of every member that passes a filter, for a bulk change',
+    summary: 'Give the id and name of every member that passes a filter, for a bulk change',
     query: memberFilter,
     handle: listMemberIds,
   },
@@ -96,6 +96,7 @@ const routes = [
     path: '/members/:membershipId',
     access: 'admin',
     summary: 'Remove a member',
+    query: confirmation,
     handle: asAdmin(people.removePerson),
   },
   {

@@ -144,7 +144,8 @@ export async function listHouseholds({ db, member, query }) {
 export async function listMemberIds({ db, member, query }) {
   const { values, bind } = createParameters();
   const from = entriesMatching(ADULTS, member.communityId, query, bind);
-  return { membershipIds: await db.column(`SELECT e.id ${from}`, values) };
+  const people = await db.rows(`SELECT e.id, e.display_name ${from} ORDER BY e.sort_key, e.id`, values);
+  return { membershipIds: people.map(({ id }) => id), names: people.map(({ displayName }) => displayName) };
 }
 
 const READ_USES = `SELECT

@@ -204,9 +204,10 @@ export async function erasePerson(context, tx) {
 
 export async function removePerson(context, tx) {
   const { member } = context;
-  const { id } = await findPerson(tx, context);
-  await changeDirectory(context, tx, member, (change) => removeMembers(change, [id]));
-  return readPerson(tx, member.communityId, id);
+  const person = await findPerson(tx, context);
+  requireRevision(person, context.query.revision);
+  await changeDirectory(context, tx, member, (change) => removeMembers(change, [person.id]));
+  return readPerson(tx, member.communityId, person.id);
 }
 
 export async function regroupMany(context, tx) {

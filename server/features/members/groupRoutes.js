@@ -100,6 +100,9 @@ async function editGroup(context, tx) {
 
 async function reorderGroups(context, tx) {
   const { member, body } = context;
+  const savedOrder = (await readLiveGroups(tx, member.communityId)).map((group) => group.id).join();
+  if (savedOrder === body.groupIds.join()) return;
+  if (body.shownIds && body.shownIds.join() !== savedOrder) throw new Refusal(409, 'stale');
   await requireLiveGroups(tx, member.communityId, body.groupIds);
   await changeDirectory(context, tx, member, () => orderGroups(tx, member.communityId, body.groupIds));
   await logAction(tx, member, 'groups_reordered');
