@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +6,7 @@ import { useConfirm } from '../../context/DialogContext';
 import { useIsOffline } from '../../store/connection';
 import { useRemoveMembersMutation } from '../../store/members';
 import { showSuccess } from '../../utils/toast';
+import { WriteToButton } from '../composer/WriteTo';
 import { REMOVING } from '../directory/useConfirmedChange';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
@@ -17,7 +17,6 @@ const MOST_NAMES_SHOWN = 30;
 /** `names` are those of the selected members, by id. */
 export function BulkActions({ names, onDone }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { communityId, profile } = useCommunity();
   const confirm = useConfirm();
   const isOffline = useIsOffline();
@@ -50,14 +49,7 @@ export function BulkActions({ names, onDone }) {
         <Text variant="label" aria-live="polite">
           {t('members.selected', { count: membershipIds.length })}
         </Text>
-        <Button
-          small
-          variant="plain"
-          icon="create"
-          label={t('members.writeTo')}
-          disabled={isDisabled}
-          onPress={() => navigation.navigate('Compose', { audienceMemberIds: membershipIds })}
-        />
+        <WriteToButton variant="plain" membershipIds={membershipIds} disabled={isDisabled} />
       </View>
       <View className="flex-row flex-wrap gap-2">
         <Button

@@ -76,7 +76,6 @@ export default {
       done: 'Removed {{name}}.',
     },
     andOthers: 'and {{number, number}} more',
-    writeTo: 'Write to these people',
     removed_one: 'Removed one person.',
     removed_other: 'Removed {{count, number}} people.',
   },

@@ -71,7 +71,6 @@ export default {
       done: '{{name}}さんを退会させました。',
     },
     andOthers: 'ほか{{number, number}}人',
-    writeTo: 'この人たちに連絡',
     removed_other: '{{count, number}}人を退会させました。',
   },
   log: {

@@ -75,11 +75,36 @@ CREATE INDEX children_by_reading ON children (community_id, sort_key, id) WHERE 
 
 -- A search for part of a name starts from those who have its characters, which needs no extension.
 -- Searches read the list of pending entries whole, so it is kept short.
+-- The COST, here and below, keeps the planner from working these out for each row instead of using an index.
 CREATE FUNCTION name_characters(community uuid, name_key text, reading_key text) RETURNS text[]
-LANGUAGE sql IMMUTABLE AS 'SELECT string_to_array(name_key || reading_key, NULL) || community::text';
+LANGUAGE plpgsql IMMUTABLE COST 1000 AS 'BEGIN RETURN string_to_array(name_key || reading_key, NULL) || community::text; END';
 CREATE INDEX ON memberships USING gin (name_characters(community_id, name_key, reading_key))
   WITH (gin_pending_list_limit = 256);
 CREATE INDEX ON children USING gin (name_characters(community_id, name_key, reading_key))
+  WITH (gin_pending_list_limit = 256);
+CREATE INDEX ON households USING gin (name_characters(community_id, name, ''))
+  WITH (gin_pending_list_limit = 256) WHERE name <> '';
+CREATE INDEX ON households (number, community_id) WHERE number <> '';
+
+-- Nearly every address holds any one Latin letter or digit, so those are looked up three at a time.
+CREATE FUNCTION latin_trigrams(words text) RETURNS text[] LANGUAGE plpgsql IMMUTABLE COST 1000 AS $$
+DECLARE
+  trigrams text[] := '{}';
+BEGIN
+  FOR place IN 1 .. length(words) - 2 LOOP
+    IF octet_length(substr(words, place, 3)) = 3 THEN trigrams := trigrams || substr(words, place, 3); END IF;
+  END LOOP;
+  RETURN trigrams;
+END $$;
+CREATE FUNCTION contact_trigrams(email text, phone text) RETURNS text[]
+LANGUAGE sql IMMUTABLE RETURN latin_trigrams(coalesce(email, '')) || latin_trigrams(coalesce(phone, ''));
+CREATE FUNCTION name_trigrams(community uuid, name_key text, reading_key text) RETURNS text[]
+LANGUAGE sql IMMUTABLE RETURN latin_trigrams(name_key) || latin_trigrams(replace(reading_key, ' ', '')) || community::text;
+CREATE INDEX ON users USING gin (contact_trigrams(email, phone)) WITH (gin_pending_list_limit = 256);
+CREATE INDEX ON memberships
+  USING gin ((name_trigrams(community_id, name_key, reading_key) || contact_trigrams(listed_email, listed_phone)))
+  WITH (gin_pending_list_limit = 256);
+CREATE INDEX ON children USING gin (name_trigrams(community_id, name_key, reading_key))
   WITH (gin_pending_list_limit = 256);
 
 CREATE TABLE child_groups (

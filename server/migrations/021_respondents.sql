@@ -27,3 +27,17 @@ ALTER TABLE post_reads
   ADD COLUMN entered_by uuid,
   ADD FOREIGN KEY (community_id, entered_by) REFERENCES memberships (community_id, id) ON DELETE CASCADE;
 CREATE INDEX ON post_reads (entered_by) WHERE entered_by IS NOT NULL;
+
+-- The household whose one ballot in a vote stands for an adult, wherever they move while it is open.
+CREATE TABLE ballot_households (
+  community_id uuid NOT NULL,
+  post_id uuid NOT NULL,
+  membership_id uuid NOT NULL,
+  household_id uuid NOT NULL,
+  PRIMARY KEY (post_id, membership_id),
+  FOREIGN KEY (community_id, post_id) REFERENCES posts (community_id, id) ON DELETE CASCADE,
+  FOREIGN KEY (community_id, membership_id) REFERENCES memberships (community_id, id) ON DELETE CASCADE,
+  FOREIGN KEY (community_id, household_id) REFERENCES households (community_id, id) ON DELETE CASCADE
+);
+CREATE INDEX ON ballot_households (membership_id);
+CREATE INDEX ON ballot_households (household_id);

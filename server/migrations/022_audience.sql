@@ -23,7 +23,11 @@ SELECT p.id AS post_id, p.community_id, p.type, p.answer_per, p.anonymous, p.by_
       SELECT FROM post_groups WHERE post_id = p.id
         AND group_id = ANY(ARRAY(SELECT group_id FROM membership_groups WHERE membership_id = m.id)) OFFSET 0)
     OR p.to_chosen_people AND EXISTS (
-      SELECT FROM post_members WHERE post_id = p.id AND membership_id = m.id OFFSET 0) AS addressed
+      SELECT FROM post_members WHERE post_id = p.id AND membership_id = m.id OFFSET 0) AS addressed,
+  -- They have moved out of the household whose ballot stands for them, and bring none to their new one.
+  p.type = 'vote' AND p.answer_per = 'household' AND (
+    SELECT household_id <> m.household_id FROM ballot_households WHERE post_id = p.id AND membership_id = m.id
+  ) IS TRUE AS has_left_ballot
 FROM posts p JOIN memberships m ON m.community_id = p.community_id AND m.status || '' = 'active';
 
 -- Those to whom a post is addressed. It is sent to the ones with an account.
@@ -41,6 +45,7 @@ LANGUAGE sql STABLE AS $$
   UNION ALL
   SELECT DISTINCT household_id, household_id FROM post_member_pairs
   WHERE post_id = post AND answer_per = 'household' AND addressed AND (has_account OR NOT anonymous)
+    AND NOT has_left_ballot
   UNION ALL
   SELECT c.id, c.household_id FROM posts p JOIN children c ON c.community_id = p.community_id AND c.status || '' = 'active'
   WHERE p.id = post AND p.answer_per = 'child' AND EXISTS (
@@ -94,7 +99,7 @@ SELECT post_id, membership_id, community_id, household_id, type, answer_per, pin
   targeted AND published_at > joined_at - interval '30 days' AND (
     SELECT true FROM post_reads WHERE post_id = pair.post_id AND membership_id = pair.membership_id
   ) IS NULL AS unread,
-  type IN ('survey', 'vote', 'safety') AND is_open(status, deadline) AND targeted AND CASE answer_per
+  type IN ('survey', 'vote', 'safety') AND is_open(status, deadline) AND targeted AND NOT has_left_ballot AND CASE answer_per
     WHEN 'child' THEN EXISTS (
       SELECT FROM post_respondents(pair.post_id) child WHERE child.household_id = pair.household_id
         AND (SELECT true FROM responses WHERE post_id = pair.post_id AND respondent_id = child.respondent_id) IS NULL

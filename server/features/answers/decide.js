@@ -32,6 +32,9 @@ function stamped(response, member, { id: respondentId, response: saved }) {
 
 function missingRespondent(post, member, entry) {
   if (!entry.respondentId && post.answerPer === 'child') return { code: 'answer_each_child' };
+  const isOwnHousehold = respondentIdOf(post, member, entry) === member.householdId;
+  if (post.targeted && post.type === 'vote' && post.answerPer === 'household' && isOwnHousehold)
+    return { code: 'ballot_with_former_household' };
   const isSelf = !entry.respondentId || entry.respondentId === member.id;
   return { code: isSelf && !post.targeted ? 'outside_audience' : 'not_found' };
 }

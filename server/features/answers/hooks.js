@@ -1,4 +1,5 @@
 import { readPost } from '../posts/read.js';
+import { moveBallotTies, tieAdultsToBallots } from './householdBallots.js';
 import { tellOfAnswers } from './save.js';
 
 // How responses follow the directory. A closed post's stay with the entries that it counted.
@@ -25,8 +26,9 @@ async function freePlaces(services, tx, { communityId }) {
  * Of two entries' responses, their own outranks an entered one, and then the later the earlier.
  * Two secret ballots both stay: dropping one would show in the turnout that both had voted.
  */
-async function followMerges(services, tx, { merges }) {
+async function followMerges(services, tx, { kind, merges }) {
   for (const { fromId, intoId } of merges) {
+    if (kind === 'household') await moveBallotTies(tx, { fromId, intoId });
     await tx.run(
       `DELETE FROM responses WHERE (post_id, respondent_id) IN (
          SELECT r.post_id, (array_agg(r.respondent_id ORDER BY r.via <> 'entered', r.updated_at))[1]
@@ -58,6 +60,7 @@ const eraseWords = (services, tx, { membershipIds, childIds, householdIds }) =>
   );
 
 export const hooks = {
+  membershipsWillChange: tieAdultsToBallots,
   membershipsChanged: freePlaces,
   entriesWillMerge: followMerges,
   peopleWillBeErased: eraseWords,

@@ -11,6 +11,7 @@ const STATUS = {
   answered_elsewhere: 409,
   stale: 409,
   ballot_cast_by_other: 409,
+  ballot_with_former_household: 409,
   full: 409,
 };
 

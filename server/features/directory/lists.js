@@ -1,9 +1,8 @@
 import { NO_GROUP } from '../../../domain/groups.js';
-import { characterForms, namePattern, numberPart, readingPattern } from '../../../domain/nameSearch.js';
-import { comparisonKey } from '../../../domain/text.js';
 import { pageByName } from '../../platform/paging.js';
 import { householdReach, isNotAmong, reachOf } from '../members/membership.js';
 import { CHILD_COLUMNS, HOUSEHOLD_COLUMNS, PERSON_COLUMNS } from './read.js';
+import { candidatesFor, householdsCalled, matchesSearch } from './search.js';
 
 const ADULTS = {
   table: 'memberships',
@@ -24,30 +23,6 @@ function createParameters() {
   return { values, bind: (value) => `$${values.push(value)}` };
 }
 
-const nameMatches = (search, bind) =>
-  `e.name_key ~ ${bind(namePattern(search))} OR e.reading_key ~ ${bind(readingPattern(search))}`;
-
-const canOnlyBeName = (search) => !numberPart(search) && /[^ -~]/.test(comparisonKey(search));
-
-const MOST_CHARACTERS_LOOKED_UP = 6;
-
-/** The OFFSET makes the planner use the index of characters, also before it has statistics. */
-function entriesWithCharacters(kind, communityId, search, bind) {
-  const characters = 'name_characters(community_id, name_key, reading_key)';
-  const holdsEach = characterForms(search)
-    .slice(0, MOST_CHARACTERS_LOOKED_UP)
-    .map((forms) => `${characters} && string_to_array(${bind(forms)}, NULL)`);
-  return `(SELECT * FROM ${kind.table}
-    WHERE ${characters} @> ARRAY[${bind(communityId)}] AND ${holdsEach.join(' AND ')} OFFSET 0)`;
-}
-
-function contactMatches(search, bind) {
-  if (canOnlyBeName(search)) return 'false';
-  const [address, number] = [bind(comparisonKey(search)), bind(numberPart(search))];
-  return `strpos(e.listed_email, ${address}) > 0 OR strpos(e.listed_phone, ${number}) > 0 OR e.status = 'active' AND (
-    SELECT strpos(email, ${address}) > 0 OR strpos(phone, ${number}) > 0 FROM users WHERE id = e.user_id)`;
-}
-
 /** The FROM and WHERE of the adults or children, as `e`, that pass a filter. */
 function entriesMatching(kind, communityId, { status = 'active', groupId, reach, role, search }, bind) {
   const community = bind(communityId);
@@ -57,8 +32,7 @@ function entriesMatching(kind, communityId, { status = 'active', groupId, reach,
   if (status !== 'active') conditions.push(`(e.status <> 'removed' OR e.name_key <> '')`);
   if (role) conditions.push(`e.role = ${bind(role)}`);
   if (reach) conditions.push(`${kind.reach} = ${bind(reach)}`);
-  if (search)
-    conditions.push(`(${nameMatches(search, bind)} OR ${kind === ADULTS && contactMatches(search, bind)})`);
+  if (search) conditions.push(matchesSearch(kind.table, search, bind));
 
   let source = kind.table;
   if (groupId === NO_GROUP) {
@@ -70,31 +44,37 @@ function entriesMatching(kind, communityId, { status = 'active', groupId, reach,
     // The LIMIT makes the planner start from the group, and so read no more than its people.
     source = `(SELECT held.* FROM ${kind.links} link, LATERAL (
       SELECT * FROM ${kind.table} WHERE id = link.${kind.key} LIMIT 1) held WHERE link.group_id = ${bind(groupId)})`;
-  }
-  if (source === kind.table && search && canOnlyBeName(search))
-    source = entriesWithCharacters(kind, communityId, search, bind);
+  } else if (search) source = candidatesFor(kind.table, communityId, search, bind);
   return `FROM ${source} e WHERE ${conditions.join(' AND ')}`;
 }
 
 /** Households are listed through their adults. One passes a search by its own name or number, or by anyone in it. */
 function adultsOfHouseholdsMatching(communityId, { groupId, reach, search }, bind) {
-  const parts = [entriesMatching(ADULTS, communityId, {}, bind)];
   const householdsOf = (kind, filter) =>
     `SELECT e.household_id ${entriesMatching(kind, communityId, filter, bind)}`;
-  if (groupId) parts.push(`(e.household_id IN (${householdsOf(ADULTS, { groupId })})) IS TRUE`);
-  if (reach) parts.push(`${householdReach('e.household_id')} = ${bind(reach)}`);
-  if (search) {
-    const typed = bind(search.trim());
-    parts.push(`(e.household_id IN (
-      ${householdsOf(ADULTS, { search })} UNION ${householdsOf(CHILDREN, { search })} UNION
-      SELECT id FROM households WHERE community_id = ${bind(communityId)}
-        AND (strpos(name, ${typed}) > 0 OR number IN (${typed}, ${bind(comparisonKey(search))})))) IS TRUE`);
-  }
-  return parts.join(' AND ');
+  const narrowings = [
+    groupId && householdsOf(ADULTS, { groupId }),
+    search &&
+      [
+        householdsOf(ADULTS, { search }),
+        householdsOf(CHILDREN, { search }),
+        householdsCalled(communityId, search, bind),
+      ].join(' UNION '),
+  ].filter(Boolean);
+  const adults =
+    narrowings.length === 0
+      ? entriesMatching(ADULTS, communityId, {}, bind)
+      : `FROM (SELECT DISTINCT * FROM ((${narrowings.join(') INTERSECT (')})) ids) found, LATERAL (
+          SELECT * FROM memberships WHERE household_id = found.household_id OFFSET 0) e WHERE e.status = 'active'`;
+  return reach ? `${adults} AND ${householdReach('e.household_id')} = ${bind(reach)}` : adults;
 }
 
-/** A page in reading order. The first also says how many match in all. */
-async function readPage(db, query, { matching, counted = '*', only = 'true', present }) {
+/** A whole list is counted by `summariseDirectory`, so that its first page need not wait for that. */
+const isNarrowed = ({ search, groupId, reach, status = 'active' }) =>
+  Boolean(search || groupId || reach) || status !== 'active';
+
+/** A page in reading order. The first also says how many match in all, unless nothing is to be `counted`. */
+async function readPage(db, query, { matching, counted, only = 'true', present }) {
   const { values, bind } = createParameters();
   const from = matching(bind);
   const filterValues = [...values];
@@ -104,7 +84,7 @@ async function readPage(db, query, { matching, counted = '*', only = 'true', pre
       const entries = `(SELECT e.* ${from} AND ${only} AND ${isFurther} ORDER BY e.sort_key, e.id LIMIT ${bind(limit)})`;
       return db.rows(present(entries), values);
     }),
-    query.cursor ? undefined : db.value(`SELECT count(${counted}) ${from}`, filterValues),
+    query.cursor || !counted ? undefined : db.value(`SELECT count(${counted}) ${from}`, filterValues),
   ]);
   return { ...page, total };
 }
@@ -112,6 +92,7 @@ async function readPage(db, query, { matching, counted = '*', only = 'true', pre
 export const listMembers = ({ db, member, query }) =>
   readPage(db, query, {
     matching: (bind) => entriesMatching(ADULTS, member.communityId, query, bind),
+    counted: '*',
     present: (entries) =>
       `SELECT ${PERSON_COLUMNS}, m.sort_key AS name_key FROM ${entries} m ORDER BY m.sort_key, m.id`,
   });
@@ -119,6 +100,7 @@ export const listMembers = ({ db, member, query }) =>
 export const listChildren = ({ db, member, query }) =>
   readPage(db, query, {
     matching: (bind) => entriesMatching(CHILDREN, member.communityId, query, bind),
+    counted: isNarrowed(query) && '*',
     present: (entries) =>
       `SELECT ${CHILD_COLUMNS}, c.sort_key AS name_key FROM ${entries} c ORDER BY c.sort_key, c.id`,
   });
@@ -127,7 +109,7 @@ export const listChildren = ({ db, member, query }) =>
 export async function listHouseholds({ db, member, query }) {
   const { items, ...page } = await readPage(db, query, {
     matching: (bind) => adultsOfHouseholdsMatching(member.communityId, query, bind),
-    counted: 'DISTINCT e.household_id',
+    counted: isNarrowed(query) && 'DISTINCT e.household_id',
     only: `e.id = (SELECT id FROM memberships WHERE household_id = e.household_id AND status = 'active'
       ORDER BY listing_order LIMIT 1)`,
     present: (entries) =>
