@@ -13,10 +13,10 @@ import { blaming, RecordSheet } from '../directory/RecordSheet';
 import { Callout } from '../ui/Callout';
 import { MenuRow } from '../ui/MenuRow';
 import { GroupFields } from './GroupFields';
-import { GroupLeaders } from './Leaders';
+import { GroupLeaders, LeadersSheet } from './Leaders';
 import { useGroupForm } from './useGroupForm';
 
-function GroupActions({ group, onClose, onArchive }) {
+function GroupActions({ group, onClose, onLeaders, onArchive }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -45,7 +45,7 @@ function GroupActions({ group, onClose, onArchive }) {
         label={t('groups.showMembers', { number: group.memberCount })}
         onPress={showMembers}
       />
-      <GroupLeaders group={group} />
+      <GroupLeaders group={group} onPress={onLeaders} />
       <MenuRow
         icon="archive"
         tone="attention"
@@ -84,7 +84,9 @@ export function GroupSheet({ group, onClose }) {
     onSubmit: (_, changes) => save(changes, group ? 'common.saved' : 'groups.created'),
   });
   const selfJoin = useWatch({ control: form.control, name: 'selfJoin' });
+  const [showsLeaders, setShowsLeaders] = useState(false);
 
+  if (showsLeaders) return <LeadersSheet group={group} onClose={() => setShowsLeaders(false)} />;
   return (
     <RecordSheet
       form={form}
@@ -100,6 +102,7 @@ export function GroupSheet({ group, onClose }) {
         <GroupActions
           group={group}
           onClose={onClose}
+          onLeaders={() => setShowsLeaders(true)}
           onArchive={() => save({ archived: true, revision: group.revision }, 'groups.wasArchived')}
         />
       )}

@@ -32,7 +32,7 @@ function useLeadingForm({ schema, record, name, change, onClose }) {
   });
 }
 
-function LeadersSheet({ group, onClose }) {
+export function LeadersSheet({ group, onClose }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
   const { listOf, nameOf } = useDirectoryWording();
@@ -105,47 +105,37 @@ function GroupsLedSheet({ member, name, groups, onClose }) {
   );
 }
 
-function LeadingRow({ label, names, renderSheet }) {
+function LeadingRow({ names, ...props }) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <MenuRow
-        icon="flag"
-        tone="success"
-        label={label}
-        detail={names || t('leaders.none')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && renderSheet(() => setIsOpen(false))}
-    </>
-  );
+  return <MenuRow icon="flag" tone="success" detail={names || t('leaders.none')} {...props} />;
 }
 
-/** Names a group's leaders, and lets an administrator tick them. */
-export function GroupLeaders({ group }) {
+/** Names a group's leaders, and leads to their `LeadersSheet`. */
+export function GroupLeaders({ group, onPress }) {
   const { t } = useTranslation();
   const { listOf, nameOf } = useDirectoryWording();
   return (
-    <LeadingRow
-      label={t('fields.leaderIds')}
-      names={listOf(group.leaders.map(nameOf))}
-      renderSheet={(close) => <LeadersSheet group={group} onClose={close} />}
-    />
+    <LeadingRow label={t('fields.leaderIds')} names={listOf(group.leaders.map(nameOf))} onPress={onPress} />
   );
 }
 
-/** The same from the person's side. */
+/** Names the groups that a member leads, and lets an administrator tick them. */
 export function GroupsLed({ member, name }) {
   const { t } = useTranslation();
   const { groups } = useGroups(useCommunity().communityId);
   const { groupNames } = useDirectoryWording();
+  const [isOpen, setIsOpen] = useState(false);
   if (groups.length === 0) return null;
   return (
-    <LeadingRow
-      label={t('fields.leadsGroupIds')}
-      names={groupNames(member.leadsGroupIds)}
-      renderSheet={(close) => <GroupsLedSheet member={member} name={name} groups={groups} onClose={close} />}
-    />
+    <>
+      <LeadingRow
+        label={t('fields.leadsGroupIds')}
+        names={groupNames(member.leadsGroupIds)}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <GroupsLedSheet member={member} name={name} groups={groups} onClose={() => setIsOpen(false)} />
+      )}
+    </>
   );
 }

@@ -26,11 +26,10 @@ import { FormControl, FormText } from '../ui/form';
 import { MenuRow } from '../ui/MenuRow';
 import { useRecordForm } from '../ui/recordForm';
 
-function MergeChild({ child, onMerged }) {
+function MergeSheet({ child, onMerged, onClose }) {
   const { t } = useTranslation();
   const wording = useDirectoryWording();
   const merge = useConfirmedChange(useMergeChildrenMutation(), 'directory.merging', MERGING);
-  const [isOpen, setIsOpen] = useState(false);
   const described = (entry) =>
     t('directory.described', { name: entry.name, facts: wording.children(entry).detail });
 
@@ -39,29 +38,18 @@ function MergeChild({ child, onMerged }) {
   }
 
   return (
-    <>
-      <MenuRow
-        icon="git-merge"
-        tone="neutral"
-        label={t('directory.merge')}
-        disabled={useIsOffline()}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <EntryPicker
-          list="children"
-          title={t('directory.merge')}
-          hint={t('directory.mergeHint', { name: child.name })}
-          isOffered={({ id }) => id !== child.id}
-          onChoose={mergeWith}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <EntryPicker
+      list="children"
+      title={t('directory.merge')}
+      hint={t('directory.mergeHint', { name: child.name })}
+      isOffered={({ id }) => id !== child.id}
+      onChoose={mergeWith}
+      onClose={onClose}
+    />
   );
 }
 
-function ChildActions({ child, isAssigned, showsHousehold, onClose }) {
+function ChildActions({ child, isAssigned, showsHousehold, onMerge, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { can } = useCommunity();
@@ -79,7 +67,15 @@ function ChildActions({ child, isAssigned, showsHousehold, onClose }) {
           onPress={() => navigation.navigate('Household', { householdId })}
         />
       )}
-      {can.manageDirectory && <MergeChild child={child} onMerged={onClose} />}
+      {can.manageDirectory && (
+        <MenuRow
+          icon="git-merge"
+          tone="neutral"
+          label={t('directory.merge')}
+          disabled={isOffline}
+          onPress={onMerge}
+        />
+      )}
       {!isAssigned && (
         <Button
           small
@@ -127,7 +123,9 @@ export function ChildSheet({ child, householdId, showsHousehold, onClose }) {
     },
   });
   const { control } = form;
+  const [isMerging, setIsMerging] = useState(false);
 
+  if (isMerging) return <MergeSheet child={child} onMerged={onClose} onClose={() => setIsMerging(false)} />;
   return (
     <RecordSheet
       form={form}
@@ -167,6 +165,7 @@ export function ChildSheet({ child, householdId, showsHousehold, onClose }) {
           child={child}
           isAssigned={assigned.length > 0}
           showsHousehold={showsHousehold}
+          onMerge={() => setIsMerging(true)}
           onClose={onClose}
         />
       )}

@@ -153,7 +153,10 @@ export default {
       done: 'Deleted “{{name}}”.',
     },
   },
-  errors: { ballot_with_former_household: 'Your household was split during this vote, and its one ballot stays with the former household.' },
+  errors: {
+    ballot_with_former_household:
+      'Your household was split during this vote, and its one ballot stays with the former household.',
+  },
   leaders: {
     one: 'Leader',
     none: 'None',

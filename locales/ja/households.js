@@ -150,7 +150,9 @@ export default {
       done: '「{{name}}」を削除しました。',
     },
   },
-  errors: { ballot_with_former_household: '投票の受付中に世帯が分かれたため、この投票の1票は元の世帯にあります。' },
+  errors: {
+    ballot_with_former_household: '投票の受付中に世帯が分かれたため、この投票の1票は元の世帯にあります。',
+  },
   leaders: {
     one: 'リーダー',
     none: 'なし',

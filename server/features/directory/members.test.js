@@ -38,7 +38,10 @@ test('filters combine, and an archived group counts as none', async () => {
   assert.deepEqual(await listedNames(admin, { groupId: A, search: '青' }), ['青木']);
   assert.deepEqual(await listedNames(admin, { groupId: 'none' }), ['山田 会長']);
   await admin.ok.patch(`C/groups/${B}`, { archived: true });
-  assert.deepEqual(await admin.ok.get('C/members/ids?groupId=none&role=member'), { membershipIds: [inB.id], names: ['馬場'] });
+  assert.deepEqual(await admin.ok.get('C/members/ids?groupId=none&role=member'), {
+    membershipIds: [inB.id],
+    names: ['馬場'],
+  });
 });
 
 test('pages give each member once, namesakes included', async () => {
