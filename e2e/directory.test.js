@@ -36,8 +36,6 @@ test('a neighbour is listed on paper, corrected, invited, attached to her accoun
   await button(page, '名簿の管理').click();
   await button(page, /^追加の項目/).click();
   await button(page, '項目を追加').click();
-  await page.waitForTimeout(1500);
-  console.log('DBG', app.consoleErrors, await page.innerText('body'));
   await field(page, '項目の名前').fill('固定電話');
   await button(page, '保存').click();
   await button(page, /固定電話.*0人/).waitFor();
@@ -99,6 +97,14 @@ test('a neighbour is listed on paper, corrected, invited, attached to her accoun
   await button(page, '消去する').click();
   await text(page, '消去しました').waitFor();
   assert.deepEqual(await listedNames(admin, { status: 'any' }), ['こばやし', '山田 会長']);
+
+  await page.goto(`${app.url}/c/${admin.communityId}/extra-columns`);
+  await button(page, /固定電話.*1人/).click();
+  await button(page, 'この項目を削除').click();
+  await text(page, '入力済みの1人分').waitFor();
+  await button(page, '削除する').click();
+  await text(page, '「固定電話」を削除しました').waitFor();
+  assert.deepEqual(await itemsAt(admin, 'C/extra-columns'), []);
 });
 
 test('households are joined and split, children corrected, and last year’s class looked up and exported', async () => {
@@ -229,6 +235,14 @@ test('leaders are ticked on the group and on the person, and see nothing of an a
   const hers = await app.open(hanako, 'C/more');
   await text(hers, '1年1組、役員のリーダー').waitFor();
   assert.deepEqual(await hers.getByRole('heading', { level: 2 }).allInnerTexts(), ['あなたの設定']);
+
+  await page.goto(`${app.url}/c/${admin.communityId}/members`);
+  await button(page, '選択').click();
+  await checkbox(page, /^髙橋 花子/).click();
+  await button(page, /^この人たちに/).click();
+  await page.waitForURL(/compose/);
+  assert.ok(!page.url().includes(hanako.id));
+  await text(page, '髙橋 花子').waitFor();
 });
 
 test('Restore is in view on a small phone, however many communities and groups there are', async () => {

@@ -24,13 +24,33 @@ import {
 import { newClientId } from '../../../utils/clientId';
 import { showSuccess } from '../../../utils/toast';
 
+function DeleteButton({ column: { id, name, revision, valueCount }, onDone }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const deleteColumn = useConfirmedChange(useDeleteExtraColumnMutation(), 'extraColumns.deleting', ERASING);
+
+  async function remove() {
+    if (await deleteColumn({ name, number: valueCount }, { id, revision, valueCount })) onDone();
+  }
+
+  return (
+    <Button
+      small
+      variant="tinted"
+      tone="danger"
+      icon="trash"
+      label={t('extraColumns.delete')}
+      disabled={isOffline}
+      onPress={remove}
+    />
+  );
+}
+
 function ColumnSheet({ column, onClose }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
-  const isOffline = useIsOffline();
   const [addColumn] = useAddExtraColumnMutation();
   const [renameColumn] = useRenameExtraColumnMutation();
-  const deleteColumn = useConfirmedChange(useDeleteExtraColumnMutation(), 'extraColumns.deleting', ERASING);
   const [clientId] = useState(newClientId);
   const form = useRecordForm({
     schema: extraColumnInput,
@@ -46,11 +66,6 @@ function ColumnSheet({ column, onClose }) {
     },
   });
 
-  async function remove() {
-    const { id, name, revision, valueCount } = column;
-    if (await deleteColumn({ name, number: valueCount }, { id, revision, valueCount })) onClose();
-  }
-
   return (
     <RecordSheet form={form} title={column?.name ?? t('extraColumns.add')} onClose={onClose}>
       <FormText
@@ -61,17 +76,7 @@ function ColumnSheet({ column, onClose }) {
         autoFocus={!column}
         onSubmitEditing={form.submit}
       />
-      {column && (
-        <Button
-          small
-          variant="tinted"
-          tone="danger"
-          icon="trash"
-          label={t('extraColumns.delete')}
-          disabled={isOffline}
-          onPress={remove}
-        />
-      )}
+      {column && <DeleteButton column={column} onDone={onClose} />}
     </RecordSheet>
   );
 }
