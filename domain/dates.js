@@ -14,6 +14,8 @@ export function datesIn(language, timeZone) {
     time: (instant) => write(instant, CLOCK),
     dateTime: (instant) =>
       write(instant, { ...DAY, ...CLOCK, year: isThisYear(instant) ? undefined : 'numeric' }),
+    /** For paper, which outlasts the year. */
+    fullDateTime: (instant) => write(instant, { ...DAY, ...CLOCK, year: 'numeric' }),
   };
 }
 

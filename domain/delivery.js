@@ -7,6 +7,9 @@ export const isPressing = (post) => post.urgent || post.type === 'safety';
 
 export const showsReaders = (post) => Boolean(post.publishedAt) && !post.anonymous;
 
+/** Whether anyone whom the post counts has no account, by its reach. */
+export const hasPeopleOnPaper = ({ withoutAccount }) => withoutAccount.invited + withoutAccount.paper > 0;
+
 const awaitsAnswers = (post) =>
   Boolean(post.publishedAt) && post.type !== 'announcement' && post.status === 'open';
 

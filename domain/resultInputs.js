@@ -1,11 +1,16 @@
 import { z } from 'zod';
 import { flag, id, pageQuery } from './fields.js';
 import { groupOrNone } from './groups.js';
+import { searchText } from './members.js';
 
 /** Any list of a post's respondents can be narrowed to a group, and to those with or without an account. */
 export const respondentFilters = {
   groupId: groupOrNone.optional(),
   hasAccount: flag.optional(),
+  /** A name or reading, of the respondent or of an adult who is told for them. */
+  search: searchText,
+  /** Those whom no e-mail or SMS about this post reaches. */
+  unreachable: flag.optional(),
 };
 
 export const answerFilters = {

@@ -130,7 +130,10 @@ test('the results screen tells who chose what, who is missing, and how each grou
   await text(page, '配信先に含まれていないため').waitFor();
   await button(page, '結果を詳しく見る').click();
   await text(page, '招待中の1人').waitFor();
-  await showsRows(page, 'person', /^青木.*A無事$/, /^髙橋 花子.*A、B助けが必要1階が浸水/);
+  await text(page, '選択肢が指定されていません').waitFor();
+  await showsRows(page, 'person', /^馬場B代理で入力$/);
+  await radio(page, '回答者').click();
+  await showsRows(page, 'person', /^青木A無事\d/, /^髙橋 花子A、B助けが必要1階が浸水/);
   await checkScreen(page, 'results-answers');
   await radio(page, '助けが必要').click();
   await showsRows(page, 'person', /^髙橋 花子/);
@@ -145,7 +148,7 @@ test('the results screen tells who chose what, who is missing, and how each grou
   await checkScreen(page, 'results-groups');
 
   await radio(page, '未回答者').click();
-  await showsRows(page, 'person', /^馬場B$/);
+  await showsRows(page, 'person', /^馬場B代理で入力$/);
   await checkScreen(page, 'results-unanswered');
   await button(page, '馬場さんの連絡先').click();
   await text(page, inB.email).waitFor();

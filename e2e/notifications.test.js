@@ -66,6 +66,7 @@ test('a member turns mail off in their profile, and the follow-up list says so',
     colorScheme: 'dark',
   });
   await text(page, '馬場').waitFor();
+  await button(page, 'By group').click();
   await page.getByRole('checkbox', { name: /^A/ }).click();
   await text(page, '馬場').waitFor({ state: 'hidden' });
   await text(page, 'This member has turned e-mail and SMS off.').waitFor();

@@ -94,6 +94,9 @@ test('an administrator tells three classes of a typhoon, and learns whom to tele
     ],
   );
 
+  const printedFacts = await page.frameLocator('#print-frame').locator('p').textContent();
+  assert.match(printedFacts, /時点の未読：2人\s+（ほかに招待中の方 1人）/);
+
   app.gateways.intercept = null;
   app.gateways.messages.length = 0;
   await button(page, '未読の人全員に再通知').click();

@@ -25,6 +25,17 @@ export const deliveryApi = addEndpoints(
     fetchRecipients: build.mutation({
       queryFn: (scope, _api, _options, request) => everyPage(request, recipientsRequest(scope)),
     }),
+    fetchCirculation: build.mutation({
+      query: ({ communityId, postId }) => ({ communityId, url: `/posts/${postId}/circulation` }),
+    }),
+    setReadMark: build.mutation({
+      query: ({ communityId, postId, membershipId, isRead }) => ({
+        communityId,
+        url: `/posts/${postId}/reads/${membershipId}`,
+        method: isRead ? 'put' : 'delete',
+      }),
+      invalidatesTags: (_data, _error, { postId }) => [{ type: 'Reach', id: postId }],
+    }),
     remind: build.mutation({
       query: ({ communityId, postId, ...data }) => ({
         communityId,
@@ -54,6 +65,8 @@ export const deliveryApi = addEndpoints(
 export const {
   usePostRecipientsInfiniteQuery,
   useFetchRecipientsMutation,
+  useFetchCirculationMutation,
+  useSetReadMarkMutation,
   useRemindMutation,
   useNotificationSettingsQuery,
   useSaveNotificationSettingsMutation,

@@ -4,28 +4,13 @@ import { receiveMessage, showReadCounts } from './chat';
 import { showNotice } from './notices';
 import { resumeOutbox } from './outboxSender';
 import { changePost, dropPost, refetchFilteredFeeds, showChangedPost, showNewPost } from './posts';
+import { refetchSoon } from './refetchSoon';
 import { showTally } from './results';
-
-const GATHER_MS = 700;
 
 const refetch =
   (...tags) =>
   () =>
     api.util.invalidateTags(tags);
-
-/** Hundreds of people open or answer an urgent post within seconds, so their events share one refetch. */
-function refetchSoon(type) {
-  const waiting = new Set();
-  return ({ postId }) =>
-    (dispatch) => {
-      if (waiting.has(postId)) return;
-      waiting.add(postId);
-      setTimeout(() => {
-        waiting.delete(postId);
-        dispatch(api.util.invalidateTags([{ type, id: postId }]));
-      }, GATHER_MS);
-    };
-}
 
 const refetchReachSoon = refetchSoon('Reach');
 

@@ -10,12 +10,44 @@ const underPost = (path, { communityId, postId, ...params }) => ({
 
 const followsTally = (data, error, { postId }) => ['Live', { type: 'Results', id: postId }];
 
-export const { useTallyQuery, useBreakdownQuery, useResultPeopleInfiniteQuery } = addEndpoints((build) => ({
+/** What every endpoint about a post takes. */
+export const targetOf = ({ communityId, id }) => ({ communityId, postId: id });
+
+// Others' answers are fetched at leisure, but one's own at once. So is what a refusal was about.
+const changesLists = (data, error, { postId }) => ['Results', 'Reach'].map((type) => ({ type, id: postId }));
+
+export const {
+  useTallyQuery,
+  useBreakdownQuery,
+  useSafetyQuery,
+  useResultPeopleInfiniteQuery,
+  useFetchListedMembersMutation,
+  useEnterAnswerMutation,
+  useRemoveAnswerMutation,
+} = addEndpoints((build) => ({
   tally: build.query({ query: (post) => underPost('tally', post), providesTags: ['Live', 'Invites'] }),
   breakdown: build.query({ query: (post) => underPost('breakdown', post), providesTags: followsTally }),
+  safety: build.query({ query: (post) => underPost('safety', post), providesTags: followsTally }),
   resultPeople: build.infiniteQuery({
     ...paged(({ list, ...rest }) => underPost(list, rest)),
     providesTags: followsTally,
+  }),
+  fetchListedMembers: build.mutation({ query: (view) => underPost('membership-ids', view) }),
+  enterAnswer: build.mutation({
+    query: ({ communityId, postId, respondentId, ...data }) => ({
+      communityId,
+      url: postUrl(postId, `/responses/${respondentId}`),
+      method: 'put',
+      data,
+    }),
+    invalidatesTags: changesLists,
+  }),
+  removeAnswer: build.mutation({
+    query: ({ respondentId, ...rest }) => ({
+      ...underPost(`responses/${respondentId}`, rest),
+      method: 'delete',
+    }),
+    invalidatesTags: changesLists,
   }),
 }));
 

@@ -94,7 +94,7 @@ export function AnswerForm({ post, compact }) {
   const showsPlaces = post.type === 'recruitment' && (post.capacity !== null || post.questions.length === 0);
   return (
     <>
-      {showsPlaces && <Places capacity={post.capacity} applicants={post.responders} />}
+      {showsPlaces && <Places post={post} applicants={post.responders} />}
       <Answer post={post} compact={compact} />
     </>
   );

@@ -7,22 +7,26 @@ import { Text } from '../ui/Text';
 
 const toneOf = (left) => (left === 0 ? 'attention' : 'success');
 
-export function PlacesLeft({ left }) {
+export function PlacesLeft({ left, answerPer }) {
   const { t } = useTranslation();
   if (left === null) return null;
-  const label = left === 0 ? t('results.full') : t('results.placesLeft', { count: left });
+  const label = left === 0 ? t('results.full') : t('results.placesLeft', { context: answerPer, count: left });
   return <Badge tone={toneOf(left)} filled={left === 0} label={label} />;
 }
 
-export function Places({ capacity, applicants }) {
+export function Places({ post: { capacity, answerPer }, applicants }) {
   const { t } = useTranslation();
   const left = placesLeft(capacity, applicants);
-  const taken = t(capacity ? 'results.appliedOf' : 'results.applied', { people: applicants, capacity });
+  const taken = t(capacity ? 'results.appliedOf' : 'results.applied', {
+    context: answerPer,
+    people: applicants,
+    capacity,
+  });
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="strong">{taken}</Text>
-        <PlacesLeft left={left} />
+        <PlacesLeft left={left} answerPer={answerPer} />
       </View>
       {left !== null && <ProgressBar label={taken} fraction={applicants / capacity} tone={toneOf(left)} />}
     </View>

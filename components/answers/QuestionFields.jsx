@@ -38,7 +38,7 @@ function Choices({ post, question, name, value, onChange, error, compact, ...row
             onPress={() => choose(id)}
             {...rowProps}
           >
-            <PlacesLeft left={placesLeft(capacity, post.taken?.[id] ?? 0)} />
+            <PlacesLeft left={placesLeft(capacity, post.taken?.[id] ?? 0)} answerPer={post.answerPer} />
           </ChoiceRow>
         ))}
       </View>

@@ -11,8 +11,10 @@ const LOOKS = {
   paper: { tone: 'attention', icon: 'document-text' },
 };
 
-export function DeliveryBadge({ state, count }) {
+export function DeliveryBadge({ state, respondents }) {
   const { t } = useTranslation();
   const name = t(`followUp.states.${state}`);
-  return <Badge {...LOOKS[state]} label={count ? t('followUp.counted', { name, people: count }) : name} />;
+  return (
+    <Badge {...LOOKS[state]} label={respondents ? t('followUp.withCount', { name, respondents }) : name} />
+  );
 }

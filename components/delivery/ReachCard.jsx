@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DELIVERY_STATES } from '../../domain/delivery';
+import { ScopeNote } from '../results/ScopeNote';
+import { wordRespondents } from '../results/wording';
 import { SendingNotice } from '../sending/SendingNotice';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -9,22 +11,31 @@ import { useDates } from '../ui/useDates';
 import { DeliveryBadge } from './DeliveryBadge';
 import { ReadBar } from './ReadBar';
 
-function Figures({ reach }) {
+function Figures({ post, reach }) {
   const { t } = useTranslation();
   const { dateTime } = useDates();
-  const { read, unread, audienceSize, deliveries, invited, remindedAt } = reach;
+  const { read, unread, audienceSize, deliveries, withoutAccount, invited, remindedAt, scope } = reach;
+  const worded = (count) => wordRespondents(t, post, count);
   return (
     <>
-      <ReadBar label={t('followUp.readers')} read={read} audienceSize={audienceSize} />
+      {scope && <ScopeNote scope={scope} />}
+      <ReadBar post={post} label={t('followUp.readers')} read={read} audienceSize={audienceSize} />
       <View className="flex-row flex-wrap gap-2">
         {unread > 0 && (
           <Badge
             tone="attention"
-            label={t('followUp.counted', { name: t('followUp.show.unread'), people: unread })}
+            label={t('followUp.withCount', { name: t('followUp.show.unread'), respondents: worded(unread) })}
+          />
+        )}
+        {withoutAccount.waiting > 0 && (
+          <Badge
+            tone="attention"
+            icon="call"
+            label={t('followUp.needPaper', { respondents: worded(withoutAccount.waiting) })}
           />
         )}
         {DELIVERY_STATES.filter((state) => deliveries[state] > 0).map((state) => (
-          <DeliveryBadge key={state} state={state} count={deliveries[state]} />
+          <DeliveryBadge key={state} state={state} respondents={worded(deliveries[state])} />
         ))}
       </View>
       {invited > 0 && <Text variant="caption">{t('followUp.invited', { count: invited })}</Text>}
@@ -35,11 +46,11 @@ function Figures({ reach }) {
   );
 }
 
-export function ReachCard({ reach, children }) {
+export function ReachCard({ post, reach, tight, children }) {
   return (
-    <Card>
+    <Card tight={tight}>
       <SendingNotice />
-      {reach && <Figures reach={reach} />}
+      {reach && <Figures post={post} reach={reach} />}
       {children}
     </Card>
   );

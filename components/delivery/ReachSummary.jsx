@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { showsReaders } from '../../domain/delivery';
+import { View } from 'react-native';
+import { hasPeopleOnPaper, showsReaders } from '../../domain/delivery';
 import { useReach } from '../../store/delivery';
 import { ExportButtons } from '../exports/ExportButtons';
+import { PrintCirculationButton, PrintPostButton } from '../paper/PrintButtons';
 import { Button } from '../ui/Button';
 import { ReachCard } from './ReachCard';
 
@@ -13,7 +15,7 @@ export function ReachSummary({ post }) {
   const reach = useReach(post).currentData;
   if (!showsReaders(post)) return null;
   return (
-    <ReachCard reach={reach}>
+    <ReachCard post={post} reach={reach}>
       <Button
         small
         variant="tinted"
@@ -22,6 +24,10 @@ export function ReachSummary({ post }) {
         onPress={() => navigation.navigate('FollowUp', { postId: post.id })}
       />
       {post.type === 'announcement' && <ExportButtons post={post} />}
+      <View className="flex-row flex-wrap gap-2">
+        <PrintPostButton post={post} className="grow" />
+        {reach && hasPeopleOnPaper(reach) && <PrintCirculationButton post={post} className="grow" />}
+      </View>
     </ReachCard>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 
-export function ReadBar({ label, read, audienceSize }) {
+export function ReadBar({ post, label, read, audienceSize }) {
   const { t } = useTranslation();
   return (
     <View className="gap-1.5">
@@ -12,7 +12,7 @@ export function ReadBar({ label, read, audienceSize }) {
           {label}
         </Text>
         <Text variant="label" colour="neutral-ink">
-          {t('followUp.readOf', { read, total: audienceSize })}
+          {t('followUp.readOf', { context: post.answerPer, read, total: audienceSize })}
         </Text>
       </View>
       <ProgressBar

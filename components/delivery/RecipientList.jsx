@@ -1,57 +1,99 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { RECIPIENT_FILTERS } from '../../domain/delivery';
+import { hasPeopleOnPaper } from '../../domain/delivery';
+import { itemsOf } from '../../store/api';
 import { usePostRecipientsInfiniteQuery } from '../../store/delivery';
-import { Button } from '../ui/Button';
+import { targetOf } from '../../store/results';
+import { PrintCirculationButton, PrintUnreadButton } from '../paper/PrintButtons';
+import { SEARCH_FROM } from '../results/views';
+import { WriteToList } from '../results/WriteToList';
 import { PagedList } from '../ui/List';
 import { Pills } from '../ui/Pills';
+import { SearchField } from '../ui/SearchField';
 import { EmptyState } from '../ui/states';
 import { Text } from '../ui/Text';
 import { GroupReach } from './GroupReach';
-import { PrintUnreadButton } from './PrintUnreadButton';
 import { ReachCard } from './ReachCard';
 import { RecipientRow } from './RecipientRow';
 
 const TOOL = { small: true, variant: 'tinted', tone: 'neutral', className: 'grow' };
 
-const renderPerson = (person) => <RecipientRow person={person} />;
+const ON_PAPER = { show: 'unread', hasAccount: false };
 
-export function RecipientList({ post, reach, onExport }) {
+export function RecipientList({ post, reach, groupId, onChooseGroup }) {
   const { t } = useTranslation();
   const [show, setShow] = useState('unread');
-  const [groupId, setGroupId] = useState();
+  const [typed, setTyped] = useState('');
   // A closed post keeps only the number of those who were invited then.
   const hasInvitees = post.status === 'open' && reach.invited > 0;
-  const filters = RECIPIENT_FILTERS.filter((name) => name !== 'invited' || hasInvitees || name === show);
+  const offered = {
+    unread: true,
+    paper: hasPeopleOnPaper(reach),
+    invited: hasInvitees,
+    read: true,
+    undelivered: true,
+    all: true,
+  };
+  const filters = Object.keys(offered).filter((name) => offered[name] || name === show);
+  const takesSearch = reach.audienceSize >= SEARCH_FROM && show !== 'invited';
+  const search = (takesSearch && typed) || undefined;
   const query = usePostRecipientsInfiniteQuery({
-    communityId: post.communityId,
-    postId: post.id,
-    show,
+    ...targetOf(post),
+    ...(show === 'paper' ? ON_PAPER : { show }),
     groupId,
+    search,
   });
+  const canWrite = ['unread', 'read'].includes(show) && itemsOf(query.currentData).length > 0;
   return (
     <PagedList
       query={query}
-      renderItem={renderPerson}
-      estimatedItemSize={140}
-      empty={<EmptyState icon="people" title={t(`followUp.empty.${show}`)} />}
+      renderItem={(person) => <RecipientRow post={post} person={person} />}
+      estimatedItemSize={130}
+      empty={
+        <EmptyState
+          icon="people"
+          title={t(search || show === 'paper' ? 'results.empty.matching' : `followUp.empty.${show}`)}
+        />
+      }
       header={
         <>
-          <ReachCard reach={reach}>
+          <ReachCard tight post={post} reach={reach}>
             {reach.deliveries.sent > 0 && <Text variant="caption">{t('followUp.sentMeans')}</Text>}
           </ReachCard>
-          <GroupReach groups={reach.groups} chosenId={groupId} onChoose={setGroupId} />
-          <View className="flex-row flex-wrap gap-2">
-            <PrintUnreadButton post={post} groupId={groupId} withInvitees={hasInvitees} {...TOOL} />
-            <Button icon="download" label={t('exports.readList')} onPress={onExport} {...TOOL} />
-          </View>
           <Pills
             label={t('fields.show')}
-            options={filters.map((value) => ({ value, label: t(`followUp.show.${value}`) }))}
+            options={filters.map((value) => ({
+              value,
+              label: t(value === 'paper' ? 'followUp.onPaper' : `followUp.show.${value}`),
+            }))}
             value={show}
             onChange={setShow}
           />
+          <View className="flex-row flex-wrap gap-2">
+            <GroupReach
+              post={post}
+              groups={reach.groups}
+              chosenId={groupId}
+              onChoose={onChooseGroup}
+              {...TOOL}
+            />
+            {show === 'paper' ? (
+              <PrintCirculationButton post={post} groupId={groupId} {...TOOL} />
+            ) : (
+              <PrintUnreadButton
+                post={post}
+                groups={reach.groups}
+                groupId={groupId}
+                withInvitees={hasInvitees}
+                {...TOOL}
+              />
+            )}
+            {canWrite && <WriteToList post={post} view={{ list: show, groupId, search }} {...TOOL} />}
+            {takesSearch && (
+              <SearchField label={t('results.search')} onSearch={setTyped} className="w-36 grow" />
+            )}
+          </View>
         </>
       }
     />

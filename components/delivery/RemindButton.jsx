@@ -1,17 +1,19 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canRemind } from '../../domain/delivery';
 import { useIsOffline } from '../../store/connection';
 import { useRemindMutation } from '../../store/delivery';
 import { newClientId } from '../../utils/clientId';
 import { showSuccess } from '../../utils/toast';
+import { wordRespondents } from '../results/wording';
 import { Button } from '../ui/Button';
+import { UnreachedSheet } from './UnreachedSheet';
 
-function wordOutcome(t, { count, unreachable }) {
+function wordOutcome(t, post, { count, unreachable }) {
   if (count === null) return t('remind.sentUnnamed');
   const sentences = [
     count > 0 && t('remind.sent', { count }),
-    unreachable > 0 && t('remind.unreachable', { count: unreachable }),
+    unreachable > 0 && t('remind.unreachable', { respondents: wordRespondents(t, post, unreachable) }),
   ];
   return sentences.filter(Boolean).join(' ') || t('remind.nobody');
 }
@@ -23,6 +25,7 @@ export function RemindButton({ post, who, disabled, ...props }) {
   const isOffline = useIsOffline();
   // Kept until a reply comes, so that pressing again after a lost one sends nothing twice.
   const clientId = useRef(null);
+  const [outcome, setOutcome] = useState(null);
   if (!canRemind(post, who)) return null;
 
   async function remind() {
@@ -30,16 +33,20 @@ export function RemindButton({ post, who, disabled, ...props }) {
     const asked = { communityId: post.communityId, postId: post.id, who, clientId: clientId.current };
     const reply = await sendReminder(asked).unwrap();
     clientId.current = null;
-    showSuccess(wordOutcome(t, reply));
+    const tell = reply.unreachable > 0 ? setOutcome : showSuccess;
+    tell(wordOutcome(t, post, reply));
   }
   return (
-    <Button
-      variant="tinted"
-      icon="notifications"
-      label={t(`remind.${who}`)}
-      disabled={disabled || isOffline}
-      onPress={remind}
-      {...props}
-    />
+    <>
+      <Button
+        variant="tinted"
+        icon="notifications"
+        label={t(`remind.${who}`)}
+        disabled={disabled || isOffline}
+        onPress={remind}
+        {...props}
+      />
+      {outcome && <UnreachedSheet post={post} who={who} outcome={outcome} onClose={() => setOutcome(null)} />}
+    </>
   );
 }

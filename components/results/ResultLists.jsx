@@ -1,99 +1,150 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBreakdownQuery, useResultPeopleInfiniteQuery } from '../../store/results';
+import { View } from 'react-native';
+import { NO_GROUP } from '../../domain/groups';
+import { itemsOf } from '../../store/api';
+import {
+  targetOf,
+  useBreakdownQuery,
+  useResultPeopleInfiniteQuery,
+  useSafetyQuery,
+  useTallyQuery,
+} from '../../store/results';
+import { EntrySheet } from '../entering/EntrySheet';
 import { PagedList } from '../ui/List';
 import { Pills } from '../ui/Pills';
-import { EmptyState } from '../ui/states';
+import { EmptyState, usableData } from '../ui/states';
 import { Text } from '../ui/Text';
-import { Field } from '../ui/TextField';
 import { GroupResult } from './GroupResult';
+import { ListFilters } from './ListFilters';
 import { PersonResult } from './PersonResult';
 import { RemindOthers } from './RemindOthers';
-import { TallyCard } from './TallyCard';
+import { SafetyFigures, SafetyRow, safetyRows } from './Safety';
+import { ScopeNote } from './ScopeNote';
+import { Standing, TallyCard, Uncounted } from './TallyCard';
+import { listsOf, PAGE_SIZE } from './views';
+import { wordGroup } from './wording';
+import { WriteToList } from './WriteToList';
 
-const PAGE_SIZE = 50;
-const COMMENTED = 'commented';
-const QUESTION_VIEWS = { responses: 'answers', 'non-responders': 'unanswered', breakdown: 'groups' };
-const RECRUITMENT_VIEWS = { responses: 'applicants', 'non-responders': 'unapplied', breakdown: 'groups' };
+const NAMES = { responses: 'answers', 'non-responders': 'unanswered', breakdown: 'groups' };
+const RECRUITMENT_NAMES = { ...NAMES, responses: 'applicants', 'non-responders': 'unapplied' };
 
-const asOnePage = ({ groups, others }) => ({
-  pages: [{ items: [...groups, { id: 'others', ...others }].filter(({ audienceSize }) => audienceSize > 0) }],
-});
+const nameOf = (post, list) => (post.type === 'recruitment' ? RECRUITMENT_NAMES : NAMES)[list] ?? list;
+
+const isOfPeople = ({ list }) => list === 'responses' || list === 'non-responders';
+
+const groupRows = ({ groups, others }) =>
+  [...groups, { id: NO_GROUP, ...others }]
+    .filter(({ audienceSize }) => audienceSize > 0)
+    .map((group) => ({ id: group.id, kind: 'group', group }));
 
 /** One list serves every view, so that switching keeps the scroll position and the keyboard's focus. */
-function useRows({ communityId, id: postId }, list, filter) {
-  const byGroup = list === 'breakdown';
-  const narrowing = filter === COMMENTED ? { commented: true } : { optionId: filter };
+function useRows(post, view) {
+  const target = targetOf(post);
   const people = useResultPeopleInfiniteQuery(
-    { communityId, postId, list, limit: PAGE_SIZE, ...(list === 'responses' && narrowing) },
-    { skip: byGroup },
+    { ...target, ...view, limit: PAGE_SIZE },
+    { skip: !isOfPeople(view) },
   );
-  const breakdown = useBreakdownQuery({ communityId, postId }, { skip: !byGroup });
-  if (!byGroup) return { query: people };
-  const counted = breakdown.currentData;
-  return {
-    query: { ...breakdown, currentData: counted && asOnePage(counted) },
-    groupsOverlap: counted?.total.shared > 0,
-  };
+  const breakdown = useBreakdownQuery(target, { skip: view.list !== 'breakdown' });
+  const safety = useSafetyQuery(target, { skip: view.list !== 'safety' });
+  const tally = useTallyQuery(target);
+  const personRow = (person) => ({
+    id: person.id,
+    person,
+    response: view.list === 'responses' ? person : null,
+  });
+  const [query, rowsOf] = {
+    summary: [tally, () => []],
+    safety: [safety, safetyRows],
+    breakdown: [breakdown, groupRows],
+  }[view.list] ?? [people, (pages) => itemsOf(pages).map(personRow)];
+  const data = usableData(query);
+  return { query, rows: data ? rowsOf(data) : [], tally: usableData(tally) };
 }
 
-/** The tally, over the people or the groups behind it. */
-export function ResultLists({ post }) {
-  const { t } = useTranslation();
-  const [list, setList] = useState('responses');
-  const [filter, setFilter] = useState();
-  const { query, groupsOverlap } = useRows(post, list, filter);
-  const views = post.type === 'recruitment' ? RECRUITMENT_VIEWS : QUESTION_VIEWS;
-  const isFiltered = list === 'responses' && filter !== undefined;
-  const isAwaiting = list === 'non-responders' && query.currentData?.pages[0].items.length > 0;
-
-  const renderItem = (item) =>
-    list === 'breakdown' ? (
-      <GroupResult post={post} group={item} />
-    ) : (
-      <PersonResult post={post} person={item} />
-    );
+function SafetyHead({ post, tally }) {
   return (
-    <PagedList
-      query={query}
-      renderItem={renderItem}
-      estimatedItemSize={110}
-      empty={<EmptyState icon="people" title={t(`results.empty.${isFiltered ? 'matching' : views[list]}`)} />}
-      header={
-        <>
-          <TallyCard standsAlone post={post} />
-          <Pills
-            wrap
-            label={t('results.view')}
-            options={Object.entries(views).map(([value, name]) => ({
-              value,
-              label: t(`results.views.${name}`),
-            }))}
-            value={list}
-            onChange={setList}
-          />
-          {list === 'responses' && post.options.length > 0 && (
-            <Field label={t('results.filter')}>
-              <Pills
-                label={t('results.filter')}
-                options={[
-                  { value: undefined, label: t('common.all') },
-                  ...post.options.map(({ id, label }) => ({ value: id, label })),
-                  { value: COMMENTED, label: t('results.commented') },
-                ]}
-                value={filter}
-                onChange={setFilter}
-              />
-            </Field>
-          )}
-          {isAwaiting && <RemindOthers post={post} />}
-          {groupsOverlap && (
-            <Text variant="caption" className="px-1">
-              {t('results.overlap')}
-            </Text>
-          )}
-        </>
-      }
-    />
+    <>
+      <SafetyFigures post={post} tally={tally} />
+      <Uncounted tally={tally} />
+    </>
+  );
+}
+
+/** The tally, and the people or groups behind it. `chosen` and `view` are those of views.js. */
+export function ResultLists({ post, view, chosen, onChoose }) {
+  const { t } = useTranslation();
+  const [entry, setEntry] = useState(null);
+  const { query, rows, tally } = useRows(post, view);
+  const { list, ...filters } = view;
+  const lists = listsOf(post);
+  const isTallyAbove = lists[0] === 'responses';
+  const isTallyInList = list === 'summary' || (post.type === 'safety' && list === 'breakdown');
+  const isFiltered = Object.values(filters).some((value) => value !== undefined);
+  const tallyCard = <TallyCard standsAlone post={post} />;
+
+  function renderItem(row) {
+    const group = row.group && { id: row.group.id ?? NO_GROUP, name: wordGroup(t, post, row.group) };
+    const pile = { groupId: group?.id ?? view.groupId, hasAccount: view.hasAccount };
+    const showWaiting = () => onChoose({ list: 'non-responders', group, onPaper: false, search: '' });
+    if (row.person)
+      return (
+        <PersonResult
+          post={post}
+          person={row.person}
+          response={row.response}
+          onEnter={(first) => setEntry({ first, pile })}
+        />
+      );
+    if (row.kind === 'group')
+      return <GroupResult post={post} group={row.group} onShowWaiting={showWaiting} />;
+    return <SafetyRow post={post} row={row} onShowWaiting={showWaiting} />;
+  }
+
+  const header = (
+    <>
+      {isTallyAbove && tallyCard}
+      <Pills
+        wrap
+        label={t('results.view')}
+        options={lists.map((value) => ({ value, label: t(`results.views.${nameOf(post, value)}`) }))}
+        value={list}
+        onChange={(value) => onChoose({ list: value })}
+      />
+      {isTallyInList && tallyCard}
+      {!isTallyAbove && !isTallyInList && (
+        <View className="flex-row flex-wrap items-center gap-2">
+          <Standing post={post} />
+          {tally?.scope && <ScopeNote scope={tally.scope} />}
+        </View>
+      )}
+      {list === 'safety' && tally && <SafetyHead post={post} tally={tally} />}
+      {isOfPeople(view) && <ListFilters {...{ post, tally, view, chosen, onChoose }} />}
+      {isOfPeople(view) && rows.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {list === 'non-responders' && !isFiltered && <RemindOthers post={post} className="grow" />}
+          {view.hasAccount !== false && <WriteToList post={post} view={view} className="grow" />}
+        </View>
+      )}
+      {rows.some(({ kind, group }) => kind === 'group' && group.shared > 0) && (
+        <Text variant="caption" className="px-1">
+          {t('results.overlap')}
+        </Text>
+      )}
+    </>
+  );
+  const emptyTitle = t(`results.empty.${isFiltered ? 'matching' : nameOf(post, list)}`, { defaultValue: '' });
+  return (
+    <>
+      <PagedList
+        query={query}
+        items={rows}
+        renderItem={renderItem}
+        estimatedItemSize={90}
+        empty={emptyTitle ? <EmptyState icon="people" title={emptyTitle} /> : null}
+        header={header}
+      />
+      {entry && <EntrySheet post={post} {...entry} onClose={() => setEntry(null)} />}
+    </>
   );
 }

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { slotsOf } from '../../domain/questions';
-import { percentOf } from '../../domain/responses';
 import { useIsOffline } from '../../store/connection';
-import { useTallyQuery } from '../../store/results';
+import { targetOf, useTallyQuery } from '../../store/results';
 import { Places } from '../answers/Places';
+import { PrintRecordButton } from '../paper/PrintButtons';
 import { PostFacts } from '../posts/PostFacts';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -12,9 +12,12 @@ import { ProgressBar } from '../ui/ProgressBar';
 import { QueryState } from '../ui/states';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
-import { Bar } from './Bar';
 import { Figure } from './Figure';
-import { wordChosen, wordShare } from './wording';
+import { QuestionCounts } from './QuestionCounts';
+import { Quorum } from './Quorum';
+import { ScopeNote } from './ScopeNote';
+import { wordShare } from './wording';
+import { WrittenTexts } from './WrittenTexts';
 
 function Rate({ post, tally }) {
   const { t } = useTranslation();
@@ -22,22 +25,9 @@ function Rate({ post, tally }) {
   if (post.capacity || slotsOf(post).some(({ capacity }) => capacity)) return null;
   const label = t('results.rate', { context: post.type });
   return (
-    <Figure variant="strong" label={label} value={wordShare(t, tally)}>
+    <Figure variant="strong" label={label} value={wordShare(t, post, tally)}>
       <ProgressBar tone="success" label={label} fraction={tally.responders / tally.audienceSize} />
     </Figure>
-  );
-}
-
-function Chart({ tally: { responders, options } }) {
-  const { t } = useTranslation();
-  return (
-    <View className="mt-1 gap-4 border-t border-line pt-4">
-      {options.map(({ id, label, count }) => (
-        <Figure key={id} label={label} value={wordChosen(t, count, responders)}>
-          <Bar percent={percentOf(count, responders)} />
-        </Figure>
-      ))}
-    </View>
   );
 }
 
@@ -49,7 +39,7 @@ function Sealed({ post: { deadline } }) {
   );
 }
 
-function Standing({ post }) {
+export function Standing({ post }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   if (post.status === 'closed') return <Badge icon="lock-closed" label={t('results.final')} />;
@@ -57,13 +47,18 @@ function Standing({ post }) {
   return <Badge tone="success" icon="pulse" label={t('results.live')} />;
 }
 
+export function Uncounted({ tally: { invited } }) {
+  const { t } = useTranslation();
+  return invited > 0 && <Text variant="caption">{t('results.invited', { count: invited })}</Text>;
+}
+
 /**
  * A post's live figures. `children(tally)` follow them inside the card. Set `standsAlone` away from the post,
- * which otherwise tells of its audience, deadline and places.
+ * which otherwise tells of its audience, deadline and places; the texts that people wrote are then listed too.
  */
 export function TallyCard({ post, standsAlone, children }) {
   const { t } = useTranslation();
-  const query = useTallyQuery({ communityId: post.communityId, postId: post.id });
+  const query = useTallyQuery(targetOf(post));
   return (
     <QueryState query={query}>
       {(tally) => (
@@ -74,17 +69,27 @@ export function TallyCard({ post, standsAlone, children }) {
             </Text>
             <Standing post={post} />
           </View>
+          {tally.scope && <ScopeNote scope={tally.scope} />}
           {standsAlone && <PostFacts brief post={post} />}
           {standsAlone && post.type === 'recruitment' && (
-            <Places capacity={post.capacity} applicants={tally.responders} />
+            <Places post={post} applicants={tally.scope ? post.responders : tally.responders} />
           )}
           <Rate post={post} tally={tally} />
-          {tally.sealed ? <Sealed post={post} /> : tally.options.length > 0 && <Chart tally={tally} />}
-          {post.multiSelect && !tally.sealed && <Text variant="caption">{t('results.multiple')}</Text>}
-          {post.anonymous && <Text variant="caption">{t('results.anonymous')}</Text>}
-          {tally.invited > 0 && (
-            <Text variant="caption">{t('results.invited', { count: tally.invited })}</Text>
+          <Quorum post={post} counts={tally} />
+          {tally.sealed ? (
+            <Sealed post={post} />
+          ) : (
+            tally.questions.map((question) => (
+              <QuestionCounts key={question.id} post={post} question={question} counts={tally}>
+                {standsAlone && question.kind === 'text' && question.answered > 0 && (
+                  <WrittenTexts post={post} questionId={question.id} />
+                )}
+              </QuestionCounts>
+            ))
           )}
+          {post.anonymous && <Text variant="caption">{t('results.anonymous')}</Text>}
+          <Uncounted tally={tally} />
+          {(standsAlone || post.anonymous) && <PrintRecordButton post={post} tally={tally} />}
           {children?.(tally)}
         </Card>
       )}

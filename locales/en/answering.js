@@ -45,12 +45,6 @@ export default {
       title: 'Results',
       turnout: '{{part, number}} of {{whole, number}} answered.',
       turnout_household: '{{part, number}} of {{whole, number}} households answered.',
-      chosen: '{{part, number}} ({{percent}}%)',
-      chosen_household: '{{part, number}} ({{percent}}%)',
-      sum: 'Total',
-      number: '{{sum, number}}',
-      quorumMet: 'The quorum of {{needed, number}} was met.',
-      quorumMissed: 'The quorum of {{needed, number}} was not met.',
     },
     question: {
       given: 'Answered. You can change it until the deadline.',

@@ -41,13 +41,11 @@ export default {
     readers: 'Readers',
     readOf: '{{read, number}} of {{total, number}} read',
     readAt: 'Read {{time}}',
-    counted: '{{name}}: {{people, number}}',
     invited_one: '{{count, number}} invited person has not joined, so this has not reached them.',
     invited_other: '{{count, number}} invited people have not joined, so this has not reached them.',
     remindedAt: 'Last reminder: {{time}}',
     byGroup: 'By group (choose one to narrow the list)',
     noGroup: 'No group',
-    allGroups: 'See by group ({{total, number}})',
     show: { unread: 'Unread', invited: 'Invited', read: 'Read', undelivered: 'Not delivered', all: 'All' },
     empty: {
       unread: 'Everyone has read it',

@@ -44,12 +44,6 @@ export default {
       title: '集計結果',
       turnout: '{{whole, number}}人中{{part, number}}人が回答しました。',
       turnout_household: '{{whole, number}}世帯中{{part, number}}世帯が回答しました。',
-      chosen: '{{part, number}}人（{{percent}}%）',
-      chosen_household: '{{part, number}}世帯（{{percent}}%）',
-      sum: '合計',
-      number: '{{sum, number}}',
-      quorumMet: '定足数（{{needed, number}}）に達しています。',
-      quorumMissed: '定足数（{{needed, number}}）に達していません。',
     },
     question: {
       given: '回答済みです。締切まで変更できます。',

@@ -38,12 +38,10 @@ export default {
     readers: '既読状況',
     readOf: '{{total, number}}人中{{read, number}}人が既読',
     readAt: '既読 {{time}}',
-    counted: '{{name}} {{people, number}}人',
     invited_other: '招待中の{{count, number}}人には届いていません。',
     remindedAt: '前回の再通知：{{time}}',
     byGroup: 'グループ別（選ぶと一覧を絞り込めます）',
     noGroup: 'グループなし',
-    allGroups: 'グループ別に見る（{{total, number}}件）',
     show: { unread: '未読', invited: '招待中', read: '既読', undelivered: '未配信', all: '全員' },
     empty: {
       unread: '未読の人はいません',

@@ -17,10 +17,13 @@ const tallyOf = (...counts) => ({
   responders: counts[0] + counts[1],
   audienceSize: 5,
   invited: 0,
-  options: options.map((option, place) => ({ ...option, count: counts[place] })),
+  needHelp: 0,
+  withoutAccount: { invited: 0, paper: 0, waiting: 0 },
+  questions: [
+{ id: 'q1', ...plainQuestion(options.map((option, place) => ({ ...option, count: counts[place] }))) }],
 });
 const post = postReply({
-  type: 'safety',
+  type: 'survey',
   title: '4/10 総会の出欠',
   options,
   questions: [{ id: 'q1', ...plainQuestion(options) }],

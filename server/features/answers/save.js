@@ -55,11 +55,20 @@ const ENTER_READ_MARKS = `
   WHERE household_id = $4 AND CASE WHEN $6 = 'member' THEN membership_id = $3 ELSE NOT has_account END
   ON CONFLICT DO NOTHING`;
 
+// An entry for the wrong person must not take them off the list of those to telephone.
+const REMOVE_READ_MARKS = `
+  DELETE FROM post_reads WHERE post_id = $1 AND entered_by = $4
+    AND membership_id = ANY(ARRAY(SELECT id FROM memberships WHERE household_id = $3 AND ($5 <> 'member' OR id = $2)))
+    AND NOT EXISTS (
+      SELECT FROM responses WHERE post_id = $1 AND respondent_id = ANY(ARRAY(SELECT id FROM children WHERE household_id = $3)))`;
+
 /** The log names only members, so a household or child goes by one of its adults. */
 async function recordEntry(tx, post, { member, respondent, before, after }) {
   const { id, householdId } = respondent;
   if (after)
     await tx.run(ENTER_READ_MARKS, [post.communityId, post.id, id, householdId, member.id, post.answerPer]);
+  else if (before.via === 'entered')
+    await tx.run(REMOVE_READ_MARKS, [post.id, id, householdId, before.savedBy?.id, post.answerPer]);
   const subjectId = await tx.value(
     `SELECT id FROM memberships WHERE household_id = $1 AND status = 'active' ORDER BY id <> $2, listing_order LIMIT 1`,
     [householdId, id],

@@ -31,6 +31,7 @@ test('readers are counted once in total, and in each of their targeted groups', 
     invited: 1,
     withoutAccount: { invited: 0, paper: 0, waiting: 0 },
     remindedAt: null,
+    scope: null,
     deliveries: { queued: 0, sent: 3, failed: 0, opted_out: 0, not_sent: 1 },
     groups: [
       { id: A, name: 'A', audienceSize: 2, read: 2 },

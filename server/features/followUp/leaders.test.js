@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { assertRefused, startTestServer } from '../../testing/index.js';
 import { queueEmptied } from '../../testing/queue.js';
 import { watchDeliveries } from '../delivery/testing.js';
-import { addSchool, choose, fillIn } from '../results/testing.js';
+import { addSchool, choose, fillIn, question } from '../results/testing.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -167,4 +167,57 @@ test('a safety check gives who needs help and who is not heard from, and the she
     ],
   );
   assertRefused(await admin.get(`C/posts/${(await publish()).id}/safety`), 400, 'not_a_safety_check');
+});
+
+test('a list is searched by name or reading, of either adult, and only within a leader’s groups', async () => {
+  const { admin, addListed, addChild, leaderA, publishForm } = await addDrill();
+  const { householdId } = await addListed({ name: '髙橋 一郎', reading: 'タカハシ イチロウ', groups: ['B'] });
+  const wife = await addListed({ name: '渡辺 花', reading: 'わたなべ はな', householdId, groups: ['A'] });
+  await addChild({ householdId, name: '髙橋 蓮', reading: 'たかはし れん', groups: [] });
+  const publish = (answerPer) =>
+    publishForm([question('出欠', 'single', '出席', '欠席')], { answerPer, leadersHelp: true });
+  const find = async (person, post, search) =>
+    (await person.ok.get(`C/posts/${post.id}/non-responders?search=${encodeURIComponent(search)}`)).items;
+  const namesFor = async (...asked) => (await find(...asked)).map(({ displayName }) => displayName);
+
+  const [perMember, perHousehold, perChild] = [
+    await publish('member'),
+    await publish('household'),
+    await publish('child'),
+  ];
+  for (const search of ['たかはしい', 'ﾀｶﾊｼ', '高橋一'])
+    assert.deepEqual(await namesFor(admin, perMember, search), ['髙橋 一郎'], search);
+  assert.deepEqual(await namesFor(admin, perMember, '.*'), []);
+  assert.deepEqual(await namesFor(leaderA, perMember, 'たかはし'), []);
+  assert.deepEqual(await namesFor(admin, perChild, 'レン'), ['髙橋 蓮']);
+  const [household] = await find(leaderA, perHousehold, 'ワタナベ');
+  assert.deepEqual([household.id, household.adults[0].id], [householdId, wife.id]);
+});
+
+test('those whom a reminder cannot reach are listed, as many as it says', async () => {
+  const { inA, leaderA, pathOf } = await addDrill({ type: 'survey', leadersHelp: true });
+  await inA.ok.patch('C/notification-settings', { messages: false });
+  const { unreachable } = await leaderA.ok.post(pathOf('remind'), { who: 'unanswered' });
+  for (const list of ['non-responders?', 'recipients?show=unread&']) {
+    const { items } = await leaderA.ok.get(pathOf(`${list}unreachable=true`));
+    assert.deepEqual(items.map(({ displayName }) => displayName).sort(), ['小林', '青木']);
+    assert.equal(items.length, unreachable);
+  }
+});
+
+test('an entry is corrected by its listed revision, and taking it back leaves the person unread', async () => {
+  const { leaderA, paperA, check, pathOf } = await addDrill();
+  const readerIds = async () =>
+    (await leaderA.ok.get(pathOf('recipients?show=read'))).items.map(({ id }) => id);
+  await fillIn(leaderA, check, paperA.id, ['無事']);
+  await fillIn(leaderA, check, paperA.id, ['助けが必要']);
+  assert.deepEqual(await readerIds(), [paperA.id]);
+  const [{ revision }] = (await leaderA.ok.get(pathOf('responses'))).items;
+  assertRefused(
+    await leaderA.delete(pathOf(`responses/${paperA.id}?revision=${revision - 1}`)),
+    409,
+    'stale',
+  );
+  await leaderA.ok.delete(pathOf(`responses/${paperA.id}?revision=${revision}`));
+  assert.deepEqual(await readerIds(), []);
 });

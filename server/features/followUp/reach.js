@@ -50,6 +50,7 @@ export async function readReach(db, post) {
   const held = [...post.groups, { id: NO_GROUP, name: null }].filter(({ id }) => byGroup?.[id]);
   return {
     ...counts,
+    scope: post.scope,
     invited: await countUnlisted(db, post),
     remindedAt: await lastRemindedAt(db, post),
     groups: (aimed.length > 0 ? aimed : held).map((group) => ({

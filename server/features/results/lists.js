@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { answersOf } from '../../../domain/answers.js';
 import { NO_GROUP } from '../../../domain/groups.js';
+import { namePattern, readingPattern } from '../../../domain/nameSearch.js';
 import { helpOptionIds } from '../../../domain/tally.js';
 import { statement } from '../../platform/database/statement.js';
 import { pageByName, pageOf, readCursor } from '../../platform/paging.js';
@@ -17,11 +18,23 @@ const LISTS = {
   unread: 'read_at IS NULL',
 };
 
+// A household's paper ballot may be signed by either adult.
+function isNamed(search, bind) {
+  const [name, reading] = [namePattern(search), readingPattern(search)].map((each) => `${bind(each)}::text`);
+  const matches = `(name_key ~ ${name} OR reading_key ~ ${reading})`;
+  return `(display_name ~* ${name} OR (SELECT ${matches} FROM children WHERE id = respondent_id) IS TRUE
+    OR EXISTS (SELECT FROM unnest(adult_ids) named_id WHERE (SELECT ${matches} FROM memberships WHERE id = named_id)))`;
+}
+
+const isUnreachable = (post, bind) => `NOT EXISTS (
+  SELECT FROM unnest(adult_ids) told_id WHERE (told_id IN (
+    SELECT membership_id FROM post_recipients WHERE post_id = ${bind(post.id)}::uuid AND takes_messages)) IS TRUE)`;
+
 /** The condition on the columns of `respondentsOf` for being on a list, as narrowed by a query's filters. */
 export function isOnList(
   post,
   bind,
-  { list, groupId, hasAccount, optionId, questionId, commented, needsHelp },
+  { list, groupId, hasAccount, search, unreachable, optionId, questionId, commented, needsHelp },
 ) {
   const inGroup = () =>
     groupId === NO_GROUP
@@ -31,6 +44,8 @@ export function isOnList(
     LISTS[list],
     groupId && inGroup(),
     hasAccount !== undefined && `reach ${hasAccount ? '=' : '<>'} 'account'`,
+    search && isNamed(search, bind),
+    unreachable && isUnreachable(post, bind),
     optionId && `${bind(optionId)}::uuid = ANY(option_ids)`,
     questionId && `written ? ${bind(questionId)}::text`,
     commented && 'comment IS NOT NULL',
@@ -42,11 +57,10 @@ export function isOnList(
 
 // A leader sees the contacts of their own groups at most, and a household may have an adult outside them.
 const ADULTS = `
-  SELECT m.id, m.user_id, m.display_name, m.status = 'active' AS is_active, contact.*
-  FROM memberships m LEFT JOIN LATERAL (
-    SELECT ${contactsOf('m')}
-    WHERE $2 AND coalesce($3::uuid[] && ARRAY(SELECT group_id FROM membership_groups WHERE membership_id = m.id), true)
-  ) contact ON true
+  SELECT m.id, m.user_id, m.display_name, m.status = 'active' AS is_active, is_in_scope, contact.*
+  FROM memberships m CROSS JOIN
+    coalesce($3::uuid[] && ARRAY(SELECT group_id FROM membership_groups WHERE membership_id = m.id), true) is_in_scope
+  LEFT JOIN LATERAL (SELECT ${contactsOf('m')} WHERE $2 AND is_in_scope) contact ON true
   WHERE m.id = ANY($1)`;
 
 const named = (id, people) => id && { id, name: people.get(id).displayName };
@@ -59,6 +73,7 @@ const responseIn = (post, row, people) => ({
   via: row.via,
   savedBy: named(row.savedBy, people),
   turn: row.turn,
+  revision: row.responseRevision,
   createdAt: row.createdAt,
   updatedAt: row.updatedAt,
 });
@@ -80,8 +95,10 @@ function personIn(post, row, people) {
     hasLeft: row.hasLeft,
     readAt: row.readAt,
     readEnteredBy: named(row.readEnteredBy, people),
+    // The first is one for whom the caller may mark the post as read.
     adults: adults
       .filter(({ isActive }) => isActive)
+      .sort((one, other) => other.isInScope - one.isInScope)
       .map(({ id, displayName, email, phone }) => ({ id, displayName, email, phone })),
   };
 }

@@ -77,7 +77,8 @@ const KINDS = {
 };
 
 const ANSWER_COLUMNS = `answer.id AS response_id, answer.arrival, answer.option_ids, answer.written, answer.comment,
-  answer.via, answer.saved_by, answer.created_at, answer.updated_at, answer.turn`;
+  answer.via, answer.saved_by, answer.created_at, answer.updated_at, answer.turn,
+  answer.revision AS response_revision`;
 
 function openRespondents(post, bind, { postId, scope, among, answers, withHousehold }) {
   const kind = KINDS[post.answerPer];
@@ -125,7 +126,7 @@ export function rowOfAdults(post, { table, postId, who, order }) {
  *   `has_left_unnamed` spares the look-up where all that matters is what to call someone without a name.
  * - The `adult_ids` who are told for them, and `read_at, read_entered_by` of the first of those to read it.
  * - The answer, or nulls: `response_id, arrival, option_ids, written, comment, via, saved_by, created_at,
- *   updated_at`, and an applicant's `turn`.
+ *   updated_at, response_revision`, and an applicant's `turn`.
  */
 export function respondentsOf(post, bind, { among, withHousehold } = {}) {
   const postId = `${bind(post.id)}::uuid`;
