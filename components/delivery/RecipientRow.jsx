@@ -81,7 +81,7 @@ export function RecipientRow({ post, person }) {
           {t(`undeliverable.${failure}`)}
         </Text>
       )}
-      {!readAt && ['opted_out', 'not_sent', 'invited', 'paper'].includes(state) && (
+      {!readAt && ['opted_out', 'not_sent', 'invited'].includes(state) && (
         <Text variant="caption">{t(`followUp.explanations.${state}`)}</Text>
       )}
     </View>

@@ -33,6 +33,11 @@ function wordEntered(t, { questions }, { person, response }) {
   return t(answer ? 'entering.savedAs' : 'entering.saved', { name: wordRespondent(t, person), answer });
 }
 
+function skipLabelOf(isCorrection, { conflict }, { response }) {
+  if (conflict) return isCorrection ? 'common.done' : 'common.next';
+  return response ? 'entering.keep' : 'entering.skip';
+}
+
 /** A pile of paper is in no order, so the search goes through everyone who has not answered. */
 function Matches({ post, search, onChoose }) {
   const { t } = useTranslation();
@@ -141,13 +146,7 @@ export function EntrySheet({ post, first, pile: filters, onClose }) {
       {isCorrection && !entry.conflict ? (
         <Button {...minor} tone="danger" label={t('entering.takeBack')} onPress={confirmTakingBack} />
       ) : (
-        <Button
-          {...minor}
-          label={t(
-            isCorrection ? 'common.done' : entry.conflict || shown.response ? 'common.next' : 'entering.skip',
-          )}
-          onPress={skip}
-        />
+        <Button {...minor} label={t(skipLabelOf(isCorrection, entry, shown))} onPress={skip} />
       )}
       {takesForm && (
         <Button
@@ -161,7 +160,7 @@ export function EntrySheet({ post, first, pile: filters, onClose }) {
   );
   return (
     // The next person's buttons take the place of the last one's, where a double tap would answer for both.
-    <MovingRows ids={[shown?.person.respondentId ?? 'end']}>
+    <MovingRows startsMoving ids={[search.text ? 'matches' : (shown?.person.respondentId ?? 'end')]}>
       <Sheet
         // A long form starts again at its top.
         key={post.questions.length > 1 ? shown?.person.respondentId : undefined}

@@ -4,12 +4,14 @@ import { factLines, table } from './parts';
 
 const SIZES = [11, 10, 9, 8, 7, 6];
 // What the heading and the signatures leave of the page, and the columns' widths, in points.
-const ROOM = { height: 430, question: 165, counts: 285 };
+const ROOM = { height: 470, question: 165, counts: 285 };
 const LINE_HEIGHT = 1.35;
 
-/** The largest type in which the rows fit the page, taking every character as full-width. */
+const emsOf = (text) => text.length - 0.4 * (text.match(/[ -~]/g)?.length ?? 0);
+
+/** The largest type in which the rows fit the page. */
 function sizeToFit(rows) {
-  const linesOf = (text, width, size) => Math.ceil((text.length * size) / width);
+  const linesOf = (text, width, size) => Math.ceil((emsOf(text) * size) / width);
   const heightAt = (size) =>
     rows.reduce((height, { label, counts }) => {
       const lines = Math.max(

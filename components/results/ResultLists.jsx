@@ -11,6 +11,7 @@ import {
   useTallyQuery,
 } from '../../store/results';
 import { EntrySheet } from '../entering/EntrySheet';
+import { Badge } from '../ui/Badge';
 import { PagedList } from '../ui/List';
 import { Pills } from '../ui/Pills';
 import { EmptyState, usableData } from '../ui/states';
@@ -23,7 +24,7 @@ import { SafetyFigures, SafetyRow, safetyRows } from './Safety';
 import { ScopeNote } from './ScopeNote';
 import { Standing, TallyCard, Uncounted } from './TallyCard';
 import { listsOf, PAGE_SIZE } from './views';
-import { wordGroup } from './wording';
+import { wordGroup, wordShare } from './wording';
 import { WriteToList } from './WriteToList';
 
 const NAMES = { responses: 'answers', 'non-responders': 'unanswered', breakdown: 'groups' };
@@ -115,6 +116,9 @@ export function ResultLists({ post, view, chosen, onChoose }) {
       {!isTallyAbove && !isTallyInList && (
         <View className="flex-row flex-wrap items-center gap-2">
           <Standing post={post} />
+          {tally && list !== 'safety' && (
+            <Badge label={`${t('results.rate')} ${wordShare(t, post, tally)}`} />
+          )}
           {tally?.scope && <ScopeNote scope={tally.scope} />}
         </View>
       )}

@@ -5,6 +5,7 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useTextScale } from '../ui/useTextScale';
+import { RemindOthers } from './RemindOthers';
 import { WriteToList } from './WriteToList';
 import { wordGroup, wordRespondents } from './wording';
 
@@ -49,7 +50,7 @@ export function SafetyFigures({ post, tally: { audienceSize, responders, needHel
 }
 
 /** The rows of a safety check: everyone who needs help, once, and then each group with those not heard from. */
-export function safetyRows({ groups }) {
+export function safetyRows({ groups, notHeard }) {
   const needingHelp = new Map(
     groups.flatMap((group) => group.needingHelp).map((person) => [person.id, person]),
   );
@@ -58,10 +59,11 @@ export function safetyRows({ groups }) {
     ...group.unheard.map((person) => ({ id: `${group.id} ${person.id}`, person, group })),
     ...(group.notHeard > group.unheard.length ? [{ id: `more ${group.id}`, kind: 'more', group }] : []),
   ];
-  const isComplete = ({ notHeard }) => notHeard === 0;
+  const isComplete = (group) => group.notHeard === 0;
   return [
     ...(needingHelp.size > 0 ? [{ id: 'help', kind: 'helpHeading' }] : []),
     ...[...needingHelp].map(([id, person]) => ({ id, person, response: person.response })),
+    ...(notHeard > 0 ? [{ id: 'remind', kind: 'remind' }] : []),
     ...[...groups].sort((one, other) => isComplete(one) - isComplete(other)).flatMap(rowsOf),
   ];
 }
@@ -80,6 +82,7 @@ function HeadingRow({ title, colour, children }) {
 /** A row of `safetyRows` that is not a person. */
 export function SafetyRow({ post, row: { kind, group }, onShowWaiting }) {
   const { t } = useTranslation();
+  if (kind === 'remind') return <RemindOthers post={post} />;
   if (kind === 'helpHeading')
     return (
       <HeadingRow title={t('safetyCheck.needHelp')} colour="danger-ink">

@@ -76,6 +76,7 @@ export function TallyCard({ post, standsAlone, children }) {
           )}
           <Rate post={post} tally={tally} />
           <Quorum post={post} counts={tally} />
+          {(standsAlone || post.anonymous) && <PrintRecordButton post={post} tally={tally} />}
           {tally.sealed ? (
             <Sealed post={post} />
           ) : (
@@ -89,7 +90,6 @@ export function TallyCard({ post, standsAlone, children }) {
           )}
           {post.anonymous && <Text variant="caption">{t('results.anonymous')}</Text>}
           <Uncounted tally={tally} />
-          {(standsAlone || post.anonymous) && <PrintRecordButton post={post} tally={tally} />}
           {children?.(tally)}
         </Card>
       )}

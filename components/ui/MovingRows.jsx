@@ -8,10 +8,11 @@ const HaveMovedContext = createContext(false);
 /**
  * Surrounds the rows with these `ids`. When one vanishes or is pushed down, another slides under the finger,
  * so for a moment each `SettledRow` inside takes no taps. `List` has this built in.
+ * `startsMoving` is for rows that open under the finger.
  */
-export function MovingRows({ ids, children }) {
+export function MovingRows({ ids, startsMoving, children }) {
   const [shownIds, setShownIds] = useState(ids);
-  const [moves, setMoves] = useState(0);
+  const [moves, setMoves] = useState(startsMoving ? 1 : 0);
   const hasMoved = shownIds.some((id, place) => id !== ids[place]);
   if (hasMoved || ids.length !== shownIds.length) setShownIds(ids);
   if (hasMoved) setMoves(moves + 1);

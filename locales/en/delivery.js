@@ -67,7 +67,6 @@ export default {
       opted_out: 'This member has turned e-mail and SMS off.',
       not_sent: 'They were not in the audience when it was sent.',
       invited: 'They have not joined yet, so please tell them another way.',
-      paper: 'They have no account, so please tell them on paper or by telephone.',
     },
     sentMeans: 'A sent message can still be caught by a spam filter.',
     call: 'Call {{name}} on {{address}}',

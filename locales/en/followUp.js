@@ -29,6 +29,7 @@ export default {
     answerOf: 'Answer for {{name}}',
     oneTap: 'One press saves it and moves on.',
     withComment: 'Add a comment',
+    keep: 'Leave as it is',
     skip: 'Skip',
     saveAndNext: 'Save and next',
     saved: 'Saved the answer for {{name}}.',

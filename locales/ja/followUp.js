@@ -29,6 +29,7 @@ export default {
     answerOf: '{{name}}さんの回答',
     oneTap: '押すと保存して、次の方に進みます。',
     withComment: 'コメントを付ける',
+    keep: '変更しない',
     skip: 'とばす',
     saveAndNext: '保存して次へ',
     saved: '{{name}}さんの回答を保存しました。',

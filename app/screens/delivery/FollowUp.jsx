@@ -20,7 +20,11 @@ function Readers({ post, reachQuery, ...listProps }) {
       <EmptyState icon="eye-off" tone="neutral" title={t(`${reason}.title`)} body={t(`${reason}.body`)} />
     );
   }
-  return <QueryState query={reachQuery}>{(reach) => <RecipientList post={post} reach={reach} {...listProps} />}</QueryState>;
+  return (
+    <QueryState query={reachQuery}>
+      {(reach) => <RecipientList post={post} reach={reach} {...listProps} />}
+    </QueryState>
+  );
 }
 
 export function FollowUp({ route }) {
@@ -44,7 +48,11 @@ export function FollowUp({ route }) {
       }
       footer={reach?.unread > 0 && <RemindButton post={post} who="unread" variant="filled" />}
     >
-      <PostState query={postQuery}>{(shown) => <Readers post={shown} reachQuery={reachQuery} groupId={groupId} onChooseGroup={setChosenId} />}</PostState>
+      <PostState query={postQuery}>
+        {(shown) => (
+          <Readers post={shown} reachQuery={reachQuery} groupId={groupId} onChooseGroup={setChosenId} />
+        )}
+      </PostState>
       {reach && isExporting && (
         <ExportSheet post={post} shown={{ list: 'reads', groupId }} onClose={() => setIsExporting(false)} />
       )}

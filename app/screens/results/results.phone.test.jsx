@@ -20,7 +20,8 @@ const tallyOf = (...counts) => ({
   needHelp: 0,
   withoutAccount: { invited: 0, paper: 0, waiting: 0 },
   questions: [
-{ id: 'q1', ...plainQuestion(options.map((option, place) => ({ ...option, count: counts[place] }))) }],
+    { id: 'q1', ...plainQuestion(options.map((option, place) => ({ ...option, count: counts[place] }))) },
+  ],
 });
 const post = postReply({
   type: 'survey',
