@@ -15,7 +15,7 @@ const read = (file) => readFileSync(inRoot(file));
 
 /** An icon counts as used if its whole name stands in quotes in the app's code. */
 function glyphsInUse() {
-  const code = filesIn('app', 'components', 'context').map(read).join();
+  const code = filesIn('app', 'components', 'context', 'domain').map(read).join();
   const quoted = new Set(code.match(/(?<=['"])[a-z-]+(?=['"])/g));
   const glyphs = JSON.parse(read(`${ICONS}/glyphmaps/Ionicons.json`));
   return Object.fromEntries(Object.entries(glyphs).filter(([name]) => quoted.has(name)));
