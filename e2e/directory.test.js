@@ -68,11 +68,13 @@ test('a neighbour is listed on paper, corrected, invited, attached to her accoun
   await text(panel(page, '登録内容を編集'), 'すでに山田 会長さんが使っています').waitFor();
   await checkScreen(page, 'person-edit');
   await field(page, /メールアドレス/).fill(address);
-  await app.mailFrom(() => button(page, '保存').click(), address);
+  await button(page, '保存').click();
+  await app.gateways.next(address);
   await app.db.run(`UPDATE invites SET expires_at = now() WHERE membership_id = $1`, [tome.id]);
   await page.reload();
   await text(page, '有効な招待がありません').waitFor();
-  await app.mailFrom(() => button(page, 'もう一度招待する').click(), address);
+  await button(page, 'もう一度招待する').click();
+  await app.gateways.next(address);
   await text(page, '招待中です').waitFor();
 
   const joined = await addMember({ name: 'こばやし' });
