@@ -14,6 +14,7 @@ export const inviteInput = z.object({
   role: z.enum(ROLES).default('member'),
   displayName: text(LIMITS.displayName).default(''),
   groupIds: groupIdList.default([]),
+  clientId: id.optional(),
 });
 
 export const inviteListQuery = pageQuery.extend({
@@ -26,7 +27,8 @@ export const readdressInput = inviteInput.pick({ destination: true });
 
 /** Without a status: every invite not yet accepted. */
 export const resendInput = z.object({ status: z.enum(OPEN_STATUSES).optional() });
-export const revokeInput = resendInput.required();
+/** `count` is how many the confirmation showed. If there are more by now, none is revoked. */
+export const revokeInput = resendInput.required().extend({ count: z.number().int().min(0).optional() });
 
 export const tokenInput = z.object({ token });
 

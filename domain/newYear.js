@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { problem, requiredText, text } from './fields.js';
+import { id, problem, requiredText, text } from './fields.js';
 import { groupIdList } from './groups.js';
 import { LIMITS } from './limits.js';
 import { membershipIdList } from './members.js';
@@ -7,6 +7,13 @@ import { comparisonKey } from './text.js';
 
 const groupIds = groupIdList.default([]);
 const membershipIds = membershipIdList.default([]);
+const perGroup = (fields) =>
+  z
+    .array(z.object({ groupId: id, ...fields }))
+    .max(LIMITS.groupsPerCommunity)
+    .default([]);
+
+export const chosenLeaderIds = (plan) => [...new Set(plan.leaders.flatMap(({ leaderIds }) => leaderIds))];
 
 const areApart = (some, others) => new Set([...some, ...others]).size === some.length + others.length;
 
@@ -23,10 +30,21 @@ export const newYearPlan = z
     announcement: z.object({ title: requiredText(LIMITS.title), body: text(LIMITS.body) }).optional(),
     newAdminIds: membershipIds,
     retiringAdminIds: membershipIds,
+    // Overrules where an archived group's people go. Here and below, an archived group stands for its successor.
+    moves: perGroup({ toGroupId: id.nullable() }),
+    // The year's roster is to be imported next, and will give the classes.
+    awaitsRoster: z.boolean().default(false),
+    leaders: perGroup({ leaderIds: membershipIds }),
+    // How many had begun when these choices were made.
+    yearsBegun: z.number().int().min(0).optional(),
   })
   .refine(
     (plan) => areApart(plan.newAdminIds, plan.leaverIds) && areApart(plan.newAdminIds, plan.retiringAdminIds),
     problem('validation.newAdminLeaves', {}, ['newAdminIds']),
+  )
+  .refine(
+    (plan) => areApart(chosenLeaderIds(plan), plan.leaverIds),
+    problem('validation.newLeaderLeaves', {}, ['leaders']),
   );
 
 export const confirmedNewYear = newYearPlan.safeExtend({ previewKey: requiredText(100) });
@@ -35,43 +53,13 @@ export const confirmedNewYear = newYearPlan.safeExtend({ previewKey: requiredTex
 export const looksLikeCommittee = (group) =>
   /役員|委員|係|本部|会計|officer|committee|board/.test(comparisonKey(group.name));
 
-/**
- * Works out what `plan` does to `members` (`{id, role, groupIds}`): who leaves, who is in a leaving group but
- * is spared and why, who stays, and which of those are administrators or in no group afterwards.
- */
-export function foreseeNewYear(plan, members, actorId) {
-  const [archived, leaving, disregarded, named, kept, promoted, retiring] = [
-    plan.archiveGroupIds,
-    plan.leaverGroupIds,
-    plan.disregardedGroupIds,
-    plan.leaverIds,
-    plan.keptIds,
-    plan.newAdminIds,
-    plan.retiringAdminIds,
-  ].map((ids) => new Set(ids));
-  const willBeAdmin = ({ id, role }) => promoted.has(id) || (role === 'admin' && !retiring.has(id));
+/** Whether there will be a group of this one's name in the new year. */
+export const existsNextYear = (plan, groupId) => plan.renewGroups || !plan.archiveGroupIds.includes(groupId);
 
-  function reasonToSpare(member) {
-    if (member.id === actorId) return 'self';
-    if (willBeAdmin(member)) return 'admin';
-    if (member.groupIds.some((id) => !leaving.has(id) && !disregarded.has(id))) return 'otherGroup';
-    return kept.has(member.id) ? 'kept' : null;
-  }
-
-  const outcome = { leavers: [], spared: [], staying: [] };
-  for (const member of members) {
-    const isInLeavingGroup = member.groupIds.some((id) => leaving.has(id));
-    const reason = isInLeavingGroup && reasonToSpare(member);
-    if (named.has(member.id) || (isInLeavingGroup && !reason)) {
-      outcome.leavers.push(member);
-    } else {
-      outcome.staying.push(member);
-      if (reason) outcome.spared.push({ ...member, reason });
-    }
-  }
-  return {
-    ...outcome,
-    admins: outcome.staying.filter(willBeAdmin),
-    ungrouped: outcome.staying.filter((member) => member.groupIds.every((id) => archived.has(id))),
-  };
+/** Where the people of `group` (`{id, suggestedId}`) belong in the new year, or null for nowhere. */
+export function destinationOf(plan, { id: groupId, suggestedId }) {
+  if (!plan.archiveGroupIds.includes(groupId)) return groupId;
+  if (plan.leaverGroupIds.includes(groupId)) return null;
+  const { toGroupId = suggestedId } = plan.moves.find((move) => move.groupId === groupId) ?? {};
+  return toGroupId && existsNextYear(plan, toGroupId) ? toGroupId : null;
 }

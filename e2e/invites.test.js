@@ -247,3 +247,45 @@ test('an expired code is offered for extending, and a declined applicant is left
     [[link.url, false]],
   );
 });
+
+test('an applicant waits at a revoked code, and is attached to a listed member only on request', async () => {
+  const { admin, groups, addListed } = await app.addCommunity({ groups: ['1班', '2班'] });
+  const namesake = await addListed({ name: '小林 トメ', groups: ['1班'] });
+  const listed = await addListed({ name: '田中 一', groups: ['2班'], invited: true });
+  await addListed({ name: '青木 茂', groups: ['1班'], invited: true });
+  const invites = await app.open(admin, 'C/invites');
+  await row(invites, '田中 一').waitFor();
+  await button(invites, 'グループ').click();
+  await invites.getByRole('radio', { name: '1班' }).click();
+  await row(invites, '青木 茂').waitFor();
+  await row(invites, '田中 一').waitFor({ state: 'hidden' });
+  await checkScreen(invites, 'invites-of-group');
+
+  const link = await admin.ok.post('C/join-links', {});
+  const [applicant, stranger] = [await app.addUser(), await app.addUser()];
+  const ask = (person, displayName) =>
+    person.ok.post('/api/join-requests', { token: tokenIn(link.url), displayName });
+  await ask(stranger, '小林 トメ');
+  await ask(applicant, 'たなか');
+  await admin.ok.delete(`C/join-links/${link.id}`);
+  const guest = await app.open(applicant, link.url);
+  await text(guest, '承認待ち').waitFor();
+
+  await button(invites, '2人が承認を待っています').click();
+  await button(row(invites, '小林 トメ'), '名簿の「小林 トメ」さんかもしれません').waitFor();
+  await button(row(invites, 'たなか'), '名簿の人と結び付ける').click();
+  await dialog(invites).getByRole('textbox').or(dialog(invites).getByRole('searchbox')).fill('田中');
+  await invites.getByRole('radio', { name: '田中 一' }).waitFor();
+  await checkScreen(invites, 'join-attach');
+  await invites.getByRole('radio', { name: '田中 一' }).click();
+  await invites.getByRole('checkbox', { name: '2人をすべて選ぶ' }).click();
+  await checkScreen(invites, 'join-attached');
+  await button(invites, '2人を承認').click();
+  await button(guest, '保存してはじめる').waitFor();
+  const read = ({ id }) => admin.ok.get(`C/members/${id}`);
+  const { userId, groupIds } = await read(listed);
+  assert.deepEqual(
+    [userId, groupIds, (await read(namesake)).userId],
+    [applicant.userId, [groups['2班']], null],
+  );
+});

@@ -1,16 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { groupIdsOf, groupsOf, listedNames } from '../server/features/members/testing.js';
-import { button, checkbox, checkScreen, field, startApp, text } from './support/index.js';
+import { button, checkbox, checkScreen, field, radio, startApp, tab, text } from './support/index.js';
+import { goOn, startYear } from './support/newYear.js';
 import { dialog } from './support/posts.js';
 
 const app = await startApp();
 const CLASSES = [1, 2, 3, 4, 5, 6].flatMap((year) => [`${year}年1組`, `${year}年2組`]);
-
-async function goOn(page, nextStep) {
-  await button(page, /^(次へ|Next)$/).click();
-  await page.getByRole('heading', { name: nextStep }).waitFor();
-}
 
 test('a chair turns the year over and hands over the role', async () => {
   const { admin, groups, addMember } = await app.addCommunity({ groups: [...CLASSES, '役員'] });
@@ -56,8 +52,7 @@ test('a chair turns the year over and hands over the role', async () => {
 
   const hers = await app.open(successor, 'C');
   await hers.getByRole('tab', { name: 'ホーム' }).waitFor();
-  await button(page, 'この内容で新年度を開始').click();
-  await button(page, '開始する').click();
+  await startYear(page);
   await button(page, '保存してはじめる').click();
   await text(page, '4月10日までにお願いします。').waitFor();
 
@@ -102,4 +97,64 @@ test('choices outlast a reload, and an outdated preview is shown afresh, in Engl
   await start();
   await page.getByRole('tab', { name: 'Home', selected: true }).waitFor();
   assert.deepEqual(await listedNames(admin), ['山田 会長']);
+});
+
+test('leaders are handed over, the roster follows, and neither a lost reply nor an old draft starts a second year', async () => {
+  const { admin, groups, addMember, addChild } = await app.addCommunity({ groups: ['5年1組', '6年1組'] });
+  async function addParent(name, childName, group, fields) {
+    const parent = await addMember({ name, ...fields });
+    await addChild({ householdId: parent.householdId, name: childName, groups: [group] });
+    return parent;
+  }
+  const graduate = await addParent('佐藤 一郎', '佐藤 空', '6年1組', { leads: ['6年1組'] });
+  const successor = await addParent('森 愛', '森 陸', '5年1組');
+  const deputy = await addMember({ name: '副会長', role: 'admin' });
+  await admin.ok.post('C/join-links', { groupId: groups['5年1組'] });
+  const deputys = await app.open(deputy, 'C/new-year');
+  await goOn(deputys, '2/7');
+  const hers = await app.open(graduate, 'C');
+
+  const page = await app.open(admin, 'C');
+  await tab(page, 'その他').click();
+  await button(page, /年度更新/).click();
+  for (const step of ['2/7', '3/7']) await goOn(page, step);
+  await radio(page, '新しい名簿を取り込む').click();
+  for (const step of ['4/7', '5/7']) await goOn(page, step);
+  for (const step of ['4/7', '3/7']) {
+    await page.evaluate(() => history.back());
+    await page.getByRole('heading', { name: step }).waitFor();
+    await page.waitForURL('**/new-year');
+  }
+  for (const step of ['4/7', '5/7', '6/7']) await goOn(page, step);
+  await button(page, /^6年1組/).click();
+  await checkbox(dialog(page), '森 愛').click();
+  await checkScreen(page, 'new-year-leaders-sheet');
+  await button(page, '完了').click();
+  await checkScreen(page, 'new-year-leaders');
+  await goOn(page, '7/7');
+  for (const outcome of ['6年1組：森 愛', '引き続き使えるQRコード：1件', 'クラスが未定になる子ども：1人'])
+    await text(page, outcome).waitFor();
+
+  await page.route('**/api/**/new-year', (route) =>
+    route.request().method() === 'POST' ? route.fetch().then(() => route.abort()) : route.continue(),
+  );
+  await startYear(page);
+  await text(page, '山田 会長さんが新年度を開始しました').waitFor();
+  await checkScreen(page, 'new-year-started');
+  await text(hers, /卒業/).waitFor();
+  await text(deputys, '新年度はすでに始まっています').waitFor();
+
+  await button(page, '名簿の取り込みへ進む').click();
+  await text(page, '最後に、新年度の名簿を取り込みます').waitFor();
+  await page
+    .getByRole('textbox')
+    .fill(`学年,組,児童氏名,保護者氏名,メール\n6,1,森 陸,森 愛,${successor.email}`);
+  await button(page, '内容を確認').click();
+  await button(page, '取り込む').click();
+  await page.waitForURL('**/members');
+  const { id } = (await groupsOf(admin)).find(({ name }) => name === '6年1組');
+  const { leadsGroupIds } = await successor.ok.get('C/profile');
+  const { children } = await successor.ok.get('C/household');
+  assert.deepEqual([leadsGroupIds, children.map(({ groupIds }) => groupIds)], [[id], [[id]]]);
+  assert.equal((await admin.ok.get('C/new-year')).yearsBegun, 1);
 });

@@ -1,11 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { getDocumentProxy } from 'unpdf';
+import { recordsOf } from '../server/features/results/testing.js';
 import { householdsIn } from '../server/features/roster/testing.js';
 import { fixturePath, schoolRoster, sheetData, workbookOf } from '../server/roster/testing.js';
 import { chooseFile } from './support/chooseFile.js';
 import { savedBy } from './support/downloads.js';
-import { button, checkbox, checkScreen, field, radio, startApp, text } from './support/index.js';
+import { button, checkbox, checkScreen, field, radio, startApp, tab, text } from './support/index.js';
+import { goOn, startYear } from './support/newYear.js';
 import { dialog } from './support/posts.js';
 
 const app = await startApp();
@@ -13,6 +15,17 @@ const app = await startApp();
 const row = (page, name) => page.getByRole('group', { name });
 const chooseRoster = (page, file) => chooseFile(button(page, /名簿ファイルを選ぶ/), file);
 const csv = (content) => ({ name: '名簿.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+
+const openNewYear = (page) => page.goto(page.url().replace(/invites$/, 'new-year'));
+
+/** From Home, saves the directory and gives its rows. */
+async function savedDirectory(page) {
+  await tab(page, 'その他').click();
+  await button(page, /^招待/).click();
+  await button(page, 'まとめて招待').click();
+  await button(page, '今の名簿を出力する').click();
+  return recordsOf((await savedBy(button(dialog(page), /CSV/))).bytes);
+}
 
 test('a roster is previewed, imported with progress, and invites nobody the second time', async () => {
   const { admin } = await app.addCommunity({ groups: ['1年1組'] });
@@ -113,17 +126,20 @@ test('several sheets are imported together, with a block that is written only on
   );
 });
 
-test("a school's corrected roster shows its differences, asks what is unclear, and survives a stale preview and a lost reply", async () => {
+test("a school's roster goes in, is corrected despite a stale preview and a lost reply, turns over a year and comes out", async () => {
   const community = await app.addCommunity();
   const { admin } = community;
   const first = schoolRoster(450, () => '');
-  await admin.ok.post('C/roster/import', { text: first });
+  const page = await app.open(admin, 'C/invites/import');
+  await chooseRoster(page, csv(first));
+  await button(page, '取り込む').click();
+  await page.waitForURL('**/invites');
+  await button(page, 'まとめて招待').click();
   const corrected = first
     .replace(/^2,.*\n/m, '')
     .replace(/^1,1,1,/m, '1,1,2,')
     .replace(/(保護者 3,)$/m, '$1three@example.jp')
     .concat('\n451,2,,,森 陸,,森 愛,');
-  const page = await app.open(admin, 'C/invites/import');
   await chooseRoster(page, csv(corrected));
   await text(page, '450世帯・大人450人・子ども450人').waitFor();
   await checkScreen(page, 'roster-summary');
@@ -164,6 +180,30 @@ test("a school's corrected roster shows its differences, asks what is unclear, a
     [households.length, households[0], households.at(-1)],
     [451, '保護者 1 1年2組 / 児童 1 1年2組', '森 愛 2年3組 / 森 陸 2年3組'],
   );
+
+  await openNewYear(page);
+  await goOn(page, '2/6');
+  await text(page, '選択中：6年1組、6年2組、6年3組').waitFor();
+  await goOn(page, '3/6');
+  await button(page, /1年1組 → 2年1組/).waitFor();
+  await checkScreen(page, 'new-year-children');
+  for (const step of ['4/6', '5/6', '6/6']) await goOn(page, step);
+  for (const outcome of [
+    '退会する人：75人',
+    '卒業・退会する子ども：75人',
+    '1年2組 → 2年2組（26人）',
+    '保護者 3（4年1組）',
+  ])
+    await text(page, outcome).waitFor();
+  await checkScreen(page, 'new-year-school');
+  await startYear(page);
+
+  const [heading, ...rows] = await savedDirectory(page);
+  const cellsOf = (name) => rows.find((cells) => cells.includes(name))?.join();
+  assert.equal(rows.filter((cells) => cells.some((cell) => /^(児童|森 陸)/.test(cell))).length, 375);
+  assert.match(cellsOf('児童 1'), /2年2組/, heading.join());
+  assert.match(cellsOf('森 陸'), /3年3組/);
+  assert.equal(cellsOf('保護者 6'), undefined);
 });
 
 test("a neighbourhood's list keeps its addresses on request, and lists people on paper", async () => {
@@ -180,6 +220,32 @@ test("a neighbourhood's list keeps its addresses on request, and lists people on
   await button(page, '取り込んで2人を招待').click();
   await page.waitForURL('**/invites');
   assert.match(String((await admin.get('C/members.csv')).bytes), /小林 トメ.*桜町1-2-4/);
+});
+
+test("a neighbourhood's 200 households, 80 with only a landline, go in, keep their blocks over a new year and come out", async () => {
+  const { admin } = await app.addCommunity();
+  const numberOf = (place) => `${place % 5 < 2 ? '03-3456' : '090-5555'}-${1000 + place}`;
+  const list = Array.from({ length: 200 }, (_, place) => [
+    `${1 + (place % 10)}班`,
+    `住民 ${place}`,
+    numberOf(place),
+  ]);
+  const page = await app.open(admin, 'C/invites/import');
+  await chooseRoster(page, csv([['班', '世帯主', '電話番号'], ...list].join('\n')));
+  await button(page, /列の割り当て/).click();
+  await checkbox(row(page, '電話番号'), '追加項目として保存').click();
+  await button(page, '反映する').click();
+  await text(page, '保存する列：電話番号').waitFor();
+  await button(page, '取り込んで120人を招待').click();
+  await page.waitForURL('**/invites');
+
+  await openNewYear(page);
+  for (const step of ['2/5', '3/5', '4/5', '5/5']) await goOn(page, step);
+  await text(page, 'アーカイブするグループ：0件').waitFor();
+  await startYear(page);
+  const rows = await savedDirectory(page);
+  const missing = list.filter((given) => !rows.some((cells) => given.every((cell) => cells.includes(cell))));
+  assert.deepEqual([missing, (await admin.ok.get('C/directory')).counts.byReach.paper], [[], 80]);
 });
 
 test('the directory is saved, imports back with no change, and prints a page for each class of 40', async () => {

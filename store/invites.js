@@ -1,5 +1,6 @@
 import { LIMITS } from '../domain/limits';
 import { addEndpoints, paged } from './api';
+import { DELETION } from './request';
 
 const providesTags = ['Invites', 'Live'];
 const invalidatesTags = ['Invites'];
@@ -52,7 +53,7 @@ export const {
     invalidatesTags,
   }),
   revokeInvite: build.mutation({
-    query: ({ communityId, id }) => ({ communityId, url: `/invites/${id}`, method: 'delete' }),
+    query: ({ communityId, id }) => ({ communityId, url: `/invites/${id}`, ...DELETION }),
     invalidatesTags,
   }),
   myInvites: build.query({

@@ -1,5 +1,6 @@
 import { LIMITS } from '../domain/limits';
 import { addEndpoints, paged } from './api';
+import { DELETION } from './request';
 
 const params = { limit: LIMITS.maxPageSize };
 
@@ -43,7 +44,7 @@ export const {
     revokeJoinLink: changeLinks(({ communityId, id }) => ({
       communityId,
       url: `/join-links/${id}`,
-      method: 'delete',
+      ...DELETION,
     })),
     joinRequests: build.infiniteQuery({
       ...paged(({ communityId }) => ({ communityId, url: '/join-requests', params })),

@@ -24,7 +24,9 @@ function BulkButton({ change, status, count, tone }) {
       tone,
     };
     if (await confirm(question))
-      showSuccess(t(`invites.${change}.done`, await changeInvites({ communityId, change, status }).unwrap()));
+      showSuccess(
+        t(`invites.${change}.done`, await changeInvites({ communityId, change, status, count }).unwrap()),
+      );
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
@@ -6,6 +7,7 @@ import { ROLES } from '../../domain/members';
 import { useIsOffline } from '../../store/connection';
 import { useGroups } from '../../store/groups';
 import { useInviteMutation } from '../../store/invites';
+import { newClientId } from '../../utils/clientId';
 import { showSuccess } from '../../utils/toast';
 import { GroupPicker } from '../groups/GroupPicker';
 import { useSending } from '../sending/useSending';
@@ -24,11 +26,12 @@ export function InviteSheet({ onClose }) {
   const isOffline = useIsOffline();
   const { wouldWait } = useSending();
   const [invite] = useInviteMutation();
+  const [clientId] = useState(newClientId);
   const { control, submit, busy } = useSchemaForm({
     schema: inviteInput,
     defaultValues: BLANK,
     async onSubmit(values) {
-      const { alreadyMember, channel } = await invite({ communityId, ...values }).unwrap();
+      const { alreadyMember, channel } = await invite({ communityId, ...values, clientId }).unwrap();
       onClose();
       const outcome = wouldWait(channel) ? 'sending.inviteWaits' : 'invites.sent';
       showSuccess(t(alreadyMember ? 'invites.sentToMember' : outcome));

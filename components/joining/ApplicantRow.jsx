@@ -3,13 +3,31 @@ import { View } from 'react-native';
 import { asDialled } from '../../domain/text';
 import { GroupBadges } from '../invites/GroupBadges';
 import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
 import { Checkable } from '../ui/Checkable';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
 import { Decision } from './Decision';
 
-export function ApplicantRow({ request, checked, onToggle }) {
+function AttachButton({ chosen, likely, onPress }) {
+  const { t } = useTranslation();
+  const person = chosen ?? likely;
+  const wording = chosen ? 'chosen' : 'suggested';
+  return (
+    <Button
+      small
+      variant={person ? 'tinted' : 'plain'}
+      tone={chosen ? 'success' : 'accent'}
+      icon="link"
+      label={person ? t(`attaching.${wording}`, { name: person.displayName }) : t('attaching.open')}
+      onPress={onPress}
+    />
+  );
+}
+
+/** `onAttach` is left out where nobody is listed. */
+export function ApplicantRow({ request, checked, attached, onToggle, onAttach }) {
   const { displayName, groupNames, membershipStatus, invitedName, declinedAt } = request;
   const wasInvited = invitedName !== null;
   const { t } = useTranslation();
@@ -52,11 +70,14 @@ export function ApplicantRow({ request, checked, onToggle }) {
           )}
         </GroupBadges>
       )}
+      {onAttach && (
+        <AttachButton chosen={attached[request.id]} likely={request.listedMatches[0]} onPress={onAttach} />
+      )}
       <View className="flex-row flex-wrap items-center justify-end gap-2">
         <Text variant="caption" className="grow">
           {dateTime(request.createdAt)}
         </Text>
-        <Decision small requestIds={[request.id]} />
+        <Decision small requestIds={[request.id]} attached={attached} />
       </View>
     </View>
   );

@@ -7,8 +7,11 @@ import { useDecideJoinRequestsMutation } from '../../store/joining';
 import { showSuccess } from '../../utils/toast';
 import { Button } from '../ui/Button';
 
-/** Decline and Approve: `small` in an applicant's own row, and otherwise for all who are ticked. */
-export function Decision({ requestIds, small }) {
+/**
+ * Decline and Approve: `small` in an applicant's own row, and otherwise for all who are ticked.
+ * `attached` holds, by request id, the listed member whom an applicant is.
+ */
+export function Decision({ requestIds, attached, small }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
   const confirm = useConfirm();
@@ -17,10 +20,13 @@ export function Decision({ requestIds, small }) {
   const count = requestIds.length;
 
   async function decide(decision) {
+    const attach = Object.fromEntries(
+      requestIds.filter((id) => attached[id]).map((id) => [id, attached[id].id]),
+    );
     showSuccess(
       t(
         `joinRequests.done.${decision}`,
-        await decideRequests({ communityId, decision, requestIds }).unwrap(),
+        await decideRequests({ communityId, decision, requestIds, attach }).unwrap(),
       ),
     );
   }

@@ -15,32 +15,34 @@ import { Sheet } from '../ui/Sheet';
 import { ShowMore } from '../ui/ShowMore';
 import { QueryState } from '../ui/states';
 import { Text } from '../ui/Text';
-import { idsOf } from './useNewYearDraft';
+import { idsOf, withToggled } from './useNewYearDraft';
 
-export function MemberChecklist({ search, withRole, checkedIds, barredIds = [], onToggle }) {
+export function MemberChecklist({ search, filter, checkedIds, barredIds = [], hiddenIds = [], onToggle }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
   const wordingOf = useMemberWording();
   const query = useMembersInfiniteQuery({
     communityId,
     search,
-    role: withRole,
+    ...filter,
     limit: LIMITS.defaultPageSize,
   });
   return (
     <QueryState query={query}>
       {(data) => (
         <View className="gap-2">
-          {itemsOf(data).map((member) => (
-            <ChoiceRow
-              key={member.id}
-              multiple
-              {...wordingOf(member)}
-              checked={checkedIds.includes(member.id)}
-              disabled={barredIds.includes(member.id)}
-              onPress={() => onToggle(member)}
-            />
-          ))}
+          {itemsOf(data)
+            .filter(({ id }) => !hiddenIds.includes(id))
+            .map((member) => (
+              <ChoiceRow
+                key={member.id}
+                multiple
+                {...wordingOf(member)}
+                checked={checkedIds.includes(member.id)}
+                disabled={barredIds.includes(member.id)}
+                onPress={() => onToggle(member)}
+              />
+            ))}
           {data.pages[0].total === 0 && <Text colour="quiet">{t('members.noMatchTitle')}</Text>}
           {query.hasNextPage && <ShowMore query={query} />}
         </View>
@@ -50,7 +52,7 @@ export function MemberChecklist({ search, withRole, checkedIds, barredIds = [], 
 }
 
 /** Lists the people in `value`, and finds more by name. Those in `barred` cannot be chosen. */
-export function ChosenPeople({ title, hint, withRole, barred, value, onChange }) {
+export function ChosenPeople({ title, hint, filter, barred, value, onChange }) {
   const { t } = useTranslation();
   const wordingOf = useMemberWording();
   const [isOpen, setIsOpen] = useState(false);
@@ -61,11 +63,7 @@ export function ChosenPeople({ title, hint, withRole, barred, value, onChange })
     setSearch('');
   }
 
-  // The draft is stored on the device, so addresses and numbers stay out of it.
-  function toggle({ id, displayName, groupIds }) {
-    const others = value.filter((person) => person.id !== id);
-    onChange(others.length < value.length ? others : [...value, { id, displayName, groupIds }]);
-  }
+  const toggle = (person) => onChange(withToggled(value, person));
 
   return (
     <Section title={title} hint={hint}>
@@ -85,7 +83,7 @@ export function ChosenPeople({ title, hint, withRole, barred, value, onChange })
           <SearchField label={t('members.search')} onSearch={setSearch} />
           <MemberChecklist
             search={search}
-            withRole={withRole}
+            filter={filter}
             checkedIds={idsOf(value)}
             barredIds={idsOf(barred)}
             onToggle={toggle}

@@ -34,7 +34,7 @@ export function LeaverReview({ preview: { leavers, spared }, draft, change, onCl
         tone="danger"
         {...wordingOf(person)}
         checked={leaves}
-        disabled={person.reason === 'self' || person.reason === 'admin'}
+        disabled={['self', 'admin', 'leader'].includes(person.reason)}
         onPress={() => setFlippedIds(toggled(flippedIds, person.id))}
       >
         <Badge

@@ -19,7 +19,7 @@ export function PeopleSheet({ hint, people, renderPerson, ...props }) {
   const matches = people.filter((person) => pattern.test(comparisonKey(person.displayName)));
   return (
     <Sheet {...props}>
-      <Text variant="caption">{hint}</Text>
+      {hint ? <Text variant="caption">{hint}</Text> : null}
       <SearchField label={t('members.searchNames')} onSearch={setSearch} />
       <View className="gap-2">
         {matches.slice(0, limit).map((person) => (

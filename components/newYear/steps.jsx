@@ -12,6 +12,7 @@ import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
 import { TextField } from '../ui/TextField';
 import { ChosenPeople, MemberChecklist } from './ChosenPeople';
+import { hasChildren } from './useNewYearDraft';
 
 export function GroupsStep({ groups, draft, change }) {
   const { t } = useTranslation();
@@ -36,13 +37,13 @@ export function GroupsStep({ groups, draft, change }) {
   );
 }
 
-function DisregardedGroups({ groups, value, onChange }) {
+function DisregardedGroups({ groups, withChildren, value, onChange }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const names = groups.filter((group) => value.includes(group.id)).map((group) => group.name);
   const close = () => setIsOpen(false);
   return (
-    <Callout icon="heart" text={t('newYear.sparing')}>
+    <Callout icon="heart" text={t(withChildren ? 'newYear.sparingChildren' : 'newYear.sparing')}>
       <MenuRow
         label={t('fields.disregardedGroupIds')}
         detail={names.join(t('common.separator')) || t('newYear.none')}
@@ -81,6 +82,7 @@ export function LeaversStep({ groups, draft, change }) {
       />
       {draft.leaverGroupIds.length > 0 && (
         <DisregardedGroups
+          withChildren={groups.some(hasChildren)}
           groups={groups.filter((group) => !draft.leaverGroupIds.includes(group.id))}
           value={draft.disregardedGroupIds}
           onChange={(disregardedGroupIds) => change({ disregardedGroupIds })}
@@ -89,7 +91,7 @@ export function LeaversStep({ groups, draft, change }) {
       <ChosenPeople
         title={t('fields.leaverIds')}
         hint={t('newYear.leaversHint')}
-        barred={[profile, ...draft.newAdmins]}
+        barred={[profile, ...draft.newAdmins, ...Object.values(draft.leaders).flat()]}
         value={draft.leavers}
         onChange={(leavers) => change({ leavers })}
       />
@@ -135,14 +137,14 @@ export function AdminsStep({ draft, change }) {
       <ChosenPeople
         title={t('fields.newAdminIds')}
         hint={t('newYear.newAdminsHint')}
-        withRole="member"
+        filter={{ role: 'member', reach: 'account' }}
         barred={draft.leavers}
         value={draft.newAdmins}
         onChange={(newAdmins) => change({ newAdmins })}
       />
       <Section title={t('fields.retiringAdminIds')} hint={t('newYear.retiringHint')}>
         <MemberChecklist
-          withRole="admin"
+          filter={{ role: 'admin' }}
           checkedIds={draft.retiringAdminIds}
           onToggle={({ id }) => change({ retiringAdminIds: toggled(draft.retiringAdminIds, id) })}
         />

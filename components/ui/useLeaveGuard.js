@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { askBeforeUnload } from '../../utils/unload';
 import { useConfirmDiscard } from './useConfirmDiscard';
 
-const GOING_BACK = ['GO_BACK', 'POP', 'RESET'];
+export const GOING_BACK = ['GO_BACK', 'POP', 'RESET'];
 
 /** Asks before Back or a reload drops what was typed. The app's own moves, such as `popTo` after a save, go through. */
 export function useLeaveGuard(hasUnsavedInput) {

@@ -1,6 +1,7 @@
 import { joinParts } from '../options.js';
 import accounts from './accounts.js';
 import answering from './answering.js';
+import attaching from './attaching.js';
 import auth from './auth.js';
 import chat from './chat.js';
 import common from './common.js';
@@ -28,6 +29,7 @@ import sending from './sending.js';
 export default joinParts([
   accounts,
   answering,
+  attaching,
   auth,
   chat,
   common,

@@ -154,7 +154,7 @@ export default {
     approveChosen_other: 'Approve {{count, number}} people',
     declineTitle_one: 'Decline this request?',
     declineTitle_other: 'Decline {{count, number}} requests?',
-    declineBody: 'Their screen will say that they were not approved.',
+    declineBody: 'They will be told, on their screen and by e-mail or SMS.',
     done: {
       approve_one: '1 person was approved.',
       approve_other: '{{count, number}} people were approved.',

@@ -144,7 +144,7 @@ export default {
     decline: '却下',
     approveChosen_other: '{{count, number}}人を承認',
     declineTitle_other: '{{count, number}}人の申請を却下しますか？',
-    declineBody: '申請した方の画面に、承認されなかったことが表示されます。',
+    declineBody: '承認されなかったことを、申請した方の画面とメールかSMSでお知らせします。',
     done: {
       approve_other: '{{count, number}}人を承認しました。',
       decline_other: '{{count, number}}人の申請を却下しました。',

@@ -4,7 +4,7 @@ const KANJI_DIGITS = '一二三四五六七八九';
 const collator = new Intl.Collator('ja', { numeric: true });
 
 /** One key for 1年2組, 一年二組, 1-2 and 1の2; one for 1年, 1年生 and 小1; one for 1班, 第1班 and 01班. */
-const spellingKey = (name) =>
+export const spellingKey = (name) =>
   plainDigits(name)
     .replace(/(?<!十)[一二三四五六七八九](?=[年組班])/g, (digit) => KANJI_DIGITS.indexOf(digit) + 1)
     .replace(/(第|(?<!\d)0+)(?=\d)/g, '')

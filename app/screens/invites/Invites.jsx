@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BulkInviteActions } from '../../../components/invites/BulkInviteActions';
+import { GroupFilter } from '../../../components/invites/GroupFilter';
 import { InviteRow } from '../../../components/invites/InviteRow';
 import { InviteSheet } from '../../../components/invites/InviteSheet';
 import { ReaddressSheet } from '../../../components/invites/ReaddressSheet';
@@ -24,8 +25,11 @@ export function Invites({ navigation }) {
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState();
+  const [groupId, setGroupId] = useState();
   const [sheet, setSheet] = useState(null);
-  const { query, summary } = useInvites({ search, status });
+  const { query, summary } = useInvites({ search, status, groupId });
+  // The counts and the bulk actions are of the whole community.
+  const isNarrowed = Boolean(search || groupId);
   const host = useHostQuery().data;
   const { isHeldUp } = useSending();
   const statuses = INVITE_STATUSES.filter((each) => summary?.counts[each] > 0 || each === status);
@@ -34,7 +38,9 @@ export function Invites({ navigation }) {
     { label: t('common.all') },
     ...statuses.map((value) => ({
       value,
-      label: t('invites.counted', { label: t(`invites.status.${value}`), number: summary?.counts[value] }),
+      label: groupId
+        ? t(`invites.status.${value}`)
+        : t('invites.counted', { label: t(`invites.status.${value}`), number: summary?.counts[value] }),
     })),
   ];
   const emptiness = hasInvites ? 'noMatch' : 'empty';
@@ -71,11 +77,16 @@ export function Invites({ navigation }) {
             {host?.printsMail && <Callout tone="amber" icon="terminal" text={t('invites.printed')} />}
             <SendingNotice beforeInviting />
             {summary?.sending > 0 && !['email', 'sms'].some(isHeldUp) && <SendingProgress {...summary} />}
-            {hasInvites && <SearchField label={t('invites.search')} onSearch={setSearch} />}
+            {hasInvites && (
+              <View className="flex-row gap-2">
+                <SearchField className="flex-1" label={t('invites.search')} onSearch={setSearch} />
+                <GroupFilter value={groupId} onChange={setGroupId} />
+              </View>
+            )}
             {hasInvites && (
               <Pills wrap label={t('invites.filter')} options={options} value={status} onChange={setStatus} />
             )}
-            {summary && !search && (status || summary.sending === 0) && (
+            {summary && !isNarrowed && (status || summary.sending === 0) && (
               <BulkInviteActions summary={summary} status={status} />
             )}
           </>
@@ -85,7 +96,7 @@ export function Invites({ navigation }) {
         )}
         empty={
           // The first invitations may be on their way.
-          query.isFetching && !search && !status ? (
+          query.isFetching && !isNarrowed && !status ? (
             <LoadingState />
           ) : (
             <EmptyState

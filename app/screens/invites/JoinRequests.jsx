@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApplicantRow } from '../../../components/joining/ApplicantRow';
+import { AttachSheet } from '../../../components/joining/AttachSheet';
 import { Decision } from '../../../components/joining/Decision';
 import { Button } from '../../../components/ui/Button';
 import { Callout } from '../../../components/ui/Callout';
@@ -18,6 +19,8 @@ export function JoinRequests({ navigation }) {
   const { communityId } = useCommunity();
   // Ids rather than "all", so that someone who applies after the ticking is never approved unseen.
   const [tickedIds, setTickedIds] = useState([]);
+  const [attached, setAttached] = useState({});
+  const [attaching, setAttaching] = useState(null);
   const query = useJoinRequestsInfiniteQuery({ communityId });
   const ids = itemsOf(query.currentData).map(({ id }) => id);
   const chosenIds = ids.filter((id) => tickedIds.includes(id));
@@ -31,7 +34,7 @@ export function JoinRequests({ navigation }) {
     <Screen
       title={t('joinRequests.title')}
       scroll={false}
-      footer={chosenIds.length > 0 && <Decision requestIds={chosenIds} />}
+      footer={chosenIds.length > 0 && <Decision requestIds={chosenIds} attached={attached} />}
     >
       <PagedList
         query={query}
@@ -55,6 +58,8 @@ export function JoinRequests({ navigation }) {
           <ApplicantRow
             request={request}
             checked={chosenIds.includes(request.id)}
+            attached={attached}
+            onAttach={() => setAttaching(request)}
             onToggle={() => setTickedIds(toggled(chosenIds, request.id))}
           />
         )}
@@ -75,6 +80,18 @@ export function JoinRequests({ navigation }) {
           </EmptyState>
         }
       />
+      {attaching && (
+        <AttachSheet
+          request={attaching}
+          chosen={attached[attaching.id]}
+          takenIds={ids.flatMap((id) => attached[id]?.id ?? [])}
+          onChoose={(member) => {
+            setAttached({ ...attached, [attaching.id]: member });
+            setAttaching(null);
+          }}
+          onClose={() => setAttaching(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,61 +1,98 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ChildrenStep } from '../../../components/newYear/ChildrenStep';
+import { LeadersStep } from '../../../components/newYear/LeadersStep';
 import { NewYearPreview } from '../../../components/newYear/NewYearPreview';
 import { AdminsStep, GroupsStep, LeaversStep, RegroupStep } from '../../../components/newYear/steps';
 import { useNewYearDraft } from '../../../components/newYear/useNewYearDraft';
 import { Button } from '../../../components/ui/Button';
+import { Callout } from '../../../components/ui/Callout';
 import { ProgressBar } from '../../../components/ui/ProgressBar';
 import { Screen } from '../../../components/ui/Screen';
-import { QueryState } from '../../../components/ui/states';
+import { EmptyState, QueryState } from '../../../components/ui/states';
 import { Text } from '../../../components/ui/Text';
+import { useDates } from '../../../components/ui/useDates';
+import { GOING_BACK } from '../../../components/ui/useLeaveGuard';
 import { useCommunity } from '../../../context/CommunityContext';
 import { useConfirm } from '../../../context/DialogContext';
 import { useIsOffline } from '../../../store/connection';
 import { useGroups } from '../../../store/groups';
-import { useNewYearPreviewQuery, useStartNewYearMutation } from '../../../store/newYear';
+import {
+  useNewYearOutlookQuery,
+  useNewYearPreviewQuery,
+  useStartNewYearMutation,
+} from '../../../store/newYear';
 import { showSuccess } from '../../../utils/toast';
 
-const STEPS = Object.entries({
+const STEPS = {
   groups: GroupsStep,
   leavers: LeaversStep,
+  children: ChildrenStep,
   regroup: RegroupStep,
   admins: AdminsStep,
+  leaders: LeadersStep,
   preview: NewYearPreview,
-});
+};
 
-function StepHeading({ number, stepName }) {
+function StepHeading({ steps, place }) {
   const { t } = useTranslation();
-  const heading = t('newYear.step', { number, total: STEPS.length, name: t(`newYear.steps.${stepName}`) });
+  const name = t(`newYear.steps.${steps[place]}`);
+  const heading = t('newYear.step', { number: place + 1, total: steps.length, name });
   return (
     <>
       <Text role="heading" aria-level={2} variant="strong" colour="accent-ink">
         {heading}
       </Text>
-      <ProgressBar label={heading} fraction={number / STEPS.length} />
+      <ProgressBar label={heading} fraction={(place + 1) / steps.length} />
     </>
   );
 }
 
-export function NewYear({ navigation }) {
+function Flow({ navigation, groups, outlook: { yearsBegun, lastYear } }) {
   const { t } = useTranslation();
-  const { communityId } = useCommunity();
-  const { groups, query } = useGroups(communityId);
-  const { draft, plan, change, move, discard } = useNewYearDraft(groups);
+  const { dateTime } = useDates();
+  const { communityId, profile } = useCommunity();
+  const { draft, steps, place, plan, change, move, discard } = useNewYearDraft(groups, yearsBegun);
   const confirm = useConfirm();
   const isOffline = useIsOffline();
-  const [startNewYear] = useStartNewYearMutation();
-  const [stepName, Step] = STEPS[draft.step];
-  const isPreview = stepName === 'preview';
+  const [startNewYear, starting] = useStartNewYearMutation();
+  const Step = STEPS[steps[place]];
+  const isPreview = Step === NewYearPreview;
+  const isOvertaken = draft.yearsBegun < yearsBegun && !starting.isLoading && !starting.isSuccess;
+  const importsNext = draft.awaitsRoster && !draft.retiringAdminIds.includes(profile.id);
   // The preview never changes unasked: its key is what makes a repeated request harmless.
   const preview = useNewYearPreviewQuery(
     { communityId, ...plan },
-    { skip: !isPreview, refetchOnReconnect: false },
+    { skip: !isPreview || isOvertaken, refetchOnReconnect: false },
+  );
+  const lastStart =
+    lastYear &&
+    t('newYear.lastYear', {
+      time: dateTime(lastYear.startedAt),
+      name: lastYear.startedBy || t('members.unnamed'),
+    });
+  const warning = lastYear?.isRecent && `${lastStart}\n${t('newYear.againWarning')}`;
+
+  usePreventRemove(place > 0 && !isOvertaken, ({ data: { action } }) =>
+    GOING_BACK.includes(action.type) ? move(-1) : navigation.dispatch(action),
   );
 
+  function finish() {
+    if (importsNext) navigation.replace('RosterImport', { returnTo: 'Members', forNewYear: true });
+    else navigation.popTo('Tabs', { screen: 'Home' });
+    discard();
+  }
+
   async function start() {
-    const { previewKey, leavers, archivedGroups } = preview.currentData;
+    const { previewKey, leavers, archivedGroups, children } = preview.currentData;
+    const lines = [
+      warning,
+      t('newYear.confirmBody', { archived: archivedGroups.length, removed: leavers.length }),
+      children.leaving.length > 0 && t('newYear.confirmChildren', { count: children.leaving.length }),
+    ];
     const isSure = await confirm({
       title: t('newYear.confirmTitle'),
-      body: t('newYear.confirmBody', { archived: archivedGroups.length, removed: leavers.length }),
+      body: lines.filter(Boolean).join('\n'),
       confirmLabel: t('newYear.confirm'),
       tone: 'attention',
       icon: 'calendar',
@@ -64,8 +101,7 @@ export function NewYear({ navigation }) {
     const { error } = await startNewYear({ communityId, ...plan, previewKey });
     if (error?.code === 'preview_outdated') preview.refetch();
     if (error) throw error;
-    navigation.popTo('Tabs', { screen: 'Home' });
-    discard();
+    finish();
     showSuccess(t('newYear.started'));
   }
 
@@ -73,17 +109,33 @@ export function NewYear({ navigation }) {
     if (await confirm({ title: t('newYear.resetTitle'), confirmLabel: t('newYear.reset') })) discard();
   }
 
+  if (isOvertaken) {
+    return (
+      <Screen title={t('newYear.title')}>
+        <EmptyState
+          icon="calendar"
+          tone="success"
+          title={t('newYear.alreadyStartedTitle')}
+          body={[lastStart, t('newYear.draftIsOld')].filter(Boolean).join('\n')}
+        >
+          <Button label={t(importsNext ? 'newYear.toRoster' : 'newYear.toHome')} onPress={finish} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+
+  const step = <Step {...{ groups, draft, plan, change }} preview={preview.currentData} />;
   return (
     <Screen
-      key={stepName}
+      key={steps[place]}
       title={t('newYear.title')}
-      onBack={draft.step > 0 ? () => move(-1) : undefined}
+      onBack={place > 0 ? () => move(-1) : undefined}
       actions={
-        draft.step > 0 && (
+        place > 0 && (
           <Button small variant="tinted" tone="neutral" label={t('newYear.reset')} onPress={beginAfresh} />
         )
       }
-      toolbar={<StepHeading number={draft.step + 1} stepName={stepName} />}
+      toolbar={<StepHeading steps={steps} place={place} />}
       footer={
         isPreview ? (
           <Button
@@ -92,13 +144,37 @@ export function NewYear({ navigation }) {
             onPress={start}
           />
         ) : (
-          <Button label={t('common.next')} disabled={!query.currentData} onPress={() => move(1)} />
+          <Button label={t('common.next')} onPress={() => move(1)} />
         )
       }
     >
-      <QueryState query={isPreview ? preview : query}>
-        {() => <Step groups={groups} draft={draft} change={change} preview={preview.currentData} />}
-      </QueryState>
+      {warning && (place === 0 || isPreview) ? (
+        <Callout tone="attention" icon="warning" text={warning} />
+      ) : null}
+      {isPreview ? <QueryState query={preview}>{() => step}</QueryState> : step}
     </Screen>
+  );
+}
+
+export function NewYear({ navigation }) {
+  const { t } = useTranslation();
+  const { communityId } = useCommunity();
+  const { groups, query } = useGroups(communityId);
+  const outlook = useNewYearOutlookQuery({ communityId });
+  const awaited = [query, outlook].find(({ currentData }) => !currentData);
+  if (awaited) {
+    return (
+      <Screen title={t('newYear.title')}>
+        <QueryState query={awaited} />
+      </Screen>
+    );
+  }
+  const suggestionsFor = (group) => outlook.currentData.groups.find(({ id }) => id === group.id);
+  return (
+    <Flow
+      navigation={navigation}
+      outlook={outlook.currentData}
+      groups={groups.map((group) => ({ ...suggestionsFor(group), ...group }))}
+    />
   );
 }

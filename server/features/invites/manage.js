@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { comparisonKey } from '../../../domain/text.js';
+import { idForCreate } from '../../platform/clientIds.js';
 import { readDestination } from '../../platform/destination.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { logAction } from '../members/actionLog.js';
@@ -81,9 +82,15 @@ const FIND_LISTED = `
 export async function inviteOne(context, tx) {
   const { member, body } = context;
   const destination = requireInvitable(context, body.destination);
+  // With the whole body, so that a form changed after a lost reply is sent again.
+  const newId = idForCreate(member.id, body.clientId && JSON.stringify(body));
+  const earlier = await readInvite(tx, newId);
+  if (earlier) return earlier;
   const membershipId = await tx.value(FIND_LISTED, [member.communityId, destination]);
   await requireLiveGroups(tx, member.communityId, body.groupIds);
-  const [{ id }] = await invitePeople(context, tx, body.role, [{ ...body, destination, membershipId }]);
+  const [{ id }] = await invitePeople(context, tx, body.role, [
+    { ...body, id: newId, destination, membershipId },
+  ]);
   await logAction(tx, member, `${body.role}_invited`);
   return readInvite(tx, id);
 }
@@ -99,6 +106,7 @@ async function changeInvites({ member, params: { inviteId }, body }, tx, { sql, 
     body?.status,
   ]);
   const count = invites.length;
+  if (count > (body?.count ?? count)) throw new Refusal(409, 'stale');
   if (inviteId && count === 0) {
     found(
       await tx.value('SELECT id FROM invites WHERE community_id = $1 AND id = $2', [

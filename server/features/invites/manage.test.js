@@ -82,6 +82,20 @@ test('while invites wait, progress shows, a code gets through, and revoking stop
   assert.ok(gateways.messages.filter(isBulk).length < 50);
 });
 
+test('a repeated invitation is sent once, and revoking all holds only for as many as were shown', async () => {
+  const { admin } = await server.addCommunity();
+  const body = { destination: 'once@example.jp', clientId: crypto.randomUUID() };
+  const { id } = await admin.ok.post('C/invites', body);
+  await queueEmptied(db);
+  assert.equal((await admin.ok.post('C/invites', body)).id, id);
+  await queueEmptied(db);
+  assert.equal(gateways.messages.filter(({ to }) => to === body.destination).length, 1);
+
+  await admin.ok.post('C/invites', { ...body, destination: 'other@example.jp' });
+  assertRefused(await admin.post('C/invites/revoke', { status: 'pending', count: 1 }), 409, 'stale');
+  assert.deepEqual(await admin.ok.post('C/invites/revoke', { status: 'pending', count: 2 }), { count: 2 });
+});
+
 test("a revoked link is dead, and another community's administrator cannot touch an invite", async () => {
   const [{ admin }, other, person] = [
     await server.addCommunity(),

@@ -4,6 +4,7 @@ import { Refusal } from '../../platform/refusal.js';
 import { assertRefused, startTestServer } from '../../testing/index.js';
 import { inHours, postEventsOf, postOf, titlesFor } from '../posts/testing.js';
 import { groupIdsOf, groupsOf, listedNames, namesOf } from '../members/testing.js';
+import { confirmed, preview, reasonsIn, start } from './testing.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -31,10 +32,6 @@ async function addSchoolInMarch() {
   };
 }
 
-const preview = (admin, plan) => admin.ok.post('C/new-year/preview', plan);
-const confirmed = async (admin, plan) => ({ ...plan, previewKey: (await preview(admin, plan)).previewKey });
-const start = async (admin, plan) => admin.ok.post('C/new-year', await confirmed(admin, plan));
-const reasonsIn = ({ spared }) => Object.fromEntries(spared.map((each) => [each.displayName, each.reason]));
 const stateOf = (admin) =>
   Promise.all(
     ['C/members', 'C/groups?includeArchived=true', 'C/posts', 'C/log'].map((path) => admin.ok.get(path)),

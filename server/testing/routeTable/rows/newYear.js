@@ -11,6 +11,7 @@ async function newYear(scene) {
 }
 
 export default {
+  'GET C/new-year': [ADMINS],
   'POST C/new-year/preview': [ADMINS, newYear],
   'POST C/new-year': [ADMINS, newYear],
 };
