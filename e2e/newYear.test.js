@@ -132,7 +132,7 @@ test('leaders are handed over, the roster follows, and neither a lost reply nor 
   await button(page, '完了').click();
   await checkScreen(page, 'new-year-leaders');
   await goOn(page, '7/7');
-  for (const outcome of ['6年1組：森 愛', '引き続き使えるQRコード：1件', 'クラスが未定になる子ども：1人'])
+  for (const outcome of ['6年1組：森 愛', '引き継ぐQRコード：1件', 'クラスが未定になる子ども：1人'])
     await text(page, outcome).waitFor();
 
   await page.route('**/api/**/new-year', (route) =>

@@ -24,8 +24,8 @@ export function ChildrenStep({ groups, draft, plan, change }) {
   const destinationName = (group) =>
     destinations.find(({ value }) => value === destinationOf(plan, group))?.label ?? t('newYear.nowhere');
 
-  function choose(toGroupId) {
-    change({ moves: { ...draft.moves, [opened.id]: toGroupId } });
+  function choose(group, toGroupId) {
+    change({ moves: { ...draft.moves, [group.id]: toGroupId } });
     setOpened(null);
   }
 
@@ -64,7 +64,7 @@ export function ChildrenStep({ groups, draft, plan, change }) {
             label={t('newYear.destinations')}
             options={destinations}
             value={destinationOf(plan, opened)}
-            onChange={choose}
+            onChange={(toGroupId) => choose(opened, toGroupId)}
           />
         </Sheet>
       )}

@@ -115,10 +115,10 @@ export default {
     movedListed_other:
       '{{count, number}} people without an account move to the class above, or the group of the same name.',
     endingInvitationsTitle: 'Invitations revoked: {{number, number}}',
-    lastingInvitationsTitle: 'Invitations that stay open: {{number, number}}',
+    lastingInvitationsTitle: 'Invitations carried over: {{number, number}}',
     lastingInvitationsHint: 'In brackets are the new year’s groups that they will join.',
     withGroups: '{{name}} ({{groups}})',
-    lastingCodesTitle: 'QR codes that go on working: {{number, number}}',
+    lastingCodesTitle: 'QR codes carried over: {{number, number}}',
     lastingCodesHint:
       'Printed sheets and waiting requests lead to the new group of the same name. They expire as before.',
     endingCodesTitle: 'QR codes that stop working: {{number, number}}',

@@ -107,10 +107,10 @@ export default {
     successorImports: 'あなたは管理者ではなくなるため、名簿は新しい管理者が取り込んでください。',
     movedListed_other: 'アプリを使っていない{{count, number}}人は、進級先か同じ名前のグループに移ります。',
     endingInvitationsTitle: '取り消される招待：{{number, number}}件',
-    lastingInvitationsTitle: '引き続き使える招待：{{number, number}}件',
+    lastingInvitationsTitle: '引き継ぐ招待：{{number, number}}件',
     lastingInvitationsHint: 'かっこ内は、参加したときに入る新年度のグループです。',
     withGroups: '{{name}}（{{groups}}）',
-    lastingCodesTitle: '引き続き使えるQRコード：{{number, number}}件',
+    lastingCodesTitle: '引き継ぐQRコード：{{number, number}}件',
     lastingCodesHint:
       '配った用紙と承認待ちの申請は、同じ名前の新しいグループのものになります。期限は変わりません。',
     endingCodesTitle: '使えなくなるQRコード：{{number, number}}件',

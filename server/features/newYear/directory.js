@@ -12,7 +12,7 @@ const READ_CHILDREN = `
 
 // `membership_id` is whoever it is for: the listed member, or else the member whose address it went to.
 const READ_INVITATIONS = `
-  SELECT id, destination, display_name, role, coalesce(membership_id, (
+  SELECT id, destination, display_name, role, inviter_id, coalesce(membership_id, (
     SELECT (SELECT id FROM memberships WHERE user_id = u.id AND community_id = $1 AND status || '' = 'active')
     FROM users u WHERE u.email = destination OR u.phone = destination)) AS membership_id
   FROM invites WHERE community_id = $1 AND accepted_by IS NULL ORDER BY created_at, id`;

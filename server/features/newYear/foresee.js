@@ -88,15 +88,19 @@ function sortChildren(plan, { groups, children }, { leavers, staying }, move) {
   };
 }
 
-/** An invitation ends with its leaver. One that lists nobody is judged by its groups, as a member would be. */
-function sortInvitations(plan, { groups, invitations }, { leavers }) {
-  const isLeaver = isAmong(leavers.map(({ id }) => id));
+/**
+ * An invitation ends with its leaver, and one to be an administrator when its sender stops being one.
+ * One that lists nobody is judged by its groups, as a member would be.
+ */
+function sortInvitations(plan, { groups, invitations }, { leavers, admins }) {
+  const [isLeaver, isAdmin] = [leavers, admins].map((people) => isAmong(people.map(({ id }) => id)));
   const isLeaving = isAmong(plan.leaverGroupIds);
   const keepsNobody = isAmong([...plan.leaverGroupIds, ...plan.disregardedGroupIds]);
-  const ends = ({ membershipId, role, groupIds }) =>
-    membershipId
-      ? isLeaver(membershipId)
-      : role === 'member' && groupIds.some(isLeaving) && groupIds.every(keepsNobody);
+  function ends({ membershipId, role, inviterId, groupIds }) {
+    if (isLeaver(membershipId)) return true;
+    if (role === 'admin') return !isAdmin(inviterId);
+    return !membershipId && groupIds.some(isLeaving) && groupIds.every(keepsNobody);
+  }
   const move = createMover(plan, groups, { leavesClassesOpen: false });
   return {
     endingInvitations: invitations.filter(ends),

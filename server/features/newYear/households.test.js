@@ -214,6 +214,16 @@ test("a leaver's invitation dies, and the others keep or move their class", asyn
   assert.equal((await acceptAsSibling()).body.groupIds.length, 2);
 });
 
+test('the preview names the administrator invitations that end when their sender steps down', async () => {
+  const { admin, addMember } = await addSchool();
+  const deputy = await addMember({ role: 'admin' });
+  await admin.ok.post('C/invites', { destination: 'next@example.jp', role: 'admin' });
+  const plan = { retiringAdminIds: [admin.id] };
+  assert.deepEqual(namesOf((await preview(admin, plan)).invitations.ending), ['next@example.jp']);
+  await start(admin, plan);
+  assert.deepEqual((await deputy.ok.get('C/invites')).items, []);
+});
+
 test('a printed code and its waiting applicant go on to the group of the same name, if there is one', async () => {
   for (const renewGroups of [true, false]) {
     const school = await addSchool();
