@@ -1,6 +1,7 @@
 import { ROSTER_LIMITS } from '../../domain/roster.js';
 import { comparisonKey } from '../../domain/text.js';
 import { holdsContact, looksLikeEmail } from './contacts.js';
+import { indexBy } from './grouping.js';
 import { isTick } from './groupNames.js';
 import {
   isGuardians,
@@ -67,8 +68,21 @@ function chooseNames(columns, contacts) {
   };
 }
 
-/** Furigana is of the person whom its heading names, or else of the name beside it. */
-function chooseReadings(columns, { adults, children }) {
+/** Whether someone who has several rows, as the parent of siblings does, mostly has different readings in them. */
+function readsOthers(reading, name, contacts, people) {
+  const rows = people.filter(
+    ({ cells }) => cells[reading.index] && contacts.some(({ index }) => cells[index]),
+  );
+  const byPerson = indexBy(rows, ({ cells }) => [
+    [name, ...contacts].map(({ index }) => cells[index]).join(),
+  ]);
+  const readingsOf = (own) => new Set(own.map(({ cells }) => comparisonKey(cells[reading.index])));
+  const repeated = [...byPerson.values()].filter((own) => own.length > 1);
+  return repeated.filter((own) => readingsOf(own).size > 1).length > repeated.length / 2;
+}
+
+/** Furigana is of the person whom its heading names, or else of the name beside it, unless the rows deny that. */
+function chooseReadings(columns, { adults, children }, contacts, people) {
   const names = columns.filter((column) => adults.includes(column) || children.includes(column));
   const readings = withRole(columns, 'reading').filter((column) => !names.includes(column));
   const areAhead = readings[0]?.index < names[0]?.index;
@@ -77,7 +91,9 @@ function chooseReadings(columns, { adults, children }) {
       ? names.find(({ index }) => index > reading.index)
       : names.findLast(({ index }) => index < reading.index);
     const rank = seniority(reading.heading);
-    const isChilds = children.length > 0 && (rank === 0 ? children.includes(beside) : rank < 0);
+    const seemsChilds = () =>
+      children.includes(beside) || (beside && readsOthers(reading, beside, contacts, people));
+    const isChilds = children.length > 0 && (rank === 0 ? seemsChilds() : rank < 0);
     const isOfUnusedName = withRole(columns, 'name').some(
       (column) => column.index === reading.index + (areAhead ? 1 : -1) && !names.includes(column),
     );
@@ -165,7 +181,7 @@ export function guessColumns({ headings, people }, speller) {
     ...contacts.map((column) => [column, 'contact']),
     ...chooseGroups(columns).map((column) => [column, column.role]),
     ...chooseDetails(columns, names),
-    ...chooseReadings(columns, names),
+    ...chooseReadings(columns, names, contacts, people),
   ];
   const roles = new Map(chosen.slice(0, ROSTER_LIMITS.usedColumns));
   return columns.map((column) => ({

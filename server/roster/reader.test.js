@@ -229,3 +229,18 @@ test('a household past its limit is refused with its line', () =>
       values: { max: 10, line: 12 },
     },
   ));
+
+test("furigana between two names is the child's where siblings' rows differ in it, and else the parent's", async () => {
+  const withReadings = (first, second) =>
+    householdsOf([
+      'メール,保護者,ふりがな,児童氏名',
+      `ai@example.jp,森 愛,${first},森 陸`,
+      `ai@example.jp,森 愛,${second},森 海`,
+    ]);
+  assert.deepEqual(await withReadings('もり りく', 'もり うみ'), [
+    '森 愛 ai@example.jp / 森 陸 もり りく + 森 海 もり うみ',
+  ]);
+  assert.deepEqual(await withReadings('もり あい', 'もりあい'), [
+    '森 愛 もり あい ai@example.jp / 森 陸 + 森 海',
+  ]);
+});

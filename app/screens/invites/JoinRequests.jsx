@@ -11,6 +11,7 @@ import { Screen } from '../../../components/ui/Screen';
 import { EmptyState } from '../../../components/ui/states';
 import { useCommunity } from '../../../context/CommunityContext';
 import { itemsOf } from '../../../store/api';
+import { useDirectorySummaryQuery } from '../../../store/households';
 import { useJoinRequestsInfiniteQuery } from '../../../store/joining';
 import { toggled } from '../../../utils/toggled';
 
@@ -21,6 +22,7 @@ export function JoinRequests({ navigation }) {
   const [tickedIds, setTickedIds] = useState([]);
   const [attached, setAttached] = useState({});
   const [attaching, setAttaching] = useState(null);
+  const hasListed = useDirectorySummaryQuery({ communityId }).currentData?.uses.listed;
   const query = useJoinRequestsInfiniteQuery({ communityId });
   const ids = itemsOf(query.currentData).map(({ id }) => id);
   const chosenIds = ids.filter((id) => tickedIds.includes(id));
@@ -59,7 +61,7 @@ export function JoinRequests({ navigation }) {
             request={request}
             checked={chosenIds.includes(request.id)}
             attached={attached}
-            onAttach={() => setAttaching(request)}
+            onAttach={hasListed || request.listedMatches.length > 0 ? () => setAttaching(request) : undefined}
             onToggle={() => setTickedIds(toggled(chosenIds, request.id))}
           />
         )}
