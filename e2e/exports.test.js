@@ -1,8 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { unzipSync } from 'fflate';
+import { sheetsOf } from '../server/features/exports/testing.js';
 import { labelled, postOf } from '../server/features/posts/testing.js';
-import { addSchool, cellsOf, choose, recordsOf } from '../server/features/results/testing.js';
+import {
+  addSchool,
+  cellsOf,
+  choose,
+  fillIn,
+  question,
+  recordsOf,
+} from '../server/features/results/testing.js';
 import { savedBy } from './support/downloads.js';
 import { button, checkScreen, control, eventually, field, startApp, text } from './support/index.js';
 
@@ -116,6 +124,36 @@ test('the options sheet previews and saves every table, as CSV and as a workbook
   await pick(sheet, '1-2', 'checkbox');
   await saves(['千葉|A; 1-2|午前; 午後||TIME|1|1', '馬場|1-2|未回答||||'], 'Excelで出力', cellsOf);
   await checkScreen(page, 'export-groups');
+});
+
+test('class sheets are one export, and the sheet remembers the columns that were added', async () => {
+  const { admin, inA, inB, addChild, publishForm } = await addSchool(app);
+  const child = ({ householdId }, name, reading, number, groups) =>
+    addChild({ householdId, name, reading, number, groups });
+  const yui = await child(inA, '結', 'ゆい', 2, ['A', 'B']);
+  await child(inB, '杏', 'あん', 1, ['B']);
+  await admin.ok.post('C/extra-columns', { name: '住所' });
+  const post = await publishForm([question('出欠', 'single', '出席', '欠席'), question('人数', 'number')], {
+    answerPer: 'child',
+  });
+  await fillIn(inA, post, yui.id, ['出席', 2]);
+  const page = await app.open(admin, `C/posts/${post.id}/results`);
+  const sheet = page.getByRole('dialog');
+  await button(page, 'その他の出力').click();
+  await pick(sheet, '出席番号', 'checkbox');
+  await sheet.getByRole('switch', { name: 'グループごとのシートにする' }).click();
+  await sheet.getByRole('columnheader', { name: '出席番号' }).waitFor();
+
+  await page.reload();
+  await button(page, 'その他の出力').click();
+  await pick(sheet, '対象者全員');
+  await text(sheet, '全2行').waitFor();
+  await checkScreen(page, 'export-class-sheets');
+  const { name, bytes } = await savedBy(button(sheet, 'Excelで出力'));
+  assert.match(name, /_対象者全員_グループ別\.xlsx$/);
+  const sheets = await sheetsOf(bytes);
+  assert.deepEqual([...sheets.keys()], ['A', 'B']);
+  assert.deepEqual(linesOf(sheets.get('B')).slice(0, 2), ['杏|B|1|未回答|||', '結|A; B|2|出席|2||TIME']);
 });
 
 test('an announcement exports its read list, in the administrator’s language', async () => {

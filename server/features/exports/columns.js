@@ -138,19 +138,19 @@ const enteredByWording = ({ t, word }) =>
 export function answerColumns(layout) {
   const { post, kind, columns, items, t, word, clock } = layout;
   const wordEntered = enteredByWording(layout);
-  const isEntered = (person) => typeof person.enteredByName === 'string';
+  const isEntered = (person) => person.via === 'entered';
   // A single question for each member keeps its five columns, so there the comment says who entered an answer.
   const isForm = post.questions.length > 1 || post.answerPer !== 'member';
   const hasSavedBy = columns.includes('savedBy') || (isForm && items.some(isEntered));
 
   function savedBy(person) {
-    if (isEntered(person)) return wordEntered(person.enteredByName);
+    if (isEntered(person)) return wordEntered(person.savedByName);
     if (!person.optionIds) return null;
     return person.savedByName === null ? wordRespondent(t, person) : wordHelper(t, person.savedByName);
   }
   function comment(person) {
     if (hasSavedBy || !isEntered(person)) return person.comment ?? null;
-    return `${person.comment ? `${person.comment} ` : ''}[${wordEntered(person.enteredByName)}]`;
+    return `${person.comment ? `${person.comment} ` : ''}[${wordEntered(person.savedByName)}]`;
   }
   const states = [
     { label: word('cells.answered'), holds: (person) => person.optionIds },

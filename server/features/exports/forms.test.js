@@ -61,6 +61,19 @@ test('a form has a row for each respondent and a column for each question, and s
   ]);
 });
 
+test('a form of choices alone names who answered, beside who entered an answer', async () => {
+  const { admin, inA, addMember, addListed, publish } = await addSchool(server);
+  const spouse = await addMember({ name: '青木 健', householdId: inA.householdId });
+  const onPaper = await addListed({ name: '小林' });
+  const post = await publish({ type: 'vote', answerPer: 'household' });
+  await fillIn(spouse, post, inA.householdId, ['賛成']);
+  await fillIn(admin, post, onPaper.householdId, ['反対']);
+  assert.deepEqual((await csvOf(admin, post)).slice(1), [
+    '青木|A|賛成||TIME|青木 健',
+    '小林||反対||TIME|Entered by 山田 会長',
+  ]);
+});
+
 test('a single question keeps its five columns, and still says who entered an answer or a read', async () => {
   const { admin, inA, addListed, publish } = await addSchool(server);
   const onPaper = await addListed({ name: '小林' });

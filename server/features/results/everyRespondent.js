@@ -17,10 +17,9 @@ const nameOf = (membershipId) => `(SELECT display_name FROM memberships WHERE id
 const answerColumns = (post) => `option_ids::text, comment,
   ${inMilliseconds(post.type === 'recruitment' ? 'created_at' : 'updated_at')} AS answered_at`;
 
-const ENTERED_BY = `CASE WHEN via = 'entered' THEN ${nameOf('saved_by')} END AS entered_by_name`;
-const SAVED_BY = `via, ${nameOf('saved_by')} AS saved_by_name`;
+const SAVED_BY = `via, CASE WHEN saved_by IS NOT NULL THEN ${nameOf('saved_by')} END AS saved_by_name`;
 const DETAILS = `reading, class_number, household_id, household_name, household_number,
-  reach, adult_ids::text, turn, ${SAVED_BY}`;
+  reach, adult_ids::text, turn`;
 const READS = `${inMilliseconds('read_at')} AS read_at, ${nameOf('read_entered_by')} AS read_entered_by_name`;
 
 // Those without a class number come after those with one.
@@ -31,7 +30,7 @@ const hasWritten = (post) => !post.questions.every(isChoice);
 const everyRespondent = (post, { order, list = 'all', filters, withDetails, withReads, answersLater }) =>
   statement(
     (bind) => `
-    SELECT respondent_id AS id, display_name, has_left_unnamed AS has_left, group_ids::text, arrival, ${ENTERED_BY},
+    SELECT respondent_id AS id, display_name, has_left_unnamed AS has_left, group_ids::text, arrival, ${SAVED_BY},
       CASE WHEN ${order === 'roster'} OR arrival IS NULL THEN ${ROSTER_KEY} END AS roster_key
       ${answersLater && hasWritten(post) ? '' : `, ${answerColumns(post)}`}
       ${withDetails ? `, ${DETAILS}` : ''} ${withReads ? `, ${READS}` : ''}
@@ -54,7 +53,7 @@ function inRosterOrder(respondents, groups) {
 
 /**
  * Everyone whom a post counts within its `scope`, each `{id, displayName, hasLeft, groupIds, arrival, optionIds,
- * comment, answeredAt, enteredByName}`. `arrival` and `optionIds` are null for those who have not answered, and
+ * comment, answeredAt, via, savedByName}`. `arrival` and `optionIds` are null for those who have not answered, and
  * `hasLeft` is set only for the nameless.
  *
  * - `answersLater` leaves out what `withAnswers` would read again.
@@ -62,7 +61,7 @@ function inRosterOrder(respondents, groups) {
  * - `order`: `answers` is the order of first answers, and then the rest as on a roster. `roster` is by group,
  *   class number and reading; someone in several of `groups` comes under the first.
  * - `withDetails` adds `reading, classNumber, householdId, householdName, householdNumber, reach, adultIds,
- *   turn, via, savedByName`, and `withReads` adds `readAt, readEnteredByName`.
+ *   turn`, and `withReads` adds `readAt, readEnteredByName`.
  */
 export async function readRespondents(tx, post, { order = 'answers', groups = post.groups, ...extras } = {}) {
   const respondents = await tx.manyRows(...everyRespondent(requireNamed(post), { order, ...extras }));
@@ -84,7 +83,7 @@ const ANSWERS_PER_BATCH = 200;
 const answersOfEach = (post) =>
   prepared(`
     SELECT answer.* FROM unnest($2::uuid[]) WITH ORDINALITY AS asked (id, place) LEFT JOIN LATERAL (
-      SELECT ${answerColumns(post)}, ${ENTERED_BY}, ${SAVED_BY}, written FROM responses
+      SELECT ${answerColumns(post)}, ${SAVED_BY}, written FROM responses
       WHERE post_id = $1 AND respondent_id = asked.id LIMIT 1
     ) answer ON true ORDER BY place`);
 

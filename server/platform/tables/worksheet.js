@@ -26,7 +26,7 @@ const TEXT_FORMAT = 49;
 
 const cellStyle = ({ format = 0, font = 0, fill = 0, side }) => `<xf numFmtId="${format}" fontId="${font}"
   fillId="${fill}" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyAlignment="1">
-  <alignment horizontal="${side}" vertical="center" wrapText="1"/></xf>`;
+  <alignment horizontal="${side}" indent="${side === 'right' ? 1 : 0}" vertical="center" wrapText="1"/></xf>`;
 
 export const STYLE_SHEET = `<styleSheet ${MAIN}>
   <fonts count="2">
