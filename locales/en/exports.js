@@ -16,9 +16,9 @@ export default {
     },
     details: {
       answers: 'One row for each answer.',
-      answers_recruitment: 'The applicants, in the order that they applied.',
-      everyone: 'The answers, followed by those who have not answered.',
-      everyone_recruitment: 'The applicants, followed by those who have not applied.',
+      answers_recruitment: 'Only those who have applied.',
+      everyone: 'The answers, and those who have not answered.',
+      everyone_recruitment: 'The applicants, and those who have not applied.',
       unanswered: 'Only those who have not answered, group by group.',
       unanswered_recruitment: 'Only those who have not applied, group by group.',
       summary: 'Counts by option and by group.',

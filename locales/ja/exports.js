@@ -16,9 +16,9 @@ export default {
     },
     details: {
       answers: '届いた回答を、1件1行で出力します。',
-      answers_recruitment: '応募した方を、応募順に出力します。',
-      everyone: '回答した方に続けて、未回答の方も出力します。',
-      everyone_recruitment: '応募した方に続けて、未応募の方も出力します。',
+      answers_recruitment: '応募した方だけを出力します。',
+      everyone: '回答した方も、未回答の方も出力します。',
+      everyone_recruitment: '応募した方も、未応募の方も出力します。',
       unanswered: '未回答の方だけを、グループ順に出力します。',
       unanswered_recruitment: '未応募の方だけを、グループ順に出力します。',
       summary: '選択肢別・グループ別の人数を出力します。',
