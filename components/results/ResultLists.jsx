@@ -137,7 +137,9 @@ export function ResultLists({ post, view, chosen, onChoose }) {
       )}
     </>
   );
-  const emptyTitle = t(`results.empty.${isFiltered ? 'matching' : nameOf(post, list)}`, { defaultValue: '' });
+  const empty = list !== 'summary' && (
+    <EmptyState icon="people" title={t(`results.empty.${isFiltered ? 'matching' : nameOf(post, list)}`)} />
+  );
   return (
     <>
       <PagedList
@@ -145,7 +147,7 @@ export function ResultLists({ post, view, chosen, onChoose }) {
         items={rows}
         renderItem={renderItem}
         estimatedItemSize={90}
-        empty={emptyTitle ? <EmptyState icon="people" title={emptyTitle} /> : null}
+        empty={empty}
         header={header}
       />
       {entry && <EntrySheet post={post} {...entry} onClose={() => setEntry(null)} />}

@@ -79,6 +79,7 @@ export default {
     filter: 'Filter answers',
     commented: 'With a comment',
     empty: {
+      safety: 'Nobody is in this audience',
       answers: 'Nobody has answered',
       matching: 'Nobody matches',
       applicants: 'Nobody has applied',

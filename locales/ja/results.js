@@ -73,6 +73,7 @@ export default {
     filter: '回答で絞り込む',
     commented: 'コメントあり',
     empty: {
+      safety: '配信先にメンバーがいません',
       answers: '回答した方はいません',
       matching: '該当する方はいません',
       applicants: '応募した方はいません',

@@ -148,10 +148,16 @@ const questionList = (post) =>
       </div>`,
   );
 
-function places(t, { type, capacity, responders, questions }) {
+function places(t, { type, capacity, responders, questions, answerPer }) {
   if (type !== 'recruitment' || (capacity === null && questions.length > 0)) return null;
-  const taken = t(capacity ? 'results.appliedOf' : 'results.applied', { people: responders, capacity });
-  return html`<p class="row strong">${taken}${placesBadge(t, placesLeft(capacity, responders))}</p>`;
+  const taken = t(capacity ? 'results.appliedOf' : 'results.applied', {
+    context: answerPer,
+    people: responders,
+    capacity,
+  });
+  return html`<p class="row strong">
+    ${taken}${placesBadge(t, placesLeft(capacity, responders), answerPer)}
+  </p>`;
 }
 
 /** Why some or all of the form is missing, and the way round that, if there is one. */

@@ -32,11 +32,13 @@ export function textField({
   </div>`;
 }
 
-export function placesBadge(t, left) {
+export function placesBadge(t, left, answerPer) {
   if (left === null) return null;
   return left === 0
     ? html`<span class="badge filled attention">${t('results.full')}</span>`
-    : html`<span class="badge success">${t('results.placesLeft', { count: left })}</span>`;
+    : html`<span class="badge success"
+        >${t('results.placesLeft', { context: answerPer, count: left })}</span
+      >`;
 }
 
 export const optionRow = ({ type, name, value, label, checked, disabled, badge }) =>
@@ -63,7 +65,7 @@ function choices(t, post, { kind, required, options }, { name, label, value, hel
       label: authored(post, text),
       checked,
       disabled,
-      badge: placesBadge(t, left),
+      badge: placesBadge(t, left, post.answerPer),
     });
   });
   // Without a script, nothing else takes back a radio button.
