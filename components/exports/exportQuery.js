@@ -2,7 +2,8 @@ const TABLE_OF_LIST = {
   responses: 'answers',
   'non-responders': 'unanswered',
   breakdown: 'summary',
-  summary: 'summary',
+  // A form opens on its tally, and the file to hand in is its answers.
+  summary: 'answers',
   safety: 'everyone',
   reads: 'reads',
 };
