@@ -37,13 +37,13 @@ export const {
   }),
 }));
 
-/** The device forgets the session even when the server cannot be told. */
-export const signOut = () => async (dispatch, getState) => {
+/** The device forgets the session even when the server cannot be told. The next sign-in leads to `nextPath`. */
+export const signOut = (nextPath) => async (dispatch, getState) => {
   await request(
     { method: 'post', url: '/auth/sign-out', timeout: SIGN_OUT_TIMEOUT_MS },
     { dispatch, getState },
   );
-  await dispatch(endSession({ expired: false }));
+  await dispatch(endSession({ expired: false, nextPath }));
 };
 
 // These are not mutations: the socket may learn of the end first, and that aborts every mutation under way.

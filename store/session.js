@@ -26,9 +26,9 @@ export const beginSession =
 
 /** `expired` is true when the server ended the session rather than the user, who then returns to the same address. */
 export const endSession =
-  ({ expired }) =>
+  ({ expired, nextPath = '/' }) =>
   async (dispatch, getState) => {
     await forgetToken(selectToken(getState()));
-    if (!expired) keepLink('/');
+    if (!expired) keepLink(nextPath);
     dispatch(signedOut({ expired }));
   };

@@ -7,7 +7,6 @@ import { Screen } from '../../../components/ui/Screen';
 import { EmptyState } from '../../../components/ui/states';
 import { signOut } from '../../../store/auth';
 import { useInviteByTokenQuery } from '../../../store/invites';
-import { keepLink } from '../../../utils/launchLink';
 
 export function Invitation({ route, navigation }) {
   const { token } = route.params;
@@ -15,10 +14,7 @@ export function Invitation({ route, navigation }) {
   const dispatch = useDispatch();
   const query = useInviteByTokenQuery(token);
 
-  async function switchAccount() {
-    await dispatch(signOut());
-    keepLink(`/invite/${encodeURIComponent(token)}?app=1`);
-  }
+  const switchAccount = () => dispatch(signOut(`/invite/${encodeURIComponent(token)}?app=1`));
 
   if (query.error?.code === 'invite_for_other') {
     return (
