@@ -1,10 +1,17 @@
-const { withProjectBuildGradle } = require('expo/config-plugins');
+const { cpSync, existsSync, readFileSync } = require('node:fs');
+const path = require('node:path');
+const { withDangerousMod, withProjectBuildGradle } = require('expo/config-plugins');
 const { version } = require('./package.json');
 const { light } = require('./tailwind.palette');
 
-const server = URL.parse(process.env.PUBLIC_URL || 'http://localhost:3000');
+// Every native build reads this file again, and one started from an IDE has none of the shell's settings.
+// So `npm run phone-projects` saves them.
+const saved = path.join(__dirname, 'phone-settings.json');
+const settings = existsSync(saved) ? JSON.parse(readFileSync(saved, 'utf8')) : process.env;
+
+const server = URL.parse(settings.PUBLIC_URL || 'http://localhost:3000');
 if (!server?.protocol.startsWith('http')) throw new Error('PUBLIC_URL must start with http:// or https://');
-const appId = process.env.APP_ID || 'org.example.contactnetwork';
+const appId = settings.APP_ID || 'org.example.contactnetwork';
 const opensWebLinks = server.protocol === 'https:';
 
 const cameraPermission = 'The camera is used to photograph receipts.';
@@ -19,6 +26,19 @@ allprojects { repositories { maven { url "$rootDir/../node_modules/@notifee/reac
     gradle.modResults.contents = gradle.modResults.contents.replace(repository, '') + repository;
     return gradle;
   });
+
+const withNotificationIcon = (config) =>
+  withDangerousMod(config, [
+    'android',
+    (android) => {
+      const icon = path.join(
+        android.modRequest.platformProjectRoot,
+        'app/src/main/res/drawable/ic_notification.xml',
+      );
+      cpSync(path.join(android.modRequest.projectRoot, 'assets/notification-icon.xml'), icon);
+      return android;
+    },
+  ]);
 
 module.exports = {
   name: 'Contact Network',
@@ -69,6 +89,7 @@ module.exports = {
   web: { bundler: 'metro', output: 'single' },
   plugins: [
     withNotifeeCore,
+    withNotificationIcon,
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 180, backgroundColor: light.accent }],
     ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
     ['expo-secure-store', { faceIDPermission: false }],

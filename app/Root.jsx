@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
+import { useResumedSession } from '../components/auth/useResumedSession';
 import { CrashBoundary } from '../components/shell/CrashBoundary';
 import { DeviceRoot } from '../components/shell/DeviceRoot';
 import { LoadingPage } from '../components/shell/LoadingPage';
@@ -21,7 +22,9 @@ const SignedIn = signedInApp.component('SignedIn', LoadingPage);
 // Sign-in shows in place of whatever address was opened, so a link survives it.
 function SessionGate() {
   const token = useSelector(selectToken);
-  return token ? <SignedIn key={token} /> : <SignIn onCodeSent={signedInApp.load} />;
+  const isResuming = useResumedSession();
+  if (token) return <SignedIn key={token} />;
+  return isResuming ? <LoadingPage /> : <SignIn onCodeSent={signedInApp.load} />;
 }
 
 export function Root() {

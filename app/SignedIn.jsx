@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
+import { CameraReturn } from '../components/accounts/CameraReturn';
 import { AccountSync } from '../components/auth/AccountSync';
 import { NotificationRouter } from '../components/delivery/NotificationRouter';
 import { useColours } from '../components/ui/useColours';
@@ -54,6 +55,7 @@ export function SignedIn() {
           <AccountSync />
           <ScreenPrefetch />
           <NotificationRouter />
+          <CameraReturn />
         </NavigationContainer>
       </UploadProgressProvider>
     </DialogProvider>

@@ -2,7 +2,8 @@ import { createContext, useContext, useEffect, useEffectEvent, useRef, useState 
 import { useStore } from 'react-redux';
 import { TransferProgress } from '../components/files/TransferProgress';
 import { AboveModalsContext } from '../components/ui/aboveModals';
-import { fetchFile, sendFile } from '../store/transfers';
+import { fetchFile, openDownloadLink, sendFile } from '../store/transfers';
+import { isInAppBrowser } from '../utils/inAppBrowser';
 import { localRefusal } from '../utils/localRefusal';
 import { forgetPickedFiles } from '../utils/pickedFiles';
 import { forgetSavedFiles, saveFile } from '../utils/saveFile';
@@ -70,5 +71,6 @@ export const useUpload = () => useTransfer('uploading', sendFile);
 /** Gives `download({url, params, headers})`, which saves the reply under the name that the server gives it. */
 export function useDownload(fetchWith = fetchFile) {
   const receive = useTransfer('downloading', fetchWith);
-  return (options) => receive(options).then(saveFile);
+  const openLink = useTransfer('downloading', openDownloadLink);
+  return isInAppBrowser() ? openLink : (options) => receive(options).then(saveFile);
 }

@@ -10,8 +10,9 @@ export const dateFormat = memoize(
 
 /** Gives a function that writes an instant as `YYYY-MM-DD HH:mm:ss` on the zone's clocks. */
 export function wallClock(timeZone) {
-  const format = dateFormat('sv-SE', {
+  const format = dateFormat('en-US', {
     timeZone,
+    hourCycle: 'h23',
     year: 'numeric',
     month: '2-digit',
     day: '2-digit',
@@ -19,7 +20,14 @@ export function wallClock(timeZone) {
     minute: '2-digit',
     second: '2-digit',
   });
-  return (instant) => format.format(new Date(instant));
+  // Hermes takes a locale's pattern from the system, so only the parts are the same everywhere.
+  return (instant) => {
+    const parts = {};
+    for (const { type, value } of format.formatToParts(new Date(instant)))
+      parts[type] = value.padStart(2, '0');
+    const { year, month, day, hour, minute, second } = parts;
+    return `${year.padStart(4, '0')}-${month}-${day} ${hour}:${minute}:${second}`;
+  };
 }
 
 const asUtc = (clock) => Date.parse(`${clock.replace(' ', 'T')}Z`);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { instantAt } from './time.js';
+import { instantAt, wallClock } from './time.js';
 
 test('a time on a zone’s clocks gives its instant, also where the clocks skip or repeat it', () => {
   for (const [clock, timeZone, instant] of [
@@ -12,4 +12,9 @@ test('a time on a zone’s clocks gives its instant, also where the clocks skip 
     ['2027-13-01 08:00', 'Asia/Tokyo', 'none'],
   ])
     assert.equal(instantAt(clock, timeZone), Date.parse(instant), `${clock} in ${timeZone}`);
+});
+
+test('a clock is written alike whatever pattern the system has for a locale', (t) => {
+  t.mock.getter(Intl.DateTimeFormat.prototype, 'format', () => () => '2027/4/1 kl. 0.05');
+  assert.equal(wallClock('Asia/Tokyo')('2027-03-31T15:05:09Z'), '2027-04-01 00:05:09');
 });

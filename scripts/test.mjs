@@ -24,6 +24,7 @@ const SUITES = {
   api: () =>
     nodeTests([
       ...testsIn('domain', 'locales', 'server').filter((file) => !needsPostgres(file)),
+      'scripts/checks/builds.test.mjs',
       'scripts/checks/openapi.test.mjs',
     ]),
   phone: () => runNode(['node_modules/jest/bin/jest.js']),

@@ -1,6 +1,6 @@
 import { addEndpoints } from './api';
 import { request } from './request';
-import { endSession } from './session';
+import { beginSession, endSession } from './session';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
 
@@ -36,6 +36,14 @@ export const {
     invalidatesTags: ['Me', 'Invites'],
   }),
 }));
+
+export const keepSessionInCookies = () => (dispatch, getState) =>
+  request({ method: 'put', url: '/auth/cookies' }, { dispatch, getState });
+
+export const resumeSession = () => async (dispatch, getState) => {
+  const { data } = await request({ url: '/auth/cookies' }, { dispatch, getState });
+  if (data?.token) await dispatch(beginSession(data));
+};
 
 /** The device forgets the session even when the server cannot be told. The next sign-in leads to `nextPath`. */
 export const signOut = (nextPath) => async (dispatch, getState) => {

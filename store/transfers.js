@@ -1,7 +1,8 @@
+import axios from 'axios';
 import { formPart } from '../utils/formPart';
 import { localRefusal } from '../utils/localRefusal';
 import { api } from './api';
-import { request } from './request';
+import { apiUrl, request } from './request';
 
 // A large file on a slow line may take minutes, so the user ends a transfer rather than a timer.
 async function transfer(options, { dispatch, getState }, signal) {
@@ -39,4 +40,11 @@ export async function fetchFile(store, options, { signal, onProgress }) {
   );
   const [mimeType] = headers['content-type'].split(';');
   return { name: nameIn(headers['content-disposition']), mimeType, bytes: data };
+}
+
+/** Has the browser fetch the file itself, at an address that holds no session token. */
+export async function openDownloadLink(store, { communityId, url, params, headers }, { signal }) {
+  const { pathname, search } = new URL(axios.getUri({ url: apiUrl(communityId, url), params }));
+  const asking = { method: 'post', url: '/download-links', data: { path: pathname + search }, headers };
+  window.location.assign((await transfer(asking, store, signal)).data.url);
 }

@@ -1,6 +1,7 @@
+import { lastingArea, tabArea } from './browserStorage';
 import { isSharedComputer, TOKEN_KEY } from './token.web';
 
-const AREAS = [sessionStorage, localStorage];
+const AREAS = [tabArea, lastingArea];
 
 /** Gives a browser storage area the AsyncStorage methods that the app uses. */
 const asAsyncStorage = (area) => ({
@@ -10,7 +11,7 @@ const asAsyncStorage = (area) => ({
   getAllKeys: async () => Object.keys(area),
 });
 
-export const deviceStorage = asAsyncStorage(localStorage);
+export const deviceStorage = asAsyncStorage(lastingArea);
 
 /**
  * Personal data is only ever written beside its own token. So a shared computer's stays in the tab,
@@ -28,8 +29,8 @@ export function watchOtherTabs({ onSignedOut, onItemChanged }) {
     // A shared computer's tab has a sign-in of its own.
     if (isSharedComputer()) return;
     // The key is null when the whole area was cleared.
-    if (key && key !== TOKEN_KEY) onItemChanged(key, localStorage.getItem(key));
-    else if (localStorage.getItem(TOKEN_KEY)) window.location.reload();
+    if (key && key !== TOKEN_KEY) onItemChanged(key, lastingArea.getItem(key));
+    else if (lastingArea.getItem(TOKEN_KEY)) window.location.reload();
     else onSignedOut();
   });
 }

@@ -47,7 +47,8 @@ export const showNotification = ({ title, body, communityId, postId, urgent }) =
       title: asPlainText(title),
       body: asPlainText(body),
       data: { communityId, postId },
-      android: { channelId, pressAction: { id: 'default' } },
+      // app.config.js adds the icon. Android would draw the launcher's as a blank square.
+      android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
       ios: { sound: 'default' },
     });
   });

@@ -1,10 +1,19 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { LIMITS, MB } from '../domain/limits';
 import { UNKNOWN_TYPE } from '../domain/storage';
+import { deviceStorage } from './cacheStorage';
 import { localRefusal } from './localRefusal';
 import { forgetPickedFile } from './pickedFiles';
 import { shrinkPhoto } from './shrinkPhoto';
+
+const CAMERA_ORIGIN = 'ccn.cameraOrigin';
 
 /**
  * Gives `{uri, name, mimeType, sizeBytes}` for `useUpload`, or null when the user backs out.
@@ -48,17 +57,26 @@ async function choosePhotos(launch, onChosen, options) {
 /**
  * Gives a picture of at most `PHOTO_WIDTH` from the `library` or the `camera`, as `{uri, name, mimeType}`,
  * or null when the user backs out. Rejects with the code `permission_denied` when access is refused.
- * `onChosen` is called when the picker closes and the shrinking starts.
+ * `onChosen` is called when the picker closes and the shrinking starts. `origin` is for `recoverCameraPhoto`.
  */
-export async function pickPhoto(source = 'library', onChosen) {
+export async function pickPhoto(source = 'library', onChosen, origin) {
   // The system's photo picker hands over the chosen photo alone, so there is no need to ask for the whole library.
-  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted)
-    throw localRefusal('permission_denied');
-  const [photo = null] = await choosePhotos(
-    source === 'camera' ? launchCameraAsync : launchImageLibraryAsync,
-    onChosen,
+  if (source !== 'camera') return (await choosePhotos(launchImageLibraryAsync, onChosen))[0] ?? null;
+  if (!(await requestCameraPermissionsAsync()).granted) throw localRefusal('permission_denied');
+  if (origin && Platform.OS === 'android') await deviceStorage.setItem(CAMERA_ORIGIN, JSON.stringify(origin));
+  const photos = choosePhotos(launchCameraAsync, onChosen).finally(() =>
+    deviceStorage.removeItem(CAMERA_ORIGIN),
   );
-  return photo;
+  return (await photos)[0] ?? null;
+}
+
+/** Android may end the app while the camera is open. At the next start this gives `{photo, origin}`, or null. */
+export async function recoverCameraPhoto() {
+  const origin = JSON.parse(await deviceStorage.getItem(CAMERA_ORIGIN));
+  if (!origin) return null;
+  await deviceStorage.removeItem(CAMERA_ORIGIN);
+  const [photo] = await choosePhotos(async () => (await getPendingResultAsync()) ?? {});
+  return photo ? { photo, origin } : null;
 }
 
 /** Gives several such pictures from the library. Phones allow up to `selectionLimit`, and browsers any number. */

@@ -21,11 +21,16 @@ jest.mock('expo-constants', () => ({ expoConfig: require('../../app.config') }))
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
+    __esModule: true,
     getItem: (key) => keychain.get(key) ?? null,
     setItemAsync: async (key, value) => keychain.set(key, value),
     deleteItemAsync: async (key) => keychain.delete(key),
   };
 });
+// The phone has no app for any file, unless a test gives it one.
+jest.mock('expo-intent-launcher', () => ({
+  startActivityAsync: jest.fn(() => Promise.reject(new Error('No Activity found'))),
+}));
 jest.mock('expo-linking', () => require('./standIns').linking);
 jest.mock('socket.io-client', () => ({ io: () => require('./standIns').socket }));
 

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -34,8 +34,11 @@ export function ExpenseForm({ expense, refetch }) {
   const [saveExpense] = useSaveExpenseMutation();
   const [deleteExpense] = useDeleteExpenseMutation();
   const [clientId] = useState(newClientId);
+  const recovered = useRoute().params?.recoveredPhoto;
   // Undefined leaves the receipt as it is, and null removes it.
-  const [newReceipt, setNewReceipt] = useState();
+  const [newReceipt, setNewReceipt] = useState(() =>
+    recovered?.uri ? { ...recovered, clientId: newClientId() } : undefined,
+  );
   useEffect(() => () => forgetPickedFile(newReceipt), [newReceipt]);
   const [isPreparingReceipt, setIsPreparingReceipt] = useState(false);
   const dates = useDates();

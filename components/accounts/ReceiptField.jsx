@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCommunity } from '../../context/CommunityContext';
 import { pickPhoto } from '../../utils/pickFile';
 import { Attachment } from '../files/Attachment';
 import { Photo } from '../files/Photo';
@@ -30,11 +31,12 @@ function Preview({ receipt, expense }) {
 /** `value` is the saved receipt of `expense`, a photo just picked (which has a `uri`), or null. */
 export function ReceiptField({ expense, value, onChange, onPreparing }) {
   const { t } = useTranslation();
+  const { communityId } = useCommunity();
   const [isDenied, setIsDenied] = useState(false);
 
   function choose(source) {
     setIsDenied(false);
-    return pickPhoto(source, () => onPreparing(true))
+    return pickPhoto(source, () => onPreparing(true), { communityId, expenseId: expense?.id })
       .finally(() => onPreparing(false))
       .then(
         (photo) => photo && onChange(photo),

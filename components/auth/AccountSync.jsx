@@ -1,9 +1,11 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useMeQuery, useSaveLanguageMutation } from '../../store/auth';
+import { useDispatch } from 'react-redux';
+import { keepSessionInCookies, useMeQuery, useSaveLanguageMutation } from '../../store/auth';
 import { useIsOffline } from '../../store/connection';
+import { wantsSessionCookies } from '../../utils/token';
 
-/** Mail is written in the language in which its reader last used the app. */
+/** Mail is written in the language in which its reader last used the app, and each visit renews the session's cookies. */
 export function AccountSync() {
   const { language } = useTranslation().i18n;
   const saved = useMeQuery().data?.language;
@@ -12,5 +14,9 @@ export function AccountSync() {
   useEffect(() => {
     if (saved && saved !== language && !isOffline) saveLanguage(language);
   }, [saved, language, isOffline, saveLanguage]);
+  const dispatch = useDispatch();
+  useEffect(() => {
+    if (!isOffline && wantsSessionCookies()) dispatch(keepSessionInCookies());
+  }, [dispatch, isOffline]);
   return null;
 }

@@ -5,8 +5,9 @@ import { TypefaceContext } from './typeface';
 import { useColours } from './useColours';
 import { useSpoken } from './useSpoken';
 
+// No line height on phones: iOS then sets a field's text too low.
 export const fieldBox = (error) =>
-  `min-h-[54px] rounded-2xl border-2 bg-card px-4 py-3 text-base text-ink ${error ? 'border-danger' : 'border-line focus:border-accent'}`;
+  `min-h-[54px] rounded-2xl border-2 bg-card px-4 py-3 text-[1rem] text-ink web:leading-6 ${error ? 'border-danger' : 'border-line focus:border-accent'}`;
 
 export function FieldError({ error }) {
   useSpoken(error);

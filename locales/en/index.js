@@ -8,6 +8,7 @@ import common from './common.js';
 import communities from './communities.js';
 import composer from './composer.js';
 import delivery from './delivery.js';
+import devices from './devices.js';
 import directory from './directory.js';
 import exporting from './exports.js';
 import feed from './feed.js';
@@ -36,6 +37,7 @@ export default joinParts([
   communities,
   composer,
   delivery,
+  devices,
   directory,
   exporting,
   feed,

@@ -71,11 +71,16 @@ async function refuseNonMember(db, userId, communityId) {
   throw Object.assign(new Refusal(403, 'not_member', { context: reason }), { reason });
 }
 
-/** The one check of session, membership and standing. `access` is `user`, `member`, `leader` or `admin`. */
-export async function authorize(db, { token, access, communityId }) {
+export const bearerTokenOf = (req) => req.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
+
+/**
+ * The one check of session, membership and standing. `access` is `user`, `member`, `leader` or `admin`.
+ * A download link knows its session by `tokenHash`.
+ */
+export async function authorize(db, { token, tokenHash, access, communityId }) {
+  const hash = tokenHash ?? (typeof token === 'string' && digest(token));
   const { sessionId, userId, needsRenewal, ...member } =
-    typeof token === 'string' &&
-    (await findCaller(db, digest(token), communityId ? id.safeParse(communityId).data : null));
+    hash && (await findCaller(db, hash, communityId ? id.safeParse(communityId).data : null));
   if (!sessionId) throw new Refusal(401, 'not_signed_in');
   if (needsRenewal) await db.run('UPDATE sessions SET last_used_at = now() WHERE id = $1', [sessionId]);
 

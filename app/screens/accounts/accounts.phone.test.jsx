@@ -1,9 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { layOutLists, linking, openApp, press } from '../../testing';
 
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
@@ -12,6 +18,7 @@ jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
 }));
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
@@ -112,3 +119,18 @@ test('an entry cannot be saved while its receipt is still being shrunk', async (
   await press('写真から選ぶ');
   await waitFor(() => expect(screen.getByRole('button', { name: '保存' })).toBeDisabled());
 });
+
+if (Platform.OS === 'android')
+  test('a receipt that was taken while Android ended the app comes back in its form', async () => {
+    requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    launchCameraAsync.mockClear().mockReturnValue(new Promise(() => {}));
+    await openApp('C/accounts/new', { routes });
+    await press('カメラで撮る');
+    await waitFor(() => expect(launchCameraAsync).toHaveBeenCalled());
+    screen.unmount();
+
+    offerPhoto(getPendingResultAsync, 900);
+    const requests = await openApp('/', { routes });
+    await screen.findByRole('button', { name: '領収書を外す' });
+    expect((await saveEntry(requests)).getAll('receipt')).toMatchObject([{ uri: 'file:///900.jpeg' }]);
+  });

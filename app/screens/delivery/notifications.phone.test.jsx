@@ -38,7 +38,7 @@ test('an urgent post shows on its own channel, with its title as plain text', as
   expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
     id: POST_ID,
     body: Platform.select({ ios: '<重要> 休校', android: '&#60;重要&#62; 休校' }),
-    android: { channelId: 'urgent' },
+    android: { channelId: 'urgent', smallIcon: 'ic_notification' },
     data,
   });
 });

@@ -1,7 +1,9 @@
 import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
+import { startActivityAsync } from 'expo-intent-launcher';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { LIMITS } from '../../../domain/limits';
 import { fileReply, layOutLists, listOf, openApp, press, refusal } from '../../testing';
 
@@ -95,4 +97,17 @@ test('a file that is picked again after a lost reply is known as the same upload
   }
   const [lost, again, another] = send.mock.calls.map(([{ body }]) => body.getAll('clientId')[0]);
   expect([again === lost, another === lost]).toEqual([true, false]);
+});
+
+test("a PDF opens in Android's viewer, and in the share sheet on iOS", async () => {
+  const [viewing, sharing] = [
+    startActivityAsync.mockClear().mockResolvedValueOnce({}),
+    shareAsync.mockClear(),
+  ];
+  const [used, unused] = Platform.OS === 'android' ? [viewing, sharing] : [sharing, viewing];
+  await openFolderAndPress(name);
+  await waitFor(() => expect(used).toHaveBeenCalled());
+  expect(unused).not.toHaveBeenCalled();
+  for (const call of viewing.mock.calls)
+    expect(call).toMatchObject(['android.intent.action.VIEW', { type: 'application/pdf', flags: 1 }]);
 });

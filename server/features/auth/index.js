@@ -15,6 +15,8 @@ import {
 import { sendCode } from './codeMessage.js';
 import { forgetExpiredCodes, readCodeStatus, requestCode } from './codes.js';
 import { deleteAccount } from './deleteAccount.js';
+import { downloadLinkRoutes, forgetExpiredDownloadLinks } from './downloadLinks.js';
+import { readSessionCookies, setSessionCookies } from './sessionCookies.js';
 import { forgetIdleSessions, signIn, signOut, signOutEverywhere } from './sessions.js';
 
 export default {
@@ -42,6 +44,20 @@ export default {
       summary: 'Exchange a code for a session token',
       body: codeAnswer,
       handle: signIn,
+    },
+    {
+      method: 'put',
+      path: '/auth/cookies',
+      access: 'user',
+      summary: "Keep this session in the browser's cookies too",
+      handle: setSessionCookies,
+    },
+    {
+      method: 'get',
+      path: '/auth/cookies',
+      access: 'public',
+      summary: "Give the web app the session that the browser's cookies keep, if there is one",
+      handle: readSessionCookies,
     },
     {
       method: 'post',
@@ -109,10 +125,12 @@ export default {
       summary: "Delete the caller's account",
       handle: deleteAccount,
     },
+    ...downloadLinkRoutes,
   ],
   messageKinds: { sendCode },
   periodicTasks: [
     { everyMs: 10 * 60_000, run: forgetExpiredCodes },
+    { everyMs: 10 * 60_000, run: forgetExpiredDownloadLinks },
     { everyMs: 24 * 60 * 60_000, run: forgetIdleSessions },
   ],
 };

@@ -41,7 +41,8 @@ export function createHttpApp(routes, services) {
     const { status, body } = errorReply(error, translator(languageOf(req)), log);
     for (const header of ['Content-Disposition', 'Content-Encoding', 'Content-Type'])
       res.removeHeader(header);
-    res.status(status).json(body);
+    if (res.locals.isReadByPerson) res.status(status).type('text').send(body.error.message);
+    else res.status(status).json(body);
   });
   return app;
 }

@@ -2,7 +2,7 @@ import express from 'express';
 import { id } from '../../../domain/fields.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { LANGUAGES } from '../../../locales/options.js';
-import { authorize } from '../access.js';
+import { authorize, bearerTokenOf } from '../access.js';
 import { found } from '../refusal.js';
 import { translator } from '../translate.js';
 import { validate } from '../validate.js';
@@ -36,9 +36,9 @@ const checkedParams = (params) =>
 export function mountRoute(app, route, services) {
   async function checkAccess(req, res, next) {
     if (route.access !== 'public') {
-      const token = req.headers.authorization?.match(/^Bearer (.+)$/i)?.[1];
       req.caller = await authorize(services.db, {
-        token,
+        token: bearerTokenOf(req),
+        tokenHash: req.linkedTokenHash,
         access: route.access,
         communityId: req.params.communityId,
       });

@@ -9,12 +9,24 @@ const codeFrom = (path) => async (scene, caller) => {
   return { body: { destination, code: codeIn(text) } };
 };
 
+const groupsPath = async (scene) => ({ path: `/api/communities/${await scene.communityId}/groups` });
+
 export default {
   'GET /health': [ANYONE],
   'GET /host': [ANYONE],
   'POST /auth/code': [ANYONE, () => ({ body: { destination: newAddress() } })],
   'POST /auth/code/status': [ANYONE, () => ({ body: { destination: newAddress() } })],
   'POST /auth/verify': [ANYONE, codeFrom('/api/auth/code')],
+  'PUT /auth/cookies': [SIGNED_IN],
+  'GET /auth/cookies': [ANYONE],
+  'POST /download-links': [SIGNED_IN, async (scene) => ({ body: await groupsPath(scene) })],
+  'GET /download-links/:token': [
+    ANYONE,
+    async (scene) => {
+      const { url } = await (await scene.member).ok.post('/api/download-links', await groupsPath(scene));
+      return { params: { token: new URL(url).pathname.split('/').at(-1) } };
+    },
+  ],
   'POST /auth/sign-out': [SIGNED_IN],
   'POST /auth/sign-out-everywhere': [SIGNED_IN],
   'GET /me': [SIGNED_IN],

@@ -1,0 +1,2 @@
+/** A browser that ends a page keeps no photo for it. */
+export const CameraReturn = () => null;
