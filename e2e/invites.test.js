@@ -213,8 +213,10 @@ test('approving in bulk leaves out whoever applied after the ticking; a link is 
   await button(page, '無効にする').click();
   await button(dialog(page), '無効にする').click();
   await text(page, 'QRコードはまだありません').waitFor();
+  await text(await app.open(await app.addUser(), url), 'このリンクは使えません').waitFor();
+  // Whoever is in already is led on, since parents keep the sheet as their way in.
   await page.goto(url);
-  await text(page, 'このリンクは使えません').waitFor();
+  await page.getByRole('tab', { name: 'ホーム', selected: true }).waitFor();
 });
 
 test('an expired code is offered for extending, and a declined applicant is left out of all', async () => {

@@ -37,7 +37,7 @@ export default {
     retiringHint:
       'Those you tick become members, and leave with a leaving group like anyone else. You yourself stay.',
     archivedTitle: 'Groups to archive: {{number, number}}',
-    willRenew: 'New, empty groups take their names.',
+    willRenew: 'New groups take their names.',
     willNotRenew: 'No new groups are created.',
     leaversTitle: 'People who leave: {{number, number}}',
     andOthers_one: 'and one other',

@@ -16,7 +16,7 @@ export default {
     intro:
       '最後の画面で確認するまで、何も変更されません。新入生など新しい人の招待は、新年度を開始したあとに行ってください。',
     renew: '同じ名前で新しいグループを作る',
-    renewDetail: '新しいグループは0人から始まり、前年度の連絡は表示されません。',
+    renewDetail: '前年度のメンバーと連絡は、そのままでは引き継がれません。',
     archiveHint:
       'これまでの連絡は、当時のメンバーが引き続き読めます。そのまま使うグループはチェックを外してください。',
     leaverGroupsHint: '6年生など、メンバーが退会するグループを選んでください。なければ、そのまま進めます。',
@@ -37,7 +37,7 @@ export default {
     retiringHint:
       'チェックした人はメンバーに戻ります。卒業するグループの人は、あなたを除いて退会の対象になります。',
     archivedTitle: 'アーカイブするグループ：{{number, number}}件',
-    willRenew: '同じ名前の新しいグループを、0人の状態で作ります。',
+    willRenew: '同じ名前の新しいグループを作ります。',
     willNotRenew: '新しいグループは作りません。',
     leaversTitle: '退会する人：{{number, number}}人',
     andOthers_other: 'ほか{{count, number}}人',

@@ -77,7 +77,7 @@ async function handOnJoinLinks({ services, tx, communityId }, successors) {
 
 const askToRegroup = (tx, communityId, exceptId) =>
   tx.column(
-    `UPDATE memberships SET profile_complete = false, asked_to_regroup = true
+    `UPDATE memberships SET profile_complete = false, asked_to_regroup = true, revision = revision + 1
      WHERE community_id = $1 AND status = 'active' AND profile_complete AND id IS DISTINCT FROM $2 RETURNING id`,
     [communityId, exceptId],
   );
@@ -105,7 +105,7 @@ export async function carryOut(services, tx, actor, plan, foreseen) {
     await handOnJoinLinks(change, successors);
     // Whoever goes on to import the roster is not led away from it.
     if (plan.askToRegroup)
-      change.note({ adults: await askToRegroup(tx, communityId, plan.awaitsRoster ? actor.id : null) });
+      change.note({ affected: await askToRegroup(tx, communityId, plan.awaitsRoster ? actor.id : null) });
     return successorOf;
   });
   tellGroupsChanged(services, tx, communityId);
