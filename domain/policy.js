@@ -58,6 +58,9 @@ export const scopeOf = (member) => (member.isAdmin ? null : member.leadsGroupIds
 export const maySeeContacts = (member, { leadersSeeContacts }) =>
   member.isAdmin || (leadersSeeContacts && isLeader(member));
 
+export const mayDeleteMessage = (member, message) =>
+  message.senderMembershipId === member.id || communityPowers(member).moderateChat;
+
 // In the rest, `post.targeted` says whether the post is addressed to the member.
 
 const sharesHousehold = (member, post, person) => post.targeted && person.householdId === member.householdId;

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { jobHandlers, periodicTasks, routes, socketEvents } from './features/index.js';
+import { jobHandlers, periodicTasks, routes, signals, socketEvents } from './features/index.js';
 import { dailyBackups } from './host/backup/daily.js';
 import { takeErrands } from './host/errands.js';
 import { HostError } from './platform/hostError.js';
@@ -35,6 +35,7 @@ export async function startServer(config) {
   );
   realtime.io.attach(http);
   serveSocketEvents(socketEvents, services);
+  for (const [name, handle] of Object.entries(signals)) realtime.onSignal(name, handle);
   await once(http.listen({ port: config.PORT, host: config.HOST, backlog: 4096 }), 'listening').catch(
     (error) => {
       throw new HostError(`Cannot listen on HOST ${config.HOST}, PORT ${config.PORT} (${error.code}).`);

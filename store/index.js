@@ -10,6 +10,7 @@ import { claimOutboxOnSignIn, clearOnSignOut, restoreRecords } from './offline/o
 import { purgeLostCommunity, purgeUnlistedCommunities, purgeUnlistedRooms } from './offline/purge';
 import { saveChangedRecords } from './offline/records';
 import { markSavedPosts, mirrorQueries, savedPostsOnly, savedQueries } from './offline/savedQueries';
+import { saveChangedRooms } from './offline/savedRooms';
 import { outbox } from './outbox';
 import { preferences } from './preferences';
 import { selectToken, session } from './session';
@@ -26,6 +27,7 @@ const LISTENERS = [
   purgeLostCommunity,
   purgeUnlistedCommunities,
   purgeUnlistedRooms,
+  saveChangedRooms,
 ];
 
 const persisted = ({ name, reducer }, options) => ({

@@ -3,7 +3,7 @@ import { i18n } from '../utils/i18n';
 import { receiveMessage } from './chat';
 import { membershipLost } from './communityMemory';
 import { recordsLoaded } from './offline/records';
-import { messageQueued, messageRefused, selectOutbox } from './outbox';
+import { messageCancelled, messageQueued, messageRefused, messageUnqueued, selectQueue } from './outbox';
 import { endSession, selectToken } from './session';
 import { socket } from './socket';
 
@@ -13,10 +13,12 @@ const RETRY_MS = 3000;
 const UNANSWERED = { error: { code: 'server_error' } };
 
 /** Acts on the server's answer to a queued message. */
-async function settle({ clientId, communityId }, answer, dispatch) {
+async function settle({ clientId, communityId, cancelled }, answer, dispatch) {
+  const refuse = (refusal) =>
+    dispatch(cancelled ? messageUnqueued(clientId) : messageRefused({ clientId, refusal }));
   switch (answer.error?.code) {
     case undefined:
-      return dispatch(receiveMessage(answer));
+      return dispatch(cancelled ? messageUnqueued(clientId) : receiveMessage(answer));
     case 'server_error':
       return new Promise((resolve) => setTimeout(resolve, RETRY_MS));
     case 'not_signed_in':
@@ -24,13 +26,16 @@ async function settle({ clientId, communityId }, answer, dispatch) {
     case 'not_member':
       return dispatch(membershipLost(communityId, answer.error));
     case 'not_found':
-      return dispatch(messageRefused({ clientId, refusal: i18n.t('chat.notInRoom') }));
+      return refuse(i18n.t('chat.notInRoom'));
     default:
-      return dispatch(messageRefused({ clientId, refusal: answer.error.message }));
+      return refuse(answer.error.message);
   }
 }
 
-const nextToSend = (state) => socket.connected && selectOutbox(state).find(({ refusal }) => !refusal);
+const nextToSend = (state) => socket.connected && selectQueue(state).find(({ refusal }) => !refusal);
+
+const eventFor = ({ communityId, roomId, clientId, text, cancelled }) =>
+  cancelled ? ['message:cancel', { communityId, clientId }] : ['message:send', { roomId, clientId, text }];
 
 let sending = false;
 
@@ -40,11 +45,10 @@ async function sendOutbox(dispatch, getState) {
   sending = true;
   try {
     for (let message; (message = nextToSend(getState()));) {
-      const { roomId, clientId, text } = message;
       const token = selectToken(getState());
       const answer = await socket
         .timeout(ACK_TIMEOUT_MS)
-        .emitWithAck('message:send', { roomId, clientId, text })
+        .emitWithAck(...eventFor(message))
         .catch(() => UNANSWERED);
       if (token === selectToken(getState())) await settle(message, answer, dispatch);
     }
@@ -63,5 +67,10 @@ export const resumeOutbox = () => (dispatch) => {
 
 export const queueMessage = (message) => (dispatch) => {
   dispatch(messageQueued(message));
+  dispatch(sendOutbox);
+};
+
+export const cancelMessage = (clientId) => (dispatch) => {
+  dispatch(messageCancelled(clientId));
   dispatch(sendOutbox);
 };

@@ -7,8 +7,10 @@ import { watchNetwork } from '../utils/network';
 import { SERVER_URL } from '../utils/serverUrl';
 import { api } from './api';
 import { wentOffline, wentOnline } from './connection';
+import { afterWait, placeInCrowd } from './crowd';
 import { endSession, selectToken } from './session';
 
+const RECONNECT_MS = 1000;
 const RETRY_MS = 2000;
 const PING_EVERY_MS = 4000;
 const PATIENCE_MS = 5000;
@@ -20,6 +22,14 @@ export const socket = io(SERVER_URL, {
   reconnectionDelayMax: 15_000,
 });
 
+// When a server restarts or stalls, every app notices at once. Each waits this much longer before it calls.
+let placeMs = 0;
+
+function takePlace(crowd) {
+  placeMs = placeInCrowd(crowd);
+  socket.io.reconnectionDelay(RECONNECT_MS + placeMs);
+}
+
 /** Gives the function that stops listening. */
 function listen(name, listener) {
   socket.on(name, listener);
@@ -30,7 +40,7 @@ const refetchWhenBackOnline = (dispatch, { onOnline }) =>
   dispatch(
     addListener({
       predicate: (_, state, before) => before.connection === 'offline' && state.connection === 'online',
-      effect: () => dispatch(onOnline()),
+      effect: () => afterWait(placeMs, () => dispatch(onOnline())),
     }),
   );
 
@@ -49,7 +59,10 @@ function watchForSilence(dispatch) {
   const pings = setInterval(() => {
     if (deadline || !socket.connected || AppState.currentState === 'background') return;
     expectAnswer();
-    socket.emit('ping', {}, heard);
+    socket.emit('ping', {}, (crowd) => {
+      takePlace(crowd);
+      heard();
+    });
   }, PING_EVERY_MS);
   expectAnswer();
   const stopListening = listen('connect', heard);
@@ -67,7 +80,8 @@ export function openSocket({ dispatch, getState }, events) {
   // Socket.IO retries a dropped connection by itself, but not one that the server turned away.
   function handleLoss() {
     dispatch(wentOffline());
-    if (!socket.active) retryTimer = setTimeout(() => socket.connect(), RETRY_MS);
+    if (!socket.active)
+      retryTimer = setTimeout(() => socket.connect(), RETRY_MS * (0.5 + Math.random()) + placeMs);
   }
 
   const stops = [

@@ -17,6 +17,7 @@ export const socket = {
   connected: false,
   active: true,
   replies: {},
+  io: { reconnectionDelay: jest.fn() },
   on: (name, listener) => incoming.on(name, listener),
   off: (name, listener) => incoming.off(name, listener),
   receive: (name, payload) => incoming.emit(name, payload),

@@ -5,6 +5,7 @@ import { Attachment } from '../files/Attachment';
 import { LinkedText } from '../ui/LinkedText';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
+import { DeleteMessageButton } from './DeleteMessageButton';
 
 const BUBBLES = {
   theirs: { className: 'rounded-tl-md bg-neutral-tint', colour: 'ink' },
@@ -22,10 +23,11 @@ export function Bubble({ kind, text }) {
 }
 
 export function Message({ message }) {
-  const { id, roomId, text, attachment, hasAttachment, senderName, createdAt, readCount } = message;
+  const { id, roomId, text, attachment, hasAttachment, deleted, senderName, createdAt, readCount } = message;
   const { t } = useTranslation();
   const { dateTime } = useDates();
-  const isMine = message.senderMembershipId === useCommunity().profile.id;
+  const { profile, can } = useCommunity();
+  const isMine = message.senderMembershipId === profile.id;
   return (
     <View role="article" className={`gap-1 ${isMine ? 'items-end' : 'items-start'}`}>
       {!isMine && (
@@ -39,15 +41,20 @@ export function Message({ message }) {
           <Attachment url={`/rooms/${roomId}/messages/${id}/attachment`} file={attachment} />
         </View>
       )}
-      {hasAttachment && !attachment && (
+      {(deleted || (hasAttachment && !attachment)) && (
         <Text variant="caption" className="rounded-2xl border border-line px-4 py-2">
-          {t('chat.attachmentDeleted')}
+          {t(deleted ? 'chat.deleted' : 'chat.attachmentDeleted')}
         </Text>
       )}
-      <Text variant="caption" className="px-1">
-        {dateTime(createdAt)}
-        {readCount > 0 && ` · ${t('chat.readBy', { people: readCount })}`}
-      </Text>
+      <View className={`max-w-full items-center ${isMine ? 'flex-row-reverse' : 'flex-row'}`}>
+        <Text variant="caption" className="shrink px-1">
+          {dateTime(createdAt)}
+          {readCount > 0 && !deleted && ` · ${t('chat.readBy', { people: readCount })}`}
+        </Text>
+        {!deleted && (isMine || can.moderateChat) && (
+          <DeleteMessageButton message={message} isMine={isMine} />
+        )}
+      </View>
     </View>
   );
 }

@@ -19,7 +19,9 @@ export function RoomRow({ room, hasPending, onPress }) {
     lastMessage &&
     t('chat.preview', {
       name: lastMessage.senderName || t('common.formerMember'),
-      text: lastMessage.text.replace(/\s+/g, ' ').trim() || t('chat.attachment'),
+      text:
+        lastMessage.text.replace(/\s+/g, ' ').trim() ||
+        t(lastMessage.deleted ? 'chat.deleted' : 'chat.attachment'),
     });
   return (
     <MenuRow

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useConfirm } from '../../context/DialogContext';
 import { messageUnqueued } from '../../store/outbox';
-import { queueMessage } from '../../store/outboxSender';
+import { cancelMessage, queueMessage } from '../../store/outboxSender';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { FieldError } from '../ui/TextField';
@@ -45,12 +45,30 @@ export function PendingBadge() {
   return <Badge icon="time-outline" label={t('chat.pending')} />;
 }
 
+function Pending({ message }) {
+  const { t } = useTranslation();
+  const dispatch = useDispatch();
+  return (
+    <View className="flex-row flex-wrap items-center justify-end">
+      <Button
+        small
+        variant="plain"
+        label={t('chat.cancel')}
+        onPress={() => dispatch(cancelMessage(message.clientId))}
+      />
+      <View>
+        <PendingBadge />
+      </View>
+    </View>
+  );
+}
+
 /** A message in the outbox: waiting, or refused for good. */
 export function UnsentMessage({ message }) {
   return (
     <View role="article" className="items-end gap-1">
       <Bubble kind="unsent" text={message.text} />
-      {message.refusal ? <Refusal message={message} /> : <PendingBadge />}
+      {message.refusal ? <Refusal message={message} /> : <Pending message={message} />}
     </View>
   );
 }

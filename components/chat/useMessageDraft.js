@@ -27,10 +27,14 @@ export function useMessageDraft(roomId) {
   const error = messageText.safeParse(text, { error: issueWording(t) }).error?.issues[0].message;
   const canSend = !error && (attached !== null || text.trim() !== '');
 
+  const queueText = () =>
+    dispatch(queueMessage({ clientId: newClientId(), userId: profile.userId, communityId, roomId, text }));
+
   async function sendWithFile({ file, clientId }) {
-    dispatch(
-      receiveMessage(await upload({ url: `/rooms/${roomId}/messages`, file, fields: { clientId, text } })),
-    );
+    const stored = await upload({ url: `/rooms/${roomId}/messages`, file, fields: { clientId, text } });
+    dispatch(receiveMessage(stored));
+    // An earlier try arrived though its reply did not, so the words typed since then follow it.
+    if (text.trim() !== '' && stored.text !== text) queueText();
     setAttached(null);
     forgetPickedFile(file);
     // The sender may have come back to the room during the upload, and begun another message.
@@ -40,17 +44,16 @@ export function useMessageDraft(roomId) {
   const [send, isUploading] = useAction(() => {
     if (!canSend) return;
     if (attached) return sendWithFile(attached);
-    dispatch(queueMessage({ clientId: newClientId(), userId: profile.userId, communityId, roomId, text }));
+    queueText();
     saveDraft(undefined);
   });
 
-  const attach = (file) => setAttached(file && { file, clientId: newClientId() });
-
-  function setText(typed) {
-    saveDraft(typed || undefined);
-    // Other words make it another message, not a retry of the last.
-    if (attached) attach(attached.file);
+  function attach(file) {
+    if (attached) forgetPickedFile(attached.file);
+    setAttached(file && { file, clientId: newClientId() });
   }
+
+  const setText = (typed) => saveDraft(typed || undefined);
 
   return { text, setText, file: attached?.file, attach, error, canSend, send, isUploading };
 }

@@ -21,6 +21,15 @@ export default {
     file: 'Choose a file',
     attachment: 'Attachment',
     attachmentDeleted: 'The attachment has been deleted',
+    deleted: 'This message was deleted',
+    deleteTitle: 'Delete this message?',
+    deleteBody: 'It disappears for everyone in the room, with any attachment. This cannot be undone.',
+    deleteLogged:
+      'It disappears for everyone in the room, with any attachment. The log records that you deleted it.',
+    cancel: 'Don’t send',
+    toNewest: 'Go to the latest',
+    toNew: 'New messages',
+    historyFailed: 'The messages could not be loaded, so some may be missing.',
     notInRoom: 'You are not a member of this group.',
   },
   offline: {
@@ -29,7 +38,9 @@ export default {
     deviceFull: 'What you typed could not be saved on this device. Please check its free space.',
   },
   fields: { text: 'Message', roomId: 'Chat room', clientId: 'Client id' },
+  actions: { message_deleted: 'Deleted a chat message by {{subject}}' },
   errors: {
+    not_own_message: 'Only its sender or an administrator can delete a message.',
     too_many_messages:
       'One account can send at most {{max, number}} messages an hour. Please try again in {{minutes}} min.',
     room_archived: 'This group has been archived, so its chat is read-only.',

@@ -23,6 +23,7 @@ export default {
     askHost: 'Ask whoever runs this server to run this command:',
     waiting: 'Waiting to be sent',
     inviteWaits: 'The invitation is saved, and will be sent once it can be.',
+    invitesMayWait: 'The invitations are queued. Any that cannot be sent yet will go once they can.',
     code: {
       enter: 'Within {{minutes}} minutes, enter the six digits for',
       sending: 'Sending your code…',

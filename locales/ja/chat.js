@@ -21,6 +21,14 @@ export default {
     file: 'ファイルを選ぶ',
     attachment: '添付ファイル',
     attachmentDeleted: '添付ファイルは削除されました',
+    deleted: 'このメッセージは削除されました',
+    deleteTitle: 'このメッセージを削除しますか？',
+    deleteBody: '添付ファイルも含め、全員の画面から消えます。元には戻せません。',
+    deleteLogged: '添付ファイルも含め、全員の画面から消えます。削除したことは操作履歴に残ります。',
+    cancel: '取り消す',
+    toNewest: '最新へ移動',
+    toNew: '新着を見る',
+    historyFailed: 'メッセージを読み込めませんでした。表示されていないものがあるかもしれません。',
     notInRoom: 'このグループのメンバーではありません。',
   },
   offline: {
@@ -29,7 +37,9 @@ export default {
     deviceFull: '入力内容をこの端末に保存できませんでした。空き容量をご確認ください。',
   },
   fields: { text: 'メッセージ', roomId: 'チャットルーム', clientId: '送信ID' },
+  actions: { message_deleted: '{{subject}}さんのチャットのメッセージを削除しました' },
   errors: {
+    not_own_message: 'メッセージを削除できるのは、送信した本人と管理者だけです。',
     too_many_messages:
       'メッセージは1時間に{{max, number}}件までです。{{minutes}}分後にもう一度お試しください。',
     room_archived: 'このグループはアーカイブされたため、チャットは閲覧のみできます。',

@@ -47,5 +47,6 @@ export const routes = gather('routes');
 export const socketEvents = gather('socketEvents');
 export const periodicTasks = gather('periodicTasks');
 export const hooks = gather('hooks');
+export const signals = Object.assign({}, ...gather('signals'));
 export const jobHandlers = Object.assign({}, ...gather('jobHandlers'));
 export const messageKinds = Object.assign({}, ...gather('messageKinds'));

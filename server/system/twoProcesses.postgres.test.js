@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { MB } from '../../domain/limits.js';
+import { say } from '../features/chat/testing.js';
 import { addSchool, answer, postEventsOf, postOf } from '../features/posts/testing.js';
 import { openDatabase } from '../platform/database/index.js';
 import { createLog } from '../platform/log.js';
-import { assertRefused, createClient } from '../testing/client.js';
+import { assertOnceASecond, assertRefused, createClient } from '../testing/client.js';
 import { startGateways } from '../testing/gateways.js';
 import { spawnServer } from '../testing/process.js';
 import { queueEmptied } from '../testing/queue.js';
@@ -62,6 +63,51 @@ test('a removal or a sign-out on one process holds on the other at once', async 
 
   await inA.ok.post('/api/auth/sign-out-everywhere');
   await eventually(() => stays.disconnected);
+});
+
+test('long and short messages cross in order, and reads through both are gathered as one', async () => {
+  const { id, inA, inB, addMember } = await addSchool(seeder);
+  const [sender, listener] = await Promise.all([inA.connect(), onSecond(inB).connect()]);
+  // Some pass the 8 kB that a notification holds.
+  const texts = Array.from({ length: 30 }, (_, index) => index + '𠮷'.repeat(index % 3 ? 0 : 1990));
+  await Promise.all(texts.map((text) => say(sender, id, text)));
+  await eventually(() => listener.payloads('message:new').length === texts.length);
+  assert.deepEqual(
+    listener.payloads('message:new').map(({ text }) => text),
+    texts,
+  );
+
+  const readers = await Promise.all([...Array(12)].map(() => addMember()));
+  const startedAt = Date.now();
+  await Promise.all(readers.map((reader, turn) => through(turn, reader).ok.post(`C/rooms/${id}/read`)));
+  for (const socket of [sender, listener]) {
+    await socket.waitFor('read:update', ({ counts }) => counts[0].readCount === readers.length);
+    assertOnceASecond(socket, 'read:update', startedAt);
+  }
+});
+
+test('a process that is slow to answer drops nobody, and its removed member still hears nothing', async (t) => {
+  const { id, admin, inA, inB } = await addSchool(seeder);
+  const [sender, stays, removed] = await Promise.all(
+    [admin, onSecond(inA), onSecond(inB)].map((person) => person.connect()),
+  );
+  const wake = () => servers[1].child.kill('SIGCONT');
+  t.after(wake);
+  servers[1].child.kill('SIGSTOP');
+  const removal = admin.ok.delete(`C/members/${inB.id}`);
+  await eventually(() => servers[0].output.includes('slow to answer'));
+  const sent = await say(sender, id, '退会のあと');
+  wake();
+  await removal;
+  assert.deepEqual(await stays.waitFor('message:new'), sent);
+  await sender.waitFor('members:update');
+  await removed.waitFor('membership:update');
+  assert.deepEqual(removed.payloads('message:new'), []);
+  assert.deepEqual(
+    [sender, stays, removed].map(({ connected }) => connected),
+    [true, true, true],
+  );
+  for (const server of servers) assert.doesNotMatch(server.output, /event not passed on/);
 });
 
 test('rate limits count across both', async () => {

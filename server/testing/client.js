@@ -67,3 +67,9 @@ export function assertRefused({ status, body }, expectedStatus, expectedCode) {
   assert.deepEqual([status, body?.error?.code], [expectedStatus, expectedCode]);
   assert.doesNotMatch(body.error.message, /errors\.|validation\.|{{/);
 }
+
+/** A slow machine only allows more. */
+export function assertOnceASecond(socket, event, startedAt) {
+  const [heard, allowed] = [socket.payloads(event).length, 1 + Math.ceil((Date.now() - startedAt) / 1000)];
+  assert.ok(heard <= allowed, `${event} came ${heard} times, where ${allowed} were allowed`);
+}

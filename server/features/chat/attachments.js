@@ -1,5 +1,5 @@
+import { lockAs } from '../../platform/communityLock.js';
 import { found } from '../../platform/refusal.js';
-import { lockSpace } from '../../platform/storage/index.js';
 import { MESSAGES_AN_HOUR } from './limit.js';
 import { findRoom } from './rooms.js';
 import { broadcastMessage, findSentMessage, insertMessage, requireOpenRoom } from './send.js';
@@ -10,7 +10,7 @@ export async function sendAttachment(context) {
   await rateLimits.spend(db, MESSAGES_AN_HOUR, session.userId);
   return db.transaction(async (tx) => {
     // A retry waits here for the first try, and then finds its message.
-    await lockSpace(tx, member.communityId);
+    await lockAs(tx, member, 'member');
     const sent = await findSentMessage(tx, member, body.clientId);
     if (sent) return sent;
     await requireOpenRoom(tx, member, roomId);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { assertOnceASecond } from '../../testing/client.js';
 import { assertRefused, startTestServer } from '../../testing/index.js';
 import { formWith } from '../../testing/uploads.js';
 import { setStorageLimit } from '../files/testing.js';
@@ -22,6 +23,11 @@ const attach = (person, roomId, fields) =>
   person.post(
     `C/rooms/${roomId}/messages`,
     formWith('12345', { fields: { clientId: randomUUID(), ...fields } }),
+  );
+const deletionsLogged = (communityId) =>
+  server.db.rows(
+    `SELECT actor_id, subject_id, details FROM action_log WHERE community_id = $1 AND action = 'message_deleted'`,
+    [communityId],
   );
 
 test("a group's room admits its members only, and not an administrator outside it", async () => {
@@ -166,11 +172,11 @@ test('"read by" leaves out the sender, and moves only when someone opens the roo
   assert.equal(await isUnread(admin), false);
   const second = await say(socket, id, 'second');
   assert.deepEqual(await counts(), [0, 1]);
-  assert.equal(socket.payloads('read:update').length, 2);
+  await socket.waitFor('read:update', ({ counts: [newest] }) => newest.readCount === 1);
+  assert.ok(socket.payloads('read:update').length <= 2);
 
   await (await addMember()).ok.get(`C/rooms/${id}/messages`);
-  await socket.settle();
-  assert.deepEqual(socket.payloads('read:update').at(-1), {
+  assert.deepEqual(await socket.waitFor('read:update', ({ counts }) => counts.at(-1).readCount === 2), {
     communityId: id,
     roomId: id,
     counts: [
@@ -229,4 +235,128 @@ test('a message resent days later, after a restart, is stored once and acknowled
   await server.restart();
   assert.deepEqual(await say(await hanako.connect(), id, sent.text, sent.clientId), sent);
   assert.deepEqual(await textsIn(hanako, id), [sent.text]);
+});
+
+test('its sender deletes a message with its attachment, once, and a resend does not bring it back', async () => {
+  const { id, admin, hanako, socket, addMember } = await addClub();
+  const fields = { clientId: randomUUID(), text: '間違い' };
+  const { body: sent } = await attach(hanako, id, fields);
+  const url = `C/rooms/${id}/messages/${sent.id}`;
+  assertRefused(await (await addMember()).delete(url), 403, 'not_own_message');
+
+  const emptied = {
+    ...sent,
+    deleted: true,
+    text: '',
+    hasAttachment: false,
+    attachment: null,
+    attachmentKey: null,
+  };
+  assert.deepEqual(await Promise.all([1, 2].map(() => hanako.ok.delete(url))), [emptied, emptied]);
+  assert.deepEqual((await attach(hanako, id, fields)).body, emptied);
+  await socket.settle();
+  assert.deepEqual(socket.payloads('message:delete'), [emptied]);
+  assertRefused(await hanako.get(`${url}/attachment`), 404, 'not_found');
+  assert.equal((await admin.ok.get('C')).storageUsedBytes, 0);
+  const [{ lastMessage, deletedPositions }] = (await admin.ok.get('C/rooms')).items;
+  assert.deepEqual([lastMessage.text, lastMessage.deleted, deletedPositions], ['', true, [sent.position]]);
+  assert.deepEqual(await deletionsLogged(id), []);
+});
+
+test("an administrator deletes others' messages in their own rooms only, and the log says so", async () => {
+  const { id, groups, admin, hanako, socket } = await addClub();
+  const [open, closed] = [await say(socket, id, '悪口'), await say(socket, groups.A, '内緒')];
+  for (const roomId of [id, groups.A])
+    assertRefused(await admin.delete(`C/rooms/${roomId}/messages/${closed.id}`), 404, 'not_found');
+  for (let tries = 0; tries < 2; tries++) await admin.ok.delete(`C/rooms/${id}/messages/${open.id}`);
+  assert.deepEqual([await textsIn(hanako, id), await textsIn(hanako, groups.A)], [[''], ['内緒']]);
+  assert.deepEqual(await deletionsLogged(id), [{ actorId: admin.id, subjectId: hanako.id, details: {} }]);
+});
+
+test("cancelling deletes a message that had arrived, and nobody else's", async () => {
+  const { id, admin, hanako, socket } = await addClub();
+  const cancel = (by, clientId) => by.emitWithAck('message:cancel', { communityId: id, clientId });
+  const [kept, clientId] = [await say(socket, id, '残る'), randomUUID()];
+  assert.deepEqual(await cancel(await admin.connect(), kept.clientId), {});
+  await Promise.all([say(socket, id, 'やっぱり', clientId), cancel(socket, clientId)]);
+  assert.deepEqual(await textsIn(hanako, id), ['残る', '']);
+});
+
+test('an upload stores nothing for someone who is removed while it waits', async () => {
+  const { id, admin, hanako } = await addClub();
+  const limits = server.services.rateLimits;
+  const { spend } = limits;
+  // The upload has been let in and received by the time it is counted.
+  limits.spend = async (...args) => {
+    if (args[1] === MESSAGES_AN_HOUR) await admin.ok.delete(`C/members/${hanako.id}`);
+    return spend(...args);
+  };
+  const reply = await attach(hanako, id).finally(() => (limits.spend = spend));
+  assertRefused(reply, 403, 'not_member');
+  assert.deepEqual([await textsIn(admin, id), (await admin.ok.get('C')).storageUsedBytes], [[], 0]);
+});
+
+test("reading goes as far as was shown, and is told to the reader's own devices only", async () => {
+  const { id, admin, socket } = await addClub();
+  const [first] = [await say(socket, id, '一'), await say(socket, id, '二')];
+  const otherDevice = await admin.connect();
+  await admin.ok.post(`C/rooms/${id}/read?position=${first.position}`);
+  assert.equal((await admin.ok.get('C/rooms')).items[0].unreadCount, 1);
+  assert.deepEqual(await otherDevice.waitFor('room:read'), {
+    communityId: id,
+    roomId: id,
+    position: first.position,
+  });
+  await socket.settle();
+  assert.deepEqual(socket.payloads('room:read'), []);
+});
+
+test('a listed member without an account is no reader, though their household has read', async () => {
+  const { id, admin, hanako, socket } = await addClub();
+  await server.db.run(
+    `INSERT INTO memberships (community_id, household_id, display_name)
+     SELECT community_id, household_id, '祖母' FROM memberships WHERE id = $1`,
+    [admin.id],
+  );
+  await say(socket, id, '読みましたか');
+  await admin.ok.post(`C/rooms/${id}/read`);
+  assert.equal((await hanako.ok.get(`C/rooms/${id}/messages`)).items[0].readCount, 1);
+});
+
+test("a crowd's reads come gathered, and only for the messages that a socket shows", async () => {
+  const { id, groups, admin, hanako, socket, addMember } = await addClub();
+  const sent = await Promise.all(Array.from({ length: 40 }, (_, index) => say(socket, id, String(index))));
+  const readers = await Promise.all(Array.from({ length: 30 }, () => addMember()));
+  const watching = async (watched) => {
+    const device = await hanako.connect();
+    await device.emitWithAck('room:watch', watched);
+    return device;
+  };
+  const pagedBack = await watching({ roomId: id, fromPosition: sent[2].position });
+  const elsewhere = [await watching({ roomId: null }), await watching({ roomId: groups.A })];
+
+  const startedAt = Date.now();
+  await Promise.all(readers.map((reader) => reader.ok.post(`C/rooms/${id}/read`)));
+  const isComplete = ({ counts }) => counts.every(({ readCount }) => readCount === readers.length);
+  const idsHeardBy = async (device) =>
+    (await device.waitFor('read:update', isComplete)).counts.map((count) => count.id);
+  const idsFrom = (place) =>
+    sent
+      .slice(place)
+      .map((message) => message.id)
+      .reverse();
+  assert.deepEqual([await idsHeardBy(socket), await idsHeardBy(pagedBack)], [idsFrom(10), idsFrom(2)]);
+  assertOnceASecond(socket, 'read:update', startedAt);
+
+  const latest = await say(await admin.connect(), id, '新着');
+  await readers[0].ok.post(`C/rooms/${id}/read`);
+  const { counts } = await pagedBack.waitFor(
+    'read:update',
+    ({ counts: [newest] }) => newest.id === latest.id,
+  );
+  assert.deepEqual(counts, [{ id: latest.id, readCount: 1 }]);
+  for (const device of elsewhere) {
+    await device.settle();
+    assert.deepEqual(device.payloads('read:update'), []);
+  }
 });

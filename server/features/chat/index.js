@@ -1,9 +1,18 @@
-import { attachmentMessageInput, historyQuery, messageInput } from '../../../domain/chat.js';
+import {
+  attachmentMessageInput,
+  cancelInput,
+  historyQuery,
+  messageInput,
+  readQuery,
+  watchInput,
+} from '../../../domain/chat.js';
 import { pageQuery } from '../../../domain/fields.js';
 import { UNKNOWN_TYPE } from '../../../domain/storage.js';
 import { receiveUpload } from '../../platform/storage/index.js';
 import { downloadAttachment, sendAttachment } from './attachments.js';
-import { listMessages, markRoomRead } from './history.js';
+import { cancelMessage, deleteMessage } from './deletion.js';
+import { listMessages } from './history.js';
+import { gatherReadCounts, markRoomRead, watchRoom } from './readMarks.js';
 import { listRooms } from './rooms.js';
 import { sendMessage } from './send.js';
 
@@ -30,7 +39,8 @@ export default {
       method: 'post',
       path: '/rooms/:roomId/read',
       access: 'member',
-      summary: "Mark a room's messages as read by the caller",
+      summary: "Mark a room's messages as read by the caller, as far as position if that is given",
+      query: readQuery,
       handle: markRoomRead,
     },
     {
@@ -45,6 +55,13 @@ export default {
       handle: sendAttachment,
     },
     {
+      method: 'delete',
+      path: '/rooms/:roomId/messages/:messageId',
+      access: 'member',
+      summary: "Delete a message's text and attachment, as its sender or an administrator in the room",
+      handle: deleteMessage,
+    },
+    {
       method: 'get',
       path: '/rooms/:roomId/messages/:messageId/attachment',
       access: 'member',
@@ -53,5 +70,10 @@ export default {
       handle: downloadAttachment,
     },
   ],
-  socketEvents: [{ name: 'message:send', payload: messageInput, handle: sendMessage }],
+  socketEvents: [
+    { name: 'message:send', payload: messageInput, handle: sendMessage },
+    { name: 'message:cancel', payload: cancelInput, handle: cancelMessage },
+    { name: 'room:watch', payload: watchInput, handle: watchRoom },
+  ],
+  signals: { roomRead: gatherReadCounts },
 };

@@ -28,6 +28,8 @@ export const findRoom = async (db, member, roomId) =>
 
 // A tab shows "99+" from there on, so years of unread messages are never counted.
 const MOST_UNREAD_COUNTED = 100;
+// By these a device that was away learns that its saved copy of a room holds a deleted message.
+const MOST_DELETIONS_LISTED = 30;
 
 export async function listRooms({ db, member, query: { cursor, limit } }) {
   const after = readCursor(cursor, z.tuple([z.boolean(), z.int32(), id])) ?? [null, null, null];
@@ -38,13 +40,16 @@ export async function listRooms({ db, member, query: { cursor, limit } }) {
          SELECT count(*) FILTER (WHERE sender_membership_id <> $2) FROM (
            SELECT sender_membership_id FROM messages WHERE room_id = r.id AND position > coalesce(mark.position, 0)
            ORDER BY position DESC LIMIT ${MOST_UNREAD_COUNTED}) newest
-       ) ELSE 0 END AS unread_count
+       ) ELSE 0 END AS unread_count,
+       ARRAY(SELECT to_json(position) FROM messages WHERE room_id = r.id AND deleted_at IS NOT NULL
+             ORDER BY deleted_at DESC LIMIT ${MOST_DELETIONS_LISTED}) AS deleted_positions
      FROM chat_rooms r
      LEFT JOIN read_marks mark ON mark.membership_id = $2 AND mark.room_id = r.id
      LEFT JOIN LATERAL (
        SELECT position, sender_membership_id, json_build_object(
          'position', position,
          'text', text,
+         'deleted', deleted_at IS NOT NULL,
          'senderName', (SELECT display_name FROM memberships WHERE id = sender_membership_id)) AS preview
        FROM messages WHERE room_id = r.id ORDER BY position DESC LIMIT 1
      ) latest ON true

@@ -1,8 +1,8 @@
 import { ACTIVE_MEMBERSHIPS, sessionIsLive } from '../../platform/access.js';
 import { prepared } from '../../platform/database/queries.js';
 import { found, Refusal } from '../../platform/refusal.js';
-import { MESSAGE_COLUMNS } from './history.js';
 import { countSocketMessage } from './limit.js';
+import { MESSAGE_COLUMNS } from './messages.js';
 import { admits, findRoom, listenersOf } from './rooms.js';
 
 // One round trip checks the session, the membership and the room, and stores the message.
@@ -55,9 +55,10 @@ async function storeAndBroadcast(context) {
 const lastSends = new WeakMap();
 
 /** A socket's messages are stored in the order sent, even when it does not wait for acknowledgements. */
-export function sendMessage(context) {
-  const send = () => storeAndBroadcast(context);
-  const sending = lastSends.get(context.socket)?.then(send, send) ?? send();
-  lastSends.set(context.socket, sending);
+export function afterEarlierSends(socket, send) {
+  const sending = lastSends.get(socket)?.then(send, send) ?? send();
+  lastSends.set(socket, sending);
   return sending;
 }
+
+export const sendMessage = (context) => afterEarlierSends(context.socket, () => storeAndBroadcast(context));

@@ -32,7 +32,7 @@ async function setDeleted({ realtime }, tx, actor, deleted) {
   );
   tx.afterCommit(async () => {
     await realtime.recheck(userIds);
-    realtime.emit(userIds.map(rooms.user), 'membership:update', { communityId });
+    realtime.cue(userIds.map(rooms.user), 'membership:update', { communityId });
   });
 }
 

@@ -51,6 +51,6 @@ export async function changeSettings({ realtime, session, member, body }, tx) {
       member,
       after.leadersSeeContacts ? 'contacts_shown_to_leaders' : 'contacts_hidden_from_leaders',
     );
-  tx.afterCommit(() => realtime.emit([rooms.community(communityId)], 'community:update', { communityId }));
+  tx.afterCommit(() => realtime.cue([rooms.community(communityId)], 'community:update', { communityId }));
   return after;
 }

@@ -18,7 +18,7 @@ export const listColumns = async ({ db, member }) => ({
 async function record({ member, realtime }, tx, action, details) {
   const { communityId } = member;
   await logAction(tx, member, action, details);
-  tx.afterCommit(() => realtime.emit([rooms.admins(communityId)], 'members:update', { communityId }));
+  tx.afterCommit(() => realtime.cue([rooms.admins(communityId)], 'members:update', { communityId }));
 }
 
 export async function addColumn(context, tx) {

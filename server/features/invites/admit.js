@@ -6,7 +6,7 @@ import { signalInvites } from './sending.js';
 /** Has the administrators' lists and these applicants' screens fetch again. */
 export const signalRequests = ({ realtime }, tx, communityId, userIds) =>
   tx.afterCommit(() =>
-    realtime.emit([rooms.admins(communityId), ...userIds.map(rooms.user)], 'join-requests:update', {
+    realtime.cue([rooms.admins(communityId), ...userIds.map(rooms.user)], 'join-requests:update', {
       communityId,
     }),
   );

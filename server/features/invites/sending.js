@@ -16,7 +16,7 @@ export async function signalInvites({ realtime }, tx, communityId, invites) {
     invites.map(({ destination }) => destination),
   ]);
   tx.afterCommit(() =>
-    realtime.emit([rooms.admins(communityId), ...userIds.map(rooms.user)], 'invites:update', { communityId }),
+    realtime.cue([rooms.admins(communityId), ...userIds.map(rooms.user)], 'invites:update', { communityId }),
   );
 }
 

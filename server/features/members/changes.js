@@ -114,8 +114,8 @@ export async function changeDirectory(services, tx, actor, work) {
   const userIds = adults.flatMap(({ userId }) => userId ?? []);
   tx.afterCommit(async () => {
     await realtime.recheck(userIds);
-    realtime.emit(userIds.map(rooms.user), 'membership:update', { communityId });
-    if (adults.length > 0) realtime.emit([rooms.admins(communityId)], 'members:update', { communityId });
+    realtime.cue(userIds.map(rooms.user), 'membership:update', { communityId });
+    if (adults.length > 0) realtime.cue([rooms.admins(communityId)], 'members:update', { communityId });
   });
   return result;
 }

@@ -133,4 +133,4 @@ export async function setArchived(change, groupIds, archived) {
 
 /** Has open screens fetch the groups again once the transaction commits. */
 export const tellGroupsChanged = ({ realtime }, tx, communityId) =>
-  tx.afterCommit(() => realtime.emit([rooms.community(communityId)], 'groups:update', { communityId }));
+  tx.afterCommit(() => realtime.cue([rooms.community(communityId)], 'groups:update', { communityId }));

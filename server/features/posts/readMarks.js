@@ -26,10 +26,8 @@ const MARK_READ = prepared(`
 /** Tells the reader's devices, administrators, and the leaders who follow up this reader's groups. */
 function emitMark(realtime, event, { communityId, postId, readerId, anonymous, helpedGroupIds }) {
   const followers = anonymous ? [] : [rooms.admins(communityId), ...helpedGroupIds.map(rooms.leaders)];
-  realtime.emitEach([
-    { targets: [rooms.member(readerId)], event, payload: { communityId, postId } },
-    { targets: followers, event: 'reach:update', payload: { communityId, postId } },
-  ]);
+  realtime.emit([rooms.member(readerId)], event, { communityId, postId });
+  realtime.cue(followers, 'reach:update', { communityId, postId });
 }
 
 export async function markRead({ db, realtime }, { id: readerId, communityId }, postId) {

@@ -4,6 +4,7 @@ import { authorize } from '../access.js';
 import { errorReply } from '../errorReply.js';
 import { translator } from '../translate.js';
 import { validate } from '../validate.js';
+import { spreadOver } from './crowds.js';
 import { reseat, rooms } from './rooms.js';
 
 export const joinCommunity = {
@@ -17,8 +18,12 @@ export const joinCommunity = {
   },
 };
 
-// Lets an app tell a quiet connection from one that hangs.
-const PING = { name: 'ping', payload: z.unknown(), handle: () => ({}) };
+// Lets an app tell a quiet connection from one that hangs, and how long a queue there would be to reconnect.
+const PING = {
+  name: 'ping',
+  payload: z.unknown(),
+  handle: ({ socket }) => spreadOver(socket.nsp.sockets.size),
+};
 
 // A browser cannot set a WebSocket's headers, so the app names its language beside the token.
 function translatorOf({ handshake: { auth, headers } }) {
