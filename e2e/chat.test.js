@@ -65,7 +65,10 @@ test('acceptance 12: a message sent offline shows as pending, then sends on reco
   assert.equal(await bubble(page, '送信待ち').count(), 3);
   assert.equal(await button(page, '添付する').isDisabled(), true);
   assert.deepEqual(await textsIn(hanako, id), []);
+  await write(page, 'やっぱりやめる');
   await checkScreen(page, 'chat-offline');
+  await button(bubble(page, 'やっぱりやめる'), '取り消す').click();
+  await bubble(page, 'やっぱりやめる').waitFor({ state: 'detached' });
   await button(page, '戻る').click();
   await button(page, /全員.*送信待ち/).click();
   await bubble(page, '三つ目').waitFor();
@@ -154,7 +157,7 @@ test('Enter sends, unless it confirms an IME conversion or the text is too long'
 });
 
 test('a long room opens at its end, follows new messages and pages back', async () => {
-  const { id, admin, hanako } = await addClub();
+  const { id, admin, hanako, addMember } = await addClub();
   const socket = await admin.connect();
   await Promise.all(Array.from({ length: 50 }, (_, index) => say(socket, id, `第${index + 1}便`)));
   const page = await app.open(hanako, `C/chat/${id}`);
@@ -170,6 +173,16 @@ test('a long room opens at its end, follows new messages and pages back', async 
   await button(page, '以前のメッセージを表示').click();
   await button(page, '以前のメッセージを表示').waitFor({ state: 'detached' });
   await untilInView(page, '第22便');
+  await scrollUpTo('第1便');
+  await (await addMember()).ok.post(`C/rooms/${id}/read`);
+  await bubble(page, /第1便.*既読 2/).waitFor();
+  await button(page, '最新へ移動').waitFor();
+  await say(socket, id, '第52便');
+  await button(page, '新着を見る').waitFor();
+  await checkScreen(page, 'chat-way-down');
+  await button(page, '新着を見る').click();
+  await untilInView(page, '第52便');
+  await button(page, /新着を見る|最新へ移動/).waitFor({ state: 'detached' });
   await scrollUpTo('第1便');
   await write(page, '最後の一言');
   await untilInView(page, '最後の一言');
@@ -233,4 +246,84 @@ test("an archived group's room can be read but not written in", async () => {
   await text(page, 'its chat is read-only').waitFor();
   assert.equal(await page.getByRole('textbox').count(), 0);
   await checkScreen(page, 'chat-archived');
+});
+
+test('a photo whose reply was lost is one photo with its caption, enlarges, and can be deleted', async () => {
+  const { id, admin, hanako } = await addClub();
+  const page = await app.open(hanako, `C/chat/${id}`, { serviceWorkers: 'block' });
+  const loseReply = async (route) => {
+    const { clientId } =
+      route
+        .request()
+        .postDataBuffer()
+        ?.toString()
+        .match(/name="clientId"\s+(?<clientId>\S+)/)?.groups ?? {};
+    await hanako.ok.post(
+      `C/rooms/${id}/messages`,
+      formWith(photo.buffer, { name: photo.name, fields: { clientId } }),
+    );
+    await route.abort();
+  };
+  const photo = { name: '会場.jpg', mimeType: 'image/jpeg', buffer: await blankPhoto().toBuffer() };
+  await page.route('**/messages', loseReply, { times: 1 });
+  await button(page, '添付する').click();
+  await chooseFile(button(page, 'ファイルを選ぶ'), photo);
+  const failure = page.waitForEvent('requestfailed');
+  await button(page, '送信').click();
+  await failure;
+  await write(page, '会場の写真です');
+  await eventually(async () => (await textsIn(hanako, id)).length === 2);
+  const { items } = await hanako.ok.get(`C/rooms/${id}/messages`);
+  assert.deepEqual(
+    items.map((message) => [message.text, message.hasAttachment]),
+    [
+      ['会場の写真です', false],
+      ['', true],
+    ],
+  );
+  await page.getByRole('img', { name: '写真：会場.jpg' }).click();
+  await button(page, '拡大する').click();
+  await page.keyboard.press('Escape');
+
+  const chair = await app.open(admin, `C/chat/${id}`);
+  await button(bubble(chair, '会場.jpg'), '削除').click();
+  await text(chair, '操作履歴に残ります').waitFor();
+  await button(chair.getByRole('dialog'), '削除').click();
+  for (const each of [chair, page]) await bubble(each, '削除されました').waitFor();
+  await untilErased(page, '会場.jpg');
+  await checkScreen(chair, 'chat-deleted');
+});
+
+test("an unopened room's saved copy, preview and count follow, and a failed history marks nothing", async () => {
+  const { id, admin, hanako } = await addClub();
+  const socket = await admin.connect();
+  const early = await say(socket, id, '開く前の連絡');
+  const page = await app.open(hanako, 'C/chat', { serviceWorkers: 'block' });
+  await untilStored(page, early.id);
+  await hanako.ok.post(`C/rooms/${id}/read`);
+  await button(page, /開く前の連絡$/).waitFor();
+  const slip = await say(socket, id, '誤送信');
+  await untilStored(page, slip.id);
+  await admin.ok.delete(`C/rooms/${id}/messages/${slip.id}`);
+  await button(page, /全員.*削除されました/).waitFor();
+  await untilErased(page, '誤送信');
+
+  await goOffline(page);
+  await admin.ok.delete(`C/rooms/${id}/messages/${early.id}`);
+  await page.context().setOffline(false);
+  await untilErased(page, '開く前の連絡');
+  await untilStored(page, (await say(socket, id, '最新の連絡')).id);
+  await goOffline(page);
+  await button(page, /全員/).click();
+  await bubble(page, '最新の連絡').waitFor();
+
+  await page.route('**/messages?*', (route) => route.fulfill({ status: 500 }));
+  await page.context().setOffline(false);
+  await text(page, 'メッセージを読み込めませんでした').waitFor();
+  await checkScreen(page, 'chat-failed');
+  const waiting = async () => (await hanako.ok.get('C/rooms')).items[0].unreadCount;
+  assert.equal(await waiting(), 2);
+  await page.unroute('**/messages?*');
+  await button(page.getByRole('alert'), /./).click();
+  await eventually(async () => (await waiting()) === 0);
 });

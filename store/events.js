@@ -1,6 +1,7 @@
 import { dismissNotifications, showNotification } from '../utils/notify';
 import { api } from './api';
-import { receiveMessage, showReadCounts } from './chat';
+import { receiveMessage, showDeletedMessage, showReadCounts, showRoomRead, tellWatchedRoom } from './chat';
+import { afterWait, placeInCrowd } from './crowd';
 import { showNotice } from './notices';
 import { resumeOutbox } from './outboxSender';
 import { changePost, dropPost, refetchFilteredFeeds, showChangedPost, showNewPost } from './posts';
@@ -9,8 +10,9 @@ import { showTally } from './results';
 
 const refetch =
   (...tags) =>
-  () =>
-    api.util.invalidateTags(tags);
+  (payload) =>
+  (dispatch) =>
+    afterWait(placeInCrowd(payload), () => dispatch(api.util.invalidateTags(tags)));
 
 const refetchReachSoon = refetchSoon('Reach');
 
@@ -30,13 +32,14 @@ const dismissNotification =
 
 /** What each socket event changes. Every function turns the event's payload into an action or a thunk. */
 export const SOCKET_EVENTS = {
-  connect: [resumeOutbox],
+  connect: [resumeOutbox, () => tellWatchedRoom],
   'community:update': [refetch('Community')],
   'groups:update': [refetch('Groups')],
   'invites:update': [refetch('Invites')],
   'join-requests:update': [refetch('JoinRequests', 'Members', 'Groups', 'Invites')],
   'members:update': [refetch('Members', 'Groups')],
   'membership:update': [refetch('Live', 'Communities')],
+  'message:delete': [showDeletedMessage],
   'message:new': [receiveMessage],
   'notice:new': [refetch('Notices', 'NoticeCount')],
   'notice:update': [showNotice, refetch('NoticeCount')],
@@ -49,6 +52,7 @@ export const SOCKET_EVENTS = {
   'post:update': [showChangedPost, refetch('ScheduledPosts')],
   'reach:update': [refetchReachSoon],
   'read:update': [showReadCounts],
+  'room:read': [showRoomRead],
   // Answering also counts as reading.
   'tally:update': [showTally, refetchSoon('Results'), refetchReachSoon],
 };

@@ -14,6 +14,11 @@ import { useCommunity } from '../../context/CommunityContext';
 import { LIMITS } from '../../domain/limits';
 import { useIsOffline } from '../../store/connection';
 import { useHasNoPosts } from '../../store/feed';
+import { laterNotice } from '../navigation/laterScreen';
+
+const SendingNotice = laterNotice('SendingNotice');
+// Every leader's Home asks, all day.
+const SENDING_POLL_MS = 60_000;
 
 export function Home({ navigation }) {
   const { t } = useTranslation();
@@ -57,6 +62,7 @@ export function Home({ navigation }) {
       {!isBlank && <MarkFilters filters={filters} onChange={setFilter} />}
       {!isFiltered && (
         <>
+          {can.post && <SendingNotice pollMs={SENDING_POLL_MS} />}
           <AwaitingPosts onShowAll={() => setFilter('unanswered', true)} />
           <SetupChecklist hasPosts={!isBlank} />
           {!isBlank && <NotificationHint />}

@@ -7,6 +7,7 @@ import { LIMITS } from '../../domain/limits';
 import { useIsOffline } from '../../store/connection';
 import { useChangeInvitesMutation } from '../../store/invites';
 import { showSuccess } from '../../utils/toast';
+import { useSending } from '../sending/useSending';
 import { Button } from '../ui/Button';
 
 function BulkButton({ change, status, count, tone }) {
@@ -15,6 +16,8 @@ function BulkButton({ change, status, count, tone }) {
   const confirm = useConfirm();
   const isOffline = useIsOffline();
   const [changeInvites] = useChangeInvitesMutation();
+  const { wouldWait } = useSending({ refetchOnMountOrArgChange: false });
+  const mayWait = change === 'resend' && ['email', 'sms'].some(wouldWait);
 
   async function run() {
     const question = {

@@ -9,11 +9,11 @@ import { useSending } from './useSending';
 const POLL_MS = 5000;
 
 /** Says what is held up and why, and `beforeInviting` also what would be. Most communities never see it. */
-export function SendingNotice({ beforeInviting }) {
+export function SendingNotice({ beforeInviting, pollMs = POLL_MS }) {
   const { t } = useTranslation();
   const { dateTime } = useDates();
   const { communityId } = useCommunity();
-  const { faults, allowance } = useSending({ pollingInterval: useIsFocused() ? POLL_MS : 0 });
+  const { faults, allowance } = useSending({ pollingInterval: useIsFocused() ? pollMs : 0 });
   const held = allowance?.held;
   // A post is held only where it goes by SMS.
   const holdsSome = held?.sms > 0 || (beforeInviting && held?.email > 0);

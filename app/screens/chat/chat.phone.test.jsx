@@ -108,3 +108,29 @@ test('an ended session takes the saved chat off the phone', async () => {
   await act(async () => void socket.receive('connect_error', new Error('not_signed_in')));
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual(['persist:preferences']));
 });
+
+test('a pending message that is cancelled is never sent, and the server is told in case it had arrived', async () => {
+  const [send, cancel] = [jest.fn(messageOf), jest.fn()];
+  Object.assign(socket.replies, { 'message:send': send, 'message:cancel': cancel });
+  await openRoom();
+  await act(async () => void socket.disconnect('transport close'));
+  type('やっぱりやめる');
+  await press('送信');
+  layOutLists();
+  await press('取り消す');
+  await waitFor(async () => expect(await savedOnDevice()).not.toContain('やっぱりやめる'));
+  await act(async () => void socket.connect());
+  await waitFor(async () => expect(await savedOnDevice()).not.toContain('ccn.outbox'));
+  expect(cancel.mock.calls).toEqual([[{ communityId: COMMUNITY_ID, clientId: expect.any(String) }]]);
+  expect(send).not.toHaveBeenCalled();
+});
+
+test('in a crowd, the app takes a place of its own for reconnecting', async () => {
+  socket.replies.ping = () => ({ spreadMs: 10_000 });
+  await openRoom();
+  const { reconnectionDelay } = socket.io;
+  await waitFor(() => expect(reconnectionDelay.mock.lastCall?.[0]).toBeGreaterThan(1000), {
+    timeout: 20_000,
+  });
+  expect(reconnectionDelay.mock.lastCall[0]).toBeLessThan(11_000);
+});

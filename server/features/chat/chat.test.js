@@ -172,7 +172,7 @@ test('"read by" leaves out the sender, and moves only when someone opens the roo
   assert.equal(await isUnread(admin), false);
   const second = await say(socket, id, 'second');
   assert.deepEqual(await counts(), [0, 1]);
-  await socket.waitFor('read:update', ({ counts: [newest] }) => newest.readCount === 1);
+  await socket.waitFor('read:update', ({ counts }) => counts.at(-1).readCount === 1);
   assert.ok(socket.payloads('read:update').length <= 2);
 
   await (await addMember()).ok.get(`C/rooms/${id}/messages`);
