@@ -47,4 +47,13 @@ test('administrators are told of the allowance before they invite, and of mail t
   const reader = await app.open(admin, `C/posts/${post.id}`);
   await text(reader, /メールの送信が止まっています。送信サービスの上限/).waitFor();
   await checkScreen(reader, 'sending-held-up');
+  const home = await app.open(admin, 'C');
+  await text(home, /メールの送信が止まっています/).waitFor();
+  await checkScreen(home, 'sending-home');
+
+  await page.reload();
+  await text(page, /メールの送信が止まっています/).waitFor();
+  await button(page, 'まとめて再送').click();
+  await button(page.getByRole('dialog'), '再送').click();
+  await text(page, /すぐに送れない招待は/).waitFor();
 });

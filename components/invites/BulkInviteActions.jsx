@@ -26,10 +26,9 @@ function BulkButton({ change, status, count, tone }) {
       confirmLabel: t(`invites.${change}.label`),
       tone,
     };
-    if (await confirm(question))
-      showSuccess(
-        t(`invites.${change}.done`, await changeInvites({ communityId, change, status, count }).unwrap()),
-      );
+    if (!(await confirm(question))) return;
+    const outcome = await changeInvites({ communityId, change, status, count }).unwrap();
+    showSuccess(mayWait ? t('sending.invitesMayWait') : t(`invites.${change}.done`, outcome));
   }
 
   return (
