@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { addSchool, answer } from '../../features/posts/testing.js';
-import { assertOnceASecond } from '../../testing/client.js';
-import { startTestServer } from '../../testing/index.js';
-import { eventually } from '../../testing/wait.js';
+import { addSchool, answer } from '../features/posts/testing.js';
+import { assertOnceASecond } from '../testing/client.js';
+import { startTestServer } from '../testing/index.js';
+import { eventually } from '../testing/wait.js';
 
 const server = await startTestServer();
 after(() => server.close());
