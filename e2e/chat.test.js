@@ -183,6 +183,7 @@ test('a long room opens at its end, follows new messages and pages back', async 
   await button(page, '新着を見る').click();
   await untilInView(page, '第52便');
   await button(page, /新着を見る|最新へ移動/).waitFor({ state: 'detached' });
+  await page.mouse.move(200, 400);
   await scrollUpTo('第1便');
   await write(page, '最後の一言');
   await untilInView(page, '最後の一言');
