@@ -79,9 +79,11 @@ async function trust(config, community) {
 
 async function demo(config) {
   const { fillWithDemo } = await import('./demo/index.js');
-  const { administrator, member } = await fillWithDemo(config);
+  const { administrator, leader, member } = await fillWithDemo(config);
   console.log(`The demo is ready. Start the server without SMTP_URL, and sign in as`);
-  console.log(`  ${administrator}  (administrator)\n  ${member}  (member)`);
+  console.log(
+    `  ${administrator}  (administrator)\n  ${leader}  (class leader)\n  ${member}  (parent of two)`,
+  );
 }
 
 export const COMMANDS = {

@@ -69,16 +69,27 @@ test('a backup that cannot be saved says so', async () => {
   assert.match(await ccn(['backup', 'no/such/folder.tar.gz'], site.env, 1), /^The backup cannot be saved as/);
 });
 
-test('the demo names two people who can sign in and look around, and mails nobody', async () => {
-  const [administrator, member] = demoOutput.match(/\S+@example\.jp/g);
+test('the demo names three people who can sign in and look around, and mails nobody', async () => {
+  const [administrator, leader, member] = demoOutput.match(/\S+@example\.jp/g);
   const chair = await signInFromTerminal(server, administrator);
   const parent = await signInFromTerminal(server, member);
-  assert.equal((await chair.ok.get('C/members?limit=200')).items.length, 72);
+  const classLeader = await signInFromTerminal(server, leader);
+  const { counts } = await chair.ok.get('C/directory');
+  assert.deepEqual(
+    [counts.households, counts.children, counts.byReach],
+    [72, 87, { account: 71, invited: 0, paper: 6 }],
+  );
   assert.equal((await chair.ok.get('C/posts')).items.length, 7);
+  const [meeting] = (await chair.ok.get('C/posts?type=vote')).items;
+  const tally = await chair.ok.get(`C/posts/${meeting.id}/tally`);
+  assert.deepEqual([tally.questions.length, tally.responders, tally.quorum.met], [3, 60, true]);
+  const [classNews] = (await classLeader.ok.get('C/posts?type=announcement')).items;
+  assert.equal(classNews.can.manage, true);
+  assert.equal((await parent.ok.get('C/household')).children.length, 2);
   const { items } = await parent.ok.get('C/posts?unanswered=true');
   assert.deepEqual(
     items.map(({ title }) => title),
-    ['授業参観後の懇談会の出欠', '第2号議案 予算案の承認'],
+    ['授業参観後の懇談会の出欠', '書面総会の議決'],
   );
   assert.doesNotMatch(server.output, /To parent/);
   assert.match(refusedDemo, /needs an empty database/);
