@@ -25,13 +25,13 @@ async function drain(http, io) {
   clearTimeout(deadline);
 }
 
-export async function startServer(config) {
+export async function startServer(config, served = routes) {
   const services = await openServices(config);
   const { db, jobs, realtime } = services;
 
   const http = createServer(
     { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: SLOWEST_UPLOAD_MS },
-    createHttpApp(routes, services),
+    createHttpApp(served, services),
   );
   realtime.io.attach(http);
   serveSocketEvents(socketEvents, services);

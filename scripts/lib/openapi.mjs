@@ -2,7 +2,8 @@ import { readFileSync } from 'node:fs';
 import { OpenApiGeneratorV31, OpenAPIRegistry } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 import { routes } from '../../server/features/index.js';
-import { fullPath } from '../../server/platform/http/routes.js';
+import { fullPath, routeKey } from '../../server/platform/http/routes.js';
+import { REPLIES } from '../../server/replies/index.js';
 import { inRoot } from './files.mjs';
 
 export const OPENAPI_FILE = inRoot('docs/openapi.json');
@@ -20,6 +21,7 @@ const refusal = z
     error: z.object({
       code: z.string(),
       message: z.string(),
+      reason: z.string().optional(),
       fields: z.record(z.string(), z.string()).optional(),
     }),
   })
@@ -34,6 +36,11 @@ function bodyOf({ body, upload }) {
       ...(upload && { 'multipart/form-data': { schema: z.object({ ...body?.shape, [upload]: file }) } }),
     },
   };
+}
+
+function contentOf(route) {
+  const schema = REPLIES[routeKey(route)];
+  return schema ? { 'application/json': { schema } } : route.produces && { [route.produces]: {} };
 }
 
 function describe(route) {
@@ -53,7 +60,7 @@ function describe(route) {
     responses: {
       [route.status ?? '2XX']: {
         description: 'Success',
-        content: route.produces && { [route.produces]: {} },
+        content: contentOf(route),
       },
       '4XX': {
         description: 'A refusal, worded in the Accept-Language',

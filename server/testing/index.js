@@ -5,6 +5,7 @@ import { withDatabase } from '../services.js';
 import { assertLogIsWorded } from './actionLog.js';
 import { createClient } from './client.js';
 import { startGateways } from './gateways.js';
+import { checkReplies } from './replyCheck.js';
 import { createSeeder } from './seed.js';
 import { createSite, freePort } from './site.js';
 
@@ -18,10 +19,11 @@ export async function startTestServer(settings = {}, backup) {
   const url = `http://127.0.0.1:${PORT}`;
   const config = readConfig({ ...site.env, ...gateways.env, PORT, PUBLIC_URL: url, ...settings });
   if (backup) await withDatabase(config, (services) => restoreBackup(services, backup));
+  const replies = checkReplies();
   let running;
 
   async function start() {
-    running = await startServer(config);
+    running = await startServer(config, replies.routes);
     const { services } = running;
     return Object.assign(server, { services, db: services.db }, createSeeder(services.db, url));
   }
@@ -39,6 +41,7 @@ export async function startTestServer(settings = {}, backup) {
     async close() {
       try {
         await assertLogIsWorded(server.db);
+        replies.assertAllMatched();
       } finally {
         await running.close();
         await Promise.all([gateways.close(), site.remove()]);

@@ -17,6 +17,12 @@ export function fullPath({ access, path, isPage }) {
   return access === 'public' || access === 'user' ? `/api${path}` : `/api/communities/:communityId${path}`;
 }
 
+/** A route's short name, such as `GET C/posts`, where `C` is the community. */
+export const routeKey = (route) =>
+  `${route.method.toUpperCase()} ${fullPath(route)
+    .replace('/api', '')
+    .replace(/^\/communities\/:communityId/, 'C')}`;
+
 /** A parameter named `…Id` that is not an id can match nothing. */
 const checkedParams = (params) =>
   Object.fromEntries(
