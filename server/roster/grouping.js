@@ -2,10 +2,11 @@
 export function indexBy(items, keysOf) {
   const index = new Map();
   for (const item of items) {
-    for (const key of new Set([keysOf(item)].flat())) {
+    const keys = keysOf(item);
+    for (const key of Array.isArray(keys) ? new Set(keys) : [keys]) {
       if (!key) continue;
-      if (!index.has(key)) index.set(key, []);
-      index.get(key).push(item);
+      if (index.has(key)) index.get(key).push(item);
+      else index.set(key, [item]);
     }
   }
   return index;

@@ -88,7 +88,7 @@ export const readFeed = ({ db, member, query }) =>
     `feed ${member.communityId} ${JSON.stringify(query)}`,
     member,
     (members) => readFeeds(db, members, query),
-    { atOnce: 1 },
+    { atOnce: 2, largest: 25 },
   );
 
 export const listScheduled = ({ db, member, query }) =>

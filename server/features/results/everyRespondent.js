@@ -34,7 +34,7 @@ const everyRespondent = (post, { order, list = 'all', filters, withDetails, with
       CASE WHEN ${order === 'roster'} OR arrival IS NULL THEN ${ROSTER_KEY} END AS roster_key
       ${answersLater && hasWritten(post) ? '' : `, ${answerColumns(post)}`}
       ${withDetails ? `, ${DETAILS}` : ''} ${withReads ? `, ${READS}` : ''}
-    FROM ${respondentsOf(post, bind, { withHousehold: withDetails })} who
+    FROM ${respondentsOf(post, bind, { withHousehold: withDetails, onlyAnswered: list === 'responses' })} who
     WHERE ${isOnList(post, bind, { ...filters, list })}`,
   );
 

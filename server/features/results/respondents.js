@@ -80,14 +80,14 @@ const ANSWER_COLUMNS = `answer.id AS response_id, answer.arrival, answer.option_
   answer.via, answer.saved_by, answer.created_at, answer.updated_at, answer.turn,
   answer.revision AS response_revision`;
 
-function openRespondents(post, bind, { postId, scope, among, answers, withHousehold }) {
+function openRespondents(post, bind, { postId, scope, among, answers, withHousehold, onlyAnswered }) {
   const kind = KINDS[post.answerPer];
   const inCommunity = () => `community_id = ${bind(post.communityId)}::uuid`;
   const only = among ? (column) => `${column} = ANY(${among})` : inCommunity;
   const askedEarlier = `SELECT respondent_id FROM anonymous_audiences WHERE post_id = ${postId}`;
-  const isCounted = `answer.arrival IS NOT NULL
-    OR ${isAmong('entry.id', `SELECT respondent_id FROM post_respondents(${postId})`)}
+  const isAsked = `${isAmong('entry.id', `SELECT respondent_id FROM post_respondents(${postId})`)}
     ${post.anonymous ? `OR ${isAmong('entry.id', askedEarlier)}` : ''}`;
+  const isCounted = `(answer.arrival IS NOT NULL) IS TRUE ${onlyAnswered ? '' : `OR ${isAsked}`}`;
   const respondents = `
     SELECT entry.id AS respondent_id, ${kind.columns(postId)}, ${ANSWER_COLUMNS}
     FROM (${kind.entries(only)}) entry FULL JOIN (${answers}) answer ON answer.respondent_id = entry.id
@@ -120,6 +120,7 @@ export function rowOfAdults(post, { table, postId, who, order }) {
 /**
  * A subquery with a row for each respondent within the post's `scope`: those whom it asks now and anyone who
  * answered and has left, or those who were counted at its close. `among` are ids from an earlier reading.
+ * A caller that keeps `onlyAnswered` rows can say so, which spares planning the audience.
  *
  * - The respondent: `respondent_id, display_name, sort_key, reading, class_number, group_ids, reach, has_left,
  *   household_id`, and a member's `role, joined_at`. `withHousehold` adds `household_name, household_number`.
@@ -128,7 +129,7 @@ export function rowOfAdults(post, { table, postId, who, order }) {
  * - The answer, or nulls: `response_id, arrival, option_ids, written, comment, via, saved_by, created_at,
  *   updated_at, response_revision`, and an applicant's `turn`.
  */
-export function respondentsOf(post, bind, { among, withHousehold } = {}) {
+export function respondentsOf(post, bind, { among, withHousehold, onlyAnswered } = {}) {
   const postId = `${bind(post.id)}::uuid`;
   const ids = among && `${bind(among)}::uuid[]`;
   const scope = post.scope && `${bind(post.scope)}::uuid[]`;
@@ -136,7 +137,7 @@ export function respondentsOf(post, bind, { among, withHousehold } = {}) {
   const answers = `
     SELECT * FROM (SELECT *, ${turn} AS turn FROM responses WHERE post_id = ${postId}) given
     WHERE ${ids ? `respondent_id = ANY(${ids})` : 'true'}`;
-  const parts = { postId, scope, among: ids, answers, withHousehold };
+  const parts = { postId, scope, among: ids, answers, withHousehold, onlyAnswered };
   const hasLeft = `NOT ${KINDS[post.answerPer].isPresent('respondent.respondent_id')}`;
   const firstRead = rowOfAdults(post, { table: 'post_reads', postId, who: 'respondent', order: 'read_at' });
   return `(

@@ -1,5 +1,4 @@
-import { readingKey } from '../../../domain/nameSearch.js';
-import { asDialled, comparisonKey } from '../../../domain/text.js';
+import { asDialled } from '../../../domain/text.js';
 import { todayIn, wallClock } from '../../../domain/time.js';
 import { fileName, writeTable } from '../../platform/tables/file.js';
 import { codeOf, DIRECTORY_COLUMNS } from '../../roster/directoryFile.js';
@@ -14,18 +13,12 @@ const adultsOf = ({ household }) => household.adults.filter(isActive);
 const reachOf = ({ hasAccount, invited }) => (hasAccount ? 'account' : invited ? 'invited' : 'paper');
 
 /** By class number, for those who have one, and then by reading. */
-function inListOrder(entries) {
-  const keyed = entries.map((entry) => [
-    entry.number ?? Infinity,
-    readingKey(entry.reading) || comparisonKey(entry.name),
-    entry,
-  ]);
-  keyed.sort(
-    ([number, key], [otherNumber, otherKey]) =>
-      number - otherNumber || (key < otherKey ? -1 : Number(key > otherKey)),
+const inListOrder = (entries) =>
+  entries.sort(
+    (one, other) =>
+      (one.number ?? Infinity) - (other.number ?? Infinity) ||
+      (one.sortKey < other.sortKey ? -1 : Number(one.sortKey > other.sortKey)),
   );
-  return keyed.map(([, , entry]) => entry);
-}
 
 /** Each of the chosen groups, or of all, with its `children` and the `adults` who are in it by themselves. */
 async function readLists({ db, member, query: { groupIds } }) {
@@ -54,11 +47,9 @@ async function readLists({ db, member, query: { groupIds } }) {
 /** A household's rows: its first adult beside its first child, and so on. A file by group holds whole households. */
 function rowsOf(household) {
   const adults = household.adults.filter(isActive);
-  return Array.from({ length: Math.max(adults.length, household.children.length) }, (_, place) => ({
-    household,
-    adult: adults[place],
-    child: household.children[place],
-  }));
+  const { children } = household;
+  const longer = adults.length > children.length ? adults : children;
+  return longer.map((_, place) => ({ household, adult: adults[place], child: children[place] }));
 }
 
 function tableOf({ directory, lists }, { query, member, t }) {
