@@ -4,7 +4,7 @@ importScripts('/sw-notifications.js');
 
 const CACHE = `release-${RELEASE.id}`;
 const PAGE = '/index.html';
-const SERVER_PATH = /^\/(api|socket\.io|r|invite)(\/|$)/;
+const SERVER_PATH = /^\/(api|socket\.io|r|invite|guide)(\/|$)/;
 
 async function saveRelease() {
   const cache = await caches.open(CACHE);

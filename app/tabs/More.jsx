@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ExitRow } from '../../components/auth/ExitRow';
 import { AdminMenu } from '../../components/communities/AdminMenu';
+import { HelpMenu } from '../../components/communities/HelpMenu';
 import { useDirectoryWording } from '../../components/members/useMemberWording';
 import { Section } from '../../components/ui/Card';
 import { MenuRow } from '../../components/ui/MenuRow';
@@ -37,6 +38,7 @@ export function More({ navigation }) {
         />
       </Section>
       {can.manageCommunity && <AdminMenu />}
+      {can.manageCommunity && <HelpMenu />}
       <ExitRow way="signOut" />
     </Screen>
   );

@@ -15,6 +15,7 @@ import feed from './feed.js';
 import files from './files.js';
 import followUp from './followUp.js';
 import groups from './groups.js';
+import guide from './guide.js';
 import households from './households.js';
 import invites from './invites.js';
 import links from './links.js';
@@ -44,6 +45,7 @@ export default joinParts([
   files,
   followUp,
   groups,
+  guide,
   households,
   invites,
   links,

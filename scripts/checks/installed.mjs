@@ -43,6 +43,7 @@ export async function assertInstallWorks(t, sourceFor) {
   assert.equal(members.length, 72);
   // These load their libraries on first use.
   await chair.ok.get(`C/posts/${posts[0].id}/results.xlsx`);
+  assert.match(String((await chair.get('/guide')).bytes), /<h1>管理者の手引き/);
   await chair.ok.post('C/roster/preview', formWith('new@example.jp'));
   assert.equal(await spawnCli(['backup', 'backup.tar.gz'], site.env, installed('.bin/ccn')).exited, 0);
 }

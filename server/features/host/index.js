@@ -2,6 +2,7 @@ import { readAllowance, releaseDueMessages } from '../../platform/messages/allow
 import { readFaults } from '../../platform/messages/pause.js';
 import { forgetOldRateLimits } from '../../platform/rateLimits.js';
 import { joinCommunity } from '../../platform/realtime/events.js';
+import { guidePage } from './guide.js';
 
 const vacuum = ({ db, signal }) => db.engine.vacuum?.(db, { signal });
 const checkpoint = ({ db }) => db.engine.checkpoint?.(db);
@@ -39,6 +40,7 @@ export default {
         allowance: await readAllowance(context, context.member.communityId),
       }),
     },
+    guidePage,
   ],
   socketEvents: [joinCommunity],
   periodicTasks: [

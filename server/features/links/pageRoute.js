@@ -57,7 +57,7 @@ const drawRefusal =
     sendPage({ req, res }, refusalPage(frame, status, body.error.message), status);
   };
 
-/** Makes `{method, path, summary, handle}` the route of a page, which only the token in its path opens. */
+/** Makes `{method, path, summary, handle}` the route of a page. It takes no session: what is private is opened by a token in the path. */
 export const asPage = (route) => ({
   ...route,
   access: 'public',

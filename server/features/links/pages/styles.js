@@ -45,7 +45,8 @@ summary{display:list-item}
 .badge.filled{color:var(--inverse);background:var(--fill)}
 .callout{padding:12px 16px;border-radius:16px;font-weight:700;color:var(--text);background:var(--tint)}
 .callout a{display:block;padding:8px 0;color:inherit}
-ul{padding-left:1.25em}
+ul,ol{padding-left:1.25em}
+li+li{margin-top:6px}
 fieldset{padding:0;border:0}
 .respondent{padding-left:12px;border-left:4px solid var(--line)}
 legend{padding:0;margin-bottom:8px;font-weight:700}

@@ -14,6 +14,7 @@ const groupsPath = async (scene) => ({ path: `/api/communities/${await scene.com
 export default {
   'GET /health': [ANYONE],
   'GET /host': [ANYONE],
+  'GET /guide': [ANYONE],
   'POST /auth/code': [ANYONE, () => ({ body: { destination: newAddress() } })],
   'POST /auth/code/status': [ANYONE, () => ({ body: { destination: newAddress() } })],
   'POST /auth/verify': [ANYONE, codeFrom('/api/auth/code')],
