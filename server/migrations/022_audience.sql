@@ -99,19 +99,22 @@ SELECT post_id, membership_id, community_id, household_id, type, answer_per, pin
   targeted AND published_at > joined_at - interval '30 days' AND (
     SELECT true FROM post_reads WHERE post_id = pair.post_id AND membership_id = pair.membership_id
   ) IS NULL AS unread,
-  type IN ('survey', 'vote', 'safety') AND is_open(status, deadline) AND targeted AND NOT has_left_ballot AND CASE answer_per
-    WHEN 'child' THEN EXISTS (
-      SELECT FROM post_respondents(pair.post_id) child WHERE child.household_id = pair.household_id
-        AND (SELECT true FROM responses WHERE post_id = pair.post_id AND respondent_id = child.respondent_id) IS NULL
-      OFFSET 0)
-    ELSE (
-      SELECT true FROM responses WHERE post_id = pair.post_id
-        AND respondent_id = CASE answer_per WHEN 'member' THEN pair.membership_id ELSE pair.household_id END
-    ) IS NULL
-  END AS unanswered
+  -- A recruitment puts no badge on anyone, though they can be reminded of it.
+  type <> 'recruitment' AND awaited AS unanswered, awaited
 FROM post_member_pairs pair,
   -- Whoever else can see a post that is out is in its audience, so only administrators need a second look.
-  LATERAL (SELECT published_at IS NOT NULL AND (role <> 'admin' OR addressed) AS targeted) standing
+  LATERAL (SELECT published_at IS NOT NULL AND (role <> 'admin' OR addressed) AS targeted) standing,
+  LATERAL (
+    SELECT type <> 'announcement' AND is_open(status, deadline) AND targeted AND NOT has_left_ballot AND CASE answer_per
+      WHEN 'child' THEN EXISTS (
+        SELECT FROM post_respondents(pair.post_id) child WHERE child.household_id = pair.household_id
+          AND (SELECT true FROM responses WHERE post_id = pair.post_id AND respondent_id = child.respondent_id) IS NULL
+        OFFSET 0)
+      ELSE (
+        SELECT true FROM responses WHERE post_id = pair.post_id
+          AND respondent_id = CASE answer_per WHEN 'member' THEN pair.membership_id ELSE pair.household_id END
+      ) IS NULL
+    END AS awaited) answering
 WHERE retracted_at IS NULL AND CASE
   WHEN role = 'admin' THEN true
   WHEN published_at IS NOT NULL THEN addressed

@@ -48,10 +48,7 @@ SELECT mp.post_id, mp.membership_id, mp.community_id, m.user_id, u.language,
   p.urgent OR p.type = 'safety' OR s.messages IS NOT false AS takes_messages,
   p.urgent OR p.type = 'safety' OR s.push IS NOT false AS takes_push,
   (SELECT true FROM post_reads WHERE post_id = mp.post_id AND membership_id = mp.membership_id) IS NULL AS unread,
-  CASE p.type WHEN 'recruitment' THEN is_open(p.status, p.deadline) AND (
-    SELECT true FROM responses WHERE post_id = mp.post_id AND respondent_id = ANY(
-      ARRAY[m.id, m.household_id] || ARRAY(SELECT id FROM children WHERE household_id = m.household_id)) LIMIT 1
-  ) IS NULL ELSE mp.unanswered END AS unanswered
+  mp.awaited AS unanswered
 FROM member_posts mp
 JOIN posts p ON p.id = mp.post_id
 JOIN communities c ON c.id = mp.community_id AND c.deleted_at IS NULL

@@ -129,3 +129,16 @@ test('it goes once to the unanswered, with two processes and after a night of do
   await runAt('10T09:00');
   assert.deepEqual(await mailsTo(inA, inB), [2, 3]);
 });
+
+test('a recruitment for each child reminds a household until each of its children has applied', async () => {
+  const { admin, inA, inB, addChild, publish } = await addSchool(server);
+  const childOf = ({ householdId }, name) => addChild({ householdId, name });
+  const [elder, , only] = [await childOf(inA, '姉'), await childOf(inA, '弟'), await childOf(inB, '兄')];
+  const post = await publish({ type: 'recruitment', answerPer: 'child' });
+  await fillIn(inA, post, elder.id, []);
+  await fillIn(inB, post, only.id, []);
+  await queueEmptied(server.db);
+  assert.deepEqual((await remind(admin, post, 'unanswered')).body, { count: 1, unreachable: 0 });
+  assert.deepEqual(await mailsTo(inA, inB), [2, 1]);
+  assert.equal((await inA.ok.get(`C/posts/${post.id}`)).unanswered, false);
+});

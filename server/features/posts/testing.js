@@ -1,5 +1,7 @@
 export const inHours = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
 
+export const dateIn = (days) => inHours(24 * days).slice(0, 10);
+
 export const labelled = (...labels) => labels.map((label) => ({ label }));
 
 /** Valid input for a post of any type, to everyone unless `audienceGroupIds` is given. */
