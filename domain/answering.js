@@ -18,6 +18,13 @@ export function whyNotAnswerable(post) {
 const isSecretFrom = (member, post, { savedBy }) =>
   post.anonymous && Boolean(savedBy) && savedBy.id !== member.id;
 
+/** What someone else entered for a housemate is that housemate's personal answer. It can be replaced, but not read. */
+const isHousematesAnswer = (member, post, respondent) =>
+  respondent.response?.via === 'entered' &&
+  respondent.response.savedBy?.id !== member.id &&
+  capacityAtHome(member, post, respondent) === 'entered' &&
+  !capacityToAnswer(member, { ...post, targeted: false }, respondent);
+
 const isSameResponse = (one, other) =>
   one.comment === other.comment &&
   [...one.optionIds].sort().join() === [...other.optionIds].sort().join() &&
@@ -66,17 +73,19 @@ export function checkAnswer({ member, post, respondent, given, via = 'app', brow
     whyNotThroughLink(post, capacity && saved, { via, browserHash }) ??
     whyNotTheirs(member, post, capacity, saved);
   if (obstacle) return refused(obstacle);
+  if (post.hasTooFewVoters && !saved) return refused('too_few_voters_left');
 
+  const shown = isHousematesAnswer(member, post, respondent) ? null : saved;
   const { faults, optionIds, written } = readAnswers(post.questions, given);
   if (faults.length > 0) return { faults };
   const response = {
     optionIds,
     written,
-    comment: commentFor(post, given.comment, saved),
+    comment: commentFor(post, given.comment, shown),
     via: capacity === 'entered' ? 'entered' : via,
     ...(browserHash && { browserHash }),
   };
-  const isSame = saved && isSameResponse(response, saved);
+  const isSame = shown && isSameResponse(response, shown);
   // Confirming what was entered for them makes it their own.
   if (isSame && (saved.via !== 'entered' || capacity === 'entered')) return { isRepeat: true };
   if (!isSame && isStale(given.revision, saved)) return refused('stale');
@@ -94,6 +103,7 @@ export function checkWithdrawal({ member, post, respondent, given, via, browserH
     (!isRelease && whyNotTheirs(member, post, capacity, saved));
   if (obstacle) return refused(obstacle);
   if (!saved) return { isRepeat: true };
+  if (isHousematesAnswer(member, post, respondent)) return refused('entered_by_other');
   return isStale(given.revision, saved) ? refused('stale') : { response: null };
 }
 
@@ -108,10 +118,16 @@ export const presentResponse = (post, response) => ({
 });
 
 /** A respondent as replies show them to a member who may answer for them. */
-export const presentRespondent = (member, post, { response, ...respondent }) => ({
-  id: respondent.id,
-  name: respondent.name,
-  own: capacityAtHome(member, post, respondent) === 'own',
-  answered: Boolean(response),
-  response: response && !isSecretFrom(member, post, response) ? presentResponse(post, response) : null,
-});
+export function presentRespondent(member, post, respondent) {
+  const { id, name, response } = respondent;
+  const isHousemates = isHousematesAnswer(member, post, respondent);
+  const isShown = response && !isHousemates && !isSecretFrom(member, post, response);
+  return {
+    id,
+    name,
+    own: capacityAtHome(member, post, respondent) === 'own',
+    answered: Boolean(response),
+    response: isShown ? presentResponse(post, response) : null,
+    ...(isHousemates && { hiddenRevision: response.revision }),
+  };
+}

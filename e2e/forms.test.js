@@ -94,7 +94,7 @@ test('a screen that missed an answer erases neither it nor its comment, and a lo
 });
 
 test('a household has one secret ballot, and an adult answers for a grandmother on paper', async () => {
-  const { inA, partner, householdId, addListed, publish } = await addFamily();
+  const { admin, inA, partner, householdId, addListed, publish } = await addFamily();
   await addListed({ name: '青木 トメ', householdId });
   const vote = await publish({ type: 'vote', title: '会長の信任', anonymous: true, answerPer: 'household' });
   const page = await app.open(inA, 'C');
@@ -113,6 +113,13 @@ test('a household has one secret ballot, and an adult answers for a grandmother 
   await text(hers, '青木さんが代理で入力しました。').waitFor();
   await checkScreen(page, 'answer-on-behalf');
   assert.deepEqual((await responsesOf(inA, check)).map(({ via }) => via).sort(), ['app', 'entered']);
+
+  const paper = (await inA.ok.get(`C/posts/${check.id}`)).respondents.find(({ own }) => !own);
+  await admin.ok.put(`C/posts/${check.id}/responses/${paper.id}`, { optionIds: [check.options[0].id] });
+  await text(page, '青木 トメさんの回答は、ほかの方が入力済みです。').waitFor();
+  await radio(hers, 'けが').click();
+  await button(page, '変更を送信する').click();
+  await text(hers, '青木さんが代理で入力しました。').waitFor();
 });
 
 test('slots show their places as they fill, and a full one loses nothing that was ticked', async () => {

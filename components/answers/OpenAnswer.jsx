@@ -44,7 +44,7 @@ export function OpenAnswer({ post, answers, compact }) {
   const [addedIds, setAddedIds] = useState([]);
   // The household's adults without an account are offered, not asked for.
   const isShown = (entry) =>
-    entry.respondent.own || entry.respondent.answered || entry.isChanged || addedIds.includes(idOf(entry));
+    entry.respondent.own || entry.respondent.response || entry.isChanged || addedIds.includes(idOf(entry));
   const entries = answers.entries.filter(isShown);
   const offered = answers.entries.filter((entry) => !isShown(entry));
 

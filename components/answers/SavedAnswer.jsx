@@ -31,11 +31,12 @@ export function Given({ text, response }) {
 }
 
 /** What is saved for a respondent who has answered. `compact` leaves out a form's answers and the comment. */
-export function SavedAnswer({ post, respondent: { id, name, response }, compact }) {
+export function SavedAnswer({ post, respondent: { id, name, response, hiddenRevision }, compact }) {
   const { t } = useTranslation();
   const { profile } = useCommunity();
   const isOwn = id === profile.id;
   const whose = post.answerPer === 'household' ? t('answer.household') : t('answer.person', { name });
+  if (hiddenRevision) return <Given text={t('answer.enteredByOther', { name })} />;
   if (!response) return <Given text={t('answer.votedByOther', { context: post.answerPer, name })} />;
 
   const values = valuesOf(post.questions, response);

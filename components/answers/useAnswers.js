@@ -4,7 +4,7 @@ import { answersIn, areSameValues, faultsIn, valuesOf, withChanges } from '../..
 import { differences } from '../../domain/posts';
 import { useAnswerMutation, useWithdrawAnswerMutation } from '../../store/answers';
 
-const revisionOf = ({ response }) => response?.revision ?? 0;
+const revisionOf = ({ response, hiddenRevision }) => response?.revision ?? hiddenRevision ?? 0;
 
 /** Release 0.1.0 kept one `{optionIds, comment}`, for the member alone. */
 function draftsIn(remembered = {}, post, memberId) {
@@ -53,7 +53,10 @@ export function useAnswers(post) {
   const target = { communityId: post.communityId, postId: post.id };
   const drafts = draftsIn(remembered, post, profile.id);
   const entries = post.respondents
-    .filter(({ answered, response }) => response || !answered)
+    .filter(
+      ({ answered, response, hiddenRevision }) =>
+        response || !answered || (hiddenRevision && post.questions.length > 0),
+    )
     .map((respondent) => ({
       ...entryOf(post, respondent, drafts[respondent.id]),
       wasTried: triedIds.includes(respondent.id),

@@ -35,6 +35,7 @@ export default {
     givenBy: '{{name}} gave this answer.',
     votedByOther: 'Another adult of your household has voted. Only they can see or change the ballot.',
     votedByOther_child: 'Another adult of your household has voted for {{name}}.',
+    enteredByOther: 'Someone else has entered an answer for {{name}}.',
     noChild: 'None of your household’s children is asked, so there is nothing to answer.',
     betweenSentences: ' ',
     adminsSee: 'Administrators see your answer and comment.',

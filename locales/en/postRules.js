@@ -45,6 +45,9 @@ export default {
     answered_themselves: 'They have answered themselves, so nobody else can change it.',
     bad_answer: '{{question}}: {{problem}}',
     ballot_cast_by_other: 'Another adult of your household has voted. Only they can change the ballot.',
+    too_few_voters_left:
+      'Too few people are left in this vote to keep your ballot secret, so it was not cast. Please ask an administrator to add people.',
+    entered_by_other: 'Someone else entered this answer. Please ask an administrator to take it back.',
     counts_after_close: 'Counts can be shown only once a post that takes answers has closed.',
     full_slot: '“{{slot}}” is full, so nothing was saved. Please choose again.',
     leaders_help_too_late: 'Someone has answered, so the answers can no longer be opened to group leaders.',

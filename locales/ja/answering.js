@@ -34,6 +34,7 @@ export default {
     givenBy: '{{name}}さんが回答しました。',
     votedByOther: '同じ世帯の方が投票済みです。内容は投票した方だけが確認・変更できます。',
     votedByOther_child: '{{name}}さんの分は、同じ世帯の方が投票済みです。',
+    enteredByOther: '{{name}}さんの回答は、ほかの方が入力済みです。',
     noChild: '対象のお子さんが登録されていないため、回答はありません。',
     betweenSentences: '',
     adminsSee: '回答とコメントは、管理者に表示されます。',

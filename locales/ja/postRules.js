@@ -45,6 +45,9 @@ export default {
     answered_themselves: 'ご本人が回答済みのため、代わりに変更することはできません。',
     bad_answer: '{{question}}：{{problem}}',
     ballot_cast_by_other: '同じ世帯の方が投票済みです。変更できるのは投票した方だけです。',
+    too_few_voters_left:
+      '投票できる人が少なくなり、匿名を守れないため、投票していません。管理者に宛先の追加を依頼してください。',
+    entered_by_other: 'この回答はほかの方が入力したものです。取り消しは管理者に依頼してください。',
     counts_after_close: '集計を公開できるのは、回答を受け付ける投稿を締め切った後です。',
     full_slot: '「{{slot}}」は満員のため、保存していません。選び直してください。',
     leaders_help_too_late: 'すでに回答があるため、あとからリーダーに公開することはできません。',

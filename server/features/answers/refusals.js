@@ -12,6 +12,8 @@ const STATUS = {
   stale: 409,
   ballot_cast_by_other: 409,
   ballot_with_former_household: 409,
+  too_few_voters_left: 409,
+  entered_by_other: 409,
   full: 409,
 };
 

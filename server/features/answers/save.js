@@ -5,6 +5,7 @@ import { prepared } from '../../platform/database/queries.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { Refusal } from '../../platform/refusal.js';
 import { logAction } from '../members/actionLog.js';
+import { hasTooFewVotersLeft } from '../posts/audience.js';
 import { readPost, readSightings, readViewerStates } from '../posts/read.js';
 import { answersChanged } from '../results/liveTally.js';
 import { decide, respondentIdOf } from './decide.js';
@@ -22,6 +23,7 @@ async function load(tx, postId, requests) {
   const sightings = byKey(await readSightings(tx, postId, memberIds), 'membershipId');
   if (sightings.size === 0) return { members, sightings };
   const post = await readPost(tx, postId);
+  if (post.anonymous) post.hasTooFewVoters = await hasTooFewVotersLeft(tx, post);
   const respondentIds = requests
     .filter(({ memberId }) => members.has(memberId))
     .flatMap(({ memberId, entries }) =>

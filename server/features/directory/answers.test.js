@@ -115,3 +115,36 @@ test('a household keeps its ballot when it moves whole, or is put together again
   assert.equal((await choose(partner, post, '反対')).status, 200);
   assert.equal(await figures(post), '1/3: 0 1');
 });
+
+test('what someone else entered for a housemate on paper can be replaced, but not read', async () => {
+  const { admin, inA, addListed, publish, read } = await addSchool(server);
+  const paper = await addListed({ householdId: inA.householdId });
+  const post = await publish({ type: 'survey' });
+  const socket = await inA.connect();
+  const path = `C/posts/${post.id}/responses/${paper.id}`;
+  await fillIn(admin, post, paper.id, ['反対'], '家族には内緒');
+  const { respondents } = await socket.waitFor('post:answer');
+  const hidden = {
+    id: paper.id,
+    name: paper.name,
+    own: false,
+    answered: true,
+    response: null,
+    hiddenRevision: 1,
+  };
+  const fromFeed = (await inA.ok.get('C/posts')).items[0].respondents;
+  const listed = (await inA.ok.get(`C/posts/${post.id}/respondents`)).items;
+  for (const shown of [respondents, fromFeed, listed])
+    assert.deepEqual(
+      shown.find(({ own }) => !own),
+      hidden,
+    );
+
+  const optionIds = [post.options[1].id];
+  assertRefused(await inA.delete(path), 409, 'entered_by_other');
+  assertRefused(await inA.put(path, { optionIds, revision: 0 }), 409, 'stale');
+  const replaced = await inA.ok.put(path, { optionIds, revision: 1 });
+  assert.deepEqual([replaced.comment, replaced.savedBy.id], [null, inA.id]);
+  assert.equal((await read(post, 'responses')).items[0].savedBy.id, inA.id);
+  await inA.ok.delete(path);
+});

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../../domain/limits.js';
 import { mayAddress } from '../../../domain/policy.js';
 import { MIN_ANONYMOUS_AUDIENCE } from '../../../domain/posts.js';
 import { prepared } from '../../platform/database/queries.js';
@@ -57,6 +58,21 @@ export async function whyUnanswerable(tx, { id, anonymous, answerPer }) {
   const answerers = await tx.value(COUNT_ANSWERERS, [id, answerPer]);
   if (anonymous) return answerers < MIN_ANONYMOUS_AUDIENCE ? 'too_few_voters' : undefined;
   return answerers === 0 ? 'no_children_addressed' : undefined;
+}
+
+// More than enough rows to find three voters, even if each of them votes for several children.
+const COUNT_FIRST_VOTERS = prepared(`
+  SELECT count(DISTINCT coalesce(saved_by, membership_id))
+  FROM (SELECT * FROM responses WHERE post_id = $1 LIMIT ${MIN_ANONYMOUS_AUDIENCE * LIMITS.childrenPerHousehold}) cast_first`);
+
+/**
+ * Whether so many have left an anonymous vote that its counts would give a new ballot away. Someone who has voted
+ * and stayed is counted twice, since the answer would otherwise show whether those who left had voted.
+ */
+export async function hasTooFewVotersLeft(tx, { id, answerPer }) {
+  const voters = await tx.value(COUNT_FIRST_VOTERS, [id]);
+  if (voters >= MIN_ANONYMOUS_AUDIENCE) return false;
+  return voters + (await tx.value(COUNT_ANSWERERS, [id, answerPer])) < MIN_ANONYMOUS_AUDIENCE;
 }
 
 export async function requireAnswerable(tx, post) {

@@ -167,3 +167,36 @@ test('merging or erasing households shows nothing of whether they voted, and pap
   await close(post);
   assert.equal(await figures(post), '3/5: 3 0');
 });
+
+test('no ballot is taken while too few are left to hide it, whether they moved, left or were joined', async () => {
+  const shrinkings = [
+    ['member', ({ move }, other) => move(other, [])],
+    ['member', ({ remove }, other) => remove(other)],
+    [
+      'household',
+      ({ admin, inA }, other) => admin.ok.patch(`C/members/${other.id}`, { householdId: inA.householdId }),
+    ],
+  ];
+  for (const [answerPer, shrink] of shrinkings) {
+    const school = await addSchool(server);
+    const { admin, inA, A, B, addMembers, publish, figures } = school;
+    const [other] = await addMembers(2, { groups: ['A'] });
+    const post = await publish({ ...SECRET, answerPer, audienceGroupIds: [A] });
+    await shrink(school, other);
+    assertRefused(await choose(inA, post, '反対'), 409, 'too_few_voters_left');
+    assert.equal(await figures(post), '0/3: null null');
+    await admin.ok.patch(`C/posts/${post.id}`, { audienceGroupIds: [A, B] });
+    assert.equal((await choose(inA, post, '反対')).status, 200);
+  }
+});
+
+test('ballots already cast hide a later one, whoever cast them, and can still be changed', async () => {
+  for (const leaverHasVoted of [true, false]) {
+    const { admin, inA, inB, publish, remove } = await addSchool(server);
+    const post = await publish(SECRET);
+    const [first, later] = leaverHasVoted ? [inB, inA] : [inA, admin];
+    await choose(first, post, '賛成');
+    await remove(inB);
+    for (const voter of [later, inA]) assert.equal((await choose(voter, post, '反対')).status, 200);
+  }
+});
