@@ -66,8 +66,9 @@ export async function readCirculation(tx, post) {
     reading: respondent.reading,
     classNumber: respondent.classNumber,
     householdId: respondent.householdId,
-    householdName: respondent.householdName,
-    householdNumber: respondent.householdNumber,
+    // A member's household may go by someone outside a leader's groups, and its number is the directory's.
+    householdName: post.scope && post.answerPer === 'member' ? '' : respondent.householdName,
+    householdNumber: post.scope ? '' : respondent.householdNumber,
     reach: respondent.reach,
     read: respondent.readAt !== null,
     answered: respondent.optionIds !== null,

@@ -221,3 +221,16 @@ test('an entry is corrected by its listed revision, and taking it back leaves th
   await leaderA.ok.delete(pathOf(`responses/${paperA.id}?revision=${revision}`));
   assert.deepEqual(await readerIds(), []);
 });
+
+test('a leader learns of no invitation, household number, or household that goes by someone outside', async () => {
+  const { admin, inB, A, leaderA, addListed, pathOf } = await addDrill();
+  await addListed({ name: '同居', groups: ['A'], householdId: inB.householdId });
+  await admin.ok.patch(`C/households/${inB.householdId}`, { number: '甲101' });
+  await admin.ok.post('C/invites', { destination: 'bare@example.jp', groupIds: [A] });
+  const seenBy = async (person) => [
+    JSON.stringify(await person.ok.get(pathOf('circulation'))).match(/"馬場"|甲101/g)?.length ?? 0,
+    (await person.ok.post('C/audience/preview', { audienceGroupIds: [A] })).invitees,
+  ];
+  assert.deepEqual(await seenBy(admin), [2, 1]);
+  assert.deepEqual(await seenBy(leaderA), [0, 0]);
+});

@@ -63,7 +63,7 @@ async function describe(tx, postId, { member, body, query }) {
   const inScope = (groupId) => !scope || scope.includes(groupId);
   return {
     ...counts,
-    invitees: await countInvitees(tx, { communityId, ...body }),
+    invitees: scope ? 0 : await countInvitees(tx, { communityId, ...body }),
     leftOutIfAnonymous: {
       member: counts.invited + counts.paper,
       household: householdsLeftOut,
