@@ -7,6 +7,9 @@ import { button, checkScreen, eventually, field, startApp, text } from './suppor
 
 const app = await startApp();
 
+// A notice must be dated near the present.
+const YEAR = new Date().getFullYear();
+
 const card = (page, words) => page.getByRole('article').filter({ hasText: words });
 const total = (page, name) => page.getByRole('group', { name, exact: true });
 
@@ -56,7 +59,7 @@ test('acceptance 7: a late notice reaches the inbox, and a range that includes i
 test('a name from an earlier notice is entered with one tap', async () => {
   const { addMember } = await app.addCommunity();
   const [mother, neighbour] = [await addMember(), await addMember()];
-  const absence = { reason: 'absent', date: '2027-04-08' };
+  const absence = { reason: 'absent', date: `${YEAR}-04-08` };
   await mother.ok.post('C/notices', { ...absence, targetName: '髙橋 さくら' });
   await neighbour.ok.post('C/notices', { ...absence, targetName: '佐藤 蓮' });
   const page = await app.open(mother, 'C/contact/new');
@@ -83,6 +86,29 @@ test('sending again after a lost reply makes one notice', async () => {
   );
 });
 
+test('a notice corrected after a lost reply says that the first one arrived', async () => {
+  const { admin, addMember } = await app.addCommunity();
+  const page = await app.open(await addMember(), 'C/contact/new', {
+    locale: 'en-GB',
+    serviceWorkers: 'block',
+  });
+  const notes = async () => (await admin.ok.get('C/notices')).items.map(({ note }) => note);
+  await page.route('**/notices', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.getByRole('radio', { name: 'Other' }).click();
+  for (const [note, outcome] of [
+    ['Fees', 'The server cannot be reached'],
+    ['Trip fees', 'had already arrived'],
+  ]) {
+    await field(page, 'Note (optional)').fill(note);
+    await button(page, 'Send').click();
+    await text(page, outcome).waitFor();
+    assert.deepEqual(await notes(), ['Fees']);
+  }
+  await button(page, 'Send').click();
+  await text(page, 'Sent to the administrators.').waitFor();
+  assert.deepEqual(await notes(), ['Trip fees', 'Fees']);
+});
+
 test('a notice cannot be sent offline, and is not dropped without a question', async () => {
   const { admin } = await app.addCommunity();
   const page = await app.open(admin, 'C/contact/new');
@@ -96,12 +122,12 @@ test('a notice cannot be sent offline, and is not dropped without a question', a
 
 test("the fiscal year runs from the community's start month", async () => {
   const { admin } = await app.addCommunity();
-  for (const date of ['2026-03-31', '2026-04-01', '2027-03-31', '2027-04-01'])
+  for (const date of [`${YEAR - 1}-03-31`, `${YEAR - 1}-04-01`, `${YEAR}-03-31`, `${YEAR}-04-01`])
     await admin.ok.post('C/notices', { reason: 'absent', targetName: 'Maria', date });
   const page = await app.open(admin, 'C/contact', { locale: 'en-GB' });
   await card(page, 'Maria').first().waitFor();
   await checkScreen(page, 'notices-inbox-english');
-  await page.clock.setFixedTime('2027-03-31T12:00:00+09:00');
+  await page.clock.setFixedTime(`${YEAR}-03-31T12:00:00+09:00`);
   await button(page, 'Totals').click();
   await page.getByRole('radio', { name: 'This fiscal year' }).click();
   await total(page, 'Absent 2').waitFor();

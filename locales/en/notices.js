@@ -73,6 +73,8 @@ export default {
   },
   errors: {
     not_own_child: 'This child is not in your household. Please choose again.',
+    notice_already_sent:
+      'Your notice had already arrived before you changed it. Send again to add this one, then withdraw the first.',
     too_many_notices: 'You can send at most {{max, number}} notices a day.',
   },
   fields: {

@@ -76,6 +76,8 @@ export default {
   },
   errors: {
     not_own_child: 'このお子さまは、あなたの世帯に登録されていません。選び直してください。',
+    notice_already_sent:
+      '変更前の連絡がすでに届いています。この内容も送るには、もう一度送信してから、前の連絡を取り下げてください。',
     too_many_notices: '連絡は1日{{max, number}}件までです。',
   },
   fields: {

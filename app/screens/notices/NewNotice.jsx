@@ -22,14 +22,13 @@ export function NewNotice({ navigation }) {
   const { communityId, community } = useCommunity();
   const isOffline = useIsOffline();
   const [sendNotice] = useSendNoticeMutation();
-  const [lastTry, setLastTry] = useState(null);
+  const [clientId, setClientId] = useState(newClientId);
 
   async function send(notice) {
-    // A retry keeps its id and so makes no second notice. A corrected one must not be taken for a retry.
-    const content = JSON.stringify(notice);
-    const clientId = lastTry?.content === content ? lastTry.clientId : newClientId();
-    setLastTry({ content, clientId });
-    await sendNotice({ communityId, ...notice, clientId }).unwrap();
+    const { error } = await sendNotice({ communityId, ...notice, clientId });
+    // Once the sender knows that an earlier try arrived, sending again means a second notice.
+    if (error?.code === 'notice_already_sent') setClientId(newClientId());
+    if (error) throw error;
     showSuccess(t('notices.sent'));
     navigation.popTo('Tabs', { screen: 'Contact' });
   }

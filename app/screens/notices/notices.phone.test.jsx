@@ -4,6 +4,7 @@ import { todayIn } from '../../../domain/time';
 import { listOf, openApp, press } from '../../testing';
 
 test("a notice takes its date and time from the phone's pickers", async () => {
+  const year = new Date().getFullYear();
   const send = jest.fn(() => ({}));
   await openApp('C/contact/new', {
     role: 'member',
@@ -17,7 +18,7 @@ test("a notice takes its date and time from the phone's pickers", async () => {
       screen.UNSAFE_getAllByType('DateTimePicker').at(-1),
       'valueChange',
       {},
-      new Date(2027, 3, 1, 0, 30),
+      new Date(year, 3, 1, 0, 30),
     );
   }
   await press('送信する');
@@ -25,7 +26,7 @@ test("a notice takes its date and time from the phone's pickers", async () => {
   expect(send.mock.calls[0][0].body).toMatchObject({
     reason: 'late',
     targetName: 'Taro',
-    date: '2027-04-01',
+    date: `${year}-04-01`,
     time: '00:30',
   });
 });

@@ -1,4 +1,4 @@
-import { readDestination } from '../../platform/destination.js';
+import { readDestination, requireDestination } from '../../platform/destination.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { redeemCode, requestCode } from './codes.js';
 
@@ -60,8 +60,14 @@ async function replaceDestination({ announce, session: { userId } }, tx, column,
 }
 
 /** That another account has the address is told only to someone who has proved that it is theirs. */
-export function saveDestination(context) {
+export async function saveDestination(context) {
   requireKind(context);
+  const account = await readAccount(context);
+  // A repeat after a lost reply finds its code used up, and nothing left to change.
+  if (
+    [account.email, account.phone].includes(requireDestination(context.body.destination, context).destination)
+  )
+    return account;
   return redeemCode(context, context.session.userId, (tx, { channel, destination }) =>
     replaceDestination(context, tx, COLUMN_OF[channel], destination),
   );

@@ -4,7 +4,7 @@ import { openSession } from '../../platform/access.js';
 import { anotherCode, nextCode } from '../../testing/codes.js';
 import { assertRefused, createClient, eventually, startTestServer } from '../../testing/index.js';
 import { tablesHolding } from '../../testing/tables.js';
-import { addSchool, answer } from '../posts/testing.js';
+import { addSchool, answer, dateIn } from '../posts/testing.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -31,6 +31,15 @@ test('a number added by code signs in to the same account, and a replaced addres
   assert.equal((await signIn(phone)).userId, person.userId);
   assert.equal((await signIn(email)).userId, person.userId);
   assert.notEqual((await signIn(person.email)).userId, person.userId);
+});
+
+test('confirming an address again after a lost reply gives the same account', async () => {
+  const person = await server.addUser();
+  const destination = 'again@example.jp';
+  const adding = { destination, code: await codeFrom(person, '/api/me/code', destination) };
+  const account = await person.ok.post('/api/me/verify', adding);
+  assert.deepEqual(await person.ok.post('/api/me/verify', adding), account);
+  assertRefused(await (await server.addUser()).post('/api/me/verify', adding), 400, 'wrong_code');
 });
 
 test('a code for adding an address serves only that purpose, and only the account that asked', async () => {
@@ -105,7 +114,7 @@ test('a deleted account leaves its counts in open and closed results, and its na
     });
   }
   await admin.ok.post(`C/posts/${closed.id}/close`);
-  await leaver.ok.post('C/notices', { reason: 'late', targetName: '去田 太郎', date: '2027-04-01' });
+  await leaver.ok.post('C/notices', { reason: 'late', targetName: '去田 太郎', date: dateIn(0) });
   const socket = await leaver.connect();
   assert.notDeepEqual(await tablesHolding(server.db, '去田'), []);
 

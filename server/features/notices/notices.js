@@ -61,6 +61,13 @@ async function nameOfChild(tx, member, childId) {
   return child.name;
 }
 
+/** A notice that was corrected after a lost reply must pass neither for sent, nor for the only one. */
+function asRepeat(earlier, { childId = null, targetName, reason, date, time = null, note }) {
+  const fields = { reason, date, time, note, ...(childId ? { childId } : { targetName }) };
+  if (Object.keys(changesTo(earlier, fields)).length > 0) throw new Refusal(409, 'notice_already_sent');
+  return earlier;
+}
+
 export const sendNotice = asMember(async (context, tx) => {
   const { rateLimits, member, body } = context;
   const { clientId, childId, reason, date, time, note } = body;
@@ -68,7 +75,7 @@ export const sendNotice = asMember(async (context, tx) => {
     `SELECT ${COLUMNS} FROM notices n WHERE n.sender_membership_id = $1 AND n.client_id = $2`,
     [member.id, clientId],
   );
-  if (sentBefore) return sentBefore;
+  if (sentBefore) return asRepeat(sentBefore, body);
 
   await rateLimits.spend(tx, NOTICES_A_DAY, member.id);
   const name = childId ? await nameOfChild(tx, member, childId) : body.targetName;

@@ -11,7 +11,9 @@ import { NOTICES_A_DAY } from './notices.js';
 const server = await startTestServer();
 after(() => server.close());
 
-const LATE = { reason: 'late', targetName: 'Taro', date: '2027-04-10' };
+// A notice must be dated near the present.
+const YEAR = new Date().getFullYear();
+const LATE = { reason: 'late', targetName: 'Taro', date: `${YEAR}-04-10` };
 const NONE = { absent: 0, late: 0, early_leave: 0, other: 0 };
 
 async function addClub() {
@@ -26,10 +28,10 @@ test('a notice and its checked mark reach the administrators and the sender, and
   const { admin, parent, addMember } = await addClub();
   const other = await addMember();
   const [inbox, own, others] = await Promise.all([admin, parent, other].map((person) => person.connect()));
-  const notice = await send(parent, { time: '９時５分', date: '２０２７／４／１０', note: '通院のため' });
+  const notice = await send(parent, { time: '９時５分', date: `${YEAR}／４／１０`, note: '通院のため' });
   assert.deepEqual(
     [notice.date, notice.time, notice.senderName, notice.checked],
-    ['2027-04-10', '09:05', '髙橋 花子', false],
+    [`${YEAR}-04-10`, '09:05', '髙橋 花子', false],
   );
   assert.deepEqual(await inbox.waitFor('notice:new'), notice);
   assert.deepEqual(await listed(admin, 'unchecked=true'), [notice]);
@@ -47,7 +49,7 @@ test('a notice and its checked mark reach the administrators and the sender, and
 test("only a community's own administrators check and total its notices", async () => {
   const [{ parent }, elsewhere] = [await addClub(), await addClub()];
   const { id } = await send(parent);
-  const totals = 'C/notices/totals?from=2027-01-01&to=2027-12-31';
+  const totals = `C/notices/totals?from=${YEAR}-01-01&to=${YEAR}-12-31`;
   assertRefused(await parent.patch(`C/notices/${id}`, { checked: true }), 403, 'admin_only');
   assertRefused(await parent.get(totals), 403, 'admin_only');
   assertRefused(await elsewhere.admin.patch(`C/notices/${id}`, { checked: true }), 404, 'not_found');
@@ -59,6 +61,20 @@ test('a double tap or a retry makes one notice', async () => {
   const clientId = randomUUID();
   for (const reply of await Promise.all([1, 2, 3].map(() => send(parent, { clientId }))))
     assert.deepEqual(await listed(admin), [reply]);
+});
+
+test('a notice that was changed after a lost reply is refused, and makes no second one', async () => {
+  const { admin, parent } = await addClub();
+  const first = { clientId: randomUUID(), time: '9:05' };
+  const sent = await send(parent, first);
+  assert.deepEqual(await send(parent, first), sent);
+  for (const change of [{ reason: 'absent' }, { targetName: 'Jiro' }, { time: '' }, { note: '発熱' }])
+    assertRefused(
+      await parent.post('C/notices', { ...LATE, ...first, ...change }),
+      409,
+      'notice_already_sent',
+    );
+  assert.deepEqual(await listed(admin), [sent]);
 });
 
 test('the inbox pages newest first', async () => {
@@ -78,7 +94,7 @@ test('bad input is refused beside its field, and saves nothing', async () => {
   const faults = {
     reason: 'ill',
     targetName: '　',
-    date: '2027-02-30',
+    date: `${YEAR}-02-30`,
     time: '25:00',
     note: 'あ'.repeat(501),
   };
@@ -88,7 +104,7 @@ test('bad input is refused beside its field, and saves nothing', async () => {
     assert.deepEqual(Object.keys(reply.body.error.fields), [field]);
   }
   assert.deepEqual(await listed(admin), []);
-  assertRefused(await admin.get('C/notices/totals?from=2027-04-02&to=2027-04-01'), 400, 'bad_input');
+  assertRefused(await admin.get(`C/notices/totals?from=${YEAR}-04-02&to=${YEAR}-04-01`), 400, 'bad_input');
   assert.equal((await send(parent, { note: '𠮷'.repeat(500), time: '' })).time, null);
 });
 
@@ -97,7 +113,7 @@ test('totals match names ignoring width, case and spaces, and "other" needs no n
   const spellings = ['Taro Yamada', 'ＴＡＲＯ　ｙａｍａｄａ', ' taroyamada'];
   for (const targetName of spellings) await send(parent, { targetName });
   await send(parent, { reason: 'other', targetName: undefined, note: '会費について' });
-  const { byReason, byPerson } = await admin.ok.get('C/notices/totals?from=2027-04-10&to=2027-04-10');
+  const { byReason, byPerson } = await admin.ok.get(`C/notices/totals?from=${YEAR}-04-10&to=${YEAR}-04-10`);
   assert.deepEqual(byReason, { ...NONE, late: 3, other: 1 });
   assert.deepEqual(byPerson, [
     { ...NONE, late: 3, targetName: spellings.find((name) => name === byPerson[0].targetName) },
@@ -105,7 +121,7 @@ test('totals match names ignoring width, case and spaces, and "other" needs no n
 });
 
 test('totals agree with a plain count over any inclusive range', async () => {
-  const date = fc.constantFrom('2027-03-30', '2027-03-31', '2027-04-01', '2027-04-02');
+  const date = fc.constantFrom(`${YEAR}-03-30`, `${YEAR}-03-31`, `${YEAR}-04-01`, `${YEAR}-04-02`);
   const notice = fc.record({
     date,
     reason: fc.constantFrom(...REASONS),
@@ -214,7 +230,7 @@ test('administrators are mailed a notice and its withdrawal once, without the no
   await send(admin);
   const [mail, ...more] = await mailTo(admin);
   assert.deepEqual([mail.subject, more], ['【遅刻】連絡が届きました - さくら小学校PTA', []]);
-  assert.match(mail.text, /Taro[^]*2027年4月10日[^]*髙橋 花子[^]*\/contact/);
+  assert.match(mail.text, new RegExp(`Taro[^]*${YEAR}年4月10日[^]*髙橋 花子[^]*/contact`));
   assert.doesNotMatch(mail.text, /発熱/);
 
   await parent.ok.post(`C/notices/${id}/withdraw`);
@@ -271,14 +287,14 @@ test('notices and their totals come as CSV, in which what was typed stays text',
   await send(parent, { targetName: '=1+1', time: '9:05', note: '@a,"b"' });
   await send(parent, { reason: 'other', targetName: '', note: '会費' });
   await parent.ok.post(`C/notices/${(await send(parent)).id}/withdraw`);
-  await send(parent, { date: '2027-04-11' });
+  await send(parent, { date: `${YEAR}-04-11` });
   assert.deepEqual(
     (await linesOf('notices')).map((line) => line.replace(/"[\d-]+ [\d:]+"/, 'TIME')),
     [
       '\uFEFF"Date","Time","Reason","Person’s name","Note","Sent by","Sent at","State"',
-      `"2027-04-10","09:05","Late","'=1+1","'@a,""b""","髙橋 花子",TIME,"Not checked yet"`,
-      '"2027-04-10","","Other","","会費","髙橋 花子",TIME,"Not checked yet"',
-      '"2027-04-10","","Late","Taro","","髙橋 花子",TIME,"Withdrawn"',
+      `"${YEAR}-04-10","09:05","Late","'=1+1","'@a,""b""","髙橋 花子",TIME,"Not checked yet"`,
+      `"${YEAR}-04-10","","Other","","会費","髙橋 花子",TIME,"Not checked yet"`,
+      `"${YEAR}-04-10","","Late","Taro","","髙橋 花子",TIME,"Withdrawn"`,
       '',
     ],
   );
