@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import english from '../locales/en/index.js';
 import { sendInvite, tokenIn } from '../server/features/invites/testing.js';
-import { addSchool, answer, inHours } from '../server/features/posts/testing.js';
+import { addSchool, answer, dateIn, inHours } from '../server/features/posts/testing.js';
 import { checkScreen, eventually, startApp, text } from './support/index.js';
 
 const app = await startApp();
@@ -14,7 +14,7 @@ const survey = await publish({ type: 'survey', title: 'Sports day' });
 const joinLink = await admin.ok.post('C/join-links', {});
 await answer(inA, survey);
 await publish({ title: 'Bazaar', scheduledFor: inHours(24) });
-await inA.ok.post('C/notices', { reason: 'late', targetName: 'Taro', date: '2027-04-08' });
+await inA.ok.post('C/notices', { reason: 'late', targetName: 'Taro', date: dateIn(0) });
 await applicant.ok.post('/api/join-requests', { token: tokenIn(joinLink.url), displayName: 'Maria' });
 
 const PARAMS = {

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 import { MB } from '../../domain/limits.js';
 import { workbookOf } from '../roster/testing.js';
-import { labelled, postOf } from '../features/posts/testing.js';
+import { choice, dateIn, inHours, labelled, postOf } from '../features/posts/testing.js';
 import { assertRefused } from '../testing/client.js';
 import { spawnServer } from '../testing/process.js';
 import { createSeededSite } from '../testing/seededSite.js';
@@ -16,15 +16,23 @@ const letters = (count) => '𠮷'.repeat(count);
 const rosterOf = (rows) =>
   formWith(`メールアドレス\n${numbered(rows, (row) => `p${row}@example.jp`).join('\n')}`);
 
-const { admin, newcomer, ...site } = await createSeededSite(async ({ addCommunity, addUser }, db) => {
-  const { id, admin } = await addCommunity({ groups: numbered(200, String) });
-  await db.run(
-    `WITH people AS (INSERT INTO users (email) SELECT n || '@example.jp' FROM generate_series(2, 10000) n RETURNING id)
+const { admin, crowdIds, newcomer, ...site } = await createSeededSite(
+  async ({ addCommunity, addUser }, db) => {
+    const { id, admin } = await addCommunity({ groups: numbered(200, String) });
+    await db.run(
+      `WITH people AS (INSERT INTO users (email) SELECT n || '@example.jp' FROM generate_series(2, 10000) n RETURNING id)
      INSERT INTO memberships (community_id, user_id) SELECT $1, id FROM people`,
-    [id],
-  );
-  return { admin, newcomer: await addUser(), small: (await addCommunity()).admin };
-});
+      [id],
+    );
+    await db.run(
+      `INSERT INTO children (community_id, household_id, name, name_key)
+     SELECT community_id, household_id, '太郎', '太郎' FROM memberships WHERE community_id = $1`,
+      [id],
+    );
+    const crowdIds = await db.column('SELECT id FROM memberships WHERE community_id = $1 LIMIT 501', [id]);
+    return { admin, crowdIds, newcomer: await addUser(), small: (await addCommunity()).admin };
+  },
+);
 const { small } = site;
 const server = await spawnServer({
   ...site.env,
@@ -39,6 +47,18 @@ after(async () => {
 
 const survey = await small.ok.post('C/posts', postOf({ type: 'survey' }));
 const publish = (fields) => small.post('C/posts', postOf({ type: 'survey', ...fields }));
+const form = await small.ok.post(
+  'C/posts',
+  postOf({
+    type: 'survey',
+    questions: ['text', 'number'].map((kind) => ({ label: kind, kind, required: false })),
+  }),
+);
+const answerForm = (kind, value) =>
+  small.put(`C/posts/${form.id}/response`, {
+    answers: [{ questionId: form.questions.find(({ label }) => label === kind).id, [kind]: value }],
+  });
+const column = await small.ok.post('C/extra-columns', { name: '住所' });
 
 const LENGTHS = {
   'community name': [60, (n) => small.post('/api/communities', { name: letters(n), type: 'pta' })],
@@ -48,12 +68,37 @@ const LENGTHS = {
   body: [10_000, (n) => publish({ body: letters(n) })],
   'option label': [100, (n) => publish({ options: labelled('A', letters(n)) })],
   options: [20, (n) => publish({ options: labelled(...numbered(n, String)) })],
+  questions: [20, (n) => publish({ questions: numbered(n, (place) => choice(`${place}`, 'A', 'B')) })],
+  'question label': [200, (n) => publish({ questions: [choice(letters(n), 'A', 'B')] })],
+  slots: [
+    50,
+    (n) =>
+      publish({
+        type: 'recruitment',
+        questions: [{ kind: 'multiple', options: labelled(...numbered(n, String)) }],
+      }),
+  ],
+  'text answer': [500, (n) => answerForm('text', letters(n))],
+  'number answer': [999_999, (n) => answerForm('number', n)],
+  'chosen people': [
+    500,
+    (n) =>
+      admin.post(
+        'C/posts',
+        postOf({ audienceAll: false, audienceMemberIds: crowdIds.slice(0, n), scheduledFor: inHours(1) }),
+      ),
+  ],
+  reading: [60, (n) => small.put('C/profile', { displayName: '山田', reading: letters(n) })],
+  'extra value': [
+    200,
+    (n) => small.patch(`C/members/${small.id}`, { extraValues: { [column.id]: letters(n) } }),
+  ],
   comment: [
     500,
     (n) =>
       small.put(`C/posts/${survey.id}/response`, { optionIds: [survey.options[0].id], comment: letters(n) }),
   ],
-  note: [500, (n) => small.post('C/notices', { reason: 'other', date: '2027-04-01', note: letters(n) })],
+  note: [500, (n) => small.post('C/notices', { reason: 'other', date: dateIn(0), note: letters(n) })],
   'folder password': [
     32,
     (n) => small.post('C/folders', { name: `${n}`, access: 'password', password: letters(n) }),
@@ -90,6 +135,29 @@ for (const [name, [limit, send]] of Object.entries(LENGTHS)) {
   });
 }
 
+// The code, the limit, how many there are already, and how to add one.
+const COUNTS = [
+  [
+    'too_many_adults_in_household',
+    10,
+    1,
+    'C/members',
+    (name) => ({ displayName: name, householdId: small.householdId }),
+  ],
+  ['too_many_children_in_household', 10, 0, 'C/children', (name) => ({ name })],
+  ['too_many_extra_columns', 20, 1, 'C/extra-columns', (name) => ({ name })],
+];
+
+for (const [code, limit, held, path, bodyOf] of COUNTS) {
+  test(`${code}: ${limit} are taken, and one more is refused by name and not saved`, async () => {
+    for (const name of numbered(limit - held, String)) await small.ok.post(path, bodyOf(name));
+    const reply = await small.post(path, bodyOf('もう一つ'));
+    assertRefused(reply, 409, code);
+    assertNames(limit, reply.body);
+    assert.equal((await small.ok.get(`${path}?limit=200`)).items.length, limit);
+  });
+}
+
 const askForCode = (destination, network = 1) =>
   newcomer.post('/api/auth/code', { destination }, { 'X-Forwarded-For': `192.0.2.${network}` });
 
@@ -105,6 +173,8 @@ const SIZES = [
   ],
   ['roster_too_many_rows', 413, 5000, () => small.post('C/roster/import', rosterOf(5001))],
   ['roster_too_many_rows', 413, 5000, () => small.post('C/roster/preview', formWith('a\n'.repeat(2 * MB)))],
+  ['too_many_children', 409, 10_000, () => admin.post('C/children', { name: '次郎' })],
+  ['too_many_members', 409, 10_000, () => admin.post('C/members', { displayName: '小林' })],
   ['too_many_groups', 409, 200, () => admin.post('C/groups', { name: 'もう一つ' })],
   [
     'too_many_members',

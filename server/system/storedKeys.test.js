@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { readFile } from 'node:fs/promises';
 import { after, test } from 'node:test';
-import { addSchool } from '../features/posts/testing.js';
+import { addSchool, dateIn } from '../features/posts/testing.js';
 import { startTestServer } from '../testing/index.js';
 
 const server = await startTestServer();
@@ -27,13 +27,13 @@ test('a stored key loses every unseen character, and none of their neighbours', 
 
 test("a child's earlier and later notices count together, and groups that now look alike both stay", async () => {
   const { admin, groups } = await server.addCommunity({ groups: ['A', 'B'] });
-  const notice = { reason: 'absent', targetName: '辻\u{E0100}恵', date: '2027-04-10' };
+  const notice = { reason: 'absent', targetName: '辻\u{E0100}恵', date: dateIn(0) };
   const { id } = await admin.ok.post('C/notices', notice);
   await server.db.run('UPDATE notices SET target_key = target_name WHERE id = $1', [id]);
   await server.db.run('UPDATE groups SET name = $2, name_key = $2 WHERE id = $1', [groups.B, 'a\u200B']);
   await server.db.run(MIGRATION);
-  await admin.ok.post('C/notices', { ...notice, date: '2027-04-11' });
-  const { byPerson } = await admin.ok.get('C/notices/totals?from=2027-04-10&to=2027-04-11');
+  await admin.ok.post('C/notices', { ...notice, date: dateIn(1) });
+  const { byPerson } = await admin.ok.get(`C/notices/totals?from=${dateIn(-1)}&to=${dateIn(1)}`);
   assert.deepEqual(
     byPerson.map(({ absent }) => absent),
     [2],

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { postOf } from '../features/posts/testing.js';
+import { dateIn, postOf } from '../features/posts/testing.js';
 import { formWith } from './uploads.js';
 import { eventually } from './wait.js';
 
@@ -27,7 +27,7 @@ export async function createWriteLoad({ admin, member }) {
     {
       list: 'C/notices',
       field: 'note',
-      write: (note) => member.ok.post('C/notices', { reason: 'other', date: '2027-04-01', note }),
+      write: (note) => member.ok.post('C/notices', { reason: 'other', date: dateIn(0), note }),
     },
     { list: folder, field: 'name', write: (name) => admin.ok.post(folder, formWith(name, { name })) },
     {

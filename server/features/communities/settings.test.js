@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { assertRefused, startTestServer } from '../../testing/index.js';
 import { tablesHolding } from '../../testing/tables.js';
 import { filesOnDisk, formWith } from '../../testing/uploads.js';
-import { addSchool, answer, titlesFor } from '../posts/testing.js';
+import { addSchool, answer, dateIn, titlesFor } from '../posts/testing.js';
 import { purgeDeletedCommunities } from './purge.js';
 
 const server = await startTestServer();
@@ -27,7 +27,7 @@ async function addUsedSchool() {
   await answer(school.inA, survey);
   await school.admin.ok.post(`C/posts/${survey.id}/close`);
   await school.admin.ok.post('C/invites', { destination: 'guest@example.jp', role: 'member' });
-  await school.inA.ok.post('C/notices', { reason: 'late', targetName: '太郎', date: '2027-04-01' });
+  await school.inA.ok.post('C/notices', { reason: 'late', targetName: '太郎', date: dateIn(0) });
   const parent = await school.admin.ok.post('C/folders', { name: '総会', access: 'all' });
   const folder = await school.admin.ok.post('C/folders', {
     name: '資料',
