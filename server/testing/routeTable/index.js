@@ -32,5 +32,8 @@ export const allowedRole = (route) =>
 /** A scene in a new community of a test server. */
 export async function freshScene(server) {
   const mailFrom = (cause, address) => cause().then(async () => (await server.gateways.next(address)).text);
-  return createScene({ ...server, mailFrom }, await server.addCommunity({ groups: ['1年1組'] }));
+  return createScene(
+    { ...server, mailFrom },
+    await server.addCommunity({ groups: ['1年1組', '1年2組', '役員'] }),
+  );
 }

@@ -1,4 +1,4 @@
-import { AUDIENCE, HIDDEN_FROM_MEMBERS } from '../rowParts.js';
+import { AUDIENCE, HIDDEN_BUT_FROM_LEADER } from '../rowParts.js';
 
 const secondOption = async (scene) => {
   const [question] = (await scene.post).questions;
@@ -18,17 +18,17 @@ export default {
   'DELETE C/posts/:postId/response': [AUDIENCE],
   'GET C/posts/:postId/respondents': [AUDIENCE],
   'PUT C/posts/:postId/responses': [
-    HIDDEN_FROM_MEMBERS,
+    HIDDEN_BUT_FROM_LEADER,
     async (scene) => ({
       body: { responses: [{ respondentId: await addOnPaper(scene), ...(await secondOption(scene)) }] },
     }),
   ],
   'PUT C/posts/:postId/responses/:respondentId': [
-    HIDDEN_FROM_MEMBERS,
+    HIDDEN_BUT_FROM_LEADER,
     async (scene) => ({ params: { respondentId: await addOnPaper(scene) }, body: await secondOption(scene) }),
   ],
   'DELETE C/posts/:postId/responses/:respondentId': [
-    HIDDEN_FROM_MEMBERS,
+    HIDDEN_BUT_FROM_LEADER,
     async (scene) => ({ params: { respondentId: await addOnPaper(scene) } }),
   ],
 };

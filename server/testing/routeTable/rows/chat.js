@@ -7,7 +7,9 @@ export default {
   'GET C/rooms/:roomId/messages': [AUDIENCE],
   'POST C/rooms/:roomId/messages': [AUDIENCE, () => ({ file: PDF, body: { clientId: randomUUID() } })],
   'GET C/rooms/:roomId/messages/:messageId/attachment': [AUDIENCE],
-  'DELETE C/rooms/:roomId/messages/:messageId': [{ ...AUDIENCE, member: 403 }],
+  'DELETE C/rooms/:roomId/messages/:messageId': [
+    { ...AUDIENCE, otherHousehold: 403, leader: 403, member: 403 },
+  ],
   'POST C/rooms/:roomId/read': [AUDIENCE],
   'community:join': [MEMBERS, (scene) => ({ body: { communityId: scene.communityId } })],
   'room:watch': [SIGNED_IN, () => ({ body: { roomId: null } })],

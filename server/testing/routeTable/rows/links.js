@@ -6,7 +6,7 @@ import { mintToken } from '../../../platform/secrets.js';
 import { codeIn } from '../../codes.js';
 import { newAddress } from '../../destinations.js';
 import { formWith } from '../../uploads.js';
-import { ANYONE, OK, only } from '../rowParts.js';
+import { ANYONE, only } from '../rowParts.js';
 import { FOR_ADMINS, FOR_AUDIENCE, PDF } from '../scene.js';
 
 // No session opens these, not even an administrator's: everyone but the link's holder has to guess its token.
@@ -90,7 +90,7 @@ export default {
   'POST /invite/:token': [LINK_HOLDER, onPage(invitation, () => ({ body: { displayName: '花子' } }))],
   'GET /invite/:token/decline': [LINK_HOLDER, onPage(invitation)],
   // Declining with a dead link has nothing left to do, and succeeds.
-  'POST /invite/:token/decline': [{ ...ANYONE, linkHolder: OK }, onPage(invitation)],
+  'POST /invite/:token/decline': [ANYONE, onPage(invitation)],
   'POST /auth/link': [LINK_HOLDER, byToken],
   'POST /auth/link/code': [LINK_HOLDER, byToken],
   'POST /auth/link/code/status': [LINK_HOLDER, byToken],

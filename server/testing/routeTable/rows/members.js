@@ -1,4 +1,4 @@
-import { ADMINS, AUDIENCE, body, MEMBERS } from '../rowParts.js';
+import { ADMINS, body, HOUSEHOLD, MEMBERS } from '../rowParts.js';
 import { newName } from '../scene.js';
 
 const ofListed = async (scene) => ({ params: { membershipId: (await scene.listed).id } });
@@ -57,13 +57,13 @@ export default {
   ],
   'GET C/children': [ADMINS],
   'POST C/children': [MEMBERS, (scene) => ({ body: { name: newName(), groupIds: [scene.audienceId] } })],
-  'GET C/children/:childId': [AUDIENCE],
-  'PATCH C/children/:childId': [AUDIENCE, body({ reading: 'たろう' })],
-  'DELETE C/children/:childId': [AUDIENCE],
+  'GET C/children/:childId': [HOUSEHOLD],
+  'PATCH C/children/:childId': [HOUSEHOLD, body({ reading: 'たろう' })],
+  'DELETE C/children/:childId': [HOUSEHOLD],
   'POST C/children/:childId/merge': [
     ADMINS,
     async (scene) => ({
-      body: { fromId: (await scene.community.addChild({ householdId: await scene.householdId })).id },
+      body: { fromId: await scene.otherChildId },
     }),
   ],
   'POST C/children/:childId/erase': [ADMINS],

@@ -1,6 +1,7 @@
-import { ADMINS, body, MEMBERS, period } from '../rowParts.js';
+import { dateIn } from '../../../features/posts/testing.js';
+import { ADMINS, body, HOUSEHOLD, MEMBERS, period } from '../rowParts.js';
 
-const LATE = { reason: 'late', targetName: 'Taro', date: '2027-04-01' };
+const LATE = { reason: 'late', targetName: 'Taro', date: dateIn(0) };
 
 export default {
   'GET C/notices': [MEMBERS],
@@ -8,7 +9,7 @@ export default {
   'GET C/notices/totals': [ADMINS, period],
   'PATCH C/notices/:noticeId': [ADMINS, body({ checked: true })],
   'POST C/notices/:noticeId/withdraw': [
-    { ...MEMBERS, outsider: 404, admin: 404 },
+    { ...HOUSEHOLD, admin: 404 },
     async (scene) => ({ params: { noticeId: (await (await scene.member).ok.post('C/notices', LATE)).id } }),
   ],
   'GET C/notices/count': [MEMBERS],

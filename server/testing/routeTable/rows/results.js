@@ -1,8 +1,8 @@
 import { postOf } from '../../../features/posts/testing.js';
-import { ADMINS, AUDIENCE } from '../rowParts.js';
+import { ADMINS, AUDIENCE, FOLLOWERS } from '../rowParts.js';
 
 export default {
-  'GET C/posts/:postId/tally': [ADMINS],
+  'GET C/posts/:postId/tally': [FOLLOWERS],
   'GET C/posts/:postId/counts': [
     AUDIENCE,
     async (scene) => {
@@ -17,7 +17,7 @@ export default {
     },
   ],
   'GET C/posts/:postId/membership-ids': [ADMINS, () => ({ query: { list: 'responses' } })],
-  'GET C/posts/:postId/breakdown': [ADMINS],
-  'GET C/posts/:postId/responses': [ADMINS],
-  'GET C/posts/:postId/non-responders': [ADMINS],
+  'GET C/posts/:postId/breakdown': [FOLLOWERS],
+  'GET C/posts/:postId/responses': [FOLLOWERS],
+  'GET C/posts/:postId/non-responders': [FOLLOWERS],
 };
