@@ -40,7 +40,14 @@ export const answer = object({
   updatedAt: instant,
 }).meta({ id: 'Answer' });
 
-const respondent = object({ id, name: text, own: flag, answered: flag, response: answer.nullable() }).meta({
+const respondent = object({
+  id,
+  name: text,
+  own: flag,
+  answered: flag,
+  response: answer.nullable(),
+  hiddenRevision: count.optional(),
+}).meta({
   id: 'Respondent',
 });
 

@@ -1,13 +1,9 @@
-import { fullPath } from '../../platform/http/routes.js';
+import { fullPath, routeKey } from '../../platform/http/routes.js';
 import { formWith } from '../uploads.js';
 import { ROWS } from './rows.js';
 import { createScene } from './scene.js';
 
-export const keyOf = (route) =>
-  route.name ??
-  `${route.method.toUpperCase()} ${fullPath(route)
-    .replace('/api', '')
-    .replace(/^\/communities\/:communityId/, 'C')}`;
+export const keyOf = (route) => route.name ?? routeKey(route);
 
 /** A sound request to a route or socket event, as `{params, query, body, file}`. */
 export async function requestFor(route, scene, caller) {
