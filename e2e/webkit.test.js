@@ -7,7 +7,7 @@ import { eventually, startTestServer } from '../server/testing/index.js';
 import { ensureWebKit, launchWebKit } from './support/webkit.js';
 
 const control = (role, name) =>
-  `//*[(@role="${role}" or name()="${role}") and (@aria-label="${name}" or .="${name}")]`;
+  `//*[(@role="${role}" or name()="${role}") and (@aria-label="${name}" or .//text()="${name}")]`;
 const words = (start) => `//*[starts-with(text(), "${start}")]`;
 
 const skip = !ensureWebKit() && 'needs WebKitWebDriver and Xvfb';
