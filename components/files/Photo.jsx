@@ -1,14 +1,14 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../store/connection';
 import { Icon } from '../ui/Icon';
+import { Picture } from './Picture';
 import { useStoredSource } from './useStoredSource';
 
 /** Kept out of the disk cache, which would outlive a sign-out. */
 export const Photo = ({ label, ...props }) => (
-  <Image
+  <Picture
     accessibilityLabel={label}
     cachePolicy="memory"
     contentFit="contain"
