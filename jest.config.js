@@ -31,6 +31,4 @@ const project = (platform) => ({
 module.exports = {
   projects: ['ios', 'android'].map(project),
   testTimeout: 120_000,
-  // The query cache keeps a timer for a minute after the app unmounts.
-  forceExit: true,
 };

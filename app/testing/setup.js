@@ -1,5 +1,8 @@
+import { format } from 'node:util';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { isTimerFiring } from './timers';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -40,6 +43,22 @@ require('expo/src/winter/FormData').installFormDataPatch(FormData);
 
 // Node has this, and a phone's JavaScript engine does not.
 delete Intl.PluralRules;
+
+// As on a phone under test: animations end at once, and so inside the step that starts them.
+Platform.constants.isDisableAnimations = true;
+
+// Thrown where they are logged, these would be caught by the app.
+const faults = [];
+const logError = console.error;
+console.error = (message, ...details) => {
+  if (isTimerFiring && /not wrapped in act/.test(message)) return;
+  if (/\bact\(|^No wording/.test(message)) faults.push(new Error(format(message, ...details).split('\n')[0]));
+  else logError(message, ...details);
+};
+afterEach(() => {
+  const [first] = faults.splice(0);
+  if (first) throw first;
+});
 
 configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => AsyncStorage.clear());
