@@ -74,3 +74,17 @@ test('on the way to the only community, the feed is asked for at once and the pi
   assert.ok(asked.includes('/api/communities'));
   assert.ok(!asked.includes('/api/deleted-communities'));
 });
+
+test("nothing on an administrator's Home asks for the other screens", async () => {
+  const page = await app.open(admin, '/favicon.png', { serviceWorkers: 'block' });
+  const asked = [];
+  page.on('request', (request) => asked.push(request.url()));
+  // They are fetched ahead only once every request has been answered.
+  await page.route('**/api/me', () => {});
+  await page.goto(app.url);
+  await text(page, '運動会のお知らせ').waitFor();
+  assert.deepEqual(
+    asked.filter((url) => url.includes('/later-')),
+    [],
+  );
+});

@@ -14,8 +14,6 @@ function WaitingScreen({ children }) {
 
 export const laterScreen = (name) => laterScreens.component(name, WaitingScreen);
 export const laterPart = (name) => laterScreens.component(name);
-/** A part that is usually blank, and so shows nothing until it has come. */
-export const laterNotice = (name) => laterScreens.component(name, () => null);
 
 /** Fetches the other screens once the first has all it needs, so that a tap finds them there. */
 export function ScreenPrefetch() {

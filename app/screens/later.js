@@ -5,7 +5,6 @@ export { ShownCounts } from '../../components/answers/ShownCounts';
 export { ReachSummary } from '../../components/delivery/ReachSummary';
 export { ManageSheet } from '../../components/posts/ManageSheet';
 export { ResultsSummary } from '../../components/results/ResultsSummary';
-export { SendingNotice } from '../../components/sending/SendingNotice';
 export { ExpenseForm as NewExpense } from '../../components/accounts/ExpenseForm';
 export { Accounts } from './accounts/Accounts';
 export { Expense } from './accounts/Expense';

@@ -7,6 +7,7 @@ import { EmptyFeed, NoMatches } from '../../components/posts/EmptyFeed';
 import { Feed } from '../../components/posts/Feed';
 import { MarkFilters, TypeFilter } from '../../components/posts/FeedFilters';
 import { AwaitingPosts, PinStrip, ScheduledRow } from '../../components/posts/Shortcuts';
+import { SendingNotice } from '../../components/sending/SendingNotice';
 import { IconButton } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { SearchField } from '../../components/ui/SearchField';
@@ -14,9 +15,7 @@ import { useCommunity } from '../../context/CommunityContext';
 import { LIMITS } from '../../domain/limits';
 import { useIsOffline } from '../../store/connection';
 import { useHasNoPosts } from '../../store/feed';
-import { laterNotice } from '../navigation/laterScreen';
 
-const SendingNotice = laterNotice('SendingNotice');
 // Every leader's Home asks, all day.
 const SENDING_POLL_MS = 60_000;
 
