@@ -148,3 +148,14 @@ test('what someone else entered for a housemate on paper can be replaced, but no
   assert.equal((await read(post, 'responses')).items[0].savedBy.id, inA.id);
   await inA.ok.delete(path);
 });
+
+test('a child who is removed and added again has one ballot', async () => {
+  const { inA, publish, figures } = await addSchool(server);
+  const first = await inA.ok.post('C/children', { name: '青木 蓮' });
+  const post = await publish({ type: 'vote', answerPer: 'child' });
+  await fillIn(inA, post, first.id, ['賛成']);
+  await inA.ok.delete(`C/children/${first.id}`);
+  const again = await inA.ok.post('C/children', { name: '青木　蓮' });
+  await fillIn(inA, post, again.id, ['反対']);
+  assert.equal(await figures(post), '1/1: 0 1');
+});

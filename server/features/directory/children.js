@@ -45,6 +45,16 @@ const groupsFor = (tx, member, heldIds, groupIds) =>
 const logFor = (tx, member, household, action) =>
   logAction(tx, member, action, { subjectId: household.members[0].id });
 
+/** A child who is removed and added again keeps their answers, and so is not counted twice. */
+async function resumeAnswers(change, childId) {
+  const merges = await change.tx.rows(
+    `SELECT former.id AS from_id, added.id AS into_id FROM children added JOIN children former USING (household_id, name_key)
+     WHERE added.id = $1 AND former.status = 'removed'`,
+    [childId],
+  );
+  if (merges.length > 0) await change.announce('entriesWillMerge', { kind: 'child', merges });
+}
+
 export async function addChild(context, tx) {
   const { member, body } = context;
   const { name, reading, number, householdId = member.householdId } = body;
@@ -57,6 +67,7 @@ export async function addChild(context, tx) {
 
   await changeDirectory(context, tx, member, async (change) => {
     await addChildren(change, [child]);
+    await resumeAnswers(change, id);
     await placeChildren(change, movesBetween(id, [], groupIds));
   });
   await logFor(tx, member, household, 'child_added');
