@@ -6,7 +6,7 @@ const REQUESTS = ['keepLink', 'noMail', 'newAddress', 'onPaper'];
 
 const STYLES = html`<style>
   body {
-    font-size: 11.5pt;
+    font-size: 12pt;
     word-break: auto-phrase;
   }
   h1 {
@@ -25,7 +25,7 @@ const STYLES = html`<style>
   }
   ul {
     padding-left: 6mm;
-    font-size: 10.5pt;
+    font-size: 11pt;
   }
   section {
     display: flex;
