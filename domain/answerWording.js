@@ -11,6 +11,11 @@ export const SEND_LABELS = {
 export const answerSectionOf = ({ type }) =>
   type === 'recruitment' ? 'answer.recruitment' : 'answer.question';
 
+/** The catalogue's key for why an open post that is addressed to someone asks them nothing. */
+export function whyNobodyIsAsked({ answerPer }) {
+  return answerPer === 'child' ? 'answer.noChild' : 'errors.ballot_with_former_household';
+}
+
 export function wordWhoSees(t, { answerPer, anonymous, leadersHelp }) {
   const isShared = answerPer !== 'member';
   const sentences = anonymous

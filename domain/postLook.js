@@ -10,3 +10,7 @@ export function stripTone({ status, urgent, type }) {
   if (status === 'closed') return 'neutral';
   return urgent ? 'danger' : TYPE_LOOKS[type].tone;
 }
+
+/** A deadline that is still ahead would say that a post closed by hand takes answers until then. */
+export const showsDeadline = ({ deadline, status }) =>
+  Boolean(deadline) && (status !== 'closed' || Date.parse(deadline) <= Date.now());

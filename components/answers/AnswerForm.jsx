@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
 import { answersOf } from '../../domain/answers';
 import { valuesOf } from '../../domain/answerValues';
+import { whyNobodyIsAsked } from '../../domain/answerWording';
 import { optionsOf } from '../../domain/questions';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
@@ -71,7 +72,7 @@ function Answering({ post, compact }) {
 function whyNoAnswer(post) {
   if (post.status === 'closed') return 'answer.closed';
   if (post.myResponse) return 'answer.movedOut';
-  return post.targeted && post.answerPer === 'child' ? 'answer.noChild' : 'answer.outside';
+  return post.targeted ? whyNobodyIsAsked(post) : 'answer.outside';
 }
 
 function Answer({ post, compact }) {

@@ -10,6 +10,8 @@ const LONGEST_COOKIE_MS = 400 * 86_400_000;
 
 const ifWellFormed = (key) => (/^[\w-]{32}$/.test(key) ? key : undefined);
 
+export const isCrossSite = (req) => req.get('Sec-Fetch-Site') === 'cross-site';
+
 /** Gives `{hash, formKey, remember()}`. `formKey`, if there is one, must go into the page's forms as `browser`. */
 export function identifyBrowser({ config, req, res }, form) {
   const kept = ifWellFormed(cookie.parse(req.headers.cookie ?? '')[COOKIE]);
@@ -19,7 +21,7 @@ export function identifyBrowser({ config, req, res }, form) {
     formKey: kept ? undefined : key,
     remember() {
       // Another site's form could plant a key that its author knows.
-      if (req.get('Sec-Fetch-Site') === 'cross-site') return;
+      if (isCrossSite(req)) return;
       res.cookie(COOKIE, key, {
         path: '/r',
         httpOnly: true,

@@ -4,7 +4,9 @@ import { LIMITS, MB } from '../../../domain/limits.js';
 import { LANGUAGES } from '../../../locales/options.js';
 import { errorReply } from '../../platform/errorReply.js';
 import { translator } from '../../platform/translate.js';
+import { isCrossSite } from './browserKey.js';
 import { refusalPage } from './pages/layout.js';
+import { typedTextsIn } from './postedAnswers.js';
 
 const HEADERS = {
   'Content-Security-Policy':
@@ -54,7 +56,9 @@ const drawRefusal =
     const frame = frameFor(req, '');
     const { status, body } = errorReply(error, frame.t, log);
     res.removeHeader('Content-Disposition');
-    sendPage({ req, res }, refusalPage(frame, status, body.error.message), status);
+    // Another site's form could put its own words on our page.
+    const typed = isCrossSite(req) ? [] : typedTextsIn(formOf(req));
+    sendPage({ req, res }, refusalPage(frame, status, body.error.message, typed), status);
   };
 
 /** Makes `{method, path, summary, handle}` the route of a page. It takes no session: what is private is opened by a token in the path. */

@@ -232,6 +232,48 @@ test("a vote needs sign-in, which the link starts at its masked address, and an 
   );
 });
 
+test('marking a form as read keeps what was typed, and sends none of it', async () => {
+  const { admin, inA, post, path } = await send(
+    asking([choice('出欠', '参加', '不参加'), choice('昼食', '要', '不要')]),
+  );
+  const page = await visitor().open(path);
+  assert.ok(page.source.includes(`formaction="${path}/read"`));
+  assert.equal(page.hasForm(`${path}/read`), false);
+  const after = await visitor().post(`${path}/read`, filledIn(post, inA, '不参加', [], '通院のため'));
+  assert.match(after.words, /has not been sent yet.*通院のため/);
+  assert.match(after.source, new RegExp(`value="${post.questions[0].options[1].id}"\\s+checked`));
+  assert.doesNotMatch(after.source, /class="faulty"|formaction/);
+  assert.equal((await seenBy(inA, post)).unread, false);
+  assert.deepEqual(await responsesTo(admin, post), []);
+  assert.equal(await statusOf(`${path}/read`), 200);
+});
+
+test('a link that dies before sending gives back what was typed, unless another site posted it', async () => {
+  const { admin, inA, post, path } = await send({ type: 'survey' });
+  const page = await visitor().open(path);
+  await admin.ok.delete(`C/posts/${post.id}`);
+  const fields = filledIn(post, inA, '反対', '<b>説明会</b>を希望します');
+  const dead = await page.submit(fields);
+  assert.equal(dead.status, 404);
+  assert.match(dead.words, /was not sent\. You can copy it from here\. <b>説明会<\/b>を希望します Open/);
+  assert.doesNotMatch(dead.source, /<b>|さくら|運動会|青木/);
+  assert.doesNotMatch(
+    (await visitor().post(path, fields, { 'Sec-Fetch-Site': 'cross-site' })).words,
+    /説明会/,
+  );
+});
+
+test('someone who moved out of a household that has voted is told where the ballot is', async () => {
+  const { admin, inA, addMember, publish } = await addSchool(server);
+  const partner = await addMember({ householdId: inA.householdId });
+  await answer(inA, await publish({ type: 'vote', answerPer: 'household' }));
+  const path = await nextPath(partner);
+  assert.match((await visitor().open(path)).words, /Answered\..*Sign in to see or change it/);
+  await admin.ok.patch(`C/members/${partner.id}`, { householdId: null });
+  const { words } = await visitor().open(path);
+  assert.ok(words.includes(translator('en')('errors.ballot_with_former_household')), words);
+});
+
 test("an administrator's link answers for nobody else", async () => {
   const { admin, inA, post } = await send({ type: 'survey' });
   assert.equal((await visitor().post(await nextPath(admin), filledIn(post, inA, '賛成'))).status, 400);

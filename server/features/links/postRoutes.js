@@ -67,6 +67,17 @@ function answer(visit) {
   return drawAfter(visit, save, { done: 'sent', entries });
 }
 
+/** A form that is partly filled in comes back as it was, still unsent. */
+async function read(visit) {
+  const { form, post, frame } = visit;
+  await visit.markRead();
+  const entries = readPostedAnswers(form, post).map((entry) => ({ ...entry, isSent: false }));
+  if (!entries.some(({ isFilled }) => isFilled)) return visit.res.redirect(303, `${frame.urlOf()}#read`);
+  sendPage(visit, postPage(frame, (await visit.open()).post, { done: 'read', entries }));
+}
+
+const backToPost = ({ res, frame }) => res.redirect(303, frame.urlOf());
+
 function withdraw(visit) {
   const { form, post, t } = visit;
   const { id } = found(post.respondents.find((respondent) => respondent.id === form.get('respondentId')));
@@ -93,16 +104,19 @@ export const postPages = [
     method: 'get',
     path: '/withdraw',
     summary: 'Lead back to the post, when the page after a withdrawal is opened again',
-    work: ({ res, frame }) => res.redirect(303, frame.urlOf()),
+    work: backToPost,
   },
   {
     method: 'post',
     path: '/read',
     summary: 'Mark the post as read',
-    async work({ res, frame, markRead }) {
-      await markRead();
-      res.redirect(303, `${frame.urlOf()}#read`);
-    },
+    work: read,
+  },
+  {
+    method: 'get',
+    path: '/read',
+    summary: 'Lead back to the post, when the page after marking it as read is opened again',
+    work: backToPost,
   },
   {
     method: 'get',

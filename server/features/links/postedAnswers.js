@@ -33,6 +33,15 @@ export function readPostedAnswers(form, post) {
   return entries.map((entry) => ({ ...entry, isSent: sent.includes(entry) }));
 }
 
+const TYPED_FIELD = /^[\da-f-]{36}\.(comment|[\da-f-]{36})$/;
+const OPTION_ID = /^[\da-f-]{36}$/;
+
+/** What was typed into a form whose post can no longer be read. A choice is only an id, and is left out. */
+export const typedTextsIn = (form) =>
+  [...form]
+    .filter(([name, value]) => TYPED_FIELD.test(name) && !OPTION_ID.test(value) && !isBlank(value))
+    .map(([, value]) => value);
+
 export const responseOf = ({ questions }, { respondent, values, revision }) => ({
   respondentId: respondent.id,
   answers: answersIn(questions, values),

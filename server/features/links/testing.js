@@ -8,7 +8,7 @@ const wordsOf = (source) =>
 
 /** The hidden fields of the page's form that posts to `action`, or null if it has none. */
 function hiddenFields(source, action) {
-  const form = source.split('<form').find((each) => each.split('>')[0].includes(`action="${action}"`));
+  const form = source.split('<form').find((each) => each.split('>')[0].includes(` action="${action}"`));
   const fields = form?.split('</form>')[0].matchAll(/type="hidden"\s+name="(.*?)"\s+value="(.*?)"/g);
   return fields ? [...fields].map(([, name, value]) => [name, value]) : null;
 }

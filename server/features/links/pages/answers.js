@@ -1,5 +1,10 @@
 import { faultsIn, valuesOf, wordValue } from '../../../../domain/answerValues.js';
-import { answerSectionOf, SEND_LABELS, wordWhoSees } from '../../../../domain/answerWording.js';
+import {
+  answerSectionOf,
+  SEND_LABELS,
+  whyNobodyIsAsked,
+  wordWhoSees,
+} from '../../../../domain/answerWording.js';
 import { html } from '../../../../domain/html.js';
 import { slotsOf } from '../../../../domain/questions.js';
 import { placesLeft } from '../../../../domain/responses.js';
@@ -121,6 +126,12 @@ function withdrawal({ t, urlOf, browserKey }, post, { respondent }) {
   </details>`;
 }
 
+/** It posts the whole form, so that what is typed comes back, and follows the button that Enter presses. */
+const readForNow = ({ t, urlOf }) =>
+  html`<button type="submit" class="button accent tinted" formaction="${urlOf('/read')}">
+    ${t('linkPage.readForNow')}
+  </button>`;
+
 function answerForm(frame, post, parts) {
   const { t, urlOf, browserKey } = frame;
   const saved = parts.filter(({ respondent }) => respondent.response);
@@ -132,6 +143,7 @@ function answerForm(frame, post, parts) {
       parts.map((part) => openPart(frame, post, part)),
       caption(wordWhoSees(t, post)),
       submitButton(t(isEditing ? 'answer.change' : SEND_LABELS[post.type])),
+      post.unread && saved.length === 0 && readForNow(frame),
     ]),
     saved.map((part) => withdrawal(frame, post, part)),
   ];
@@ -164,12 +176,13 @@ function places(t, { type, capacity, responders, questions, answerPer }) {
 function explanation(frame, post, parts) {
   const { t } = frame;
   if (post.status === 'closed') return callout('neutral', t('answer.closed'));
-  if (parts.length === 0) return callout('neutral', t('answer.noChild'));
+  if (parts.length === 0) return callout('neutral', t(whyNobodyIsAsked(post)));
+  const isCast = !post.anonymous && parts.every(({ respondent }) => respondent.answered);
   if (post.type === 'vote')
     return [
       questionList(post),
       caption(wordWhoSees(t, post)),
-      signInButton(frame, t('linkPage.signInToVote')),
+      signInButton(frame, t(isCast ? 'linkPage.signInToChange' : 'linkPage.signInToVote')),
     ];
   const shut = parts.filter(({ isOpen }) => !isOpen).map(({ respondent }) => respondent);
   return [

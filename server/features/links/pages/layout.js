@@ -61,12 +61,19 @@ export function page({ t, language, urlOf, communityName }, { title, path, main,
 export const cardPage = (frame, { tone = 'accent', title, path, content }) =>
   page(frame, { title, path, main: card(tone, [html`<h1>${title}</h1>`, content]) });
 
-/** Says nothing of whose link it was. */
-export function refusalPage(frame, status, message) {
+/** Says nothing of whose link it was, and gives back the `typed` texts that were posted to it. */
+export function refusalPage(frame, status, message, typed) {
   const { t } = frame;
   return cardPage(frame, {
     tone: 'attention',
     title: t([404, 409].includes(status) ? 'invitation.unusable' : 'common.loadFailed'),
-    content: [html`<p>${message}</p>`, linkButton('/', t('linkPage.openApp'), 'accent tinted')],
+    content: [
+      html`<p>${message}</p>`,
+      typed.length > 0 && [
+        html`<p class="toned attention">${t('linkPage.unsentToCopy')}</p>`,
+        typed.map((text) => html`<p class="field written">${text}</p>`),
+      ],
+      linkButton('/', t('linkPage.openApp'), 'accent tinted'),
+    ],
   });
 }

@@ -2,7 +2,7 @@ import { datesIn, wordEvent } from '../../../../domain/dates.js';
 import { showsReaders } from '../../../../domain/delivery.js';
 import { html } from '../../../../domain/html.js';
 import { splitLinks } from '../../../../domain/links.js';
-import { stripTone, TYPE_LOOKS } from '../../../../domain/postLook.js';
+import { showsDeadline, stripTone, TYPE_LOOKS } from '../../../../domain/postLook.js';
 import { sizeInWords } from '../../../../domain/storage.js';
 import { answersSection, faultLinks, partsOf } from './answers.js';
 import { inLanguageOf } from './fields.js';
@@ -30,14 +30,14 @@ function head({ t }, dates, post) {
   </div>`;
 }
 
-const facts = ({ t, urlOf }, dates, { event, deadline, status, countsShown }) => [
+const facts = ({ t, urlOf }, dates, { event, deadline, status, countsShown, unanswered, anonymous }) => [
   event &&
     html`<div>
       <p class="toned accent">${wordEvent(t, dates, event)}</p>
       ${textLink(urlOf('/event.ics'), t('posts.addToCalendar'))}
     </div>`,
-  deadline &&
-    html`<p class="toned ${status === 'open' ? 'attention' : 'neutral'}">
+  showsDeadline({ deadline, status }) &&
+    html`<p class="toned ${status === 'open' && (unanswered || anonymous) ? 'attention' : 'neutral'}">
       ${t('posts.deadline', { when: dates.dateTime(deadline) })}
     </p>`,
   countsShown && callout('accent', t('linkPage.countsInApp')),
@@ -56,14 +56,12 @@ const attachmentRow = ({ urlOf }, { id, name, sizeBytes }) =>
     ><span>${name}</span><span class="caption">${sizeInWords(sizeBytes)}</span></a
   >`;
 
-/**
- * Answering marks a post as read too, so an anonymous vote shows nothing of it. Above a form the button is small
- * and comes first, where nobody takes it for the one that sends their answer.
- */
-function readMark({ t, urlOf }, post) {
+/** Answering marks a post as read too, so an anonymous vote shows nothing of it. A form has its own button. */
+function readMark({ t, urlOf }, post, parts) {
   if (!showsReaders(post) || post.respondents.some(({ response }) => response)) return null;
   if (!post.unread) return html`<p id="read" class="toned success" role="status">✓ ${t('linkPage.read')}</p>`;
-  const look = post.type === 'announcement' ? 'accent' : 'neutral tinted small';
+  if (parts.some(({ isOpen }) => isOpen)) return null;
+  const look = post.type === 'announcement' ? 'accent' : 'accent tinted small';
   return postingForm(urlOf('/read'), html`<div>${submitButton(t('posts.markRead'), look)}</div>`);
 }
 
@@ -82,6 +80,7 @@ function notice({ t }, post, parts, { done, refusal }) {
     );
   }
   if (!done) return null;
+  if (done === 'read') return callout('attention', t('linkPage.readOnly'), 'alert');
   const missing = post.respondents.filter(({ own, answered }) => own && !answered).map(({ name }) => name);
   const leavesOut = done === 'sent' && post.type !== 'recruitment' && missing.length > 0;
   return [
@@ -90,7 +89,7 @@ function notice({ t }, post, parts, { done, refusal }) {
   ];
 }
 
-/** `outcome` is what became of a posted form: `{done}`, or `{refusal, entries}` with what was typed. */
+/** `outcome` is what became of a posted form: `{done}` or `{refusal}`, with any unsent `entries`. */
 export function postPage(frame, post, outcome = {}) {
   const { t, language, timeZone, urlOf, name, hint, appUrl } = frame;
   const dates = datesIn(language, timeZone);
@@ -106,7 +105,7 @@ export function postPage(frame, post, outcome = {}) {
         facts(frame, dates, post),
         body(post),
         post.attachments.map((file) => attachmentRow(frame, file)),
-        readMark(frame, post),
+        readMark(frame, post, parts),
         answersSection(frame, post, parts),
       ]),
     ],

@@ -77,6 +77,7 @@ export default {
     LINK_HOLDER,
     onPage(postLink, ({ paper }) => ({ body: { respondentId: paper.id, revision: '0' } })),
   ],
+  'GET /r/:token/read': [LINK_HOLDER, onPage(postLink)],
   'POST /r/:token/read': [LINK_HOLDER, onPage(postLink)],
   'GET /r/:token/attachments/:attachmentId': [
     LINK_HOLDER,
