@@ -48,6 +48,9 @@ test('acceptance 11: ¥1,200 and ¥800 with receipts give an A4 PDF whose total 
     await chooseFile(button(page, 'Choose a photo'), receipt);
     await button(page, 'Remove the receipt').waitFor();
     await checkScreen(page, 'accounts-new');
+    await button(page, /receipt\.jpg/).click();
+    await page.getByRole('dialog').getByRole('img', { name: 'receipt.jpg' }).waitFor();
+    await page.keyboard.press('Escape');
     await button(page, 'Save').click();
     await button(page, new RegExp(`^${category} ¥${amount} .*Receipt`)).waitFor();
   }

@@ -175,4 +175,8 @@ test('ten block leaders complete a drill of 200 households, 80 on paper, each se
   await button(office, 'この人たちに連絡').click();
   await office.waitForURL('**/compose*');
   await text(office, '上田 キヨ').waitFor();
+
+  await admin.ok.patch(`C/members/${own.leader.id}`, { leadsGroupIds: [] });
+  await text(page, 'このページを開く権限がありません').waitFor();
+  assert.doesNotMatch(await page.content(), /足が悪く/);
 });

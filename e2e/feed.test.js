@@ -215,6 +215,19 @@ test('what awaits the reader is in sight at once, and the tabs count what has co
   await control(office, 'tab', '連絡').waitFor();
 });
 
+test('a new safety check heads the rows that push its card down, and a post closed early names no deadline', async () => {
+  const { admin, inA, publish } = await addSchool(app);
+  for (const title of ['総会', '遠足', '給食']) await publish({ type: 'survey', title });
+  const check = await publish({ type: 'safety', title: '地震です' });
+  const page = await app.open(inA, 'C');
+  const rows = control(page, 'group', '回答待ちの投稿').getByRole('button');
+  await text(rows.first(), '地震です').waitFor();
+  await text(card(page, '地震です'), '締切：').waitFor();
+  await admin.ok.post(`C/posts/${check.id}/close`);
+  await text(card(page, '地震です'), '締切：').waitFor({ state: 'detached' });
+  await text(card(page, '地震です'), '締切済み').waitFor();
+});
+
 test('an event is on its card, under Upcoming and in a calendar file, and a post can be copied to translate', async () => {
   const { inA, publish } = await addSchool(app);
   await publish({ title: '去年の遠足', event: { date: '2020-05-01' } });

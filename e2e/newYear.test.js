@@ -141,7 +141,7 @@ test('leaders are handed over, the roster follows, and neither a lost reply nor 
   await startYear(page);
   await text(page, '山田 会長さんが新年度を開始しました').waitFor();
   await checkScreen(page, 'new-year-started');
-  await text(hers, /卒業/).waitFor();
+  await text(hers, '年度更新にともない、このコミュニティを卒業しました。').waitFor();
   await text(deputys, '新年度はすでに始まっています').waitFor();
 
   await button(page, '名簿の取り込みへ進む').click();

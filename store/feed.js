@@ -59,8 +59,13 @@ export const useHasUpcomingEvents = ({ id, timeZone }) =>
 const isPressing = (post) => post.urgent || post.type === 'safety';
 const dueAt = ({ deadline }) => (deadline ? Date.parse(deadline) : Number.MAX_SAFE_INTEGER);
 
-/** The unanswered posts, the most pressing first. The feed's first card is left out, being in sight already. */
-export const useAwaitingPosts = (communityId) =>
-  useFeedAndMarked(communityId, 'unanswered')
-    .filter((post, place) => place > 0 && post.unanswered)
-    .sort((one, other) => isPressing(other) - isPressing(one) || dueAt(one) - dueAt(other));
+/**
+ * The unanswered posts, the most pressing first. The feed's first card is in sight already,
+ * unless rows for others push it down.
+ */
+export function useAwaitingPosts(communityId) {
+  const posts = useFeedAndMarked(communityId, 'unanswered');
+  const awaiting = posts.filter((post) => post.unanswered);
+  if (awaiting.length === 1 && awaiting[0] === posts[0]) return [];
+  return awaiting.sort((one, other) => isPressing(other) - isPressing(one) || dueAt(one) - dueAt(other));
+}

@@ -14,6 +14,9 @@ function show(toast, visibilityTime) {
 
 export const showSuccess = (text1) => show({ type: 'success', text1 }, 4000);
 
+/** For news that is no fault and that nobody asked for, so it stays as long as a refusal. */
+export const showNews = (text1) => show({ type: 'success', text1 }, 7000);
+
 export const showError = (error) => show({ type: 'error', text1: messageOf(error) }, 7000);
 
 /** Shows the latest toast again for the rest of its time. */

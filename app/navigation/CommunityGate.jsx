@@ -12,7 +12,7 @@ import { useGroups } from '../../store/groups';
 import { useFeedInfiniteQuery } from '../../store/posts';
 import { request } from '../../store/request';
 import { listenToCommunity } from '../../store/socket';
-import { showError } from '../../utils/toast';
+import { showError, showNews } from '../../utils/toast';
 import { CommunityNavigator } from './CommunityNavigator';
 import { laterScreen } from './laterScreen';
 
@@ -42,7 +42,8 @@ export function CommunityGate({ route, navigation }) {
           navigation.popTo('Communities');
           // Only a refusal says why, as when the community was deleted or the last child has graduated.
           const refusal = meta.refusal ?? (await request({ communityId }, listener)).error;
-          if (refusal) showError({ status: 403, ...refusal });
+          if (refusal?.reason === 'graduated') showNews(refusal.message);
+          else if (refusal) showError({ status: 403, ...refusal });
         }),
       ),
     [communityId, dispatch, navigation],

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { SideRail, TabBar } from '../../components/shell/TabBar';
 import { useIsWide } from '../../components/ui/useIsWide';
 import { useCommunity } from '../../context/CommunityContext';
-import { NotFound } from '../screens/NotFound';
+import { RoleNeeded } from '../screens/NotFound';
 import { Home } from '../tabs/Home';
 import { laterScreen } from './laterScreen';
 import { communityScreens } from './screens';
@@ -56,7 +56,7 @@ export function CommunityNavigator() {
     <Stack.Navigator screenOptions={{ headerShown: false }} layout={(props) => <RailLayout {...props} />}>
       <Stack.Screen name="Tabs" component={Tabs} />
       {communityScreens.map(({ name, component, needs }) => (
-        <Stack.Screen key={name} name={name} component={needs && !can[needs] ? NotFound : component} />
+        <Stack.Screen key={name} name={name} component={needs && !can[needs] ? RoleNeeded : component} />
       ))}
     </Stack.Navigator>
   );

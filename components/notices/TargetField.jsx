@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import { Pills } from '../ui/Pills';
 import { Field } from '../ui/TextField';
 
 const MOST_OFFERED = 4;
+const TYPED = 'typed';
 
 /** The names in the member's latest notices, so that each is typed once. */
 function EarlierNames({ value, onChange }) {
@@ -37,24 +39,37 @@ export function TargetField({ control }) {
     useNoticeChildrenQuery({ communityId: useCommunity().communityId }).currentData?.items ?? [];
   const { value: childId, onChange: setChildId } = useController({ control, name: 'childId' }).field;
   const reason = useWatch({ control, name: 'reason' });
+  const { field: name, fieldState } = useController({ control, name: 'targetName' });
+  const [choseTyping, setChoseTyping] = useState(false);
+  // Where there are children to pick, the name field waits until it is asked for.
+  const isTyping = !childId && (children.length === 0 || choseTyping || name.value !== '');
   const label = t('fields.targetName');
+
+  function choose(value) {
+    setChoseTyping(value === TYPED);
+    setChildId(value === TYPED ? null : value);
+  }
+
   return (
     <>
       {children.length > 0 && (
-        <Field label={t('fields.childId')}>
+        <Field
+          label={t('fields.childId')}
+          error={fieldState.error && !childId && !isTyping ? t('answer.chooseOne') : undefined}
+        >
           <Pills
             wrap
             label={t('fields.childId')}
             options={[
               ...children.map(({ id, name }) => ({ value: id, label: name })),
-              { value: null, label: t('notices.typeName') },
+              { value: TYPED, label: t('notices.typeName') },
             ]}
-            value={childId}
-            onChange={setChildId}
+            value={isTyping ? TYPED : childId}
+            onChange={choose}
           />
         </Field>
       )}
-      {!childId && (
+      {isTyping && (
         <View className="gap-2">
           <FormText
             control={control}

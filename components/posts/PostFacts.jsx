@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { wordEvent } from '../../domain/dates';
+import { showsDeadline } from '../../domain/postLook';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
@@ -42,7 +43,7 @@ export function PostFacts({ post, brief }) {
       {post.scheduledFor && !post.heldBecause && (
         <Fact icon="alarm-outline" text={t('posts.goesOut', { when: dateTime(post.scheduledFor) })} />
       )}
-      {post.deadline && (
+      {showsDeadline(post) && (
         <Fact
           icon="time-outline"
           tone={post.unanswered ? 'attention' : undefined}

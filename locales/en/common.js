@@ -29,7 +29,9 @@ export default {
     offlineDetail: 'Showing what was saved on this device.',
     missing: 'Sorry',
     missingTitle: 'Page not found',
-    missingBody: 'The address may be wrong, or the page may be for administrators.',
+    missingBody: 'Check that the address is right.',
+    roleNeededTitle: 'Your role does not open this page',
+    roleNeededBody: 'It is for administrators or leaders, and closes when that role ends.',
   },
   actions: { host_appointed: "The server's host made {{subject}} an administrator" },
   changedMeanwhile: {

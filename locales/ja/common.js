@@ -28,7 +28,9 @@ export default {
     offlineDetail: 'この端末に保存した内容を表示しています。',
     missing: 'ご案内',
     missingTitle: 'ページが見つかりません',
-    missingBody: 'アドレスが違うか、管理者専用のページです。',
+    missingBody: 'アドレスが正しいか、ご確認ください。',
+    roleNeededTitle: 'このページを開く権限がありません',
+    roleNeededBody: '管理者やリーダーのためのページです。担当を外れると、開けなくなります。',
   },
   actions: { host_appointed: 'サーバーの運営者が{{subject}}さんを管理者にしました' },
   changedMeanwhile: {

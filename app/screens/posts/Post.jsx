@@ -30,8 +30,8 @@ function Sections({ post }) {
       <ReadMark post={post} />
       <PostArticle post={post} />
       <AnswerForm post={post} />
-      <PostTools post={post} />
       {post.countsShown && !post.can.showCounts && <ShownCounts post={post} />}
+      <PostTools post={post} />
       {post.can.followUp && <ResultsSummary post={post} />}
       {isOut && post.can.followUp && <ReachSummary post={post} />}
     </>
