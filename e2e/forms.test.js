@@ -85,6 +85,8 @@ test('a screen that missed an answer erases neither it nor its comment, and a lo
   await page.route('**/responses', (route) => route.fetch().then(() => route.abort()));
   await button(page, '変更を送信する').click();
   await text(page, '回答済みです。').waitFor();
+  await text(page, '送信した内容は届いています。').waitFor();
+  assert.equal(await page.getByText('サーバーに接続できません').count(), 0);
   assert.equal(await figures(post), '1/3: 0 1');
   assert.equal((await responsesOf(inA, post))[0].comment, '遅れて行きます');
 
@@ -120,6 +122,18 @@ test('a household has one secret ballot, and an adult answers for a grandmother 
   await radio(hers, 'けが').click();
   await button(page, '変更を送信する').click();
   await text(hers, '青木さんが代理で入力しました。').waitFor();
+});
+
+test('an adult who moves out during a vote is told that the ballot stays behind', async () => {
+  const { admin, inA, partner, publish } = await addFamily();
+  const vote = await publish({ type: 'vote', answerPer: 'household' });
+  await choose(inA, vote, '賛成');
+  const page = await app.open(partner, `C/posts/${vote.id}`);
+  await text(page, '青木さんが回答しました。').waitFor();
+  await admin.ok.patch(`C/members/${partner.id}`, { householdId: null });
+  await text(page, 'この投票の1票は元の世帯にあります').waitFor();
+  assert.equal(await page.getByText(/青木さんが回答|配信先に含まれていない/).count(), 0);
+  await checkScreen(page, 'answer-after-split');
 });
 
 test('slots show their places as they fill, and a full one loses nothing that was ticked', async () => {

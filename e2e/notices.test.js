@@ -145,6 +145,10 @@ test('a parent picks their child and withdraws a notice, and the administrator e
   const page = await app.open(parent, 'C/contact');
   for (const name of ['髙橋 蓮', '髙橋 さくら']) {
     await button(page, '連絡する').click();
+    await page.getByRole('radio', { name }).waitFor();
+    assert.equal(await field(page, '対象者の名前').count(), 0);
+    await button(page, '送信する').click();
+    await text(page, '1つ選んでください').waitFor();
     await page.getByRole('radio', { name }).click();
     await checkScreen(page, 'notices-child');
     await button(page, '送信する').click();

@@ -1,8 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useCommunity, useRemembered } from '../../context/CommunityContext';
 import { answersIn, areSameValues, faultsIn, valuesOf, withChanges } from '../../domain/answerValues';
 import { differences } from '../../domain/posts';
 import { useAnswerMutation, useWithdrawAnswerMutation } from '../../store/answers';
+import { showSuccess } from '../../utils/toast';
 
 const revisionOf = ({ response, hiddenRevision }) => response?.revision ?? hiddenRevision ?? 0;
 
@@ -38,6 +40,24 @@ const requestFor = ({ questions }, { respondent, saved, values }) => ({
   ...(values.comment !== saved.comment && { comment: values.comment }),
 });
 
+/** Gives a function for entries whose reply was lost. Once they show as saved, that replaces "cannot connect". */
+function useLateConfirmation({ questions }, entries) {
+  const { t } = useTranslation();
+  const [unconfirmed, setUnconfirmed] = useState([]);
+  const isSaved = (sent) =>
+    entries.some(
+      ({ respondent, saved }) =>
+        respondent.id === sent.respondent.id &&
+        respondent.response &&
+        areSameValues(questions, saved, sent.values),
+    );
+  const haveArrived = unconfirmed.length > 0 && unconfirmed.every(isSaved);
+  useEffect(() => {
+    if (haveArrived) showSuccess(t('answer.arrived'));
+  }, [haveArrived, t]);
+  return setUnconfirmed;
+}
+
 /**
  * The household's answers in the making, as an entry for each respondent whose answer the member may change.
  * The card and the post share the draft, which outlasts leaving the screen. It holds only what was touched and the
@@ -61,6 +81,8 @@ export function useAnswers(post) {
       ...entryOf(post, respondent, drafts[respondent.id]),
       wasTried: triedIds.includes(respondent.id),
     }));
+
+  const awaitConfirmation = useLateConfirmation(post, entries);
 
   function keep(changedDrafts) {
     const kept = Object.entries({ ...drafts, ...changedDrafts }).filter(([, draft]) => draft);
@@ -94,7 +116,9 @@ export function useAnswers(post) {
     async send(sent) {
       setTriedIds(sent.map(({ respondent }) => respondent.id));
       if (sent.some(({ faults }) => Object.keys(faults).length > 0)) return;
-      await save({ ...target, responses: sent.map((entry) => requestFor(post, entry)) }).unwrap();
+      const { error } = await save({ ...target, responses: sent.map((entry) => requestFor(post, entry)) });
+      awaitConfirmation(error?.status === 0 ? sent : []);
+      if (error) throw error;
       discard(sent);
     },
     async withdraw(entry) {

@@ -8,6 +8,7 @@ export default {
     apply: 'Apply',
     change: 'Save changes',
     undo: 'Undo changes',
+    arrived: 'What you sent has arrived.',
     unsent: 'This has not been sent yet.',
     unsentChanges: 'Your changes have not been sent yet.',
     yours: 'Your answer: {{answer}}',

@@ -8,6 +8,7 @@ export default {
     apply: '応募する',
     change: '変更を送信する',
     undo: '変更をやめる',
+    arrived: '送信した内容は届いています。',
     unsent: 'まだ送信されていません。',
     unsentChanges: '変更はまだ送信されていません。',
     yours: 'あなたの回答：{{answer}}',
