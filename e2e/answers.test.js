@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { labelled } from '../server/features/posts/testing.js';
-import { addSchool, choose } from '../server/features/results/testing.js';
+import { addSchool, choose, recordsOf } from '../server/features/results/testing.js';
+import { savedBy } from './support/downloads.js';
 import { button, checkScreen, control, eventually, field, startApp, text } from './support/index.js';
 import { card } from './support/posts.js';
 
@@ -149,6 +150,11 @@ test('the results screen tells who chose what, who is missing, and how each grou
   await radio(page, '未回答者').click();
   await showsRows(page, 'person', /^馬場B代理で入力$/);
   await checkScreen(page, 'results-unanswered');
+  const [, ...waiting] = recordsOf((await savedBy(button(page, 'CSVを送る'))).bytes);
+  assert.deepEqual(
+    waiting.map(([name]) => name),
+    ['馬場'],
+  );
   await button(page, '馬場さんの連絡先').click();
   await text(page, inB.email).waitFor();
   await button(page, '戻る').click();

@@ -150,6 +150,9 @@ test('a parent picks their child and withdraws a notice, and the administrator e
     await button(page, '送信する').click();
     await text(page, '1つ選んでください').waitFor();
     await page.getByRole('radio', { name }).click();
+    await field(page, /^時刻/).fill('09:30');
+    await button(page, 'クリア').click();
+    assert.equal(await field(page, /^時刻/).inputValue(), '');
     await checkScreen(page, 'notices-child');
     await button(page, '送信する').click();
     await card(page, name).waitFor();

@@ -142,3 +142,16 @@ test('the only administrator is told why their account cannot be deleted', async
   await button(dialog(page), '削除する').click();
   await text(page, '「さくら小学校PTA」の管理者はあなただけです').waitFor();
 });
+
+test('the last administrator of a deleted community is warned that nobody could restore it', async () => {
+  const { admin } = await app.addCommunity({ name: '桜町自治会' });
+  await admin.ok.delete('C', { name: '桜町自治会' });
+  const page = await app.open(admin, '/account');
+  // The question holds what was known when it opened.
+  await eventually(async () => {
+    await button(page, 'アカウントを削除').click();
+    const question = await dialog(page).innerText();
+    await page.keyboard.press('Escape');
+    return /削除済みの「桜町自治会」.*誰も復元できなくなります/.test(question);
+  });
+});
