@@ -135,7 +135,7 @@ export default {
   'GET C/children/:childId': child,
   'PATCH C/children/:childId': child,
   'POST C/children/:childId/merge': child,
-  'GET C/extra-columns': pageOf(extraColumn),
+  'GET C/extra-columns': pageOf(extraColumn.extend({ valueCount: count })),
   'POST C/extra-columns': extraColumn,
   'PATCH C/extra-columns/:extraColumnId': extraColumn,
 };
