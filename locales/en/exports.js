@@ -54,6 +54,7 @@ export default {
     columns: {
       reading: 'Reading',
       classNumber: 'Class number',
+      children: 'Children',
       household: 'Household',
       householdNumber: 'Household number',
       savedBy: 'Answered by',

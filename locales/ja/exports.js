@@ -53,6 +53,7 @@ export default {
     columns: {
       reading: 'ふりがな',
       classNumber: '出席番号',
+      children: '子ども',
       household: '世帯',
       householdNumber: '世帯番号',
       savedBy: '回答した人',

@@ -108,6 +108,9 @@ function personColumns({ post, columns, items, showsHouseholdNumbers, t, word },
   const [name, ...others] = named(word, {
     name: (person) => (post.anonymous ? null : wordRespondent(t, person)),
     reading: has('reading') && ((person) => person.reading || null),
+    children:
+      items.some(({ children }) => children?.length) &&
+      (({ children }) => [...new Set(children.map((child) => child.name))].join(SEPARATOR) || null),
     groups: (person) => groupNamesOf(person.groupIds),
     classNumber: has('classNumber') && ((person) => person.classNumber),
     household:

@@ -211,6 +211,35 @@ test('each group’s sheet is in class-list order with a total, and a child in t
   ]);
 });
 
+test('a class’s sheet of households names their children in that class, in class order', async () => {
+  const { admin, addMember, addChild } = await server.addCommunity({ groups: ['A', 'B'] });
+  const aoki = await addMember({ name: '青木', reading: 'あおき' });
+  const wada = await addMember({ name: '和田', reading: 'わだ' });
+  await addMember({ name: '先生', reading: 'あ', groups: ['A'] });
+  const leader = await addMember({ name: '委員', leads: ['B'] });
+  for (const [{ householdId }, name, number, group] of [
+    [aoki, '陽', 3, 'A'],
+    [aoki, '空', 2, 'A'],
+    [aoki, '結', 1, 'B'],
+    [wada, '蓮', 1, 'A'],
+  ])
+    await addChild({ householdId, name, number, groups: [group] });
+  const post = await admin.ok.post(
+    'C/posts',
+    postOf({ type: 'survey', answerPer: 'household', leadersHelp: true }),
+  );
+  async function namesFor(reader) {
+    const sheets = await sheetsOf(await fileOf(reader, post, 'xlsx?table=everyone&sheetPerGroup=true'));
+    return Object.fromEntries(
+      [...sheets].map(([name, rows]) => [name, linesOf(rows.slice(0, -2).map((row) => row.slice(0, 2)))]),
+    );
+  }
+  const { A, B } = await namesFor(admin);
+  assert.deepEqual(A, ['Name|Children', '和田|蓮', '青木|空; 陽', '先生|']);
+  assert.deepEqual(B, ['Name|Children', '青木|結', '委員|']);
+  assert.deepEqual(await namesFor(leader), { B });
+});
+
 test('sheet names keep within Excel’s rules', () => {
   assert.deepEqual(
     sheetNames([

@@ -7,6 +7,7 @@ import { requireNamed, splitGroupsOf } from '../results/countedPost.js';
 import { readRespondents } from '../results/everyRespondent.js';
 import { readBreakdown } from '../results/tally.js';
 import { readAskedColumns, seesDirectory } from './choices.js';
+import { withChildrenIn } from './classChildren.js';
 
 const LISTS = { answers: 'responses', everyone: 'all', unanswered: 'non-responders', reads: 'all' };
 
@@ -76,21 +77,18 @@ export async function gather(tx, wholePost, member, query) {
   const order = query.order ?? (sheetPerGroup ? 'roster' : 'answers');
   // Sheets are cut from one list, so that someone in two groups is in their place on both.
   const leadingGroups = sheetPerGroup ? [] : order === 'roster' ? groups : post.groups;
+  const extraColumns = await readAskedColumns(tx, post, member, { columns, extraColumnIds });
+  const sheetGroups =
+    sheetPerGroup && (await readBreakdown(tx, post, groups)).groups.filter((group) => group.audienceSize > 0);
+  const rows = post.anonymous
+    ? await readBallots(tx, post)
+    : await readPeople(tx, post, { kind, order, groups: leadingGroups, filters, withDetails });
   return {
     ...asked,
-    extraColumns: await readAskedColumns(tx, post, member, { columns, extraColumnIds }),
+    extraColumns,
     showsHouseholdNumbers: seesDirectory(member),
-    sheetGroups:
-      sheetPerGroup &&
-      (await readBreakdown(tx, post, groups)).groups.filter((group) => group.audienceSize > 0),
-    content: post.anonymous
-      ? await readBallots(tx, post)
-      : await readPeople(tx, post, {
-          kind,
-          order,
-          groups: leadingGroups,
-          filters,
-          withDetails,
-        }),
+    sheetGroups,
+    content:
+      sheetGroups && post.answerPer === 'household' ? await withChildrenIn(tx, sheetGroups, rows) : rows,
   };
 }

@@ -4,6 +4,7 @@ import { shortened } from '../../../domain/text.js';
 import { inBatches } from '../../platform/tables/batches.js';
 import { withAnswers } from '../results/everyRespondent.js';
 import { withExtraValues } from './choices.js';
+import { onSheetOf } from './classChildren.js';
 import { answerColumns, readColumns } from './columns.js';
 import { nameOfOthers, summaryTable } from './summary.js';
 
@@ -16,7 +17,7 @@ function sheetsOf({ post, sheetGroups, content: people, t }, scope) {
   const isIn = (person) => (group) => person.groupIds.includes(group.id);
   const others = people.filter((person) => !sheetGroups.some(isIn(person)));
   const sheets = [
-    ...sheetGroups.map((group) => [group.name, people.filter((person) => isIn(person)(group))]),
+    ...sheetGroups.map((group) => [group.name, onSheetOf(group, people)]),
     ...(others.length > 0 || sheetGroups.length === 0 ? [[nameOfOthers(post, t), others]] : []),
   ];
   return sheets.map(([name, items]) => ({ sheetName: name, title: `${name}  ${post.title}`, scope, items }));
