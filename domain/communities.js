@@ -13,6 +13,9 @@ export const COMMUNITY_TYPES = [
   'other',
 ];
 
+/** These exist for their members' children. A sports club may be one of adults. */
+export const isForChildren = ({ type }) => ['pta', 'parent_group', 'childcare', 'cram_school'].includes(type);
+
 export const RESTORE_DAYS = 30;
 
 // Offsets and abbreviations are left out: JavaScript and PostgreSQL read them differently.

@@ -28,6 +28,39 @@ async function addSchool() {
   return { ...school, hanako, haru };
 }
 
+test('a club sees no households, leaders or children until its manager asks, and a child can change household', async () => {
+  const { admin, addMember } = await app.addCommunity({ groups: ['Aチーム'] });
+  await admin.ok.patch('C', { type: 'sports_club' });
+  const mai = await addMember({ name: '上田 舞' });
+  const page = await app.open(admin, 'C/profile');
+  const additions = () =>
+    button(page, /人を追加|世帯|子ども|リーダー/)
+      .filter({ visible: true })
+      .allInnerTexts();
+  await checkbox(page, 'Aチーム').waitFor();
+  assert.deepEqual(await additions(), []);
+  await page.goto(`${app.url}/c/${admin.communityId}/members`);
+  await text(page, '2人').waitFor();
+  assert.deepEqual(await additions(), []);
+  await button(page, /^上田 舞/).click();
+  await text(page, mai.email).waitFor();
+  assert.deepEqual(await additions(), []);
+
+  await page.goBack();
+  await button(page, '名簿の管理').click();
+  await button(page, /^世帯・子ども/).click();
+  await button(page, /^山田 会長さんの世帯/).click();
+  await button(page, '子どもを追加').click();
+  await field(page, '名前').fill('上田 湊');
+  await button(page, '保存').click();
+  await button(page, /^上田 湊/).click();
+  await button(page, 'ほかの世帯に移す').click();
+  await button(panel(page, 'ほかの世帯に移す'), /^上田 舞さんの世帯/).click();
+  await button(page, '移す').dblclick();
+  await text(page, '上田 湊さんを上田 舞さんの世帯に移しました').waitFor();
+  await button(await app.open(mai, 'C/profile'), /^上田 湊/).waitFor();
+});
+
 test('a neighbour is listed on paper, corrected, invited, attached to her account, and another erased', async () => {
   const { admin, groups, addMember, addListed } = await app.addCommunity({ groups: ['1班', '2班'] });
   const page = await app.open(admin, 'C/members', { serviceWorkers: 'block' });
@@ -41,7 +74,8 @@ test('a neighbour is listed on paper, corrected, invited, attached to her accoun
   await button(page, /固定電話.*0人/).waitFor();
   await page.goBack();
 
-  await button(page, '人を追加').click();
+  await button(page, '名簿の管理').click();
+  await button(page, /^人を追加/).click();
   await field(page, '名前').fill('小林 トメ');
   await field(page, 'ふりがな（任意）').fill('コバヤシ トメ');
   await field(page, '固定電話').fill('03-1234-5678');

@@ -26,6 +26,8 @@ import { FormControl, FormText } from '../ui/form';
 import { MenuRow } from '../ui/MenuRow';
 import { useRecordForm } from '../ui/recordForm';
 
+const MOVING = { tone: 'attention', icon: 'home' };
+
 function MergeSheet({ child, onMerged, onClose }) {
   const { t } = useTranslation();
   const wording = useDirectoryWording();
@@ -49,7 +51,30 @@ function MergeSheet({ child, onMerged, onClose }) {
   );
 }
 
-function ChildActions({ child, isAssigned, showsHousehold, onMerge, onClose }) {
+function MoveSheet({ child, onMoved, onClose }) {
+  const { t } = useTranslation();
+  const wording = useDirectoryWording();
+  const move = useConfirmedChange(useChangeChildMutation(), 'children.moving', MOVING);
+  const { id, name, revision } = child;
+
+  async function moveTo(household) {
+    const words = { name, household: wording.households(household).label };
+    if (await move(words, { id, revision, householdId: household.id })) onMoved();
+  }
+
+  return (
+    <EntryPicker
+      list="households"
+      title={t('children.move')}
+      hint={t('children.moveHint', { name })}
+      isOffered={(household) => household.id !== child.householdId}
+      onChoose={moveTo}
+      onClose={onClose}
+    />
+  );
+}
+
+function ChildActions({ child, isAssigned, showsHousehold, onOpen, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { can } = useCommunity();
@@ -68,13 +93,22 @@ function ChildActions({ child, isAssigned, showsHousehold, onMerge, onClose }) {
         />
       )}
       {can.manageDirectory && (
-        <MenuRow
-          icon="git-merge"
-          tone="neutral"
-          label={t('directory.merge')}
-          disabled={isOffline}
-          onPress={onMerge}
-        />
+        <>
+          <MenuRow
+            icon="swap-horizontal"
+            tone="neutral"
+            label={t('children.move')}
+            disabled={isOffline}
+            onPress={() => onOpen('move')}
+          />
+          <MenuRow
+            icon="git-merge"
+            tone="neutral"
+            label={t('directory.merge')}
+            disabled={isOffline}
+            onPress={() => onOpen('merge')}
+          />
+        </>
       )}
       {!isAssigned && (
         <Button
@@ -123,9 +157,10 @@ export function ChildSheet({ child, householdId, showsHousehold, onClose }) {
     },
   });
   const { control } = form;
-  const [isMerging, setIsMerging] = useState(false);
+  const [open, setOpen] = useState(null);
 
-  if (isMerging) return <MergeSheet child={child} onMerged={onClose} onClose={() => setIsMerging(false)} />;
+  if (open === 'merge') return <MergeSheet child={child} onMerged={onClose} onClose={() => setOpen(null)} />;
+  if (open === 'move') return <MoveSheet child={child} onMoved={onClose} onClose={() => setOpen(null)} />;
   return (
     <RecordSheet
       form={form}
@@ -165,7 +200,7 @@ export function ChildSheet({ child, householdId, showsHousehold, onClose }) {
           child={child}
           isAssigned={assigned.length > 0}
           showsHousehold={showsHousehold}
-          onMerge={() => setIsMerging(true)}
+          onOpen={setOpen}
           onClose={onClose}
         />
       )}

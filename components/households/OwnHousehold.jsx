@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
+import { isForChildren } from '../../domain/communities';
+import { useDirectoryUses } from '../../store/households';
 import { useDirectoryWording } from '../members/useMemberWording';
 import { Field } from '../ui/TextField';
 import { Text } from '../ui/Text';
@@ -8,12 +10,13 @@ import { Children } from './Children';
 /** The caller's children, and the household's other adults by name. */
 export function OwnHousehold({ household }) {
   const { t } = useTranslation();
-  const { profile } = useCommunity();
+  const { communityId, community, profile } = useCommunity();
+  const uses = useDirectoryUses(communityId);
   const { listOf, nameOf } = useDirectoryWording();
   const others = household.members.filter(({ id }) => id !== profile.id);
   return (
     <>
-      <Children household={household} />
+      {(uses.children || isForChildren(community)) && <Children household={household} />}
       {others.length > 0 && (
         <Field label={t('households.otherAdults')} hint={t('households.otherAdultsHint')}>
           <Text variant="strong" className="px-1">

@@ -39,15 +39,17 @@ function CountedMember({ member, name, navigation, onGone }) {
       <MemberDetails member={member} />
       {(member.email || member.phone) && <MemberContact member={member} />}
       <MemberGroups member={member} household={household}>
-        {userId && <GroupsLed member={member} name={name} />}
+        {userId && uses.leaders && <GroupsLed member={member} name={name} />}
       </MemberGroups>
-      <MenuRow
-        icon="home"
-        tone="amber"
-        label={t('households.ofMember')}
-        detail={hasFamily ? wording.households(household).detail : undefined}
-        onPress={() => navigation.navigate('Household', { householdId })}
-      />
+      {(uses.listed || uses.households || uses.children) && (
+        <MenuRow
+          icon="home"
+          tone="amber"
+          label={t('households.ofMember')}
+          detail={hasFamily ? wording.households(household).detail : undefined}
+          onPress={() => navigation.navigate('Household', { householdId })}
+        />
+      )}
       {userId && <AdminSwitch member={member} name={name} />}
       {uses.listed && (
         <MergeMember member={member} onMerged={(kept) => navigation.setParams({ membershipId: kept.id })} />

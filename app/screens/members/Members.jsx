@@ -75,7 +75,7 @@ export function Members({ route, navigation }) {
   const wording = useDirectoryWording();
   const [search, setSearch] = useState('');
   const view = useDirectoryView(route.params, search);
-  const { lists, list, filter, query, total, counts } = view;
+  const { lists, list, filter, query, total, counts, uses } = view;
   // Names by id, or null until selecting begins. It outlasts searches, so that people can be gathered from several.
   const [selected, setSelected] = useState(null);
   const [opened, setOpened] = useState(null);
@@ -142,7 +142,15 @@ export function Members({ route, navigation }) {
               onPress={() => setSelected(selected ? null : {})}
             />
           )}
-          {!selected && <DirectoryMenu groupId={liveGroupId} />}
+          {!selected && (
+            <DirectoryMenu
+              groupId={liveGroupId}
+              onAddPerson={!uses.listed && (() => setIsAdding(true))}
+              onHouseholds={
+                !lists.includes('households') && (() => navigation.setParams({ list: 'households' }))
+              }
+            />
+          )}
         </View>
       }
       toolbar={
@@ -161,7 +169,12 @@ export function Members({ route, navigation }) {
       }
       floatingAction={
         !selected &&
-        isPeople && { label: t('directory.addPerson'), onPress: () => setIsAdding(true), disabled: isOffline }
+        isPeople &&
+        uses.listed && {
+          label: t('directory.addPerson'),
+          onPress: () => setIsAdding(true),
+          disabled: isOffline,
+        }
       }
       footer={selected && <BulkActions names={selected} onDone={() => setSelected(null)} />}
     >
