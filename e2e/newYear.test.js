@@ -140,6 +140,7 @@ test('leaders are handed over, the roster follows, and neither a lost reply nor 
   );
   await startYear(page);
   await text(page, '山田 会長さんが新年度を開始しました').waitFor();
+  assert.equal(await page.getByText('サーバーに接続できません').count(), 0);
   await checkScreen(page, 'new-year-started');
   await text(hers, '年度更新にともない、このコミュニティを卒業しました。').waitFor();
   await text(deputys, '新年度はすでに始まっています').waitFor();

@@ -19,6 +19,13 @@ export const showNews = (text1) => show({ type: 'success', text1 }, 7000);
 
 export const showError = (error) => show({ type: 'error', text1: messageOf(error) }, 7000);
 
+/** Takes down the toast of an `error` that has since been put right, unless another has replaced it. */
+export function hideError(error) {
+  if (latest.endsAt < Date.now() || latest.toast.text1 !== messageOf(error)) return;
+  latest = { endsAt: 0 };
+  Toast.hide();
+}
+
 /** Shows the latest toast again for the rest of its time. */
 export function resumeToast() {
   const timeLeft = latest.endsAt - Date.now();

@@ -1,10 +1,21 @@
 import { useRef, useState } from 'react';
-import { showError } from '../../utils/toast';
+import { hideError, showError } from '../../utils/toast';
 
 /** Wraps an async action: it runs once at a time, reports that it is busy, and shows its failure in a toast. */
 export function useAction(action) {
   const running = useRef(false);
+  const lastFailure = useRef(null);
   const [busy, setBusy] = useState(false);
+
+  function succeed() {
+    if (lastFailure.current) hideError(lastFailure.current);
+    lastFailure.current = null;
+  }
+
+  function fail(error) {
+    lastFailure.current = error;
+    showError(error);
+  }
 
   function run(...args) {
     if (running.current) return;
@@ -12,7 +23,7 @@ export function useAction(action) {
     if (!outcome?.then) return;
     running.current = true;
     setBusy(true);
-    outcome.then(undefined, showError).then(() => {
+    outcome.then(succeed, fail).then(() => {
       running.current = false;
       setBusy(false);
     });

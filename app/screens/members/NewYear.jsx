@@ -18,6 +18,7 @@ import { useConfirm } from '../../../context/DialogContext';
 import { useIsOffline } from '../../../store/connection';
 import { useGroups } from '../../../store/groups';
 import {
+  useLazyNewYearOutlookQuery,
   useNewYearOutlookQuery,
   useNewYearPreviewQuery,
   useStartNewYearMutation,
@@ -56,6 +57,7 @@ function Flow({ navigation, groups, outlook: { yearsBegun, lastYear } }) {
   const confirm = useConfirm();
   const isOffline = useIsOffline();
   const [startNewYear, starting] = useStartNewYearMutation();
+  const [readOutlook] = useLazyNewYearOutlookQuery();
   const Step = STEPS[steps[place]];
   const isPreview = Step === NewYearPreview;
   const isOvertaken = draft.yearsBegun < yearsBegun && !starting.isLoading && !starting.isSuccess;
@@ -83,6 +85,8 @@ function Flow({ navigation, groups, outlook: { yearsBegun, lastYear } }) {
     discard();
   }
 
+  const hasBegun = async () => (await readOutlook({ communityId })).data?.yearsBegun > draft.yearsBegun;
+
   async function start() {
     const { previewKey, leavers, archivedGroups, children } = preview.currentData;
     const lines = [
@@ -100,6 +104,8 @@ function Flow({ navigation, groups, outlook: { yearsBegun, lastYear } }) {
     if (!isSure) return;
     const { error } = await startNewYear({ communityId, ...plan, previewKey });
     if (error?.code === 'preview_outdated') preview.refetch();
+    // Only the reply was lost, and the screen now says that the year has begun.
+    if (error?.code === 'unreachable' && (await hasBegun())) return;
     if (error) throw error;
     finish();
     showSuccess(t('newYear.started'));
