@@ -11,6 +11,8 @@ export function datesIn(language, timeZone) {
   return {
     /** For a `YYYY-MM-DD` date, which no zone may shift. */
     date: (date) => write(date, { ...DAY, year: 'numeric', timeZone: 'UTC' }),
+    /** For an `HH:MM` time, likewise. */
+    clock: (time) => write(`2000-01-01T${time}Z`, { ...CLOCK, timeZone: 'UTC' }),
     time: (instant) => write(instant, CLOCK),
     dateTime: (instant) =>
       write(instant, { ...DAY, ...CLOCK, year: isThisYear(instant) ? undefined : 'numeric' }),
@@ -21,6 +23,7 @@ export function datesIn(language, timeZone) {
 
 /** When and where a post's event is. Its times are those of the community's clocks. */
 export function wordEvent(t, dates, { date, time, endTime, place }) {
-  const hours = endTime ? t('posts.hours', { from: time, to: endTime }) : time;
+  const [from, to] = [time, endTime].map((each) => each && dates.clock(each));
+  const hours = to ? t('posts.hours', { from, to }) : from;
   return [dates.date(date), hours, place].filter(Boolean).join(' ');
 }

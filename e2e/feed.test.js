@@ -242,7 +242,7 @@ test('an event is on its card, under Upcoming and in a calendar file, and a post
     locale: 'en-US',
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  await text(card(page, '運動会'), /May 1.*09:00–15:00 校庭/).waitFor();
+  await text(card(page, '運動会'), /May 1.*9:00\sAM–3:00\sPM 校庭/).waitFor();
   await control(page, 'checkbox', 'Upcoming').click();
   await shows(page, '運動会');
   await button(page, 'Open').click();

@@ -72,7 +72,7 @@ test("a link serves its own post's files and event, and is no session", async ()
     audienceAll: true,
     attachmentIds: [other.id],
   });
-  assert.match((await visitor().open(path)).words, /Apr 1, 2099 09:30 体育館 Add to calendar/);
+  assert.match((await visitor().open(path)).words, /Apr 1, 2099 9:30\sAM 体育館 Add to calendar/);
   assert.equal(
     (await visitor().open(`${path}/attachments/${post.attachments[0].id}`)).source,
     '%PDF-1.4 ours',
