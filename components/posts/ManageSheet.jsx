@@ -14,10 +14,10 @@ import { useAction } from '../ui/useAction';
 // Sending these would only be refused: they need an edit first.
 const HELD_UNTIL_EDITED = ['deadline_passed', 'group_archived'];
 
-function CountsSwitch({ target, isShown }) {
+function CountsSwitch({ asShown, isShown }) {
   const { t } = useTranslation();
   const [editPost] = useEditPostMutation();
-  const [change] = useAction((countsShown) => editPost({ ...target, countsShown }).unwrap());
+  const [change] = useAction((countsShown) => editPost({ ...asShown, countsShown }).unwrap());
   return (
     <Toggle
       label={t('fields.countsShown')}
@@ -38,9 +38,8 @@ export function ManageSheet({ post, onClose }) {
   const [editPost] = useEditPostMutation();
   const [closePost] = useClosePostMutation();
   const [retractPost] = useRetractPostMutation();
-  const target = { communityId: useCommunity().communityId, postId: post.id };
-  // A confirmation holds only for the post that it was asked about.
-  const asShown = { ...target, revision: post.revision };
+  // A choice holds only for the post that was on screen when it was made.
+  const asShown = { communityId: useCommunity().communityId, postId: post.id, revision: post.revision };
   const isOut = post.publishedAt !== null;
   const isOpen = !isOut || post.status === 'open';
 
@@ -74,7 +73,7 @@ export function ManageSheet({ post, onClose }) {
       tone: 'amber',
       label: t(post.pinned ? 'unpin' : 'pin'),
       async act() {
-        const { pinned } = await editPost({ ...target, pinned: !post.pinned }).unwrap();
+        const { pinned } = await editPost({ ...asShown, pinned: !post.pinned }).unwrap();
         showSuccess(t(pinned ? 'pinned' : 'unpinned'));
       },
     },
@@ -96,7 +95,7 @@ export function ManageSheet({ post, onClose }) {
   return (
     <Sheet title={t('title')} onClose={onClose}>
       {!isOpen && post.type !== 'announcement' && post.can.showCounts && (
-        <CountsSwitch target={target} isShown={post.countsShown} />
+        <CountsSwitch asShown={asShown} isShown={post.countsShown} />
       )}
       {actions.filter(Boolean).map(({ act, ...row }) => (
         <MenuRow key={row.icon} {...row} onPress={() => choose(act)} />
