@@ -36,7 +36,8 @@ export function RecipientList({ post, reach, groupId, onChooseGroup }) {
     all: true,
   };
   const filters = Object.keys(offered).filter((name) => offered[name] || name === show);
-  const takesSearch = reach.audienceSize >= SEARCH_FROM && show !== 'invited';
+  const isShort = reach.audienceSize < SEARCH_FROM;
+  const takesSearch = !isShort && show !== 'invited';
   const search = (takesSearch && typed) || undefined;
   const query = usePostRecipientsInfiniteQuery({
     ...targetOf(post),
@@ -45,11 +46,13 @@ export function RecipientList({ post, reach, groupId, onChooseGroup }) {
     search,
   });
   const canWrite = ['unread', 'read'].includes(show) && itemsOf(query.currentData).length > 0;
+  const write = canWrite && <WriteToList post={post} view={{ list: show, groupId, search }} {...TOOL} />;
   return (
     <PagedList
       query={query}
       renderItem={(person) => <RecipientRow post={post} person={person} />}
       estimatedItemSize={130}
+      afterRows={isShort && write}
       empty={
         <EmptyState
           icon="people"
@@ -89,9 +92,9 @@ export function RecipientList({ post, reach, groupId, onChooseGroup }) {
                 {...TOOL}
               />
             )}
-            {canWrite && <WriteToList post={post} view={{ list: show, groupId, search }} {...TOOL} />}
+            {!isShort && write}
             {takesSearch && (
-              <SearchField label={t('results.search')} onSearch={setTyped} className="w-36 grow" />
+              <SearchField label={t('results.search')} onSearch={setTyped} className="w-44 grow" />
             )}
           </View>
         </>

@@ -71,6 +71,7 @@ export function ListLayout({ layout: { offered, chosen, choose, params } }) {
               <View key={id} className="grow basis-[45%]">
                 <ChoiceRow
                   small
+                  fills
                   multiple
                   label={name}
                   checked={chosen.added.includes(id)}

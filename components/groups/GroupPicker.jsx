@@ -10,8 +10,11 @@ import { useTextScale } from '../ui/useTextScale';
 
 const SEARCH_FROM = 13;
 const LETTERS_IN_HALF_A_ROW = 12;
+const LETTERS_IN_TWO_SMALL_LINES = 28;
 
-const fitsHalfARow = (name, textScale) => widthOf(name) * textScale <= LETTERS_IN_HALF_A_ROW;
+const fitsHalfARow = (name, detail, textScale) =>
+  widthOf(name) * textScale <= LETTERS_IN_HALF_A_ROW &&
+  widthOf(detail) * textScale <= LETTERS_IN_TWO_SMALL_LINES;
 
 /**
  * Chooses any number of `groups`; `value` holds their ids. `showKind` marks those that anyone can join,
@@ -71,10 +74,11 @@ export function GroupPicker({ label, hint, groups, value, onChange, error, showK
         {shown.map((group) => (
           <View
             key={group.id}
-            className={fitsHalfARow(group.name, textScale) ? 'grow basis-[45%]' : 'w-full'}
+            className={fitsHalfARow(group.name, detailOf(group), textScale) ? 'grow basis-[45%]' : 'w-full'}
           >
             <ChoiceRow
               multiple
+              fills
               label={group.name}
               detail={detailOf(group)}
               checked={value.includes(group.id)}

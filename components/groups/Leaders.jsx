@@ -63,11 +63,9 @@ export function LeadersSheet({ group, onClose }) {
       onClose={onClose}
     >
       <Text variant="caption">{t('leaders.powers')}</Text>
-      {value.length > 0 && (
-        <Text variant="label" colour="accent-ink">
-          {t('groups.chosen', { names: namesOf(value) })}
-        </Text>
-      )}
+      <Text variant="label" colour="accent-ink">
+        {t('groups.chosen', { names: namesOf(value) || t('leaders.none') })}
+      </Text>
       <EntrySearch
         list="members"
         filterFor={(search) => ({ reach: 'account', groupId: search ? undefined : group.id })}

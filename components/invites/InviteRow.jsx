@@ -72,13 +72,11 @@ export function InviteRow({ invite, onReaddress }) {
           {t(`undeliverable.${invite.undeliverableReason}`)}
         </Text>
       )}
+      {state === 'pending' && (
+        <Text variant="caption">{t('invites.until', { time: dateTime(invite.expiresAt) })}</Text>
+      )}
       {state !== 'accepted' && (
         <View className="-mb-2 -mr-3 -mt-1 flex-row flex-wrap items-center justify-end">
-          {state === 'pending' && (
-            <Text variant="caption" className="grow">
-              {t('invites.until', { time: dateTime(invite.expiresAt) })}
-            </Text>
-          )}
           <Button
             small
             variant="plain"

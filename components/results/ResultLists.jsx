@@ -23,7 +23,7 @@ import { RemindOthers } from './RemindOthers';
 import { SafetyFigures, SafetyRow, safetyRows } from './Safety';
 import { ScopeNote } from './ScopeNote';
 import { Standing, TallyCard, Uncounted } from './TallyCard';
-import { listsOf, PAGE_SIZE } from './views';
+import { listsOf, PAGE_SIZE, SEARCH_FROM } from './views';
 import { wordGroup, wordShare } from './wording';
 import { WriteToList } from './WriteToList';
 
@@ -102,6 +102,16 @@ export function ResultLists({ post, view, chosen, onChoose }) {
     return <SafetyRow post={post} row={row} onShowWaiting={showWaiting} />;
   }
 
+  const hasPeople = isOfPeople(view) && rows.length > 0;
+  const remind = hasPeople && list === 'non-responders' && !isFiltered && (
+    <RemindOthers post={post} className="grow" />
+  );
+  const write = hasPeople && view.hasAccount !== false && (
+    <WriteToList post={post} view={view} className="grow" />
+  );
+  // The end of a short list is near, so its names come first.
+  const isShort = tally?.audienceSize < SEARCH_FROM;
+
   const header = (
     <>
       {isTallyAbove && tallyCard}
@@ -124,10 +134,10 @@ export function ResultLists({ post, view, chosen, onChoose }) {
       )}
       {list === 'safety' && tally && <SafetyHead post={post} tally={tally} />}
       {isOfPeople(view) && <ListFilters {...{ post, tally, view, chosen, onChoose }} />}
-      {isOfPeople(view) && rows.length > 0 && (
+      {(remind || (write && !isShort)) && (
         <View className="flex-row flex-wrap gap-2">
-          {list === 'non-responders' && !isFiltered && <RemindOthers post={post} className="grow" />}
-          {view.hasAccount !== false && <WriteToList post={post} view={view} className="grow" />}
+          {remind}
+          {!isShort && write}
         </View>
       )}
       {rows.some(({ kind, group }) => kind === 'group' && group.shared > 0) && (
@@ -149,6 +159,7 @@ export function ResultLists({ post, view, chosen, onChoose }) {
         estimatedItemSize={90}
         empty={empty}
         header={header}
+        afterRows={isShort && write}
       />
       {entry && <EntrySheet post={post} {...entry} onClose={() => setEntry(null)} />}
     </>

@@ -34,7 +34,7 @@ export function Button({
     >
       {working && <ActivityIndicator aria-hidden color={colours[colour]} />}
       {!working && icon && <Icon name={icon} size={20} colour={colour} />}
-      <Text variant={small ? 'label' : 'strong'} colour={colour} className="shrink text-center">
+      <Text variant={small ? 'label' : 'strong'} colour={colour} className="shrink select-none text-center">
         {label}
       </Text>
     </Pressable>

@@ -18,14 +18,24 @@ function Wording({ label, detail }) {
   );
 }
 
-/** A full-width option. `children` sit at its right end. */
-export function ChoiceRow({ label, detail, checked, multiple, tone = 'accent', small, children, ...props }) {
+/** A full-width option. `children` sit at its right end, and one that `fills` is as tall as its neighbour. */
+export function ChoiceRow({
+  label,
+  detail,
+  checked,
+  multiple,
+  tone = 'accent',
+  small,
+  fills,
+  children,
+  ...props
+}) {
   const role = multiple ? 'checkbox' : 'radio';
   return (
     <Checkable
       role={role}
       checked={checked}
-      className={`flex-row items-center gap-3 rounded-2xl border-2 px-4 active:opacity-70 ${small ? 'min-h-target py-1' : 'min-h-[54px] py-2'} ${checked ? `border-${tone} bg-${tone}-tint` : 'border-line bg-page'} ${props.disabled && !checked ? 'opacity-60' : ''}`}
+      className={`flex-row items-center gap-3 rounded-2xl border-2 px-4 active:opacity-70 ${small ? 'min-h-target py-1' : 'min-h-[54px] py-2'} ${checked ? `border-${tone} bg-${tone}-tint` : 'border-line bg-page'} ${props.disabled && !checked ? 'opacity-60' : ''} ${fills ? 'grow' : ''}`}
       {...props}
     >
       <Icon name={MARKS[role][checked ? 1 : 0]} colour={checked ? `${tone}-ink` : 'quiet'} />

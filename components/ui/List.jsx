@@ -40,14 +40,16 @@ export function List({ items, renderItem, header, footer, ...props }) {
   );
 }
 
-/** A `List` over an infinite query, with pull to refresh and its loading, `empty` and error states. */
-export function PagedList({ query, items = itemsOf(usableData(query)), empty, ...props }) {
+/** A `List` over an infinite query, with pull to refresh and its loading, `empty` and error states. `afterRows` follows the last row. */
+export function PagedList({ query, items = itemsOf(usableData(query)), empty, afterRows, ...props }) {
   const [refresh, refreshing] = useAction(() => query.refetch());
   const more = query.hasNextPage && <ShowMore query={query} />;
   return (
     <List
       items={items}
-      footer={items.length === 0 && !more ? <QueryState query={query}>{() => empty}</QueryState> : more}
+      footer={
+        items.length === 0 && !more ? <QueryState query={query}>{() => empty}</QueryState> : more || afterRows
+      }
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}
       onRefresh={refresh}
       refreshing={refreshing}

@@ -38,7 +38,7 @@ export default {
     takeBack: 'Take back',
     confirmTakeBack: 'Take back the answer entered for {{name}}?',
     takenBack: 'Took back the answer entered for {{name}}.',
-    search: 'Find someone else by name or reading',
+    search: 'Find someone else',
     noMatch: 'Not among those who have yet to answer. They may have answered already.',
     end: 'That is the end of the list',
     returnToSkipped: 'Return to {{respondents}} skipped',
