@@ -176,7 +176,7 @@ export default {
       wentOut: 'This post went out while you were editing it. Saving now corrects the post that was sent.',
     },
     anonymousDetail: 'Even administrators see only the counts. This cannot change once sent.',
-    capacityHint: 'Leave it empty for no limit.',
+    capacityHint: 'Leave it empty for no limit on the total.',
     setDeadline: 'Set a deadline',
     deadline: {
       date: 'Deadline date',

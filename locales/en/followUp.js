@@ -19,7 +19,7 @@ export default {
     notHeard: 'Not heard from',
     others: 'Other answers',
     heard: 'Heard from',
-    notHeardOf: 'Not heard from: {{respondents}} of {{whole}}',
+    notHeardOf: 'Not heard from: {{respondents}} ({{whole}} in all)',
     allHeard: 'Heard from all ({{whole}})',
     unmarked: 'No option is marked as meaning “needs help”. Please read what people chose under Answers.',
   },

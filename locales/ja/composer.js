@@ -165,7 +165,7 @@ export default {
       wentOut: '編集している間に、この投稿は配信されました。保存すると、配信済みの投稿の訂正になります。',
     },
     anonymousDetail: '管理者にも票数だけが表示されます。配信後は変更できません。',
-    capacityHint: '空欄にすると、人数の制限はありません。',
+    capacityHint: '空欄にすると、合計の人数は制限しません。',
     setDeadline: '締切を設定',
     deadline: {
       date: '締切日',
