@@ -12,9 +12,8 @@ import { presentInParts, presentPosts } from './read.js';
 // What every app asks for as it opens. It is planned once, which needs the LIMIT written in and the
 // position kept from the planner's sight in a subquery.
 const LATEST = prepared(`
-  SELECT page.* FROM json_array_elements_text($2) asked (id), LATERAL (
-    SELECT post_id, membership_id, household_id, type, targeted, unread, unanswered, feed_position
-    FROM member_posts
+  SELECT place, page.* FROM json_array_elements_text($2) WITH ORDINALITY AS asked (id, place), LATERAL (
+    SELECT post_id, type, targeted, unread, unanswered, feed_position FROM member_posts
     WHERE community_id = (SELECT $1::uuid) AND membership_id = asked.id::uuid
       AND feed_position < (SELECT coalesce($3::bigint, ${Number.MAX_SAFE_INTEGER}))
     ORDER BY feed_position DESC LIMIT ${LIMITS.defaultPageSize + 1}) page`);
@@ -22,9 +21,8 @@ const LATEST = prepared(`
 // Planned for each call, so the filters that are off drop out, and each that is on can use its index.
 // With $10, today's date, it lists events from that day on, soonest first.
 const FILTERED = `
-  SELECT page.* FROM json_array_elements_text($2) asked (id), LATERAL (
-    SELECT post_id, membership_id, household_id, type, targeted, unread, unanswered, feed_position
-    FROM member_posts
+  SELECT place, page.* FROM json_array_elements_text($2) WITH ORDINALITY AS asked (id, place), LATERAL (
+    SELECT post_id, type, targeted, unread, unanswered, feed_position FROM member_posts
     WHERE community_id = $1 AND membership_id = asked.id::uuid AND feed_position IS NOT NULL
       AND ($5::text IS NULL OR type = $5)
       AND ($6::text[] IS NULL OR search_key LIKE ALL ($6))
@@ -37,21 +35,21 @@ const FILTERED = `
 
 const containing = (word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
 
+const [COMMA, PAGE_END] = [',', ']}'].map((text) => Buffer.from(text));
+
 /**
- * Gives a function that writes `{items, nextCursor}` as JSON, encoding each post's shared part only once.
+ * Gives a function that writes `{items, nextCursor}` as JSON, encoding a part that viewers share only once.
  * A page is some 40 kB, and most of it is the same for everyone who asks.
  */
 function pageWriter() {
   const openingOf = memoize((shared) => Buffer.from(`${JSON.stringify(shared).slice(0, -1)},`));
-  return (posts, nextCursor) =>
-    Buffer.concat([
-      Buffer.from(`{"nextCursor":${JSON.stringify(nextCursor)},"items":[`),
-      ...posts.flatMap(({ shared, own }, place) => [
-        openingOf(shared),
-        Buffer.from(JSON.stringify(own).slice(1) + (place < posts.length - 1 ? ',' : '')),
-      ]),
-      Buffer.from(']}'),
-    ]);
+  const endingOf = memoize((own) => Buffer.from(JSON.stringify(own)).subarray(1));
+  return (posts, nextCursor) => {
+    const pieces = [Buffer.from(`{"nextCursor":${JSON.stringify(nextCursor)},"items":[`)];
+    for (const { shared, own } of posts) pieces.push(openingOf(shared), endingOf(own), COMMA);
+    if (posts.length > 0) pieces.pop();
+    return Buffer.concat([...pieces, PAGE_END]);
+  };
 }
 
 async function readFeeds(db, members, query) {
@@ -65,14 +63,26 @@ async function readFeeds(db, members, query) {
     ...[pinned, unread, unanswered].map(Boolean),
     upcoming ? todayIn(timeZone) : null,
   ];
-  const asked = [communityId, JSON.stringify([...membersById.keys()]), readCursor(cursor, z.int())];
+  const asked = [communityId, JSON.stringify(members.map(({ id }) => id)), readCursor(cursor, z.int())];
   const rows = await (filters.some(Boolean) || limit !== LIMITS.defaultPageSize
     ? db.rows(FILTERED, [...asked, limit + 1, ...filters])
     : db.rows(LATEST, asked));
 
-  const rowsOf = new Map(members.map(({ id }) => [id, []]));
-  for (const row of rows) rowsOf.get(row.membershipId).push(row);
-  const pages = members.map(({ id }) => pageOf(rowsOf.get(id), limit, (row) => row.feedPosition));
+  const sightingsOf = members.map(() => []);
+  for (const { place, postId, type, targeted, unread, unanswered, feedPosition } of rows) {
+    const { id: membershipId, householdId } = members[place - 1];
+    sightingsOf[place - 1].push({
+      postId,
+      membershipId,
+      householdId,
+      type,
+      targeted,
+      unread,
+      unanswered,
+      feedPosition,
+    });
+  }
+  const pages = sightingsOf.map((sightings) => pageOf(sightings, limit, (last) => last.feedPosition));
   const posts = await presentInParts(
     db,
     membersById,

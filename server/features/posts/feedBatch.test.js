@@ -12,9 +12,10 @@ test('people who ask for the feed at the same moment each get what they would ge
     await addSchool(server),
   ];
   const inBoth = await addMember({ groups: ['A', 'B'] });
+  const leader = await addMember({ leads: ['A'] });
   await other.publish({ title: 'よそ' });
   const survey = await publish({ type: 'survey', title: '全員' });
-  const forA = await publish({ title: 'A', audienceGroupIds: [A] });
+  const forA = await publish({ title: 'A', audienceGroupIds: [A], leadersHelp: true });
   await publish({ title: 'B', audienceGroupIds: [B] });
   await inBoth.ok.post(`C/posts/${forA.id}/read`);
   for (const person of [inA, inB])
@@ -24,7 +25,7 @@ test('people who ask for the feed at the same moment each get what they would ge
     });
 
   const asks = ['', 'limit=1', 'unread=true', 'search=a', 'cursor=bad'].flatMap((query) =>
-    [inA, inB, inBoth, admin, other.inA].map(
+    [inA, inB, inBoth, admin, other.inA, leader].map(
       (person) => async () => (await person.get(`C/posts?${query}`)).body,
     ),
   );

@@ -1,5 +1,6 @@
 import { presentRespondent } from '../../../domain/answering.js';
-import { capacityAtHome, maySeeChosenPeople, postPowers } from '../../../domain/policy.js';
+import { memoize } from '../../../domain/memoize.js';
+import { capacityAtHome, hasStanding, maySeeChosenPeople, postPowers } from '../../../domain/policy.js';
 import { slotsOf, soleChoiceOf } from '../../../domain/questions.js';
 import { prepared } from '../../platform/database/queries.js';
 import { found } from '../../platform/refusal.js';
@@ -111,6 +112,25 @@ export async function readViewerStates(db, post, membershipIds) {
   return new Map(sightings.map((sighting) => [sighting.membershipId, viewerStateOf(post, sighting)]));
 }
 
+function presenterOf(post) {
+  const { audienceMemberIds, ...shared } = post;
+  const present = (member, sighting) => ({
+    shared,
+    own: Object.assign(viewerStateOf(post, sighting), {
+      targeted: sighting.targeted,
+      can: postPowers(member, post),
+      audienceMemberIds: maySeeChosenPeople(member) ? audienceMemberIds : [],
+    }),
+  });
+  // To members with no powers, an announcement differs only in whether they have read it.
+  const presentAlike = memoize(present, (_, { unread }) => unread);
+  return (member, sighting) =>
+    (post.type === 'announcement' && !hasStanding(member, 'leader') ? presentAlike : present)(
+      member,
+      sighting,
+    );
+}
+
 /**
  * For each sighting, the two parts of its post as replies give it: `shared`, one object for all its viewers,
  * and `own`. `members` maps each viewer's id to the member.
@@ -118,24 +138,12 @@ export async function readViewerStates(db, post, membershipIds) {
 export async function presentInParts(db, members, sightings) {
   if (sightings.length === 0) return [];
   const posts = await readPosts(db, [...new Set(sightings.map(({ postId }) => postId))]);
-  const partsById = new Map(
-    posts.map((post) => {
-      const { audienceMemberIds, ...shared } = post;
-      return [post.id, { post, shared }];
-    }),
-  );
+  const presenters = new Map(posts.map((post) => [post.id, presenterOf(post)]));
   await addRespondents(db, sightings);
   await addEarlierResponses(db, sightings);
-  return sightings.map((sighting) => {
-    const member = members.get(sighting.membershipId);
-    const { post, shared } = partsById.get(sighting.postId);
-    const own = Object.assign(viewerStateOf(post, sighting), {
-      targeted: sighting.targeted,
-      can: postPowers(member, post),
-      audienceMemberIds: maySeeChosenPeople(member) ? post.audienceMemberIds : [],
-    });
-    return { shared, own };
-  });
+  return sightings.map((sighting) =>
+    presenters.get(sighting.postId)(members.get(sighting.membershipId), sighting),
+  );
 }
 
 export async function presentPosts(db, member, sightings) {

@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { asDialled } from '../../../domain/text.js';
 import { todayIn, wallClock } from '../../../domain/time.js';
 import { fileName, writeTable } from '../../platform/tables/file.js';
@@ -6,27 +7,25 @@ import { indexBy } from '../../roster/grouping.js';
 import { GROUP_SEPARATOR } from '../../roster/groupNames.js';
 import { logAction } from '../members/actionLog.js';
 import { requireLiveGroups } from '../members/groups.js';
-import { readDirectory } from './known.js';
-
-const isActive = ({ status }) => status === 'active';
-const adultsOf = ({ household }) => household.adults.filter(isActive);
-const reachOf = ({ hasAccount, invited }) => (hasAccount ? 'account' : invited ? 'invited' : 'paper');
+import { readCurrentDirectory } from './current.js';
 
 /** By class number, for those who have one, and then by reading. */
-const inListOrder = (entries) =>
-  entries.sort(
+async function inListOrder(entries) {
+  await letOthersRun();
+  return entries.sort(
     (one, other) =>
       (one.number ?? Infinity) - (other.number ?? Infinity) ||
       (one.sortKey < other.sortKey ? -1 : Number(one.sortKey > other.sortKey)),
   );
+}
 
 /** Each of the chosen groups, or of all, with its `children` and the `adults` who are in it by themselves. */
 async function readLists({ db, member, query: { groupIds } }) {
   await requireLiveGroups(db, member.communityId, groupIds);
-  const directory = await readDirectory(db, member.communityId);
-  const [adults, children] = [directory.people, directory.children].map((all) =>
-    inListOrder(all.filter(isActive)),
-  );
+  const directory = await readCurrentDirectory(db, member.communityId);
+  const adults = await inListOrder(directory.adults);
+  const children = await inListOrder(directory.children);
+  await letOthersRun();
   const [adultsIn, childrenIn] = [adults, children].map((all) => indexBy(all, ({ groups }) => groups));
   const chosen = directory.groups.filter(({ id }) => groupIds.length === 0 || groupIds.includes(id));
   const lists = chosen.map(({ name }) => ({
@@ -46,16 +45,12 @@ async function readLists({ db, member, query: { groupIds } }) {
 
 /** A household's rows: its first adult beside its first child, and so on. A file by group holds whole households. */
 function rowsOf(household) {
-  const adults = household.adults.filter(isActive);
-  const { children } = household;
+  const { adults, children } = household;
   const longer = adults.length > children.length ? adults : children;
   return longer.map((_, place) => ({ household, adult: adults[place], child: children[place] }));
 }
 
 function tableOf({ directory, lists }, { query, member, t }) {
-  const places = new Map(directory.groups.map(({ name }, place) => [name, place]));
-  const groupsOf = (entry) =>
-    entry?.groups.toSorted((one, other) => places.get(one) - places.get(other)).join(GROUP_SEPARATOR);
   const reach = Object.fromEntries(
     ['account', 'invited', 'paper'].map((kind) => [kind, t(`directoryFile.reach.${kind}`)]),
   );
@@ -69,19 +64,19 @@ function tableOf({ directory, lists }, { query, member, t }) {
       household: household.number,
       name: adult?.name,
       reading: adult?.reading,
-      email: adult?.hasAccount ? adult.accountEmail : adult?.email,
-      phone: asDialled(adult?.hasAccount ? adult.accountPhone : adult?.phone),
-      groups: groupsOf(adult),
+      email: adult?.email,
+      phone: asDialled(adult?.phone),
+      groups: adult?.groups.join(GROUP_SEPARATOR),
       child: child?.name,
       childReading: child?.reading,
-      childGroups: groupsOf(child),
+      childGroups: child?.groups.join(GROUP_SEPARATOR),
       number: child?.number,
-      reach: adult && reach[reachOf(adult)],
+      reach: adult && reach[adult.reach],
       code: codeOf(household.id, adult?.id),
     };
     return [
       ...columns.map((column) => cells[column]),
-      ...directory.extraColumns.map(({ id }) => adult?.extras[id]),
+      ...directory.extraColumns.map(({ id }) => adult?.extras?.[id]),
     ].map((cell) => cell || null);
   }
 
@@ -119,8 +114,8 @@ export async function listClasses(context) {
     name: entry.name,
     reading: entry.reading,
     number: entry.number ?? null,
-    adults: isChild ? adultsOf(entry).map(({ name }) => name) : [],
-    isOnPaper: (isChild ? adultsOf(entry) : [entry]).every(({ hasAccount }) => !hasAccount),
+    adults: isChild ? entry.household.adults.map(({ name }) => name) : [],
+    isOnPaper: (isChild ? entry.household.adults : [entry]).every(({ reach }) => reach !== 'account'),
   });
   return {
     lists: lists

@@ -7,11 +7,11 @@ import { readLiveGroups } from '../members/groups.js';
 // planner's statistics and a join then goes quadratic.
 
 const TABLES = {
-  people: `SELECT id, household_id, status, role, display_name AS name, reading, sort_key, listed_email AS email,
+  people: `SELECT id, household_id, status, role, display_name AS name, reading, listed_email AS email,
       listed_phone AS phone, listing_order, (SELECT email FROM users WHERE id = user_id AND user_id IS NOT NULL) AS account_email,
       (SELECT phone FROM users WHERE id = user_id AND user_id IS NOT NULL) AS account_phone
     FROM memberships WHERE community_id = $1 AND merged_into IS NULL`,
-  children: `SELECT id, household_id, status, name, reading, sort_key, number
+  children: `SELECT id, household_id, status, name, reading, number
     FROM children WHERE community_id = $1 AND merged_into IS NULL`,
   numbers: `SELECT id, number FROM households WHERE community_id = $1 AND number <> ''`,
   held: `SELECT membership_id AS holder_id, group_id, imported FROM membership_groups WHERE community_id = $1 AND own

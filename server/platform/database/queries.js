@@ -5,10 +5,11 @@ const camelCase = memoize((column) => column.replace(/_(.)/g, (_, letter) => let
 
 function toObjects({ fields, rows }) {
   const names = fields.map((field) => camelCase(field.name));
-  // Copying a blank row keeps wide rows in V8's fast layout.
+  // Copying a blank row keeps wide rows in V8's fast layout. A copy made by spreading would get a layout of its own
+  // as soon as a caller added a field, which slows every later read of it.
   const blank = Object.fromEntries(names.map((name) => [name, null]));
   return rows.map((values) => {
-    const row = { ...blank };
+    const row = Object.assign({}, blank);
     for (let column = 0; column < names.length; column++) row[names[column]] = values[column];
     return row;
   });
