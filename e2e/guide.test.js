@@ -31,7 +31,7 @@ test('More leads to the guide, past the service worker, and it quotes only words
 
 test('the handout names the community and the server, on one A4 page in either language', async () => {
   for (const [locale, label, step] of [
-    ['ja-JP', /メンバー向けの案内を印刷/, '「読みました」を押して'],
+    ['ja-JP', /配布用の案内を印刷/, '「読みました」を押して'],
     ['en-US', /Print a handout/, 'press “Mark as read”'],
   ]) {
     const page = await app.open(admin, 'C/more', { locale });

@@ -3,8 +3,8 @@ export default {
     section: '使い方',
     open: '管理者の手引き',
     openDetail: '名簿づくりから引き継ぎまで、1年の仕事',
-    print: 'メンバー向けの案内を印刷',
-    printDetail: '配布用・A4で1枚',
+    print: '配布用の案内を印刷',
+    printDetail: 'メンバー向けの使い方・A4で1枚',
   },
   handout: {
     title: '連絡網の使い方',

@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 import { printPage } from '../../../utils/print';
+import { SERVER_URL } from '../../../utils/serverUrl';
 import { COMMUNITY_ID, layOutLists, listOf, openApp, press, refusal, socket, USER_ID } from '../../testing';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -105,4 +106,13 @@ test('a picked roster is uploaded from its place on the phone, and imported only
   await press('1人に招待を送る');
   await screen.findByRole('button', { name: '1人を招待' });
   expect(imports().map(({ body }) => body.getAll('file')[0].uri)).toEqual(['file:///名簿.xlsx']);
+});
+
+test("More opens the server's guide in the browser, and prints a handout with the server's address", async () => {
+  const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  await openApp('C/more');
+  await press(/管理者の手引き/);
+  expect(openURL).toHaveBeenCalledWith(`${SERVER_URL}/guide`);
+  await press(/配布用の案内を印刷/);
+  expect(printPage.mock.lastCall[0].html).toContain(`<strong>${SERVER_URL}</strong>`);
 });
