@@ -26,9 +26,13 @@ export const inviteListQuery = pageQuery.extend({
 export const readdressInput = inviteInput.pick({ destination: true });
 
 /** Without a status: every invite not yet accepted. */
-export const resendInput = z.object({ status: z.enum(OPEN_STATUSES).optional() });
+const openStatus = z.enum(OPEN_STATUSES);
+
+export const resendOneInput = z.object({ clientId: id.optional() });
+
+export const resendInput = resendOneInput.extend({ status: openStatus.optional() });
 /** `count` is how many the confirmation showed. If there are more by now, none is revoked. */
-export const revokeInput = resendInput.required().extend({ count: z.number().int().min(0).optional() });
+export const revokeInput = z.object({ status: openStatus, count: z.number().int().min(0).optional() });
 
 export const tokenInput = z.object({ token });
 

@@ -40,7 +40,12 @@ export const {
     invalidatesTags,
   }),
   resendInvite: build.mutation({
-    query: ({ communityId, id }) => ({ communityId, url: `/invites/${id}/resend`, method: 'post' }),
+    query: ({ communityId, id, ...data }) => ({
+      communityId,
+      url: `/invites/${id}/resend`,
+      method: 'post',
+      data,
+    }),
     invalidatesTags,
   }),
   readdressInvite: build.mutation({

@@ -1,12 +1,12 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { canRemind } from '../../domain/delivery';
 import { useIsOffline } from '../../store/connection';
 import { useRemindMutation } from '../../store/delivery';
-import { newClientId } from '../../utils/clientId';
 import { showSuccess } from '../../utils/toast';
 import { wordRespondents } from '../results/wording';
 import { Button } from '../ui/Button';
+import { useSendOnce } from '../ui/useSendOnce';
 import { UnreachedSheet } from './UnreachedSheet';
 
 function wordOutcome(t, post, { count, unreachable }) {
@@ -21,18 +21,13 @@ function wordOutcome(t, post, { count, unreachable }) {
 /** `who` is `unread` or `unanswered`. It renders nothing where the post takes no such reminder. */
 export function RemindButton({ post, who, disabled, ...props }) {
   const { t } = useTranslation();
-  const [sendReminder] = useRemindMutation();
+  const sendReminder = useSendOnce(useRemindMutation());
   const isOffline = useIsOffline();
-  // Kept until a reply comes, so that pressing again after a lost one sends nothing twice.
-  const clientId = useRef(null);
   const [outcome, setOutcome] = useState(null);
   if (!canRemind(post, who)) return null;
 
   async function remind() {
-    clientId.current ??= newClientId();
-    const asked = { communityId: post.communityId, postId: post.id, who, clientId: clientId.current };
-    const reply = await sendReminder(asked).unwrap();
-    clientId.current = null;
+    const reply = await sendReminder({ communityId: post.communityId, postId: post.id, who });
     const tell = reply.unreachable > 0 ? setOutcome : showSuccess;
     tell(wordOutcome(t, post, reply));
   }

@@ -9,13 +9,14 @@ import { useChangeInvitesMutation } from '../../store/invites';
 import { showSuccess } from '../../utils/toast';
 import { useSending } from '../sending/useSending';
 import { Button } from '../ui/Button';
+import { useSendOnce } from '../ui/useSendOnce';
 
 function BulkButton({ change, status, count, tone }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
   const confirm = useConfirm();
   const isOffline = useIsOffline();
-  const [changeInvites] = useChangeInvitesMutation();
+  const changeInvites = useSendOnce(useChangeInvitesMutation());
   const { wouldWait } = useSending({ refetchOnMountOrArgChange: false });
   const mayWait = change === 'resend' && ['email', 'sms'].some(wouldWait);
 
@@ -27,7 +28,7 @@ function BulkButton({ change, status, count, tone }) {
       tone,
     };
     if (!(await confirm(question))) return;
-    const outcome = await changeInvites({ communityId, change, status, count }).unwrap();
+    const outcome = await changeInvites({ communityId, change, status, count });
     showSuccess(mayWait ? t('sending.invitesMayWait') : t(`invites.${change}.done`, outcome));
   }
 

@@ -9,6 +9,7 @@ import { useSending } from '../sending/useSending';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
+import { useSendOnce } from '../ui/useSendOnce';
 import { PersonCard } from './PersonCard';
 
 const TONES = {
@@ -25,13 +26,13 @@ export function InviteRow({ invite, onReaddress }) {
   const { dateTime } = useDates();
   const confirm = useConfirm();
   const isOffline = useIsOffline();
-  const [resendInvite] = useResendInviteMutation();
+  const resendInvite = useSendOnce(useResendInviteMutation());
   const [revokeInvite] = useRevokeInviteMutation();
   const { isHeldUp, wouldWait } = useSending({ refetchOnMountOrArgChange: false });
   const state = invite.sending ? 'sending' : invite.status;
 
   async function resend() {
-    await resendInvite({ communityId, id }).unwrap();
+    await resendInvite({ communityId, id });
     showSuccess(
       wouldWait(invite.channel) ? t('sending.inviteWaits') : t('invites.resend.done', { count: 1 }),
     );

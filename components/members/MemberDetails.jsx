@@ -11,6 +11,7 @@ import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
+import { useSendOnce } from '../ui/useSendOnce';
 import { PersonSheet } from './PersonSheet';
 
 export function EditButton({ member }) {
@@ -30,13 +31,12 @@ export function ListedNotice({ member: { id, reach, destination, inviteId } }) {
   const { communityId } = useCommunity();
   const isOffline = useIsOffline();
   const [inviteMember] = useInviteMemberMutation();
-  const [resendInvite] = useResendInviteMutation();
+  const resendInvite = useSendOnce(useResendInviteMutation());
   const cause = reach === 'paper' && destination ? 'lapsed' : reach;
 
   async function invite() {
-    const sending =
-      reach === 'invited' ? resendInvite({ communityId, id: inviteId }) : inviteMember({ communityId, id });
-    await sending.unwrap();
+    if (reach === 'invited') await resendInvite({ communityId, id: inviteId });
+    else await inviteMember({ communityId, id }).unwrap();
     showSuccess(t('directory.invited'));
   }
 

@@ -127,12 +127,25 @@ const RENEW = `UPDATE invites i
 export const renewInvite = async (context, tx, inviteId) =>
   queueInvites(context, tx, await tx.rows(`${RENEW} WHERE id = $1 RETURNING id, destination`, [inviteId]));
 
-export const resendInvites = (context, tx) =>
-  changeInvites(context, tx, {
+export async function resendInvites(context, tx) {
+  const { clientId } = context.body;
+  const count = await tx.value(
+    'SELECT count(*) FROM invites WHERE community_id = $1 AND resend_id = $2 AND id = coalesce($3, id)',
+    [context.member.communityId, clientId, context.params.inviteId],
+  );
+  if (count > 0) return { count };
+  return changeInvites(context, tx, {
     sql: `${RENEW} WHERE ${CHOSEN} AND (i.id = $2 OR ${IS_WORTH_RESENDING})`,
     action: 'invites_resent',
-    followUp: (invites) => queueInvites(context, tx, invites),
+    async followUp(invites) {
+      await tx.run('UPDATE invites SET resend_id = $2 WHERE id = ANY($1)', [
+        invites.map(({ id }) => id),
+        clientId,
+      ]);
+      await queueInvites(context, tx, invites);
+    },
   });
+}
 
 export const revokeInvites = (context, tx) =>
   changeInvites(context, tx, {

@@ -82,6 +82,21 @@ test('while invites wait, progress shows, a code gets through, and revoking stop
   assert.ok(gateways.messages.filter(isBulk).length < 50);
 });
 
+test('a resend that is repeated after a lost reply mails nobody again', async () => {
+  const { admin } = await server.addCommunity();
+  const destination = 'resent@example.jp';
+  const { id } = await admin.ok.post('C/invites', { destination });
+  for (const path of ['C/invites/resend', `C/invites/${id}/resend`]) {
+    const body = { clientId: crypto.randomUUID() };
+    for (let tries = 0; tries < 2; tries++) {
+      await queueEmptied(db);
+      await admin.ok.post(path, body);
+    }
+  }
+  await queueEmptied(db);
+  assert.equal(gateways.messages.filter(({ to }) => to === destination).length, 3);
+});
+
 test('a repeated invitation is sent once, and revoking all holds only for as many as were shown', async () => {
   const { admin } = await server.addCommunity();
   const body = { destination: 'once@example.jp', clientId: crypto.randomUUID() };

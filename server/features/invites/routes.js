@@ -5,6 +5,7 @@ import {
   inviteListQuery,
   readdressInput,
   resendInput,
+  resendOneInput,
   revokeInput,
   tokenInput,
 } from '../../../domain/invites.js';
@@ -61,6 +62,7 @@ export const inviteRoutes = [
     path: '/invites/:inviteId/resend',
     access: 'admin',
     summary: 'Resend an invite; its earlier links stay good',
+    body: resendOneInput,
     handle: asAdmin(async (context, tx) => {
       await resendInvites(context, tx);
       return readInvite(tx, context.params.inviteId);
