@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { WaitingApplicants } from '../../../components/invites/WaitingApplicants';
+import { Handout } from '../../../components/joining/Handout';
 import { LinkLifetime } from '../../../components/joining/LinkLifetime';
 import { Screen } from '../../../components/ui/Screen';
 import { EmptyState, QueryState } from '../../../components/ui/states';
 import { useCommunity } from '../../../context/CommunityContext';
 import { useJoinLinkQuery } from '../../../store/joining';
-import { lazyModule } from '../../navigation/lazyModule';
-
-const Handout = lazyModule(() => import('../../../components/joining/Handout')).component('Handout');
 
 export function JoinLink({ route, navigation }) {
   const { t } = useTranslation();
