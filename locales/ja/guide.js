@@ -2,7 +2,7 @@ export default {
   guide: {
     section: '使い方',
     open: '管理者の手引き',
-    openDetail: '名簿づくりから引き継ぎまで、1年の仕事',
+    openDetail: '1年の仕事の進め方',
     print: '配布用の案内を印刷',
     printDetail: 'メンバー向けの使い方・A4で1枚',
   },
