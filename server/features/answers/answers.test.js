@@ -137,7 +137,11 @@ test('answers that race a close are either in its frozen results or refused', as
 test('an answer that was waiting on a close, an edit or a removal obeys it', async () => {
   const changes = [
     [`UPDATE posts SET status = 'closed' WHERE community_id = $1`, 409, 'answers_closed'],
-    [`UPDATE posts SET questions = questions #- '{0,options,0}' WHERE community_id = $1`, 400, 'unknown_option'],
+    [
+      `UPDATE posts SET questions = questions #- '{0,options,0}' WHERE community_id = $1`,
+      400,
+      'unknown_option',
+    ],
     [`UPDATE memberships SET status = 'removed' WHERE community_id = $1`, 403, 'not_member'],
   ];
   for (const [change, status, code] of changes) {
