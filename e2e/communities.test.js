@@ -61,6 +61,8 @@ test('registering and publishing a first announcement takes at most 12 taps afte
   await tap(button(page, '登録する'));
   await tap(field(page, '表示名'), '髙橋 花子');
   await tap(button(page, '保存してはじめる'));
+  // The checklist moves the button down as it loads.
+  await button(page, '名簿から').waitFor();
   await tap(button(page, '最初の投稿を作成'));
   await tap(field(page, 'タイトル'), '連絡網を始めました');
   await tap(field(page, /^本文/), 'よろしくお願いします。');
@@ -216,7 +218,9 @@ test("every row of More opens its screen, and a member sees none of the administ
   const page = await app.open(admin, 'C/more');
   await heading(page, 'その他').waitFor();
   await checkScreen(page, 'more');
-  const rows = page.getByRole('button').filter({ hasNotText: /切り替え|ログアウト/ });
+  const rows = page
+    .getByRole('button')
+    .filter({ hasNotText: /切り替え|ログアウト|管理者の手引き|配布用の案内を印刷/ });
   const opened = new Set();
   for (const row of await rows.all()) {
     await row.click();

@@ -52,7 +52,8 @@ test('a roster is previewed, imported with progress, and invites nobody the seco
 
   let release;
   const held = new Promise((resolve) => (release = resolve));
-  app.gateways.intercept = ({ to }) => to === 'maria@example.com' && held;
+  let mails = 0;
+  app.gateways.intercept = ({ to }) => to.includes('@') && ++mails === 2 && held;
   await button(page, '取り込んで3人を招待').click();
   await text(page, '招待を送信中（2 / 3件）').waitFor();
   await checkScreen(page, 'roster-progress');
