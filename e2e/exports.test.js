@@ -209,7 +209,7 @@ test('a slow export shows its progress, and one that fails says so and saves not
   const saved = [];
   const held = [];
   page.on('download', (download) => saved.push(download));
-  await page.route('**/results.csv', (route) => held.push(route), { times: 1 });
+  await page.route('**/results.csv*', (route) => held.push(route), { times: 1 });
   await button(page, 'CSVを送る').click();
   await page.getByRole('progressbar', { name: 'ダウンロード中' }).waitFor();
   await (await eventually(() => held[0])).abort();
