@@ -219,7 +219,7 @@ test('an export that fails half-way sends no part of the file, and is not logged
   assert.doesNotMatch(JSON.stringify(await admin.ok.get('C/log')), /_exported/);
 });
 
-test('a roll of several fetches and batches comes out whole, in order, under one byte-order mark', async () => {
+test('a list of several fetches and batches comes out whole, in order, under one byte-order mark', async () => {
   const { admin, path } = await longRoll();
   const { bytes } = await admin.get(path);
   assert.equal(bytes.lastIndexOf('\ufeff'), 0);
