@@ -248,7 +248,9 @@ test('the tally, the summary, the CSV and the workbook agree with a simple model
         await fileOf('xlsx?table=everyone&sheetPerGroup=true&optionColumns=true'),
       );
       for (const [name, some] of parts.filter(([, { length }]) => length > 0)) {
-        const [, ...rows] = sheets.get(name);
+        // A sheet of households also names their children, which forms.test.js checks.
+        const [header, ...lines] = sheets.get(name);
+        const rows = lines.map((line) => line.filter((_, place) => header[place] !== 'Children'));
         const total = rows.pop();
         assert.deepEqual(sortedLines(rows.slice(0, -1)), sortedLines(some.map(rowOf)));
         const headCounts = total[0].match(/\d+/g).slice(0, 2).map(Number);
