@@ -2,11 +2,11 @@ import { presentRespondent } from '../../../domain/answering.js';
 import { memoize } from '../../../domain/memoize.js';
 import { capacityAtHome, hasStanding, maySeeChosenPeople, postPowers } from '../../../domain/policy.js';
 import { slotsOf, soleChoiceOf } from '../../../domain/questions.js';
-import { prepared } from '../../platform/database/queries.js';
+import { camelCase, prepared } from '../../platform/database/queries.js';
 import { found } from '../../platform/refusal.js';
 
 const POSTS = prepared(`
-  SELECT p.id, p.community_id, p.revision, p.type, p.title, p.body, p.language, p.audience_all, p.to_chosen_people,
+  SELECT id, to_json(post)::text AS json FROM (SELECT p.id, p.community_id, p.revision, p.type, p.title, p.body, p.language, p.audience_all, p.to_chosen_people,
     to_json(ARRAY(SELECT group_id FROM post_groups WHERE post_id = p.id AND NOT p.audience_all ORDER BY 1))
       AS audience_group_ids,
     to_json(ARRAY(SELECT membership_id FROM post_members WHERE post_id = p.id AND p.to_chosen_people ORDER BY 1))
@@ -25,14 +25,19 @@ const POSTS = prepared(`
       SELECT json_object_agg(slot_id, count) FROM (
         SELECT slot_id, count(*) FROM responses, unnest(option_ids) slot_id WHERE post_id = p.id GROUP BY 1) slots)
     END AS taken
-  FROM json_array_elements_text($1) asked (id), LATERAL (SELECT * FROM posts WHERE id = asked.id::uuid OFFSET 0) p`);
+  FROM json_array_elements_text($1) asked (id), LATERAL (SELECT * FROM posts WHERE id = asked.id::uuid OFFSET 0) p) post`);
+
+const takesAnswers = (post) => post.type !== 'announcement';
 
 const INSTANTS = ['deadline', 'createdAt', 'publishedAt', 'scheduledFor', 'editedAt'];
 
-function postFrom(row) {
+function postFrom({ json }) {
+  const row = Object.fromEntries(
+    Object.entries(JSON.parse(json)).map(([name, value]) => [camelCase(name), value]),
+  );
   const choice = soleChoiceOf(row.questions);
   const slots = slotsOf(row);
-  for (const name of INSTANTS) row[name] &&= row[name].toISOString();
+  for (const name of INSTANTS) row[name] &&= new Date(row[name]).toISOString();
   return Object.assign(row, {
     options: choice?.options.map(({ id, label }) => ({ id, label })) ?? [],
     multiSelect: choice?.kind === 'multiple',
@@ -66,7 +71,7 @@ const HOUSEHOLD_RESPONDENTS = prepared(`
 
 /** Gives each sighting its `respondents`: those of the viewer's household whom the post asks. */
 async function addRespondents(db, sightings) {
-  const asking = sightings.filter(({ type, targeted }) => targeted && type !== 'announcement');
+  const asking = sightings.filter(({ targeted }) => targeted);
   if (asking.length === 0) return;
   const pairs = asking.map(({ postId, householdId }) => ({ post_id: postId, household_id: householdId }));
   const lists = await db.column(HOUSEHOLD_RESPONDENTS, [JSON.stringify(pairs)]);
@@ -83,7 +88,7 @@ const OWN_RESPONSES = prepared(`
 
 /** An administrator still sees a post after leaving its audience, and the answer they gave still counts. */
 async function addEarlierResponses(db, sightings) {
-  const outside = sightings.filter(({ type, targeted }) => !targeted && type !== 'announcement');
+  const outside = sightings.filter(({ targeted }) => !targeted);
   if (outside.length === 0) return;
   const pairs = outside.map(({ postId, membershipId }) => ({ post_id: postId, membership_id: membershipId }));
   const responses = await db.column(OWN_RESPONSES, [JSON.stringify(pairs)]);
@@ -108,7 +113,7 @@ function viewerStateOf(post, sighting) {
 /** The viewer's state for each of these members who can see the post, by membership id. */
 export async function readViewerStates(db, post, membershipIds) {
   const sightings = await readSightings(db, post.id, membershipIds);
-  await addRespondents(db, sightings);
+  if (takesAnswers(post)) await addRespondents(db, sightings);
   return new Map(sightings.map((sighting) => [sighting.membershipId, viewerStateOf(post, sighting)]));
 }
 
@@ -131,24 +136,38 @@ function presenterOf(post) {
     );
 }
 
+const MOST_PRESENTERS_KEPT = 300;
+const lastPresenters = new Map();
+
+/** A post is read for every request, but parsed and encoded again only when what was read has changed. */
+function presenterFor(row) {
+  if (lastPresenters.get(row.id)?.json !== row.json) {
+    if (lastPresenters.size >= MOST_PRESENTERS_KEPT) lastPresenters.clear();
+    const post = postFrom(row);
+    lastPresenters.set(row.id, { json: row.json, post, present: presenterOf(post) });
+  }
+  return lastPresenters.get(row.id);
+}
+
 /**
  * For each sighting, the two parts of its post as replies give it: `shared`, one object for all its viewers,
  * and `own`. `members` maps each viewer's id to the member.
  */
 export async function presentInParts(db, members, sightings) {
   if (sightings.length === 0) return [];
-  const posts = await readPosts(db, [...new Set(sightings.map(({ postId }) => postId))]);
-  const presenters = new Map(posts.map((post) => [post.id, presenterOf(post)]));
-  await addRespondents(db, sightings);
-  await addEarlierResponses(db, sightings);
+  const rows = await db.rows(POSTS, [JSON.stringify([...new Set(sightings.map(({ postId }) => postId))])]);
+  const presenters = new Map(rows.map((row) => [row.id, presenterFor(row)]));
+  const ofQuestions = sightings.filter(({ postId }) => takesAnswers(presenters.get(postId).post));
+  await addRespondents(db, ofQuestions);
+  await addEarlierResponses(db, ofQuestions);
   return sightings.map((sighting) =>
-    presenters.get(sighting.postId)(members.get(sighting.membershipId), sighting),
+    presenters.get(sighting.postId).present(members.get(sighting.membershipId), sighting),
   );
 }
 
 export async function presentPosts(db, member, sightings) {
   const parts = await presentInParts(db, new Map([[member.id, member]]), sightings);
-  return parts.map(({ shared, own }) => ({ ...shared, ...own }));
+  return parts.map(({ shared, own }) => structuredClone({ ...shared, ...own }));
 }
 
 /** The post as this member sees it, or a 404. */

@@ -8,13 +8,12 @@ const LARGEST_BATCH = 100;
  * a result for each key. Nothing is kept, so no answer is older than its call, and a removal holds at once.
  * A topic has no more batches under way than there are `connections`: the next one goes on filling while it waits,
  * and a crowd on one topic leaves room for the others. `atOnce` lowers that number, for work that is cheaper in
- * large batches or that would only wait for a lock. `largest` splits a crowd sooner, so that the database can read for
- * one part while the server answers another.
+ * large batches or that would only wait for a lock.
  */
 export function createBatching(connections) {
   const loaders = new Map();
 
-  function createLoader(topic, readAll, { atOnce = connections, largest = LARGEST_BATCH } = {}) {
+  function createLoader(topic, readAll, { atOnce = connections } = {}) {
     const limit = pLimit(Math.min(atOnce, connections));
     let unfinished = 0;
     let reading;
@@ -25,7 +24,7 @@ export function createBatching(connections) {
     }
     return new DataLoader((keys) => (reading = readAll(keys)), {
       cache: false,
-      maxBatchSize: largest,
+      maxBatchSize: LARGEST_BATCH,
       batchScheduleFn(dispatch) {
         unfinished++;
         setImmediate(limit, run, dispatch);

@@ -1,7 +1,7 @@
 import { memoize } from '../../../domain/memoize.js';
 import { digest } from '../secrets.js';
 
-const camelCase = memoize((column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase()));
+export const camelCase = memoize((column) => column.replace(/_(.)/g, (_, letter) => letter.toUpperCase()));
 
 function toObjects({ fields, rows }) {
   const names = fields.map((field) => camelCase(field.name));
