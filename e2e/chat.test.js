@@ -104,7 +104,7 @@ test('a message whose acknowledgement was lost shows once, and its repeat hides 
     for (const { server, frame } of heldBack.splice(0)) server.send(frame);
     return !(await stored(page)).includes('ccn.outbox');
   });
-  await button(page, /その返事$/).waitFor();
+  await button(page, /全員.*その返事/).waitFor();
   assert.deepEqual(await textsIn(hanako, id), ['届いていた言葉', 'その返事']);
 });
 

@@ -30,6 +30,7 @@ export const api = createApi({
     'Post',
     'Reach',
     'Results',
+    'Rooms',
     'Storage',
   ],
   endpoints: (build) => ({

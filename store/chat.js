@@ -56,7 +56,7 @@ export const {
 } = addEndpoints((build) => ({
   rooms: build.infiniteQuery({
     ...paged(({ communityId }) => ({ communityId, url: '/rooms', params: { limit: LIMITS.maxPageSize } })),
-    providesTags: ['Live', 'Community', 'Groups'],
+    providesTags: ['Live', 'Community', 'Groups', 'Rooms'],
   }),
   messages: build.infiniteQuery({
     ...paged(({ communityId, roomId }) => ({
@@ -74,6 +74,8 @@ export const {
       params: { position },
     }),
     onQueryStarted: (read, { dispatch }) => dispatch(showRoomRead(read)),
+    // A list that was already on its way would show the room as unread again.
+    invalidatesTags: (_, error) => (error ? [] : ['Rooms']),
   }),
   deleteMessage: build.mutation({
     query: ({ communityId, roomId, id }) => ({
