@@ -78,6 +78,8 @@ test('feed, chat and outbox survive a restart offline, and the outbox is sent fr
 test('a return visit shows the saved feed before the network answers', async () => {
   const { hanako } = await addClub();
   const page = await app.open(hanako, '/');
+  // The feed can be saved before the community and profile have come.
+  await text(page, POST).waitFor();
   await untilStored(page, POST);
   await page.context().route('**/api/**', () => {});
   await page.goto(app.url);

@@ -19,8 +19,14 @@ export async function goOffline(page) {
 export const stored = (page, area = 'localStorage') =>
   page.evaluate((name) => JSON.stringify(window[name]), area);
 
+/** Also waits for the storage to stop changing, as a screen's queries are saved one after another. */
 export const untilStored = (page, words, area) =>
-  eventually(async () => (await stored(page, area)).includes(words));
+  eventually(async () => {
+    const before = await stored(page, area);
+    if (!before.includes(words)) return false;
+    await page.waitForTimeout(300);
+    return before === (await stored(page, area));
+  });
 
 export const untilErased = (page, words, area) =>
   eventually(async () => !(await stored(page, area)).includes(words));
