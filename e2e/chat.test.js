@@ -99,12 +99,13 @@ test('a message whose acknowledgement was lost shows once, and its repeat hides 
   await page.goto(`${app.url}/c/${id}/chat/${id}`);
   await bubble(page, 'その返事').waitFor();
   assert.equal(await bubble(page, '届いていた言葉').count(), 1);
+  await eventually(async () => (await hanako.ok.get('C/rooms')).items.every(({ unread }) => !unread));
   await button(page, '戻る').click();
   await eventually(async () => {
     for (const { server, frame } of heldBack.splice(0)) server.send(frame);
     return !(await stored(page)).includes('ccn.outbox');
   });
-  await button(page, /全員.*その返事/).waitFor();
+  await button(page, /その返事$/).waitFor();
   assert.deepEqual(await textsIn(hanako, id), ['届いていた言葉', 'その返事']);
 });
 
