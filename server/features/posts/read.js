@@ -6,7 +6,8 @@ import { camelCase, prepared } from '../../platform/database/queries.js';
 import { found } from '../../platform/refusal.js';
 
 const POSTS = prepared(`
-  SELECT id, to_json(post)::text AS json FROM (SELECT p.id, p.community_id, p.revision, p.type, p.title, p.body, p.language, p.audience_all, p.to_chosen_people,
+  SELECT id, to_json(post)::text AS json FROM (
+  SELECT p.id, p.community_id, p.revision, p.type, p.title, p.body, p.language, p.audience_all, p.to_chosen_people,
     to_json(ARRAY(SELECT group_id FROM post_groups WHERE post_id = p.id AND NOT p.audience_all ORDER BY 1))
       AS audience_group_ids,
     to_json(ARRAY(SELECT membership_id FROM post_members WHERE post_id = p.id AND p.to_chosen_people ORDER BY 1))
@@ -128,7 +129,7 @@ function presenterOf(post) {
     }),
   });
   // To members with no powers, an announcement differs only in whether they have read it.
-  const presentAlike = memoize(present, (_, { unread }) => unread);
+  const presentAlike = memoize(present, (_, { targeted, unread }) => (targeted ? unread : 'outside'));
   return (member, sighting) =>
     (post.type === 'announcement' && !hasStanding(member, 'leader') ? presentAlike : present)(
       member,
