@@ -3,10 +3,11 @@ import { after, afterEach } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import axe from 'axe-core';
 import catalogue from '../../locales/ja/index.js';
-import { eventually, startTestServer } from '../../server/testing/index.js';
+import { startTestServer } from '../../server/testing/index.js';
+import { eventually, untilEqual } from '../../server/testing/wait.js';
 import { launchBrowser } from './browser.js';
 
-export { eventually };
+export { eventually, untilEqual };
 
 const SCREENSHOTS = fileURLToPath(new URL('../screenshots', import.meta.url));
 // Chromium logs every refused or offline request; those are the server's answers, not faults in the app.

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { checkScreen, eventually } from './index.js';
+import { checkScreen, eventually, untilEqual } from './index.js';
 import { layoutFaults } from './layoutFaults.js';
 
 // Two ways to use the app. Each has `open`, `press`, `choose` (a radio), `type`, `dismiss` (a sheet) and `look`.
@@ -21,7 +21,8 @@ function focusFault() {
   return fault && `The focus ${fault}: ${focused.ariaLabel ?? focused.textContent.slice(0, 80)}`;
 }
 
-const checkFocus = async (page) => assert.equal(await page.evaluate(focusFault), undefined);
+// For a moment after rows move they take no taps, so a hit test misses them as if they were covered.
+const checkFocus = (page) => untilEqual(() => page.evaluate(focusFault), undefined);
 
 export const hasFocus = (control) => control.evaluate((element) => element === document.activeElement);
 
@@ -73,6 +74,6 @@ export const withLargeText = {
   dismiss: (page) => page.getByRole('dialog').getByRole('button').first().click(),
   async look(page, name) {
     await checkScreen(page, `large-text-${name}`);
-    assert.deepEqual(await page.evaluate(layoutFaults), [], `layout of ${name}`);
+    await untilEqual(() => page.evaluate(layoutFaults), [], `layout of ${name}`);
   },
 };
