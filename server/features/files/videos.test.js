@@ -25,6 +25,18 @@ test('a video loses its position whatever it claims to be, and a damaged one is 
   assert.deepEqual([file.mimeType, bytes.length, holdsPosition(bytes)], ['video/mp4', VIDEO.length, false]);
 });
 
+test('so do WebM, MKV and AVI videos', async () => {
+  const { admin } = await server.addCommunity();
+  const folder = await addFolder(admin);
+  const types = { 'live.webm': 'video/webm', 'subtitles.mkv': 'video/matroska', 'info.avi': 'video/vnd.avi' };
+  for (const [name, mimeType] of Object.entries(types)) {
+    const video = recordedVideo(name);
+    const { body: file } = await folder.upload(video, { name });
+    const { bytes } = await admin.get(`C/files/${file.id}`);
+    assert.deepEqual([file.mimeType, bytes.length, holdsPosition(bytes)], [mimeType, video.length, false]);
+  }
+});
+
 test('a video in a chat loses its position too', async () => {
   const { id, admin } = await server.addCommunity();
   const messages = `C/rooms/${id}/messages`;

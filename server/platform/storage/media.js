@@ -1,13 +1,19 @@
 import { open } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import { LIMITS } from '../../../domain/limits.js';
+import { blankAviLocation } from './aviLocation.js';
+import { blankMatroskaLocation } from './matroskaLocation.js';
 import { blankPdfLocation, blankPhotoLocation } from './photoLocation.js';
 import { blankVideoLocation } from './videoLocation.js';
 
 // The `x-` types are cameras' raw formats.
 const PHOTO = /^image\/(jpeg|png|gif|webp|avif|hei[cf]|jxl|tiff|x-\w+-\w+)/;
-// Sound recorded on a phone comes in the same boxes as video, and has a position too.
-const VIDEO = /^(video\/(mp4|quicktime|x-m4v|3gpp2?)|audio\/(mp4|x-m4a))$/;
+const VIDEO_CLEANERS = [
+  // Sound recorded on a phone comes in the same boxes as video, and has a position too.
+  [/^(video\/(mp4|quicktime|x-m4v|3gpp2?)|audio\/(mp4|x-m4a))$/, blankVideoLocation],
+  [/^video\/(webm|matroska)$/, blankMatroskaLocation],
+  [/^video\/vnd\.avi$/, blankAviLocation],
+];
 // file-type takes a text that begins "GIFT" for a picture, and "The free" or "The wide" for a video.
 const PLAIN_WORDS = /^[\t-~]{4}(free|wide|mdat|moov)|^GIF(?!8[79]a)/;
 const PDF = 'application/pdf';
@@ -28,19 +34,21 @@ async function readWhole(handle) {
   return buffer.subarray(0, size);
 }
 
+const videoCleanerFor = (mimeType) => VIDEO_CLEANERS.find(([types]) => types.test(mimeType))?.[1];
+
 async function mediaTypeOf(path, handle) {
   const { buffer } = await handle.read(Buffer.alloc(8), 0, 8, 0);
   if (PLAIN_WORDS.test(buffer.toString('latin1'))) return undefined;
   const { fileTypeFromFile } = await import('file-type');
   const mimeType = (await fileTypeFromFile(path))?.mime.replace('apng', 'png');
-  return PHOTO.test(mimeType) || VIDEO.test(mimeType) || mimeType === PDF ? mimeType : undefined;
+  return PHOTO.test(mimeType) || videoCleanerFor(mimeType) || mimeType === PDF ? mimeType : undefined;
 }
 
 function blankLocation(bytes, mimeType) {
   if (PHOTO.test(mimeType)) return blankPhotoLocation(bytes, mimeType);
   if (mimeType === PDF) return blankPdfLocation(bytes);
   // A preview, or each frame of Motion JPEG, is a photo with Exif of its own.
-  for (const samples of blankVideoLocation(bytes))
+  for (const samples of videoCleanerFor(mimeType)(bytes))
     if (JPEG_START.equals(samples.subarray(0, 3))) blankPhotoLocation(samples, 'image/jpeg');
   return bytes;
 }

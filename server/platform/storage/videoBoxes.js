@@ -9,10 +9,10 @@ export const unreadableVideo = () => new Refusal(400, 'video_unreadable');
 const read64 = (bytes, at) => Number(bytes.readBigUInt64BE(at));
 
 /** Gives `count()`, which refuses the video once it has been called too often. */
-export function partCounter() {
+export function partCounter(most = MOST_PARTS) {
   let parts = 0;
   return () => {
-    if (++parts > MOST_PARTS) throw unreadableVideo();
+    if (++parts > most) throw unreadableVideo();
   };
 }
 

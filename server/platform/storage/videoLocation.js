@@ -29,8 +29,9 @@ const NEEDED = new Map(
 );
 const PLAYED = ['vide', 'soun', 'auxv', 'pict'];
 const SUBTITLES = ['sbtl', 'subt', 'text', 'clcp'];
-// Drones and dashboard cameras write their track as subtitles.
-const COORDINATES = /GPS|\$G[PN]|\d\.\d{4}/i;
+
+/** Drones and dashboard cameras write their track as subtitles. */
+export const holdsCoordinates = (subtitle) => /GPS|\$G[PN]|\d\.\d{4}/i.test(subtitle.toString('latin1'));
 
 const isNeeded = (box, parent) => !box.isDropped && NEEDED.get(parent.type).includes(box.type);
 
@@ -85,7 +86,7 @@ function settleChunks(file, tracks) {
 const isPlayed = (bytes, { kind, chunks }) =>
   PLAYED.includes(kind) ||
   (SUBTITLES.includes(kind) &&
-    !chunks.some(({ start, end }) => COORDINATES.test(bytes.subarray(start, end).toString('latin1'))));
+    !chunks.some(({ start, end }) => holdsCoordinates(bytes.subarray(start, end))));
 
 function writeFreeBox(bytes, start, end) {
   bytes.fill(0, start, end).writeUInt32BE(end - start, start);

@@ -6,6 +6,8 @@ import sharp from 'sharp';
 import { photoWithLocation } from '../../testing/photos.js';
 import { holdsPosition, POSITION, recordedVideo } from '../../testing/videos.js';
 import { Refusal } from '../refusal.js';
+import { blankAviLocation } from './aviLocation.js';
+import { blankMatroskaLocation } from './matroskaLocation.js';
 import { blankPhotoLocation } from './photoLocation.js';
 import { blankVideoLocation } from './videoLocation.js';
 
@@ -68,11 +70,25 @@ test('a video keeps its picture and sound, and no position in any box, track, ga
   assert.ok(!holdsPosition(again) && again.includes(PICTURE) && again.includes(SOUND));
 });
 
-for (const name of ['loci.mp4', 'xyz.mov', 'keys.mov', 'timed.mp4', 'fragments.mp4']) {
+const cleanMatroska = (bytes) => [...blankMatroskaLocation(bytes)];
+const CLEANERS = {
+  ...Object.fromEntries(
+    ['loci.mp4', 'xyz.mov', 'keys.mov', 'timed.mp4', 'fragments.mp4'].map((name) => [
+      name,
+      blankVideoLocation,
+    ]),
+  ),
+  'tags.webm': cleanMatroska,
+  'live.webm': cleanMatroska,
+  'subtitles.mkv': cleanMatroska,
+  'info.avi': blankAviLocation,
+};
+
+for (const [name, clean] of Object.entries(CLEANERS)) {
   test(`${name} loses its position and keeps every packet of picture and sound`, () => {
     const original = recordedVideo(name);
     const bytes = Buffer.from(original);
-    blankVideoLocation(bytes);
+    clean(bytes);
     assert.deepEqual([holdsPosition(original), holdsPosition(bytes)], [true, false]);
     // As ffprobe lists them: [position, size].
     const packets = JSON.parse(readFileSync(new URL('fixtures/packets.json', import.meta.url)))[name];
@@ -86,7 +102,56 @@ test('subtitles that hold no position stay', () => {
   const bytes = recordedVideo('loci.mp4');
   blankVideoLocation(bytes);
   assert.ok(bytes.includes('Sports day'));
+  const mkv = recordedVideo('subtitles.mkv');
+  cleanMatroska(mkv);
+  assert.ok(mkv.includes('Well done'));
 });
+
+test("an AVI file loses a camera's Exif, a stream of coordinates and its maker's chunks", () => {
+  const chunk = (id, ...parts) => {
+    const body = bytesOf(...parts);
+    return bytesOf(id, words(body.length).swap32(), body, '\0'.repeat(body.length % 2));
+  };
+  const stream = (kind, ...more) => chunk('LIST', 'strl', chunk('strh', kind), ...more);
+  const streams = [
+    stream('vids', chunk('strd', 'AVIF', POSITION)),
+    ...['auds', 'txts', 'txts'].map((kind) => stream(kind)),
+  ];
+  const samples = { '00dc': PICTURE, '01wb': SOUND, '02tx': POSITION, '03tx': 'Well done', JUNK: POSITION };
+  const original = chunk(
+    'RIFF',
+    'AVI ',
+    chunk('LIST', 'hdrl', ...streams, chunk('LIST', 'ncdt', chunk('nctg', POSITION))),
+    chunk('LIST', 'movi', ...Object.entries(samples).map(([id, body]) => chunk(id, body))),
+    chunk('gps0', POSITION),
+  );
+  const bytes = Buffer.from(original);
+  blankAviLocation(bytes);
+  assertCleaned(bytes, original);
+  assert.ok(bytes.includes('Well done'));
+});
+
+for (const [name, middle] of [
+  ['live.webm', 1146],
+  ['info.avi', 2152],
+]) {
+  test(`${name} loses a trailer, is kept as far as it goes if cut short, and is refused if broken in the middle`, () => {
+    const [original, clean] = [recordedVideo(name), CLEANERS[name]];
+    const cleaned = Buffer.from(original);
+    clean(cleaned);
+    const withTrailer = bytesOf(original, '\x01', POSITION);
+    clean(withTrailer);
+    assert.deepEqual(withTrailer, bytesOf(cleaned, Buffer.alloc(POSITION.length + 1)));
+
+    const cutShort = Buffer.from(original.subarray(0, -10));
+    clean(cutShort);
+    assert.deepEqual(cutShort, cleaned.subarray(0, -10));
+
+    assert.throws(() => clean(Buffer.from(original).fill(1, middle - 40, middle + 8)), {
+      code: 'video_unreadable',
+    });
+  });
+}
 
 test('the video in a motion photo is cleaned, and the picture around it is not touched', async () => {
   const jpeg = bytesOf(
@@ -106,16 +171,22 @@ test('the video in a motion photo is cleaned, and the picture around it is not t
 });
 
 test('a damaged video is cleaned or refused, never a fault', () => {
-  const originals = [videoWithPositionEverywhere(), ...['xyz.mov', 'fragments.mp4'].map(recordedVideo)];
+  const originals = [
+    [videoWithPositionEverywhere(), blankVideoLocation],
+    ...['xyz.mov', 'fragments.mp4', 'live.webm', 'subtitles.mkv', 'info.avi'].map((name) => [
+      recordedVideo(name),
+      CLEANERS[name],
+    ]),
+  ];
   const damage = fc.array(fc.tuple(fc.nat(), fc.constantFrom(0, 1, 8, 127, 255)), { size: 'medium' });
-  const holds = fc.property(fc.constantFrom(...originals), damage, (original, changes) => {
+  const holds = fc.property(fc.constantFrom(...originals), damage, ([original, clean], changes) => {
     const bytes = Buffer.from(original);
     for (const [at, value] of changes) bytes[at % bytes.length] = value;
     try {
-      return Array.isArray(blankVideoLocation(bytes));
+      return Array.isArray(clean(bytes));
     } catch (error) {
       return error instanceof Refusal;
     }
   });
-  fc.assert(holds, { seed: 1, numRuns: 3000 });
+  fc.assert(holds, { seed: 1, numRuns: 6000 });
 });
