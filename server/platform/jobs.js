@@ -144,7 +144,7 @@ export async function openJobs(db, log) {
     const running = new Set();
     async function run(job) {
       try {
-        await perform(job.kind, job.payload);
+        await perform(job.kind, job.payload, (tx) => finish(tx, FAN_OUT, [job]));
         await finish(db, FAN_OUT, [job]);
       } catch (err) {
         log.warn({ err, kind: job.kind }, 'job failed');
@@ -172,12 +172,21 @@ export async function openJobs(db, log) {
 
   return {
     /** Queues one job for each payload, as part of the transaction. */
-    enqueue: (tx, lane, kind, payloads) =>
+    enqueue: (tx, lane, kind, payloads, waitSeconds) =>
       insert(
         tx,
         lane,
-        payloads.map((payload) => ({ kind, payload })),
+        payloads.map((payload) => ({ kind, payload, waitSeconds })),
       ),
+    /** Ends the wait of the lane's jobs of this kind. */
+    async hurry(lane, kind) {
+      await db.run(
+        `UPDATE pgboss.job SET start_after = now()
+         WHERE name = $1 AND state < 'active' AND start_after > now() AND data->>'kind' = $2`,
+        [lane, kind],
+      );
+      wake(lane);
+    },
     finish,
     /** Returns jobs to their lane, each after its `waitSeconds`. One without its `priority` loses its place. */
     putBack,
@@ -187,12 +196,15 @@ export async function openJobs(db, log) {
         `SELECT EXISTS (SELECT FROM pgboss.job WHERE name = $1 AND state < 'active' AND start_after < now())`,
         [lane],
       ),
-    /** Starts the fan-out lane, and the workers `{room, take, close}` that `services.messenger` has for the others. */
+    /**
+     * Starts the fan-out lane, and the workers `{room, take, close}` that `services.messenger` has for the others.
+     * A handler that must not run twice calls its third argument, `finish(tx)`, in the transaction that does its work.
+     */
     work(services, handlers, workers = services.messenger.createWorkers()) {
       loops.push(
         workLane(
           FAN_OUT,
-          fanOutWorker((kind, payload) => handlers[kind](services, payload)),
+          fanOutWorker((kind, payload, finishIn) => handlers[kind](services, payload, finishIn)),
         ),
       );
       for (const [lane, worker] of workers) loops.push(workLane(lane, worker));

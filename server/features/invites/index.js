@@ -5,13 +5,13 @@ import { dropInvites, mergeInvites } from './listed.js';
 import { eraseInvites, voidInvites } from './manage.js';
 import { forgetStaleInvites } from './retention.js';
 import { inviteRoutes } from './routes.js';
-import { renewUnsentInvites, sendInvite } from './sending.js';
+import { queuePutOffInvites, renewUnsentInvites, sendInvite } from './sending.js';
 import { noteWaitingPost, sendWaitingNote, sendWaitingPosts, waitingNoteHooks } from './waitingNote.js';
 
 export default {
   routes: [...inviteRoutes, ...joiningRoutes],
   messageKinds: { sendInvite, sendApproval, sendDecline, sendWaitingCount, sendWaitingNote },
-  jobHandlers: { noteWaitingPost },
+  jobHandlers: { noteWaitingPost, queuePutOffInvites },
   periodicTasks: [
     { everyMs: 60 * 60_000, run: renewUnsentInvites },
     { everyMs: 5 * 60_000, run: announceWaitingRequests },

@@ -5,6 +5,9 @@ import { invitePeople } from './manage.js';
 import { signalInvites } from './sending.js';
 
 // A listed member's contacts are theirs to keep. An invitation is one try at reaching them there.
+//
+// `(…) IS TRUE` keeps the planner off an index that it takes to be nearly empty, as it is before a first roster.
+// It would read that index whole for each person; roster/longRoster.test.js counts the rows.
 
 /**
  * Someone's contacts once `destination` replaces the one that invitations go to: their address, or else their number.
@@ -48,9 +51,9 @@ export async function findHolders(db, communityId, destinations) {
      FROM unnest($2::text[]) AS given (destination)
      LEFT JOIN LATERAL (
        SELECT id, membership_id FROM invites
-       WHERE destination = given.destination AND community_id = $1 AND accepted_by IS NULL LIMIT 1) invite ON true
+       WHERE destination = given.destination AND (community_id = $1) IS TRUE AND accepted_by IS NULL LIMIT 1) invite ON true
      LEFT JOIN LATERAL (
-       SELECT id, status FROM memberships WHERE community_id = $1
+       SELECT id, status FROM memberships WHERE (community_id = $1) IS TRUE
          AND user_id = (SELECT id FROM users WHERE given.destination IN (email, phone)) LIMIT 1
      ) account ON account.status = 'active'
      WHERE invite.id IS NOT NULL OR account.id IS NOT NULL`,
@@ -79,7 +82,7 @@ const READ_UNINVITED = `
   FROM unnest($1::uuid[]) WITH ORDINALITY AS given (id, place), LATERAL (
     SELECT * FROM memberships WHERE id = given.id LIMIT 1) m
   WHERE m.user_id IS NULL AND m.status = 'active' AND coalesce(m.listed_email, m.listed_phone) IS NOT NULL
-    AND (SELECT count(*) FROM invites WHERE membership_id = m.id AND accepted_by IS NULL) = 0
+    AND (SELECT count(*) FROM invites WHERE membership_id = m.id AND (accepted_by IS NULL) IS TRUE) = 0
   ORDER BY place`;
 
 /**
@@ -87,7 +90,7 @@ const READ_UNINVITED = `
  * a message goes. A contact is invited once: for the first who has it, and not if it is a member's. A bare invitation
  * to it becomes theirs, with no new message. `change.services` is the context of an administrator's request.
  */
-export async function inviteListed(change, membershipIds) {
+export async function inviteListed(change, membershipIds, sending) {
   const { services, tx, communityId } = change;
   const candidates = await tx.rows(READ_UNINVITED, [membershipIds]);
   const holders = await findHolders(tx, communityId, ...columnsOf(candidates, 'destination'));
@@ -99,7 +102,7 @@ export async function inviteListed(change, membershipIds) {
     holders.set(person.destination, person);
   }
   await adoptInvites(change, toAdopt);
-  if (toInvite.length > 0) await invitePeople(services, tx, 'member', toInvite);
+  if (toInvite.length > 0) await invitePeople(services, tx, 'member', toInvite, sending);
   change.note({ affected: [...toInvite, ...toAdopt].map(({ membershipId }) => membershipId) });
   return toInvite.map(({ membershipId }) => membershipId);
 }

@@ -21,8 +21,11 @@ export const addInvitedGroups = (tx, communityId, invites) =>
     ],
   );
 
-/** Invites `people`, each `{destination, displayName?, groupIds?, membershipId?, id?}`. An address's open invite is renewed with this role. */
-export async function invitePeople(context, tx, role, people) {
+/**
+ * Invites `people`, each `{destination, displayName?, groupIds?, membershipId?, id?}`. An address's open invite is
+ * renewed with this role. `sending` holds the options of `queueInvites`.
+ */
+export async function invitePeople(context, tx, role, people, sending) {
   const { member, language } = context;
   const names = people.map(({ displayName = '' }) => displayName);
   // The list puts invites of one instant in falling order of id, so these keep the roster's order.
@@ -55,7 +58,7 @@ export async function invitePeople(context, tx, role, people) {
   const groupsOf = new Map(people.map(({ destination, groupIds = [] }) => [destination, groupIds]));
   const grouped = invites.map(({ id, destination }) => ({ id, groupIds: groupsOf.get(destination) }));
   await addInvitedGroups(tx, member.communityId, grouped);
-  await queueInvites(context, tx, invites);
+  await queueInvites(context, tx, invites, sending);
   return invites;
 }
 

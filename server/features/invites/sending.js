@@ -1,6 +1,7 @@
 import { LIMITS } from '../../../domain/limits.js';
 import { dateFormat } from '../../../domain/time.js';
 import { channelOf } from '../../platform/destination.js';
+import { FAN_OUT } from '../../platform/lanes.js';
 import { queueMessages } from '../../platform/messages/queue.js';
 import { DAY } from '../../platform/rateLimits.js';
 import { rooms } from '../../platform/realtime/rooms.js';
@@ -9,6 +10,9 @@ import { translator } from '../../platform/translate.js';
 import { FRESH_EXPIRY, linkTo } from './links.js';
 
 const INVITES_A_DAY = { code: 'too_many_invites', points: LIMITS.invitesPerDay, seconds: DAY };
+const LONGEST_PUT_OFF_SECONDS = 60;
+
+const idsOf = (entries) => entries.map(({ id }) => id);
 
 /** Has the administrators' lists, and the pickers of these invites' recipients, fetch again. */
 export async function signalInvites({ realtime }, tx, communityId, invites) {
@@ -26,19 +30,43 @@ export async function requireInviteAllowance({ rateLimits, session }, tx, count)
   await rateLimits.refund(tx, INVITES_A_DAY, session.userId, count);
 }
 
-/** Counts the invites against the caller's daily allowance, and queues their messages. */
-export async function queueInvites(context, tx, invites) {
-  if (invites.length === 0) return;
-  await context.rateLimits.spend(tx, INVITES_A_DAY, context.session.userId, invites.length);
-  const { communityId } = context.member;
+async function queueInviteMessages(services, tx, communityId, invites) {
   await queueMessages(
-    context,
+    services,
     tx,
     'sendInvite',
     invites.map((invite) => ({ ...invite, communityId })),
   );
-  await signalInvites(context, tx, communityId, invites);
+  await signalInvites(services, tx, communityId, invites);
 }
+
+/**
+ * Counts the invites against the caller's daily allowance, and queues their messages. With `putOff`, those wait for
+ * `sendPutOffInvites`, or for a minute should the server be stopped first.
+ */
+export async function queueInvites(context, tx, invites, { putOff } = {}) {
+  if (invites.length === 0) return;
+  await context.rateLimits.spend(tx, INVITES_A_DAY, context.session.userId, invites.length);
+  const { communityId } = context.member;
+  if (!putOff) return queueInviteMessages(context, tx, communityId, invites);
+  const payload = { communityId, canWait: true, inviteIds: idsOf(invites) };
+  await context.jobs.enqueue(tx, FAN_OUT, 'queuePutOffInvites', [payload], LONGEST_PUT_OFF_SECONDS);
+}
+
+export const sendPutOffInvites = ({ jobs }) => jobs.hurry(FAN_OUT, 'queuePutOffInvites');
+
+export const queuePutOffInvites = (services, { communityId, inviteIds }, finish) =>
+  services.db.longWork(() =>
+    services.db.transaction(async (tx) => {
+      const invites = await tx.rows(
+        `SELECT id, destination FROM invites WHERE id = ANY($1) AND (queued AND accepted_by IS NULL) IS TRUE
+         ORDER BY array_position($1, id)`,
+        [inviteIds],
+      );
+      await queueInviteMessages(services, tx, communityId, invites);
+      await finish(tx);
+    }),
+  );
 
 function inviteMessage(
   { destination, role, language, expiresAt, communityId, name, timeZone },
@@ -62,8 +90,6 @@ function inviteMessage(
     communityId,
   };
 }
-
-const idsOf = (payloads) => payloads.map(({ id }) => id);
 
 /** An invitation's days run from when it is sent, however long it is held up. This gives those of `ids`, or all, more. */
 export const renewUnsentInvites = ({ db }, ids) =>

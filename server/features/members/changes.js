@@ -4,6 +4,8 @@ import { rooms } from '../../platform/realtime/rooms.js';
 import { Refusal } from '../../platform/refusal.js';
 import { householdName } from './membership.js';
 
+const MANY_ROWS = 500;
+
 // In the alphabet, as here, active comes before declined, and declined before removed.
 const CHILDREN_FOLLOW_ADULTS = `
   UPDATE children c SET status = household.status, revision = revision + 1
@@ -14,12 +16,13 @@ const CHILDREN_FOLLOW_ADULTS = `
 
 // Archived groups are left alone, so that last year's class stays readable to those who were in it.
 // Set operations stand in for joins, which go quadratic when an import outruns the planner's statistics.
+// So does `status = 'active'` without IS TRUE, along an index of all who are active.
 const ADULTS_FOLLOW_CHILDREN = `
   WITH live AS (SELECT ARRAY(SELECT id FROM groups WHERE community_id = $1 AND archived_at IS NULL) AS ids),
   due AS (
     SELECT m.id AS membership_id, unnest(ARRAY(
       SELECT cg.group_id FROM children c JOIN child_groups cg ON cg.child_id = c.id
-      WHERE c.household_id = m.household_id AND c.status = 'active')) AS group_id
+      WHERE c.household_id = m.household_id AND (c.status = 'active') IS TRUE)) AS group_id
     FROM memberships m WHERE m.id = ANY($2)
   ), dropped AS (
     DELETE FROM membership_groups WHERE (membership_id, group_id) IN (
@@ -34,8 +37,8 @@ const ADULTS_FOLLOW_CHILDREN = `
 const CROWDED_HOUSEHOLD = `
   SELECT ${householdName('h')} AS name, adults
   FROM households h,
-    LATERAL (SELECT count(*) AS adults FROM memberships WHERE household_id = h.id AND status = 'active') a,
-    LATERAL (SELECT count(*) AS children FROM children WHERE household_id = h.id AND status = 'active') c
+    LATERAL (SELECT count(*) AS adults FROM memberships WHERE household_id = h.id AND (status = 'active') IS TRUE) a,
+    LATERAL (SELECT count(*) AS children FROM children WHERE household_id = h.id AND (status = 'active') IS TRUE) c
   WHERE h.id = ANY($1) AND (adults > $2 OR children > $3)`;
 
 const HEAD_COUNT = `SELECT
@@ -118,6 +121,11 @@ export async function changeDirectory(services, tx, actor, work) {
     if (adults.length > 0) realtime.cue([rooms.admins(communityId)], 'members:update', { communityId });
   });
   return result;
+}
+
+/** Going by the table as it was, the planner would read the whole community to check each key into these new rows. */
+export async function tellPlannerOf({ tx }, added, table) {
+  if (added.length >= MANY_ROWS) await tx.run(`ANALYZE (SKIP_LOCKED) ${table} (community_id, status)`);
 }
 
 /** One array for each field, as `unnest` takes rows. */

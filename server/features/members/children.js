@@ -1,4 +1,4 @@
-import { columnsOf } from './changes.js';
+import { columnsOf, tellPlannerOf } from './changes.js';
 import { nameColumns } from './membership.js';
 
 /** `rows` are `{id, householdId}`. */
@@ -17,6 +17,7 @@ export async function addChildren(change, children) {
      SELECT $1, * FROM unnest($2::uuid[], $3::uuid[], $4::integer[], $5::text[], $6::text[], $7::text[], $8::text[])`,
     [change.communityId, ids, householdIds, numbers, ...nameColumns(names, readings)],
   );
+  await tellPlannerOf(change, children, 'children');
   change.note({ created: ids, households: householdIds });
 }
 

@@ -1,6 +1,6 @@
 import { Refusal } from '../../platform/refusal.js';
 import { logForEach } from './actionLog.js';
-import { columnsOf } from './changes.js';
+import { columnsOf, tellPlannerOf } from './changes.js';
 import { ensureHouseholds } from './households.js';
 import { nameColumns } from './membership.js';
 
@@ -29,6 +29,7 @@ export async function listPeople(change, people) {
       ),
     ],
   );
+  await tellPlannerOf(change, people, 'memberships');
   change.note({ adults: ids, created: ids, households: householdIds });
 }
 

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { asAdmin } from '../../platform/communityLock.js';
 import { Refusal } from '../../platform/refusal.js';
 import { readRoster } from '../../roster/reader.js';
-import { requireInviteAllowance } from '../invites/sending.js';
+import { requireInviteAllowance, sendPutOffInvites } from '../invites/sending.js';
 import { logAction } from '../members/actionLog.js';
 import { changeDirectory } from '../members/changes.js';
 import { joinWrites } from './differences.js';
@@ -66,6 +66,19 @@ function inParts(families, isEmbedded) {
   return parts;
 }
 
+/** Their invitations go after the last of them: sending would take more of the one connection than saving does. */
+async function saveFurtherParts(context, parts) {
+  try {
+    for (const part of parts) {
+      // Until the planner hears that a table has grown, it checks each new row's keys by reading all of it.
+      await context.db.engine.refreshStatistics(context.db);
+      await inDirectory(context, (change) => saveFamilies(change, writesOf(part), { putOff: true }));
+    }
+  } finally {
+    await sendPutOffInvites(context);
+  }
+}
+
 /** Gives the outcome, or nothing if the directory changed between being read and being locked. */
 async function tryImport(context, isEmbedded) {
   const { db, member, body } = context;
@@ -90,7 +103,7 @@ async function tryImport(context, isEmbedded) {
     return true;
   });
   if (!isSaved) return undefined;
-  for (const part of rest) await inDirectory(context, (change) => saveFamilies(change, writesOf(part)));
+  if (rest.length > 0) await saveFurtherParts(context, rest);
   return outcome;
 }
 

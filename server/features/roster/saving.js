@@ -49,7 +49,7 @@ const markChildrenImported = heldAlready('child_groups', 'child_id', 'imported =
 const handOverToChildren = heldAlready('membership_groups', 'membership_id', 'own = false, imported = false');
 
 /** Saves families' joined writes, which name their groups and extra columns. */
-export async function saveFamilies(change, writes) {
+export async function saveFamilies(change, writes, sending) {
   const { tx, communityId } = change;
   const groupIds = idsByName(await readLiveGroups(tx, communityId));
   const columnIds = idsByName(await readExtraColumns(tx, communityId));
@@ -81,5 +81,5 @@ export async function saveFamilies(change, writes) {
   await handOverToChildren(tx, byId(writes.handedOver));
   await mergeHouseholds(change, writes.merges);
   await saveHouseholds(change, writes.households);
-  if (writes.invited.length > 0) await inviteListed(change, writes.invited);
+  if (writes.invited.length > 0) await inviteListed(change, writes.invited, sending);
 }

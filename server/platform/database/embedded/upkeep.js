@@ -25,9 +25,16 @@ export async function vacuum(db, { evenLarge = false, signal } = {}) {
   await runOnEach(db, 'VACUUM ANALYZE', tables, signal);
 }
 
-/** A plan made for a table's old size can take minutes once a roster has filled it. */
+/**
+ * A plan made for a table's old size can take minutes once a roster has filled it. Naming the columns leaves out
+ * the search indexes' expressions, which would take most of the time.
+ */
 export async function refreshStatistics(db) {
-  const grown = await db.column(`SELECT oid::regclass::text FROM pg_class
+  const grown = await db.column(`
+    SELECT format('%s (%s)', oid::regclass, (
+      SELECT string_agg(quote_ident(attname), ', ') FROM pg_attribute
+      WHERE attrelid = pg_class.oid AND attnum > 0 AND NOT attisdropped))
+    FROM pg_class
     WHERE relkind = 'r' AND relnamespace IN ('public'::regnamespace, to_regnamespace('pgboss'))
       AND pg_relation_size(oid) / 8192 > 2 * relpages + 2`);
   await runOnEach(db, 'ANALYZE', grown);
