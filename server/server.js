@@ -1,18 +1,14 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { jobHandlers, periodicTasks, routes, signals, socketEvents } from './features/index.js';
 import { dailyBackups } from './host/backup/daily.js';
 import { takeErrands } from './host/errands.js';
 import { HostError } from './platform/hostError.js';
-import { createHttpApp } from './platform/http/index.js';
+import { createHttpServer } from './platform/http/index.js';
 import { startPeriodicTasks } from './platform/periodic.js';
 import { serveSocketEvents } from './platform/realtime/events.js';
 import { closeServices, openServices } from './services.js';
 
 const GRACE_MS = 10_000;
-// Longer than a reverse proxy keeps its idle connections, so it never reuses one that we have just closed.
-const KEEP_ALIVE_MS = 130_000;
-const SLOWEST_UPLOAD_MS = 20 * 60_000;
 
 /** Stops taking requests, and lets those under way finish. */
 async function drain(http, io) {
@@ -29,10 +25,7 @@ export async function startServer(config, served = routes) {
   const services = await openServices(config);
   const { db, jobs, realtime } = services;
 
-  const http = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_MS, requestTimeout: SLOWEST_UPLOAD_MS },
-    createHttpApp(served, services),
-  );
+  const http = createHttpServer(served, services);
   realtime.io.attach(http);
   serveSocketEvents(socketEvents, services);
   for (const [name, handle] of Object.entries(signals)) realtime.onSignal(name, handle);
