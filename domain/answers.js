@@ -56,11 +56,13 @@ function readAnswer(question, { optionIds, number, text }) {
 
 /** The reverse of `readAnswers`: a response's `[{questionId, optionIds or number or text}]`. */
 export const answersOf = (questions, { optionIds, written = {} }) =>
-  questions.flatMap(({ id: questionId, kind, options }) => {
-    if (questionId in written) return { questionId, [kind]: written[questionId] };
-    const chosen = options.map(({ id }) => id).filter((id) => optionIds.includes(id));
-    return chosen.length > 0 ? { questionId, optionIds: chosen } : [];
-  });
+  questions
+    .map(({ id: questionId, kind, options }) => {
+      if (questionId in written) return { questionId, [kind]: written[questionId] };
+      const chosen = options.map(({ id }) => id).filter((id) => optionIds.includes(id));
+      return chosen.length > 0 && { questionId, optionIds: chosen };
+    })
+    .filter(Boolean);
 
 /**
  * Checks `{answers}`, or bare `{optionIds}`, against a post's questions. Gives `{optionIds, written, faults}`,

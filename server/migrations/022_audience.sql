@@ -37,17 +37,19 @@ LANGUAGE sql STABLE AS $$
 $$;
 
 -- Those whom a post asks now: members, households or children. Nobody can cast another's secret ballot,
--- so an anonymous vote asks only where there is an account.
-CREATE FUNCTION post_respondents(post uuid) RETURNS TABLE (respondent_id uuid, household_id uuid)
+-- so an anonymous vote asks only where there is an account. A query that names their `kind` runs only that part.
+CREATE FUNCTION post_respondents(post uuid) RETURNS TABLE (respondent_id uuid, household_id uuid, kind text)
 LANGUAGE sql STABLE AS $$
-  SELECT membership_id, household_id FROM post_member_pairs
+  SELECT membership_id, household_id, 'member' FROM post_member_pairs
   WHERE post_id = post AND answer_per = 'member' AND addressed AND (has_account OR NOT anonymous)
   UNION ALL
-  SELECT DISTINCT household_id, household_id FROM post_member_pairs
+  SELECT household_id, household_id, 'household' FROM post_member_pairs
   WHERE post_id = post AND answer_per = 'household' AND addressed AND (has_account OR NOT anonymous)
     AND NOT has_left_ballot
+  GROUP BY household_id
   UNION ALL
-  SELECT c.id, c.household_id FROM posts p JOIN children c ON c.community_id = p.community_id AND c.status || '' = 'active'
+  SELECT c.id, c.household_id, 'child'
+  FROM posts p JOIN children c ON c.community_id = p.community_id AND c.status || '' = 'active'
   WHERE p.id = post AND p.answer_per = 'child' AND EXISTS (
     SELECT FROM memberships adult
     WHERE adult.household_id = c.household_id AND adult.status = 'active'
@@ -58,11 +60,22 @@ LANGUAGE sql STABLE AS $$
     OFFSET 0)
 $$;
 
--- The same, each with a name, groups and any response.
-CREATE FUNCTION respondents_with_responses(post uuid)
-RETURNS TABLE (id uuid, household_id uuid, name text, sort_key text, has_account boolean, group_ids uuid[], response json)
+-- What a post shows of a response.
+CREATE FUNCTION shown_of(r responses)
+RETURNS TABLE ("optionIds" uuid[], written jsonb, comment text, via text, "savedBy" json, revision integer, "updatedAt" timestamptz)
 LANGUAGE sql STABLE AS $$
-  SELECT asked.respondent_id, asked.household_id, who.name, who.sort_key, who.has_account,
+  SELECT r.option_ids, r.written, r.comment, r.via,
+    CASE WHEN r.saved_by IS NOT NULL THEN (
+      SELECT json_build_object('id', id, 'name', display_name) FROM memberships WHERE id = r.saved_by) END,
+    r.revision, r.updated_at
+$$;
+
+-- The same respondents, each with a name, groups and any response: whole, or only what is shown of it.
+CREATE FUNCTION respondents_with_responses(post uuid)
+RETURNS TABLE (id uuid, household_id uuid, kind text, name text, sort_key text, has_account boolean, group_ids uuid[],
+  response json, shown_response json)
+LANGUAGE sql STABLE AS $$
+  SELECT asked.respondent_id, asked.household_id, asked.kind, who.name, who.sort_key, who.has_account,
     ARRAY(
       SELECT group_id FROM membership_groups WHERE membership_id = asked.respondent_id
       UNION ALL
@@ -70,16 +83,16 @@ LANGUAGE sql STABLE AS $$
       UNION ALL
       SELECT unnest(ARRAY(SELECT group_id FROM membership_groups WHERE membership_id = adult.id))
       FROM memberships adult WHERE adult.household_id = asked.respondent_id AND adult.status = 'active'),
-    (SELECT json_build_object(
-        'id', r.id, 'optionIds', r.option_ids, 'written', r.written, 'comment', r.comment, 'via', r.via,
-        'savedBy', (SELECT json_build_object('id', id, 'name', display_name) FROM memberships WHERE id = r.saved_by),
-        'browserHash', r.browser_hash, 'revision', r.revision, 'createdAt', r.created_at, 'updatedAt', r.updated_at)
-      FROM responses r WHERE r.post_id = post AND r.respondent_id = asked.respondent_id)
+    (SELECT row_to_json(response) FROM (
+      SELECT shown.*, id, browser_hash AS "browserHash", created_at AS "createdAt" FROM responses r, shown_of(r) shown
+      WHERE post_id = post AND respondent_id = asked.respondent_id) response),
+    (SELECT row_to_json(shown) FROM responses r, shown_of(r) shown
+      WHERE post_id = post AND respondent_id = asked.respondent_id)
   FROM post_respondents(post) asked, LATERAL (
     SELECT display_name AS name, sort_key, user_id IS NOT NULL AS has_account
-    FROM memberships WHERE id = asked.respondent_id
+    FROM memberships WHERE kind = 'member' AND id = asked.respondent_id
     UNION ALL
-    SELECT name, sort_key, false FROM children WHERE id = asked.respondent_id
+    SELECT name, sort_key, false FROM children WHERE kind = 'child' AND id = asked.respondent_id
     UNION ALL
     (SELECT coalesce(nullif((SELECT name FROM households WHERE id = household_id), ''), display_name), sort_key, false
       FROM memberships WHERE household_id = asked.respondent_id AND status = 'active' ORDER BY listing_order)
@@ -107,7 +120,7 @@ FROM post_member_pairs pair,
   LATERAL (
     SELECT type <> 'announcement' AND is_open(status, deadline) AND targeted AND NOT has_left_ballot AND CASE answer_per
       WHEN 'child' THEN EXISTS (
-        SELECT FROM post_respondents(pair.post_id) child WHERE child.household_id = pair.household_id
+        SELECT FROM post_respondents(pair.post_id) child WHERE kind = 'child' AND child.household_id = pair.household_id
           AND (SELECT true FROM responses WHERE post_id = pair.post_id AND respondent_id = child.respondent_id) IS NULL
         OFFSET 0)
       ELSE (

@@ -4,7 +4,7 @@ import { pageByName } from '../../platform/paging.js';
 import { findPost } from '../posts/read.js';
 
 const IN_SCOPE = `
-  SELECT * FROM respondents_with_responses($1)
+  SELECT id, household_id, name, sort_key, has_account, group_ids, response FROM respondents_with_responses($1)
   WHERE ($2::uuid[] IS NULL OR group_ids && $2 OR id = ANY($3)) AND ($4::text IS NULL OR (sort_key, id) > ($4, $5))
   ORDER BY sort_key, id LIMIT $6`;
 

@@ -15,7 +15,8 @@ const distinct = (values) => [...new Set(values)];
 
 const RESPONDENTS = prepared(`
   SELECT who.* FROM json_array_elements_text($2) asked (id), LATERAL (
-    SELECT * FROM respondents_with_responses($1) WHERE id = asked.id::uuid LIMIT 1) who`);
+    SELECT id, household_id, name, has_account, group_ids, response FROM respondents_with_responses($1)
+    WHERE id = asked.id::uuid LIMIT 1) who`);
 
 async function load(tx, postId, requests) {
   const memberIds = distinct(requests.map(({ memberId }) => memberId));

@@ -3,7 +3,7 @@ import { responsesInput } from '../../../domain/responseInput.js';
 import { readMembers } from '../../platform/access.js';
 import { found } from '../../platform/refusal.js';
 import { validate } from '../../platform/validate.js';
-import { presentInParts, readSightings } from '../posts/read.js';
+import { presentPosts, readSightings } from '../posts/read.js';
 import { markRead } from '../posts/readMarks.js';
 import { saveResponses } from './save.js';
 
@@ -13,10 +13,8 @@ async function readForAudience(db, postId, membershipIds) {
     (await readMembers(db, membershipIds)).map((member) => [member.id, withoutPowers(member)]),
   );
   const sightings = (await readSightings(db, postId, [...members.keys()])).filter(({ targeted }) => targeted);
-  const parts = await presentInParts(db, members, sightings);
-  const posts = new Map(
-    parts.map(({ shared, own }, place) => [sightings[place].membershipId, { ...shared, ...own }]),
-  );
+  const presented = await presentPosts(db, members, sightings);
+  const posts = new Map(presented.map((post, place) => [sightings[place].membershipId, post]));
   return membershipIds.map((id) => posts.has(id) && { member: members.get(id), post: posts.get(id) });
 }
 

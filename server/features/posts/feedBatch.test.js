@@ -38,3 +38,30 @@ test('people who ask for the feed at the same moment each get what they would ge
   for (let round = 0; round < 5; round++)
     assert.deepEqual(await Promise.all(asks.map((ask) => ask())), alone);
 });
+
+test('whoever has read the feed before, each viewer gets the post as they would by its id', async () => {
+  const { admin, inA, inB, A, addMember, publish } = await addSchool(server);
+  const leader = await addMember({ leads: ['A'] });
+  const posts = [
+    await publish({ audienceGroupIds: [A], leadersHelp: true }),
+    await publish({ audienceGroupIds: [], audienceMemberIds: [inA.id, inB.id] }),
+    await publish({ type: 'survey', audienceGroupIds: [A] }),
+  ];
+  const changes = [
+    () => {},
+    () => inA.ok.post(`C/posts/${posts[0].id}/read`),
+    () => admin.ok.patch(`C/members/${inB.id}`, { role: 'admin' }),
+    () => admin.ok.patch(`C/members/${inB.id}`, { role: 'member' }),
+    () => admin.ok.patch(`C/members/${leader.id}`, { leadsGroupIds: [] }),
+    () => admin.ok.patch(`C/posts/${posts[0].id}`, { title: '訂正' }),
+    () => admin.ok.put('C/profile', { displayName: '新しい会長' }),
+  ];
+  for (const change of changes) {
+    await change();
+    for (const person of [admin, inB, leader, inA]) {
+      const { items } = await person.ok.get('C/posts');
+      assert.ok(items.length > 0);
+      for (const item of items) assert.deepEqual(item, await person.ok.get(`C/posts/${item.id}`));
+    }
+  }
+});

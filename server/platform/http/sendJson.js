@@ -12,6 +12,6 @@ export function sendJson(req, res, status, result) {
     .status(status)
     .setHeader('Content-Type', 'application/json; charset=utf-8')
     .setHeader('Content-Length', length);
-  if (length < COMPRESS_FROM_BYTES) res.end(json);
+  if (length < COMPRESS_FROM_BYTES || !req.headers['accept-encoding']) res.end(json);
   else compress(req, res, () => res.end(json));
 }
