@@ -67,8 +67,8 @@ export function useAnswers(post) {
   const { profile } = useCommunity();
   const [remembered, remember] = useRemembered(`answer:${post.id}`);
   const [triedIds, setTriedIds] = useState([]);
-  const [save, { isLoading: isSending }] = useAnswerMutation();
-  const [remove] = useWithdrawAnswerMutation();
+  const [save, { isLoading: isSaving }] = useAnswerMutation();
+  const [remove, { isLoading: isWithdrawing }] = useWithdrawAnswerMutation();
 
   const target = { communityId: post.communityId, postId: post.id };
   const drafts = draftsIn(remembered, post, profile.id);
@@ -105,7 +105,8 @@ export function useAnswers(post) {
 
   return {
     entries,
-    isSending,
+    // The draft goes with the reply, which can come after the event that shows its outcome.
+    isSending: isSaving || isWithdrawing,
     discard,
     change({ respondent, saved }, values) {
       const draft = drafts[respondent.id];
