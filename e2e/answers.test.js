@@ -179,7 +179,7 @@ test('applicants are listed in order, with the places left, and nobody is remind
   await reminder.waitFor();
   await choose(third, post);
   await showsRows(page, 'person', /^山田 会長/);
-  assert.equal(await reminder.count(), 0);
+  await reminder.waitFor({ state: 'detached' });
 });
 
 test('offline, the tally says that it has stopped, and catches up afterwards', async () => {

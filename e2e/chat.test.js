@@ -7,7 +7,7 @@ import { formWith } from '../server/testing/uploads.js';
 import { bubble, goOffline, messageField, stored, untilErased, untilStored, write } from './support/chat.js';
 import { chooseFile } from './support/chooseFile.js';
 import { savedBy } from './support/downloads.js';
-import { button, checkScreen, eventually, startApp, text } from './support/index.js';
+import { button, checkScreen, eventually, startApp, text, untilCaughtUp } from './support/index.js';
 
 const app = await startApp();
 const PAPERS = { name: '令和8年度 総会資料①.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF') };
@@ -20,11 +20,15 @@ async function addClub() {
 
 const untilInView = (page, words) =>
   eventually(async () => {
-    const [{ y, height }, composer] = await Promise.all(
+    const [box, composer] = await Promise.all(
       [bubble(page, words), messageField(page)].map((part) => part.boundingBox()),
     );
-    return y > 0 && y + height < composer.y;
+    return box?.y > 0 && box.y + box.height < composer.y;
   });
+
+/** How far back each open room has asked to hear of read counts. */
+const watchedPositions = () =>
+  [...app.services.realtime.io.of('/').sockets.values()].map(({ data }) => data.watched?.fromPosition);
 
 test('two people chat live, and "read by" moves when the room is opened', async () => {
   const { id, admin, hanako } = await addClub();
@@ -33,6 +37,7 @@ test('two people chat live, and "read by" moves when the room is opened', async 
   await button(reader, /1年1組/).waitFor();
   assert.equal(await button(reader, /役員/).count(), 0);
   await checkScreen(sender, 'chat-empty');
+  await untilCaughtUp(sender);
 
   await write(sender, '明日の準備は9時からです。軍手と飲み物を持って、体育館の前に集まってください。');
   await button(reader, /明日の準備.*未読/).waitFor();
@@ -160,7 +165,9 @@ test('Enter sends, unless it confirms an IME conversion or the text is too long'
 test('a long room opens at its end, follows new messages and pages back', async () => {
   const { id, admin, hanako, addMember } = await addClub();
   const socket = await admin.connect();
-  await Promise.all(Array.from({ length: 50 }, (_, index) => say(socket, id, `第${index + 1}便`)));
+  const [first] = await Promise.all(
+    Array.from({ length: 50 }, (_, index) => say(socket, id, `第${index + 1}便`)),
+  );
   const page = await app.open(hanako, `C/chat/${id}`);
   await untilInView(page, '第50便');
   await say(socket, id, '第51便');
@@ -175,6 +182,7 @@ test('a long room opens at its end, follows new messages and pages back', async 
   await button(page, '以前のメッセージを表示').waitFor({ state: 'detached' });
   await untilInView(page, '第22便');
   await scrollUpTo('第1便');
+  await eventually(() => watchedPositions().includes(first.position));
   await (await addMember()).ok.post(`C/rooms/${id}/read`);
   await bubble(page, /第1便.*既読 2/).waitFor();
   await button(page, '最新へ移動').waitFor();

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { postOf } from '../server/features/posts/testing.js';
 import { nextCode } from '../server/testing/codes.js';
-import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
+import { button, checkScreen, eventually, field, startApp, text, untilCaughtUp } from './support/index.js';
 import { codeField, signInWithCode } from './support/signIn.js';
 
 const app = await startApp({ REGISTRATION_ALLOWLIST: '@example.jp' });
@@ -217,6 +217,7 @@ test("every row of More opens its screen, and a member sees none of the administ
   const { id, admin, addMember } = await app.addCommunity();
   const page = await app.open(admin, 'C/more');
   await heading(page, 'その他').waitFor();
+  await untilCaughtUp(page);
   await checkScreen(page, 'more');
   const rows = page
     .getByRole('button')
@@ -233,6 +234,7 @@ test("every row of More opens its screen, and a member sees none of the administ
 
   const memberPage = await app.open(await addMember(), 'C/more');
   await heading(memberPage, 'その他').waitFor();
+  await untilCaughtUp(memberPage);
   assert.equal(await memberPage.getByRole('button').count(), 4);
 });
 

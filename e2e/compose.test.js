@@ -108,7 +108,7 @@ test('a draft outlives its faults, a reload and a lost reply, and is published o
   });
   await Promise.all([page.waitForEvent('requestfailed'), button(page, 'Send').click()]);
   await page.unrouteAll({ behavior: 'wait' });
-  await button(page, 'Send').and(page.locator('[aria-busy=false]')).click();
+  await button(page, 'Send').click();
   await button(page, 'Manage').waitFor();
   assert.deepEqual(await titlesFor(admin, { search: 'hat' }), ['Sports day']);
   await button(page, 'Back').click();

@@ -56,6 +56,7 @@ test('a form is built, reordered, mended where it is at fault, and copied whole'
   await untilStored(page, '17:00');
   await eventually(() => page.evaluate(() => /survey/.test(JSON.stringify(localStorage))));
   await page.reload();
+  await text(page, '3人に届きます').waitFor();
   assert.equal(await control(page, 'radiogroup', '回答の単位').count(), 0);
   await button(page, '内容を確認').click();
   await text(dialog(page), 'ひとこと（任意）').waitFor();

@@ -25,6 +25,23 @@ const [SAFE, HELP] = ['無事', '助けが必要'];
 const figure = (scope, name) => control(scope, 'group', name);
 const isInView = (locator) => eventually(async () => (await locator.boundingBox())?.y < 620);
 
+/** Runs in the page, where no delay comes between the next sheet and the last tap. */
+async function tapUntilNextIsShown(answer, nextTitle) {
+  const { x, y, width, height } = answer.getBoundingClientRect();
+  const tap = () => document.elementFromPoint(x + width / 2, y + height / 2).click();
+  tap();
+  tap();
+  while (!document.body.textContent.includes(nextTitle))
+    await new Promise((resolve) =>
+      new MutationObserver(resolve).observe(document.body, {
+        subtree: true,
+        childList: true,
+        characterData: true,
+      }),
+    );
+  tap();
+}
+
 /** Ten blocks of twenty households: a leader, eleven more with an account, and eight on paper. */
 async function addNeighbourhood() {
   const { admin, addMember, addListed, groups } = await app.addCommunity({
@@ -106,7 +123,8 @@ test('ten block leaders complete a drill of 200 households, 80 on paper, each se
 
   // A double tap answers for one household, however soon the next is shown.
   await button(page, '代理で入力（青木 トメさん）').click();
-  await button(sheetOf('青木 トメ'), SAFE).dblclick({ delay: 60 });
+  await button(sheetOf('青木 トメ'), SAFE).click({ trial: true });
+  await button(sheetOf('青木 トメ'), SAFE).evaluate(tapUntilNextIsShown, '石井 茂さんの回答');
   await text(sheetOf('石井 茂'), '青木 トメさん：「無事」で保存しました。').waitFor();
   await checkScreen(page, 'entering');
 

@@ -5,7 +5,18 @@ import { say } from '../server/features/chat/testing.js';
 import { addSchool, labelled, titlesFor } from '../server/features/posts/testing.js';
 import { goOffline } from './support/chat.js';
 import { savedBy } from './support/downloads.js';
-import { button, checkScreen, control, eventually, field, startApp, tab, text } from './support/index.js';
+import {
+  button,
+  checkScreen,
+  control,
+  eventually,
+  field,
+  startApp,
+  tab,
+  text,
+  untilCaughtUp,
+  untilEqual,
+} from './support/index.js';
 import { card } from './support/posts.js';
 
 const app = await startApp();
@@ -79,6 +90,7 @@ test('a new post waits behind a button while the reader is further down, and old
   const { inA, publish } = await addSchool(app);
   for (let number = 1; number <= 25; number++) await publish({ title: `第${number}報` });
   const page = await app.open(inA, 'C');
+  await untilCaughtUp(page);
   await card(page, '第25報').hover();
   await eventually(async () => {
     await page.mouse.wheel(0, 800);
@@ -90,7 +102,7 @@ test('a new post waits behind a button while the reader is further down, and old
   await publish({ title: '続報', pinned: true });
   await control(page, 'group', '固定された投稿').waitFor();
   await button(page, '新しい投稿が1件あります').waitFor();
-  assert.deepEqual(await card(page, '第1報').boundingBox(), before);
+  await untilEqual(() => card(page, '第1報').boundingBox(), before);
   await checkScreen(page, 'home-arrived');
   await button(page, '新しい投稿が1件あります').click();
   await eventually(async () => (await card(page, '続報').boundingBox())?.y > 0);
@@ -104,9 +116,10 @@ test('what is being read stays still when an older post appears or is retracted 
   const page = await app.open(inA, 'C');
   const pins = control(page, 'group', '固定された投稿');
   const top = async () => Math.round((await card(page, '第8報').boundingBox()).y);
+  await untilCaughtUp(page);
   await card(page, '最新').hover();
   await page.mouse.wheel(0, (await top()) - 300);
-  await eventually(async () => (await top()) === 300);
+  await untilEqual(top, 300);
 
   await admin.ok.patch(`C/posts/${other.id}`, { audienceGroupIds: [A, B] });
   await Promise.all([pins.waitFor(), card(page, 'B組へ').waitFor()]);
@@ -201,6 +214,8 @@ test('what awaits the reader is in sight at once, and the tabs count what has co
   await tab(page, 'チャット').click();
   await button(page, /全員/).click();
   await text(page, 'こんにちは').waitFor();
+  // The device's copy shows first, and marks nothing as read.
+  await untilCaughtUp(page);
   await button(page, '戻る').click();
   await control(page, 'tab', 'チャット').waitFor();
 

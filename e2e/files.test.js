@@ -8,7 +8,7 @@ import { blankPhoto } from '../server/testing/photos.js';
 import { formWith } from '../server/testing/uploads.js';
 import { chooseFile } from './support/chooseFile.js';
 import { savedBy } from './support/downloads.js';
-import { button, checkScreen, eventually, field, startApp, text } from './support/index.js';
+import { button, checkScreen, eventually, field, startApp, text, untilCaughtUp } from './support/index.js';
 
 const app = await startApp();
 const PAPERS = '令和8年度 総会資料①.pdf';
@@ -49,6 +49,7 @@ test('acceptance 9: a password folder denies a wrong password, then lists its fi
   assert.deepEqual(await savedBy(file), { name: PAPERS, bytes: Buffer.from('議案') });
   await checkScreen(page, 'files-unlocked');
 
+  await untilCaughtUp(page);
   await admin.ok.patch(`C/folders/${folder.id}`, { password: 'momiji' });
   await file.click();
   await field(page, 'パスワード').fill('momiji');
@@ -181,6 +182,7 @@ test('a stale screen neither reopens a folder nor deletes a file that it did not
   await button(page, /^総会資料/).click();
   await button(page, 'フォルダーの設定').click();
   await field(page, 'フォルダー名').fill('議事録');
+  await untilCaughtUp(page);
   await admin.ok.patch(`C/folders/${folder.id}`, { access: 'admin_only' });
   await button(page, '保存').click();
   await text(page, /^変更後の.*：管理者のみ/).waitFor();

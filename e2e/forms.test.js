@@ -2,7 +2,17 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { labelled } from '../server/features/posts/testing.js';
 import { addSchool, choose } from '../server/features/results/testing.js';
-import { button, checkScreen, control, eventually, field, radio, startApp, text } from './support/index.js';
+import {
+  button,
+  checkScreen,
+  control,
+  eventually,
+  field,
+  radio,
+  startApp,
+  text,
+  untilCaughtUp,
+} from './support/index.js';
 import { card } from './support/posts.js';
 
 const app = await startApp();
@@ -75,7 +85,7 @@ test('a screen that missed an answer erases neither it nor its comment, and a lo
   );
   await page.goto(app.url);
   await radio(page, '反対').click();
-  await page.waitForLoadState('networkidle');
+  await untilCaughtUp(page);
   await choose(inA, post, '賛成', '遅れて行きます');
   await button(page, '回答する').click();
   await text(page, 'あなたの回答：賛成').waitFor();

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { getDocumentProxy } from 'unpdf';
 import { letDaysPass, sendInvite, tokenIn } from '../server/features/invites/testing.js';
 import { queueEmptied } from '../server/testing/queue.js';
-import { button, checkScreen, field, startApp, text } from './support/index.js';
+import { button, checkScreen, field, startApp, text, untilCaughtUp } from './support/index.js';
 import { dialog } from './support/posts.js';
 import { signInByLink, signInWithCode } from './support/signIn.js';
 
@@ -171,6 +171,8 @@ test('a double tap on Approve admits only the applicant whose row it began on', 
   for (const displayName of ['小林 翼', '中村 陸'])
     await (await app.addUser()).ok.post('/api/join-requests', { token: tokenIn(url), displayName });
   const page = await app.open(admin, 'C/join-requests');
+  await untilCaughtUp(page);
+  await button(row(page, '中村 陸'), '承認').click({ trial: true });
   // The second tap lands in the very frame in which the next row takes the first one's place.
   const secondTap = await button(row(page, '小林 翼'), '承認').evaluate(async (approve) => {
     const { x, y, width, height } = approve.getBoundingClientRect();

@@ -1,7 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { groupIdsOf, groupsOf, listedNames } from '../server/features/members/testing.js';
-import { button, checkbox, checkScreen, field, radio, startApp, tab, text } from './support/index.js';
+import {
+  button,
+  checkbox,
+  checkScreen,
+  field,
+  radio,
+  startApp,
+  tab,
+  text,
+  untilCaughtUp,
+} from './support/index.js';
 import { goOn, startYear } from './support/newYear.js';
 import { dialog } from './support/posts.js';
 
@@ -89,6 +99,7 @@ test('choices outlast a reload, and an outdated preview is shown afresh, in Engl
     await button(page, 'Start the new year').click();
     await button(page, 'Start').click();
   }
+  await untilCaughtUp(page);
   await addMember({ name: 'Ben', groups: ['Under 12s'] });
   await start();
   await text(page, 'have changed since the preview').waitFor();
@@ -138,11 +149,13 @@ test('leaders are handed over, the roster follows, and neither a lost reply nor 
   await page.route('**/api/**/new-year', (route) =>
     route.request().method() === 'POST' ? route.fetch().then(() => route.abort()) : route.continue(),
   );
-  await startYear(page);
+  await Promise.all([
+    text(hers, '年度更新にともない、このコミュニティを卒業しました。').waitFor(),
+    startYear(page),
+  ]);
   await text(page, '山田 会長さんが新年度を開始しました').waitFor();
   assert.equal(await page.getByText('サーバーに接続できません').count(), 0);
   await checkScreen(page, 'new-year-started');
-  await text(hers, '年度更新にともない、このコミュニティを卒業しました。').waitFor();
   await text(deputys, '新年度はすでに始まっています').waitFor();
 
   await button(page, '名簿の取り込みへ進む').click();

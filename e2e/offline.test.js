@@ -3,9 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { say, textsIn } from '../server/features/chat/testing.js';
 import { postOf } from '../server/features/posts/testing.js';
-import { rooms } from '../server/platform/realtime/rooms.js';
 import { bubble, goOffline, messageField, stored, untilErased, untilStored, write } from './support/chat.js';
-import { button, checkScreen, eventually, startApp, text } from './support/index.js';
+import {
+  button,
+  checkScreen,
+  eventually,
+  startApp,
+  text,
+  untilCaughtUp,
+  untilEqual,
+} from './support/index.js';
 import { destinationField, signInWithCode } from './support/signIn.js';
 
 const app = await startApp();
@@ -96,6 +103,7 @@ test('offline, composing and answering are disabled until the connection returns
     button(page, '回答する'),
   ];
   const disabled = () => Promise.all(controls.map((control) => control.isDisabled()));
+  await untilCaughtUp(page);
   assert.deepEqual(await disabled(), [false, false, false]);
   await goOffline(page);
   assert.deepEqual(await disabled(), [true, true, true]);
@@ -113,7 +121,7 @@ test('a retracted post leaves the device, also when the feed is not open', async
   await page.goto(room);
   await bubble(page, MESSAGE).waitFor();
   assert.ok((await stored(page)).includes(POST));
-  await eventually(() => app.services.realtime.io.of('/').adapter.rooms.has(rooms.member(hanako.id)));
+  await untilCaughtUp(page);
   await admin.ok.delete(`C/posts/${postId}`);
   await untilErased(page, POST);
 });
@@ -197,6 +205,7 @@ test("two tabs keep each other's queued messages and drafts", async () => {
   await untilAppSaved(first);
   const second = await openTab(first, `${app.url}/c/${id}/chat/${groups.A}`);
   await messageField(second).waitFor();
+  await untilCaughtUp(second);
   await goOffline(first);
   const tabs = Object.entries({ 左: first, 右: second });
   for (const [side, tab] of tabs) {
@@ -227,7 +236,7 @@ test('signing out in one tab signs out the other, and leaves no cache, draft or 
   await destinationField(second).waitFor();
   await second.reload();
   await destinationField(second).waitFor();
-  assert.deepEqual(await personalKeys(second), []);
+  await untilEqual(() => personalKeys(second), []);
 });
 
 test('removal purges the community from the device and from memory', async () => {
@@ -275,7 +284,8 @@ test('a connection that hangs is called offline, filters then use the saved post
   await text(page, POST).waitFor();
   held = [];
   await page.route('**/api/**', () => {});
-  await text(page, 'オフライン').waitFor();
+  // Sooner than a request or Socket.IO would give up.
+  await text(page, 'オフライン').waitFor({ timeout: 20_000 });
   await page.getByRole('radio', { name: 'お知らせ' }).click();
   await text(page, 'この端末に保存されている投稿だけ').waitFor();
   await eventually(
@@ -328,7 +338,7 @@ test('a member of a deleted community is told so, and not that they are no membe
   const { admin, hanako } = await addClub();
   const page = await app.open(hanako, 'C');
   await text(page, POST).waitFor();
-  await eventually(() => app.services.realtime.io.of('/').adapter.rooms.has(rooms.member(hanako.id)));
+  await untilCaughtUp(page);
   await admin.ok.delete('C', { name: 'さくら小学校PTA' });
   await page.getByRole('alert').getByText('削除').waitFor();
 });

@@ -53,7 +53,7 @@ test('a card shows light copies of its first photos, and a handout can be enlarg
   await button(page, /1\.jpg/).click();
   await button(page, '前の写真').click();
   const shown = photo(dialog(page, '4.jpg'), '4.jpg');
-  const isWide = (width) => eventually(async () => Math.abs((await shown.boundingBox()).width - width) <= 1);
+  const isWide = (width) => eventually(async () => Math.abs((await shown.boundingBox())?.width - width) <= 1);
   assert.equal(await loadedWidth(shown), 1600);
   await isWide(390);
   await button(page, '拡大する').click();

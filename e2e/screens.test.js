@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import english from '../locales/en/index.js';
 import { sendInvite, tokenIn } from '../server/features/invites/testing.js';
 import { addSchool, answer, dateIn, inHours } from '../server/features/posts/testing.js';
-import { checkScreen, eventually, startApp, text } from './support/index.js';
+import { checkScreen, eventually, startApp, text, untilEqual } from './support/index.js';
 
 const app = await startApp();
 
@@ -125,7 +125,7 @@ for (const [role, person, mayOpen] of [
       await text(page, LANDMARKS[screen.name]).waitFor();
       await eventually(async () => (await skeletons.count()) === 0);
       await checkScreen(page, `${screen.name}-${role}`);
-      assert.deepEqual(await page.evaluate(textsOffThePage), [], `width of ${screen.name}`);
+      await untilEqual(() => page.evaluate(textsOffThePage), [], `width of ${screen.name}`);
     }
   });
 }

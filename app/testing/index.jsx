@@ -106,7 +106,7 @@ export async function openApp(path, { routes, role = 'admin', signedIn = true } 
 }
 
 export async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
+  const control = await screen.findByRole(role, { name, disabled: false, busy: false });
   await act(async () => fireEvent.press(control));
 }
 

@@ -1,4 +1,5 @@
-import { button, eventually, field, text } from './index.js';
+import { button, eventually, field, text, untilCaughtUp } from './index.js';
+import { isFetching } from './traffic.js';
 
 export const messageField = (page) => field(page, 'メッセージ');
 
@@ -10,7 +11,9 @@ export async function write(page, words) {
   await bubble(page, words).waitFor();
 }
 
+/** Cuts the connection once the page has all that it would fetch, so that it always holds the same. */
 export async function goOffline(page) {
+  await untilCaughtUp(page);
   await page.context().setOffline(true);
   await text(page, 'オフライン').waitFor();
 }
@@ -23,7 +26,7 @@ export const stored = (page, area = 'localStorage') =>
 export const untilStored = (page, words, area) =>
   eventually(async () => {
     const before = await stored(page, area);
-    if (!before.includes(words)) return false;
+    if (!before.includes(words) || isFetching(page)) return false;
     await page.waitForTimeout(300);
     return before === (await stored(page, area));
   });

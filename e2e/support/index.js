@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
-import { after, afterEach } from 'node:test';
+import { after, afterEach, beforeEach } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import axe from 'axe-core';
 import catalogue from '../../locales/ja/index.js';
 import { startTestServer } from '../../server/testing/index.js';
-import { eventually, untilEqual } from '../../server/testing/wait.js';
+import { clearOfMidnight, eventually, PATIENCE_MS, untilEqual } from '../../server/testing/wait.js';
 import { launchBrowser } from './browser.js';
+import { untilCaughtUp, watchTraffic } from './traffic.js';
 
-export { eventually, untilEqual };
+export { eventually, untilCaughtUp, untilEqual };
 
 const SCREENSHOTS = fileURLToPath(new URL('../screenshots', import.meta.url));
 // Chromium logs every refused or offline request; those are the server's answers, not faults in the app.
@@ -17,7 +18,6 @@ const UNWORDED = new RegExp(`(?<![\\w@./-])(${Object.keys(catalogue).join('|')})
 
 export const control = (scope, role, name) =>
   scope.getByRole(role, { name, exact: typeof name === 'string' });
-export const button = (scope, name) => control(scope, 'button', name);
 export const tab = (page, name, selected) => page.getByRole('tab', { name, selected });
 export const checkbox = (scope, name) => scope.getByRole('checkbox', { name });
 export const radio = (scope, name) => scope.getByRole('radio', { name });
@@ -25,6 +25,13 @@ export const field = (scope, label) =>
   scope.getByLabel(label, { exact: typeof label === 'string' }).filter({ visible: true });
 /** Screens lower in the stack stay in the page, hidden. */
 export const text = (scope, words) => scope.getByText(words).filter({ visible: true }).first();
+
+/** A button ignores a click while its last one is being answered, so `click` waits that out. */
+export function button(scope, name) {
+  const found = control(scope, 'button', name);
+  const idle = found.and(found.page().locator(':not([aria-busy=true])'));
+  return Object.assign(found, { click: (options) => idle.click(options) });
+}
 
 async function accessFindings(page) {
   await page.evaluate(axe.source);
@@ -36,18 +43,18 @@ async function accessFindings(page) {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 300)} ${nodes[0].failureSummary}`);
 }
 
-const opacitiesOn = (page) =>
+const markupOf = (page) =>
   page.evaluate(async () => {
     await new Promise(requestAnimationFrame);
-    return [...document.querySelectorAll('[style*=opacity]')].map(({ style }) => style.opacity).join();
+    return document.body.innerHTML;
   });
 
-/** A fading toast has less contrast than at rest, so findings made during a fade are checked again. */
+/** The check takes a while, so what it finds while the page changes, as when a toast fades, is checked again. */
 const findingsAtRest = (page) =>
   eventually(async () => {
-    const before = await opacitiesOn(page);
+    const before = await markupOf(page);
     const findings = await accessFindings(page);
-    return (findings.length === 0 || before === (await opacitiesOn(page))) && findings;
+    return (findings.length === 0 || before === (await markupOf(page))) && findings;
   });
 
 /** Each text, label and placeholder in the page, one to a line. */
@@ -94,6 +101,7 @@ export async function checkScreen(page, name) {
 export async function startApp(settings) {
   const [server, browser] = await Promise.all([startTestServer(settings), launchBrowser()]);
   const consoleErrors = [];
+  beforeEach(clearOfMidnight);
   afterEach(async () => {
     await Promise.all(browser.contexts().map((context) => context.close()));
     assert.deepEqual(consoleErrors.splice(0), []);
@@ -117,7 +125,8 @@ export async function startApp(settings) {
       storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
       ...options,
     });
-    context.setDefaultTimeout(20_000);
+    context.setDefaultTimeout(PATIENCE_MS);
+    context.on('page', watchTraffic);
     context.on('weberror', (failure) => consoleErrors.push(failure.error().stack));
     context.on('request', (request) => {
       const { hostname } = new URL(request.url());

@@ -8,6 +8,7 @@ export async function sendDraft(page, action = '配信する') {
   await button(page, '内容を確認').click();
   await button(dialog(page, '配信内容の確認'), action).click();
   await button(page, '管理').waitFor();
+  await page.waitForURL('**/posts/*');
 }
 
 /** Chooses from the Manage sheet of the open post. */

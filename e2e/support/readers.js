@@ -34,9 +34,15 @@ function keyTowards(element, byArrows) {
   return focused.compareDocumentPosition(element) & Node.DOCUMENT_POSITION_FOLLOWING ? 'Tab' : 'Shift+Tab';
 }
 
+/** Runs in the page. What a save has changed can show before its sheet closes or its button is free again. */
+function takesKeys(element) {
+  const sheet = [...document.querySelectorAll('[aria-modal=true]')].at(-1);
+  return element.ariaBusy !== 'true' && (!sheet || sheet.contains(element));
+}
+
 async function moveTo(control, byArrows) {
   const page = control.page();
-  await eventually(() => control.isEnabled());
+  await eventually(async () => (await control.isEnabled()) && control.evaluate(takesKeys));
   for (let presses = 0; presses < MOST_KEY_PRESSES; presses++) {
     const key = await control.evaluate(keyTowards, byArrows);
     if (!key) return page.keyboard;

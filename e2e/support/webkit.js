@@ -2,7 +2,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { findOnPath, installFromDebian } from '../../scripts/lib/programs.mjs';
 import { freePort } from '../../server/testing/site.js';
-import { eventually } from '../../server/testing/wait.js';
+import { eventually, PATIENCE_MS } from '../../server/testing/wait.js';
+
+const NOT_READY = ['element click intercepted', 'element not interactable', 'stale element reference'];
 
 export const ensureWebKit = () =>
   Boolean(findOnPath('WebKitWebDriver') && findOnPath('Xvfb')) ||
@@ -29,13 +31,14 @@ export async function launchWebKit() {
   async function send(method, path, body) {
     const reply = await fetch(`http://127.0.0.1:${port}${path}`, { method, body: JSON.stringify(body) });
     const { value } = await reply.json();
-    if (!reply.ok) throw new Error(`${path}: ${value.error} ${value.message}`);
+    if (!reply.ok)
+      throw Object.assign(new Error(`${path}: ${value.error} ${value.message}`), { code: value.error });
     return value;
   }
   await eventually(() => send('GET', '/status').catch(() => false));
   const { sessionId } = await send('POST', '/session', { capabilities: {} });
   const command = (path, body = {}) => send('POST', `/session/${sessionId}${path}`, body);
-  await command('/timeouts', { implicit: 40_000 });
+  await command('/timeouts', { implicit: PATIENCE_MS });
 
   async function find(xpath) {
     const found = await command('/element', { using: 'xpath', value: xpath }).catch((error) => {
@@ -44,12 +47,23 @@ export async function launchWebKit() {
     return `/element/${Object.values(found)[0]}`;
   }
 
+  /** Unlike Playwright, WebDriver does not wait for a control that is disabled, covered or being drawn again. */
+  const whenReady = (xpath, action, body) =>
+    eventually(async () => {
+      try {
+        await command(`${await find(`${xpath}[not(@aria-disabled="true")]`)}/${action}`, body);
+        return true;
+      } catch (error) {
+        if (!NOT_READY.includes(error.code)) throw error;
+      }
+    });
+
   return {
     goto: (url) => command('/url', { url }),
     evaluate: (work) => command('/execute/sync', { script: `return (${work})()`, args: [] }),
     waitFor: find,
-    click: async (xpath) => command(`${await find(xpath)}/click`),
-    type: async (xpath, text) => command(`${await find(xpath)}/value`, { text }),
+    click: (xpath) => whenReady(xpath, 'click'),
+    type: (xpath, text) => whenReady(xpath, 'value', { text }),
     close: () => send('DELETE', `/session/${sessionId}`),
   };
 }

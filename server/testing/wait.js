@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
+import { DAY_MS } from '../../domain/time.js';
 
-const PATIENCE_MS = 20_000;
+// Under a minute, so that no wait is met by a task that runs every minute anyway.
+export const PATIENCE_MS = 40_000;
+const LONGEST_TEST_MS = 120_000;
 
 /** Polls `read` until what it gives is `isWanted` or the time is up, and returns the last reading. */
 async function poll(read, isWanted, timeoutMs) {
@@ -25,4 +28,10 @@ export async function eventually(check, timeoutMs = PATIENCE_MS) {
 export async function untilEqual(read, expected, message) {
   const actual = await poll(read, (reading) => isDeepStrictEqual(reading, expected), PATIENCE_MS);
   assert.deepEqual(actual, expected, message);
+}
+
+/** Lets an imminent midnight in Japan pass, so that "today" is one day for the whole of a test. */
+export async function clearOfMidnight() {
+  const timeLeft = DAY_MS - ((Date.now() - Date.parse('2000-01-01T00:00+09:00')) % DAY_MS);
+  if (timeLeft < LONGEST_TEST_MS) await sleep(timeLeft + 1000);
 }
