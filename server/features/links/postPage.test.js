@@ -177,6 +177,7 @@ test('each child has a part, one left blank is left out, and an adult on paper c
 
   const check = await publish({ type: 'safety' });
   const page = await visitor().open(await nextPath(inA));
+  assert.ok(page.source.indexOf(inA.id) < page.source.indexOf('<details'), 'their own fields come first');
   await page.submit([...filledIn(check, inA, '賛成'), ...filledIn(check, grandmother, '反対')]);
   assert.deepEqual((await responsesTo(admin, check)).map(({ via }) => via).sort(), ['entered', 'link']);
 });

@@ -135,12 +135,14 @@ const readForNow = ({ t, urlOf }) =>
 function answerForm(frame, post, parts) {
   const { t, urlOf, browserKey } = frame;
   const saved = parts.filter(({ respondent }) => respondent.response);
+  // The reader's own fields may have no heading, and would seem to belong to a housemate's above them.
+  const ownFirst = parts.toSorted((one, other) => other.respondent.own - one.respondent.own);
   const isEditing =
     saved.length > 0 && parts.every(({ respondent }) => respondent.response || !respondent.own);
   return [
     postingForm(urlOf(), [
       hidden('browser', browserKey),
-      parts.map((part) => openPart(frame, post, part)),
+      ownFirst.map((part) => openPart(frame, post, part)),
       caption(wordWhoSees(t, post)),
       submitButton(t(isEditing ? 'answer.change' : SEND_LABELS[post.type])),
       post.unread && saved.length === 0 && readForNow(frame),
