@@ -1,13 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useDownload } from '../../context/UploadProgressContext';
-import { EXPORT_FORMATS, tablesOf, wordingFor } from '../../domain/exports';
+import { tablesOf, wordingFor } from '../../domain/exports';
 import { NO_GROUP } from '../../domain/groups';
 import { useIsOffline } from '../../store/connection';
 import { useExportChoicesQuery, useExportPreviewQuery } from '../../store/exports';
 import { GroupPicker } from '../groups/GroupPicker';
-import { Button } from '../ui/Button';
 import { Toggle } from '../ui/ChoiceRow';
 import { Pills } from '../ui/Pills';
 import { Sheet } from '../ui/Sheet';
@@ -16,6 +13,7 @@ import { Text } from '../ui/Text';
 import { Field } from '../ui/TextField';
 import { ExportPreview } from './ExportPreview';
 import { exportOf } from './exportQuery';
+import { FormatButtons } from './FormatButtons';
 import { ListLayout, useListLayout } from './ListLayout';
 
 const NO_CHOICES = { groups: [], columns: [], extraColumns: [] };
@@ -23,7 +21,6 @@ const NO_CHOICES = { groups: [], columns: [], extraColumns: [] };
 /** It opens on `shown`, the list on screen. That list's filters hold for as long as its table is chosen. */
 export function ExportSheet({ post, shown, onClose }) {
   const { t } = useTranslation();
-  const download = useDownload();
   const isOffline = useIsOffline();
   const tables = tablesOf(post);
   const { table: shownTable = tables[0], filters } = exportOf(shown);
@@ -55,19 +52,11 @@ export function ExportSheet({ post, shown, onClose }) {
       title={t('exports.title')}
       onClose={onClose}
       footer={
-        <View className="flex-row flex-wrap gap-2">
-          {EXPORT_FORMATS.map((format) => (
-            <Button
-              key={format}
-              small
-              className="grow"
-              icon="share-outline"
-              label={t(`exports.saveAs.${format}`)}
-              disabled={isOffline || lacksGroups || !choices.data}
-              onPress={() => download({ url: `/posts/${post.id}/results.${format}`, params })}
-            />
-          ))}
-        </View>
+        <FormatButtons
+          path={`/posts/${post.id}/results`}
+          params={params}
+          disabled={isOffline || lacksGroups || !choices.data}
+        />
       }
     >
       <Field label={t('fields.table')} hint={word(post.anonymous ? 'anonymous' : `details.${table}`)}>

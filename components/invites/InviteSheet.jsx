@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
 import { inviteInput } from '../../domain/invites';
 import { ROLES } from '../../domain/members';
-import { useIsOffline } from '../../store/connection';
 import { useGroups } from '../../store/groups';
 import { useInviteMutation } from '../../store/invites';
 import { newClientId } from '../../utils/clientId';
 import { showSuccess } from '../../utils/toast';
 import { GroupPicker } from '../groups/GroupPicker';
 import { useSending } from '../sending/useSending';
-import { Button } from '../ui/Button';
-import { FormControl, FormSheet, FormText, useSchemaForm } from '../ui/form';
+import { FormControl, FormText, useSchemaForm } from '../ui/form';
 import { Pills } from '../ui/Pills';
 import { Field } from '../ui/TextField';
-import { DestinationField } from './DestinationField';
+import { SendingSheet } from './SendingSheet';
 
 const BLANK = { destination: '', role: 'member', displayName: '', groupIds: [] };
 
@@ -23,11 +21,10 @@ export function InviteSheet({ onClose }) {
   const { t } = useTranslation();
   const { communityId } = useCommunity();
   const { groups } = useGroups(communityId);
-  const isOffline = useIsOffline();
   const { wouldWait } = useSending();
   const [invite] = useInviteMutation();
   const [clientId] = useState(newClientId);
-  const { control, submit, busy } = useSchemaForm({
+  const form = useSchemaForm({
     schema: inviteInput,
     defaultValues: BLANK,
     async onSubmit(values) {
@@ -37,25 +34,12 @@ export function InviteSheet({ onClose }) {
       showSuccess(t(alreadyMember ? 'invites.sentToMember' : outcome));
     },
   });
+  const { control } = form;
   const role = useWatch({ control, name: 'role' });
   const optional = (key) => t('common.optional', { label: t(key) });
 
   return (
-    <FormSheet
-      control={control}
-      title={t('invites.one')}
-      onClose={onClose}
-      footer={
-        <Button
-          icon="paper-plane"
-          label={t('invites.send')}
-          busy={busy}
-          disabled={isOffline}
-          onPress={submit}
-        />
-      }
-    >
-      <DestinationField control={control} />
+    <SendingSheet form={form} title={t('invites.one')} onClose={onClose}>
       <Field label={t('fields.role')} hint={role === 'admin' && t('invites.adminHint')}>
         <FormControl
           as={Pills}
@@ -76,6 +60,6 @@ export function InviteSheet({ onClose }) {
           groups={groups}
         />
       )}
-    </FormSheet>
+    </SendingSheet>
   );
 }

@@ -1,15 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
-import { useDownload } from '../../context/UploadProgressContext';
-import { EXPORT_FORMATS } from '../../domain/exports';
 import { useIsOffline } from '../../store/connection';
 import { useGroups } from '../../store/groups';
 import { useClassListsMutation } from '../../store/roster';
 import { printPage } from '../../utils/print';
+import { FormatButtons } from '../exports/FormatButtons';
 import { GroupPicker } from '../groups/GroupPicker';
-import { Button } from '../ui/Button';
 import { Toggle } from '../ui/ChoiceRow';
 import { MenuRow } from '../ui/MenuRow';
 import { Sheet } from '../ui/Sheet';
@@ -22,7 +19,6 @@ export function DirectoryExport({ initialGroupId, onClose }) {
   const { t, i18n } = useTranslation();
   const { communityId, community } = useCommunity();
   const { groups } = useGroups(communityId);
-  const download = useDownload();
   const isOffline = useIsOffline();
   const [fetchLists] = useClassListsMutation();
   // Null stands for everyone.
@@ -42,21 +38,7 @@ export function DirectoryExport({ initialGroupId, onClose }) {
     <Sheet
       title={t('directoryFile.title')}
       onClose={onClose}
-      footer={
-        <View className="flex-row flex-wrap gap-2">
-          {EXPORT_FORMATS.map((format) => (
-            <Button
-              key={format}
-              small
-              className="grow"
-              icon="share-outline"
-              label={t(`exports.saveAs.${format}`)}
-              disabled={isDisabled}
-              onPress={() => download({ url: `/members.${format}`, params })}
-            />
-          ))}
-        </View>
-      }
+      footer={<FormatButtons path="/members" params={params} disabled={isDisabled} />}
     >
       <Text>{t('directoryFile.hint')}</Text>
       {groups.length > 0 && (
