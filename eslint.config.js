@@ -52,14 +52,17 @@ module.exports = defineConfig([
         'error',
         {
           patterns: [{ regex: '/(testing|e2e|bench|scripts)\\b', message: 'This is not shipped.' }],
-          paths: Object.entries({
-            'react-native': ['FlatList', 'SectionList', 'VirtualizedList', 'Switch'],
-            'react-i18next': ['Trans', 'IcuTrans'],
-          }).map(([name, importNames]) => ({
-            name,
-            importNames,
-            message: 'metro.config.js leaves this out of the web app.',
-          })),
+          paths: [
+            { name: 'react-native', importNames: ['Pressable'], message: 'Use components/ui/Pressable.' },
+            ...Object.entries({
+              'react-native': ['FlatList', 'SectionList', 'VirtualizedList', 'Switch'],
+              'react-i18next': ['Trans', 'IcuTrans'],
+            }).map(([name, importNames]) => ({
+              name,
+              importNames,
+              message: 'metro.config.js leaves this out of the web app.',
+            })),
+          ],
         },
       ],
     },

@@ -63,7 +63,7 @@ for (const { name, open, press, choose, type, dismiss, look } of [byKeyboard, wi
     await press(checkbox(page, '広報委員会'));
     await look(page, 'invite-sheet');
     await press(button(page, '招待を送る'));
-    await see(text(control(page, 'group', /suzuki/), '参加待ち'), 'invites');
+    await see(text(control(page, 'group', /suzuki/), '招待中'), 'invites');
     await press(button(page, 'まとめて招待'));
     await type(page.getByRole('textbox'), '氏名,メール\n伊藤 薫,ito@example.jp');
     await look(page, 'roster');

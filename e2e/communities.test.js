@@ -52,6 +52,8 @@ test('registering and publishing a first announcement takes at most 12 taps afte
   let taps = 0;
   async function tap(target, typed) {
     taps++;
+    // Sooner, a tap on the same spot would be the second half of a double tap.
+    await page.waitForTimeout(500);
     await target.tap();
     if (typed) await page.keyboard.insertText(typed);
   }

@@ -105,7 +105,7 @@ test('ten block leaders complete a drill of 200 households, 80 on paper, each se
   await text(unreached, '髙橋 実').waitFor();
   await checkScreen(page, 'reminder-unreached');
   await button(unreached, '閉じる').click();
-  await control(page, 'radio', '紙・電話').click();
+  await control(page, 'radio', '紙・電話が必要').click();
   const circulation = await printedBy(page, '回覧表を印刷', 'circulation');
   assert.equal(circulation.pages, 1);
   assert.deepEqual(

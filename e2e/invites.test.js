@@ -33,7 +33,7 @@ test('an invited person joins through the link in their mail', async () => {
   await checkScreen(page, 'invites-sheet');
   await field(page, /^メールアドレス/).fill('Suzuki@Example.jp');
   await button(page, '招待を送る').click();
-  await text(row(page, '鈴木 愛'), '参加待ち').waitFor();
+  await text(row(page, '鈴木 愛'), '招待中').waitFor();
 
   const [link] = (await app.gateways.next('suzuki@example.jp')).text.match(/http\S+/);
   const guest = await app.open(null, link);
@@ -96,7 +96,7 @@ test('invites are filtered, resent and revoked from the list', async () => {
   await page.getByRole('radio', { name: '期限切れ 1' }).click();
   await button(page, 'まとめて再送').click();
   await button(dialog(page), '再送').click();
-  await page.getByRole('radio', { name: '参加待ち 2' }).click();
+  await page.getByRole('radio', { name: '招待中 2' }).click();
   await field(page, '名前・宛先で検索').fill('田中');
   await button(page, 'まとめて再送').waitFor({ state: 'detached' });
   await button(row(page, '田中 誠'), '再送').click();

@@ -27,7 +27,7 @@ function refusalIn(response) {
  * The one door to the server. Takes axios options, with `url` under the community when `communityId` is given.
  * Gives `{data}` or `{error: {status, code, message, fields}}`.
  */
-export async function request({ communityId, url, ...options }, { dispatch, getState, signal }) {
+export async function request({ communityId, url, ...options }, { dispatch, getState, signal, type }) {
   const token = selectToken(getState());
   try {
     const { data, headers } = await axios({
@@ -39,7 +39,12 @@ export async function request({ communityId, url, ...options }, { dispatch, getS
     });
     return { data, meta: { headers: { ...headers } } };
   } catch ({ response }) {
-    const refusal = refusalIn(response) ?? { code: 'unreachable', message: i18n.t('errors.unreachable') };
+    // A write may have been saved though its reply was lost, and the screen may already show it.
+    const mayBeSaved = type === 'mutation' && options.method !== undefined;
+    const refusal = refusalIn(response) ?? {
+      code: 'unreachable',
+      message: i18n.t(mayBeSaved ? 'errors.unconfirmed' : 'errors.unreachable'),
+    };
     // A late reply to an earlier session says nothing about this one.
     if (token && token === selectToken(getState())) {
       if (response?.status === 401) dispatch(endSession({ expired: true }));

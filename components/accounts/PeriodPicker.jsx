@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
 import { dateRange } from '../../domain/fields';
 import { fiscalPeriodAround } from '../../domain/fiscalYear';
@@ -8,6 +8,7 @@ import { Button, IconButton } from '../ui/Button';
 import { DateField } from '../ui/DateField';
 import { FormControl, useSchemaForm } from '../ui/form';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { wordDays, wordFiscalYear } from './periodWording';

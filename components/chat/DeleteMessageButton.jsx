@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 import { useConfirmDeletion } from '../../context/DialogContext';
 import { useDeleteMessageMutation } from '../../store/chat';
 import { useIsOffline } from '../../store/connection';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { useAction } from '../ui/useAction';
 
 export function DeleteMessageButton({ message: { communityId, roomId, id }, isMine }) {

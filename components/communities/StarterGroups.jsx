@@ -1,12 +1,13 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { firstMissingClass, gradesOf, LARGEST_COUNTS, withAnotherClass } from '../../domain/starterGroups';
 import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Toggle } from '../ui/ChoiceRow';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { StarterGroupSheet } from './StarterGroupSheet';
 import { Stepper } from './Stepper';

@@ -1,6 +1,6 @@
-import { Pressable } from 'react-native';
 import { Checkable } from '../ui/Checkable';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useIsWide } from '../ui/useIsWide';
 import { useTextScale } from '../ui/useTextScale';

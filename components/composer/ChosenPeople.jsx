@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 import { itemsOf } from '../../store/api';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { ShortList } from '../ui/MovingRows';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { Field } from '../ui/TextField';
 import { useRecipients } from './useRecipients';

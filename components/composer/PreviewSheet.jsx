@@ -7,7 +7,7 @@ import { useAudienceName } from '../posts/useAudienceName';
 import { Button } from '../ui/Button';
 import { Callout } from '../ui/Callout';
 import { Toggle } from '../ui/ChoiceRow';
-import { DOUBLE_TAP_MS } from '../ui/MovingRows';
+import { DOUBLE_TAP_MS } from '../ui/Pressable';
 import { Sheet } from '../ui/Sheet';
 import { FormPreview } from './FormPreview';
 import { Recipients } from './Recipients';

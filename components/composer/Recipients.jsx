@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
 import { itemsOf } from '../../store/api';
 import { useGroups } from '../../store/groups';
 import { Badge } from '../ui/Badge';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { ShowMore } from '../ui/ShowMore';
 import { Text } from '../ui/Text';
 import { useRecipients } from './useRecipients';
@@ -21,7 +22,7 @@ function Names({ query }) {
           <Text variant="caption" colour="neutral-ink">
             {groupIds.map(groupName).join(t('common.separator'))}
           </Text>
-          {reach !== 'account' && <Badge tone="attention" label={t('composer.byPaper')} />}
+          {reach !== 'account' && <Badge tone="attention" label={t(`followUp.states.${reach}`)} />}
         </View>
       ))}
       {query.hasNextPage && <ShowMore query={query} />}

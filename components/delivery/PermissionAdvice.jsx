@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { askPermission, undoDenial } from '../../utils/notify';
 import { Button } from '../ui/Button';
-import { Callout } from '../ui/Callout';
+import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
+import { Text } from '../ui/Text';
+import { useTextScale } from '../ui/useTextScale';
 import { refreshPermission } from './usePermission';
 
 const ADVICE = {
@@ -16,28 +19,42 @@ const ADVICE = {
   unavailable: { wording: 'unavailable', tone: 'neutral', icon: 'notifications-off' },
 };
 
-/** Says why this device shows no notifications. The system's own question comes only after a tap here. */
+const NARROWEST_TEXT = 140;
+
+/** Says in a slim row why this device shows no notifications. The system's own question comes only after a tap here. */
 export function PermissionAdvice({ permission, onDismiss }) {
   const { t } = useTranslation();
+  const flexBasis = NARROWEST_TEXT * useTextScale();
   if (!ADVICE[permission]) return null;
   const { wording, tone, icon, turnOn } = ADVICE[permission];
+  const colour = `${tone}-ink`;
   return (
-    <Callout tone={tone} icon={icon} text={t(`notifications.${wording}`)}>
-      {(turnOn || onDismiss) && (
-        <View className={`flex-row flex-wrap justify-end gap-2 ${turnOn ? '' : '-my-2'}`}>
-          {onDismiss && (
-            <Button small variant="plain" tone={tone} label={t('notifications.later')} onPress={onDismiss} />
-          )}
-          {turnOn && (
-            <Button
-              small
-              tone={tone}
-              label={t('notifications.turnOn')}
-              onPress={() => turnOn().then(refreshPermission)}
-            />
-          )}
-        </View>
+    <View
+      className={`min-h-target flex-row flex-wrap items-center justify-end rounded-2xl pl-3 bg-${tone}-tint`}
+    >
+      <Icon name={icon} size={18} colour={colour} />
+      <Text variant="caption" colour={colour} className="shrink grow px-2 py-0.5" style={{ flexBasis }}>
+        {t(`notifications.${wording}`)}
+      </Text>
+      {turnOn && (
+        <Button
+          small
+          variant="plain"
+          tone={tone}
+          label={t('notifications.turnOn')}
+          onPress={() => turnOn().then(refreshPermission)}
+        />
       )}
-    </Callout>
+      {onDismiss && (
+        <Pressable
+          role="button"
+          aria-label={t('notifications.later')}
+          onPress={onDismiss}
+          className="min-h-target min-w-target items-center justify-center active:opacity-70"
+        >
+          <Icon name="close" size={20} colour={colour} />
+        </Pressable>
+      )}
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useConfirm } from '../../context/DialogContext';
@@ -21,6 +21,7 @@ import { useConfirmDiscard } from '../ui/useConfirmDiscard';
 import { EntryFields } from './EntryFields';
 import { useEntry } from './useEntry';
 import { usePile } from './usePile';
+import { useUnsavedText } from './useUnsavedText';
 
 const MATCHES_A_PAGE = 6;
 
@@ -103,14 +104,21 @@ export function EntrySheet({ post, first, pile: filters, onClose }) {
   const { shown } = pile;
   const name = shown && wordRespondent(t, shown.person);
 
+  const wasClosed = useRef(false);
+  function close() {
+    wasClosed.current = true;
+    onClose();
+  }
+
   const entry = useEntry(post, shown, (entered) => {
     if (isCorrection) {
       showSuccess(wordEntered(t, post, entered));
-      return onClose();
+      return close();
     }
     setLast(entered);
     pile.moveOn();
   });
+  useUnsavedText(name, entry.unsavedText, wasClosed);
 
   const leaving = (step) => async (to) => {
     if (entry.isSaving || (entry.isChanged && !(await confirmDiscard()))) return;
@@ -119,13 +127,13 @@ export function EntrySheet({ post, first, pile: filters, onClose }) {
   };
   const turnTo = leaving(pile.turnTo);
   const skip = isCorrection
-    ? onClose
+    ? close
     : leaving(() => pile.moveOn({ isSkipped: !entry.conflict && !shown.response }));
 
   async function takeBack(entered) {
     await entry.takeBack(entered);
     showSuccess(t('entering.takenBack', { name: wordRespondent(t, entered.person) }));
-    if (isCorrection) return onClose();
+    if (isCorrection) return close();
     setLast(null);
     pile.turnTo({ person: entered.person });
   }
@@ -166,7 +174,7 @@ export function EntrySheet({ post, first, pile: filters, onClose }) {
         key={post.questions.length > 1 ? shown?.person.respondentId : undefined}
         title={showsFields ? t('entering.answerOf', { name }) : t('entering.title')}
         hasUnsavedInput={entry.isChanged}
-        onClose={onClose}
+        onClose={close}
         footer={footer}
       >
         {last && last !== shown && (
@@ -190,7 +198,7 @@ export function EntrySheet({ post, first, pile: filters, onClose }) {
           ) : shown ? (
             <EntryFields post={post} person={shown.person} entry={entry} />
           ) : (
-            <EndOfPile post={post} pile={pile} onClose={onClose} />
+            <EndOfPile post={post} pile={pile} onClose={close} />
           )}
         </SettledRow>
       </Sheet>

@@ -21,6 +21,8 @@ export function useEntry(post, shown, onSaved) {
 
   const saved = valuesOf(questions, shown?.response);
   const values = withChanges(questions, saved, draft.changes);
+  const textKeys = [...questions.filter(({ kind }) => kind === 'text').map(({ id }) => id), 'comment'];
+  const unsavedTexts = textKeys.filter((key) => values[key] !== saved[key]).map((key) => values[key]);
   const requestFor = ({ person, response }) => ({
     ...targetOf(post),
     respondentId: person.respondentId,
@@ -46,6 +48,7 @@ export function useEntry(post, shown, onSaved) {
   return {
     values,
     isSaving,
+    unsavedText: unsavedTexts.join('\n').trim(),
     conflict: draft.conflict,
     faults: draft.wasTried ? faultsIn(questions, values) : {},
     isChanged: !draft.conflict && !areSameValues(questions, saved, values),

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useDownload } from '../../context/UploadProgressContext';
 import { isShownInline, sizeInWords } from '../../domain/storage';
 import { useIsOffline } from '../../store/connection';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useAction } from '../ui/useAction';
 import { Photo } from './Photo';

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
 import { useConfirmDeletion } from '../../context/DialogContext';
 import { sizeInWords } from '../../domain/storage';
@@ -8,6 +8,7 @@ import { useDeleteStoredFileMutation } from '../../store/files';
 import { showSuccess } from '../../utils/toast';
 import { IconButton } from '../ui/Button';
 import { IconTile } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useAction } from '../ui/useAction';
 import { useDates } from '../ui/useDates';

@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDownload } from '../../context/UploadProgressContext';
 import { Badge } from '../ui/Badge';
 import { Button, IconButton } from '../ui/Button';
 import { ModalLayer } from '../ui/ModalLayer';
 import { COLUMN } from '../ui/Page';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { FillingPhoto } from './Photo';
 

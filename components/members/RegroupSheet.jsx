@@ -30,7 +30,7 @@ export function RegroupSheet({ membershipIds, onClose, onDone }) {
   async function save() {
     const { changed } = await regroupMembers({ communityId, membershipIds, ...change }).unwrap();
     onDone();
-    showSuccess(t('members.regrouped', { count: changed }));
+    showSuccess(t(changed > 0 ? 'members.regrouped' : 'members.alreadyGrouped', { count: changed }));
   }
 
   return (

@@ -1,10 +1,11 @@
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 // The package's index would also bring its agenda, timeline and list views.
 import Calendar from 'react-native-calendars/src/calendar';
 import { dateFormat } from '../../domain/time';
 import { IconButton } from '../ui/Button';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
 

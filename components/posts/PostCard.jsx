@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { showsReaders } from '../../domain/delivery';
 import { AnswerForm } from '../answers/AnswerForm';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { LinkedText } from '../ui/LinkedText';
+import { Pressable } from '../ui/Pressable';
 import { PhotoMosaic } from './PostAttachments';
 import { PostFacts } from './PostFacts';
 import { PostHead } from './PostHead';

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
 import { useAwaitingPosts } from '../../store/feed';
 import { usePinnedPosts, useScheduledPosts } from '../../store/posts';
 import { Icon } from '../ui/Icon';
 import { MenuRow } from '../ui/MenuRow';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 import { useDates } from '../ui/useDates';
 import { useIsWide } from '../ui/useIsWide';

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useConfirm } from '../../context/DialogContext';
@@ -70,15 +71,30 @@ function ReleaseButton({ post, person, response }) {
   );
 }
 
+/** The reader answers for themselves, their household and their children on the post. */
+function OwnAnswerButton({ post }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Button
+      small
+      label={t('entering.own')}
+      onPress={() => navigation.navigate('Post', { postId: post.id })}
+    />
+  );
+}
+
 function Actions({ post, person, response, onEnter }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
+  const isOwn = post.respondents.some(({ id, own }) => own && id === person.respondentId);
   if (post.status !== 'open') return null;
   if (response && response.via !== 'entered')
     return (
       post.type === 'recruitment' &&
       post.can.releasePlaces && <ReleaseButton {...{ post, person, response }} />
     );
+  if (!response && isOwn) return <OwnAnswerButton post={post} />;
   if (!post.can.enterAnswers || person.hasLeft) return null;
   const action = t(response ? 'entering.correct' : 'entering.open');
   return (

@@ -106,7 +106,11 @@ export function SafetyRow({ post, row: { kind, group }, onShowWaiting }) {
       <View className="shrink flex-row items-center gap-1">
         {isComplete && <Icon name="checkmark-circle" size={18} colour="success-ink" />}
         <Text variant="label" colour={isComplete ? 'success-ink' : 'attention-ink'} className="shrink">
-          {t(isComplete ? 'safetyCheck.allHeard' : 'safetyCheck.notHeardOf', { respondents, whole })}
+          {t(isComplete ? 'safetyCheck.allHeard' : 'safetyCheck.notHeardOf', {
+            respondents,
+            part: group.notHeard,
+            whole,
+          })}
         </Text>
       </View>
     </HeadingRow>

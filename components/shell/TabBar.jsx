@@ -1,12 +1,13 @@
 import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useCommunity } from '../../context/CommunityContext';
 import { useUnreadMessageCount } from '../../store/chat';
 import { useNoticeCountQuery } from '../../store/notices';
 import { followArrowKey } from '../ui/focus';
 import { Icon } from '../ui/Icon';
+import { Pressable } from '../ui/Pressable';
 import { Text } from '../ui/Text';
 
 const TABS = [

@@ -1,6 +1,6 @@
-import { Pressable } from 'react-native';
 import { tick } from '../../utils/haptics';
 import { followArrowKey } from './focus';
+import { Pressable } from './Pressable';
 
 /** A radio, checkbox or switch. On the web only buttons answer the space bar by themselves. */
 export function Checkable({ checked, onPress, disabled, ...props }) {

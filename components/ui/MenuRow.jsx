@@ -1,5 +1,6 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, IconTile } from './Icon';
+import { Pressable } from './Pressable';
 import { Text } from './Text';
 import { useAction } from './useAction';
 import { useTextScale } from './useTextScale';

@@ -1,7 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { View } from 'react-native';
-
-export const DOUBLE_TAP_MS = 500;
+import { DOUBLE_TAP_MS } from './Pressable';
 
 const HaveMovedContext = createContext(false);
 

@@ -7,7 +7,7 @@ import { showSuccess } from '../../utils/toast';
 import { Button } from './Button';
 import { FormScroll } from './FormScroll';
 import { Sheet } from './Sheet';
-import { FieldError } from './TextField';
+import { FieldError, fieldBox } from './TextField';
 import { Toasts } from './Toasts';
 
 test('a count of one is worded in both languages, though the engine has no plural rules', () => {
@@ -65,4 +65,35 @@ test('the screen reader says field errors and toasts', async () => {
     ['入力してください。'],
     ['保存しました。'],
   ]);
+});
+
+test('a text field has no line height on a phone, where iOS would set its text too low', () => {
+  // Tailwind's named sizes, such as `text-base`, bring a line height with them.
+  const setsLineHeight = /^(leading-|text-(xs|sm|base|lg|\d?xl)$|text-.*\/)/;
+  const classes = [fieldBox(), fieldBox('error')].flatMap((box) => box.split(' '));
+  expect(classes).toContain('text-[1rem]');
+  expect(classes.filter((name) => setsLineHeight.test(name))).toEqual([]);
+});
+
+test('the second half of a double tap reaches no other control, and starts no second request', async () => {
+  const pressed = [];
+  render(
+    <>
+      <Button label="増やす" onPress={() => pressed.push('増やす')} />
+      <Button label="はい" onPress={() => pressed.push('はい')} />
+      <Button label="再送" onPress={async () => pressed.push('再送')} />
+    </>,
+  );
+  async function pressedBy(...taps) {
+    for (const [name, timestamp, pageY = 400] of taps) {
+      const nativeEvent = { pageX: 200, pageY, timestamp };
+      await act(async () => fireEvent.press(screen.getByRole('button', { name }), { nativeEvent }));
+    }
+    return pressed.splice(0);
+  }
+  expect(await pressedBy(['増やす', 1000], ['増やす', 1200])).toEqual(['増やす', '増やす']);
+  expect(await pressedBy(['増やす', 2000], ['はい', 2200])).toEqual(['増やす']);
+  expect(await pressedBy(['増やす', 3000], ['はい', 3600])).toEqual(['増やす', 'はい']);
+  expect(await pressedBy(['増やす', 5000], ['はい', 5200, 450])).toEqual(['増やす', 'はい']);
+  expect(await pressedBy(['再送', 6000], ['再送', 6200], ['再送', 6600])).toEqual(['再送', '再送']);
 });

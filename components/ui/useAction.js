@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { hideError, showError } from '../../utils/toast';
+import { spendTap } from './Pressable';
 
 /** Wraps an async action: it runs once at a time, reports that it is busy, and shows its failure in a toast. */
 export function useAction(action) {
@@ -21,6 +22,7 @@ export function useAction(action) {
     if (running.current) return;
     const outcome = action(...args);
     if (!outcome?.then) return;
+    spendTap();
     running.current = true;
     setBusy(true);
     outcome.then(succeed, fail).then(() => {

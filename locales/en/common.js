@@ -78,6 +78,8 @@ export default {
     server_error: 'Something went wrong on the server. Please try again shortly.',
     stale: 'Someone changed this while you had it open. Please check it, and try again.',
     unexpected: 'That did not work. Please try again.',
+    unconfirmed:
+      'The server cannot be reached. This may have gone through: if it does not show, please try again.',
     unreachable: 'The server cannot be reached. Please check your connection and try again.',
   },
 };

@@ -57,7 +57,6 @@ export default {
     invitees_one: '{{count, number}} invited person has not joined, and will not be notified',
     invitees_other: '{{count, number}} invited people have not joined, and will not be notified',
     recipients: 'Recipients',
-    byPaper: 'Paper or call',
     withoutAccount_one: '{{count, number}} more needs paper or a call',
     withoutAccount_other: '{{count, number}} more need paper or a call',
     counted: {

@@ -15,8 +15,8 @@ export default {
     counted: '{{label}} {{number, number}}',
     status: {
       sending: 'Sending',
-      pending: 'Pending',
-      accepted: 'Accepted',
+      pending: 'Invited',
+      accepted: 'Joined',
       expired: 'Expired',
       undeliverable: 'Undeliverable',
     },

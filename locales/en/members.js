@@ -40,6 +40,7 @@ export default {
     regroupTitle_one: 'Change groups for one person',
     regroupTitle_other: 'Change groups for {{count, number}} people',
     regroupHint: 'Groups that you do not tick stay as they are.',
+    alreadyGrouped: 'Their groups are already like this.',
     regrouped_one: 'Changed the groups of one person.',
     regrouped_other: 'Changed the groups of {{count, number}} people.',
     joinedGroups: 'In: {{names}}',

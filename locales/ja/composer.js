@@ -53,7 +53,6 @@ export default {
     notCounted: '人数を確認できませんでした',
     invitees_other: '招待中の{{count, number}}人には届きません',
     recipients: '届く人',
-    byPaper: '紙・電話',
     withoutAccount_other: 'ほかの{{count, number}}人には、紙や電話での連絡が必要です',
     counted: {
       household_other: '{{count, number}}世帯を集計します',

@@ -29,7 +29,7 @@ export default {
     denied: '通知がオフになっています。新しい投稿に気づけないことがあります。',
     deniedInBrowser: '通知がオフになっています。ブラウザのサイト設定から許可できます。',
     unavailable: 'この端末では通知を表示できません。',
-    turnOn: '通知をオンにする',
+    turnOn: 'オンにする',
     later: 'あとで',
   },
   followUp: {
@@ -57,7 +57,7 @@ export default {
       opted_out: '受信オフ',
       not_sent: '送信なし',
       invited: '招待中',
-      paper: '紙で連絡',
+      paper: '紙・電話',
     },
     explanations: {
       opted_out: 'ご本人がメール・SMSをオフにしています。',

@@ -40,7 +40,7 @@ export default {
     byGroup: 'グループ別',
     filters: {
       commented: 'コメントあり',
-      needsHelp: '支援が必要',
+      needsHelp: '要支援',
       unreachable: '連絡が届かない人',
       withAccount: 'アカウントあり',
       withoutAccount: 'アカウントなし',

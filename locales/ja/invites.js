@@ -15,7 +15,7 @@ export default {
     counted: '{{label}} {{number, number}}',
     status: {
       sending: '送信中',
-      pending: '参加待ち',
+      pending: '招待中',
       accepted: '参加済み',
       expired: '期限切れ',
       undeliverable: '不達',

@@ -38,6 +38,7 @@ export default {
     regroup: 'グループを変更',
     regroupTitle_other: '{{count, number}}人のグループを変更',
     regroupHint: '選ばなかったグループは、そのままです。',
+    alreadyGrouped: 'グループは、すでにこのとおりになっています。',
     regrouped_other: '{{count, number}}人のグループを変更しました。',
     joinedGroups: '追加：{{names}}',
     leftGroups: '解除：{{names}}',

@@ -10,7 +10,7 @@ export default {
     place: '場所',
     questions: '質問',
     quorum: '定足数',
-    remindBeforeDeadline: '締切の前日に未回答の人へリマインドする',
+    remindBeforeDeadline: '締切の前日に未回答の人へ再通知する',
     responses: '回答',
   },
   validation: {
@@ -55,8 +55,7 @@ export default {
     not_a_whole_number: '0から{{max, number}}までの整数を1つ入力してください。',
     not_yours_to_answer: 'この方の代わりに回答することはできません。',
     not_yours_to_manage: 'リーダーが変更できるのは、担当グループ宛てにリーダーが書いた投稿だけです。',
-    nothing_to_announce:
-      '前回の通知から変更がありません。回答や確認をうながすには、リマインドを送ってください。',
+    nothing_to_announce: '前回の通知から変更がありません。回答や確認をうながすには、再通知してください。',
     outside_own_groups: 'リーダーが投稿できるのは担当グループ宛てだけです。匿名投票は作成できません。',
     text_too_long: '{{max, number}}文字以内で入力してください。',
     unknown_question: '質問が変更された可能性があります。投稿を開き直してください。',

@@ -30,7 +30,7 @@ export default {
     between: '・',
     classNumber: '{{number}}番',
     actionFor: '{{action}}（{{name}}さん）',
-    search: '名前・よみで検索',
+    search: '名前・ふりがなで検索',
     question: '絞り込む質問',
     onlyGroup: '{{group}}のみ表示中（解除）',
     seeWaiting: '未回答の{{respondents}}を見る',

@@ -27,7 +27,7 @@ export default {
       childrenAdded: '子どもを追加',
       invited: '招待を送る',
       toCheck: '要確認（下の一覧）',
-      onPaper: '紙で連絡（招待なし）',
+      onPaper: '紙・電話（招待なし）',
       changed: '内容を変更',
       left: '退会にする',
       childrenLeft: '名簿から外す子ども',

@@ -83,7 +83,7 @@ test.each([
 test('the system asks only after a tap on the offer, and consent registers the device', async () => {
   answers('getNotificationSettings', NOT_DETERMINED);
   const requests = await openHome();
-  const offer = await screen.findByRole('button', { name: '通知をオンにする' });
+  const offer = await screen.findByRole('button', { name: 'オンにする' });
   expect([notifee.requestPermission.mock.calls, made(requests, 'POST /push-tokens')]).toEqual([[], []]);
 
   for (const method of ['requestPermission', 'getNotificationSettings']) answers(method, AUTHORIZED);
@@ -98,7 +98,7 @@ test("Home's hint at denied notifications leads to the system's settings", async
   for (const method of ['requestPermission', 'getNotificationSettings']) answers(method, DENIED);
   await openHome();
   await screen.findByText(/通知がオフになっています/);
-  fireEvent.press(screen.getByRole('button', { name: '通知をオンにする' }));
+  fireEvent.press(screen.getByRole('button', { name: 'オンにする' }));
   await waitFor(() => expect(linking.openSettings).toHaveBeenCalledTimes(1));
 });
 

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '../../../components/ui/Badge';
 import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
+import { Pressable } from '../../../components/ui/Pressable';
 import { ChangedMeanwhile } from '../../../components/ui/recordForm';
 import { Screen } from '../../../components/ui/Screen';
 import { QueryState } from '../../../components/ui/states';

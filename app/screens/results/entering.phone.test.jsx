@@ -1,9 +1,11 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import { printToFileAsync } from 'expo-print';
-import { DOUBLE_TAP_MS } from '../../../components/ui/MovingRows';
+import { DOUBLE_TAP_MS } from '../../../components/ui/Pressable';
 import { plainQuestion } from '../../../domain/questions';
-import { layOutLists, listOf, openApp, postReply, press } from '../../testing';
+import { COMMUNITY_ID, layOutLists, listOf, openApp, postReply, press, socket } from '../../testing';
 
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-print', () => ({ printToFileAsync: jest.fn(() => new Promise(() => {})) }));
 
 const options = [
@@ -63,6 +65,41 @@ test('one press enters a household’s ballot, and the next household is shown',
   expect(requests.filter(({ route }) => route.startsWith('PUT'))).toMatchObject([
     { body: { answers, revision: 0 } },
   ]);
+});
+
+test('the reader’s own household is answered on the post, and not entered for', async () => {
+  const respondents = [{ id: 'h1', name: '青木', own: true, answered: false, response: null }];
+  await openResults('vote', {
+    'GET C/posts/p1': postReply({ type: 'vote', questions, answerPer: 'household', respondents }),
+  });
+  await press('未回答者', 'radio');
+  await findInList(() => screen.getByRole('button', { name: '代理で入力（石井さん）' }));
+  expect(screen.queryByRole('button', { name: '代理で入力（青木さん）' })).toBeNull();
+  await press('自分で回答');
+  await screen.findByRole('button', { name: '投票する' });
+});
+
+test('a comment is handed back when its sheet is taken away, but not after it was discarded', async () => {
+  await openResults('vote');
+  await press('未回答者', 'radio');
+  async function typeComment(comment) {
+    await findInList(() => screen.getByRole('button', { name: '代理で入力（青木さん）' }));
+    await press('代理で入力（青木さん）');
+    await rowsToSettle();
+    await press('コメントを付ける');
+    fireEvent.changeText(screen.getByLabelText('コメント（任意）'), comment);
+  }
+  await typeComment('書き損じ');
+  await press('閉じる');
+  await press('破棄する');
+  expect(screen.queryByText('書き損じ')).toBeNull();
+
+  await typeComment('避難所にいる');
+  await act(async () => socket.receive('post:retract', { communityId: COMMUNITY_ID, postId: 'p1' }));
+  await screen.findByText('青木さんの分の入力は保存されていません');
+  expect(screen.getByText('避難所にいる')).toBeOnTheScreen();
+  await press('コピーする');
+  expect(setStringAsync.mock.calls).toEqual([['避難所にいる']]);
 });
 
 test('a vote’s record goes to the phone’s printer with its quorum, and labels as text', async () => {

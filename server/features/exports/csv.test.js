@@ -68,7 +68,7 @@ test('the file is named after the post and the date, in a way that any system ca
   assert.match(await nameFor('出欠', `csv?groupIds=${B}`), /^出欠_[\d-]+_B\.csv$/);
   await admin.ok.patch(`C/groups/${A}`, { name: '𠮟'.repeat(30) });
   const long = await nameFor('𠮷'.repeat(100), `xlsx?table=unanswered&groupIds=${B},${A}`);
-  assert.match(long, /^𠮷+_[\d-]+_Non-responders_𠮟{30} and 1 more\.xlsx$/u);
+  assert.match(long, /^𠮷+_[\d-]+_Not answered_𠮟{30} and 1 more\.xlsx$/u);
   assert.ok(Buffer.byteLength(long) <= 255);
 });
 

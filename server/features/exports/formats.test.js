@@ -79,11 +79,11 @@ test('every printed page of a workbook has the header row, and the title and gro
   const [, head] = partOf(bytes).match(/<oddHeader>([^<]*)<\/oddHeader>/);
   assert.equal(
     head.replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code)),
-    '&L&BQ&&A <1>&RNon-responders R&&D',
+    '&L&BQ&&A <1>&RNot answered R&&D',
   );
-  assert.deepEqual(partOf(bytes, 'workbook').match(/'Non-responders'![^<]+/g), [
-    "'Non-responders'!$A$1:$E$2",
-    "'Non-responders'!$1:$1",
+  assert.deepEqual(partOf(bytes, 'workbook').match(/'Not answered'![^<]+/g), [
+    "'Not answered'!$A$1:$E$2",
+    "'Not answered'!$1:$1",
   ]);
 });
 
