@@ -35,7 +35,7 @@ export const SOCKET_EVENTS = {
   connect: [resumeOutbox, () => tellWatchedRoom],
   'community:update': [refetch('Community')],
   'groups:update': [refetch('Groups')],
-  'invites:update': [refetch('Invites')],
+  'invites:update': [refetch('Invites', 'JoinLinks')],
   'join-requests:update': [refetch('JoinRequests', 'Members', 'Groups', 'Invites')],
   'members:update': [refetch('Members', 'Groups')],
   'membership:update': [refetch('Live', 'Communities')],

@@ -5,6 +5,7 @@ import { logAction } from '../../members/actionLog.js';
 import { asAdmin } from '../../../platform/communityLock.js';
 import { requireLiveGroups } from '../../members/groups.js';
 import { FRESH_EXPIRY, linkTo } from '../links.js';
+import { signalInvites } from '../sending.js';
 
 /** Joins as `l`, with its group as `g`. A link ends when its group is archived. */
 const LINKS = 'join_links l LEFT JOIN groups g ON g.id = l.group_id';
@@ -32,14 +33,20 @@ export const listLinks = ({ config, db, member, query }) =>
     return links.map((link) => withUrl(config, link));
   });
 
-async function extend(tx, member, linkId) {
-  await tx.run(`UPDATE join_links SET expires_at = ${FRESH_EXPIRY} WHERE id = $1`, [linkId]);
-  await logAction(tx, member, 'join_link_extended');
+/** Other administrators hear of it, so that none prints a code that has just been revoked. */
+async function record(context, tx, action) {
+  await logAction(tx, context.member, action);
+  await signalInvites(context, tx, context.member.communityId, []);
 }
 
-async function revoke(tx, member, linkId) {
+async function extend(context, tx, linkId) {
+  await tx.run(`UPDATE join_links SET expires_at = ${FRESH_EXPIRY} WHERE id = $1`, [linkId]);
+  await record(context, tx, 'join_link_extended');
+}
+
+async function revoke(context, tx, linkId) {
   await tx.run('UPDATE join_links SET revoked_at = now() WHERE id = $1', [linkId]);
-  await logAction(tx, member, 'join_link_revoked');
+  await record(context, tx, 'join_link_revoked');
 }
 
 /** The community and each group have one link. It is given again, and extended if expired, so printed sheets live. */
@@ -52,25 +59,25 @@ export const createLink = asAdmin(async (context, tx) => {
     [communityId, body.groupId],
   );
   if (held && !(body.replace && held.expired)) {
-    if (held.expired) await extend(tx, member, held.id);
+    if (held.expired) await extend(context, tx, held.id);
     return readLink(context, tx, held.id);
   }
-  if (held) await revoke(tx, member, held.id);
+  if (held) await revoke(context, tx, held.id);
   const linkId = await tx.value(
     `INSERT INTO join_links (community_id, group_id, token, expires_at) VALUES ($1, $2, $3, ${FRESH_EXPIRY}) RETURNING id`,
     [communityId, body.groupId, mintToken()],
   );
-  await logAction(tx, member, 'join_link_created');
+  await record(context, tx, 'join_link_created');
   return readLink(context, tx, linkId);
 });
 
 export const extendLink = asAdmin(async (context, tx) => {
   const { id } = await readLink(context, tx, context.params.joinLinkId);
-  await extend(tx, context.member, id);
+  await extend(context, tx, id);
   return readLink(context, tx, id);
 });
 
 export const revokeLink = asAdmin(async (context, tx) => {
   const { id } = await readLink(context, tx, context.params.joinLinkId);
-  await revoke(tx, context.member, id);
+  await revoke(context, tx, id);
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { assertRefused, startTestServer } from '../../../testing/index.js';
+import { assertRefused, eventually, startTestServer } from '../../../testing/index.js';
 import { queueEmptied } from '../../../testing/queue.js';
 import { letDaysPass, tokenIn, within } from '../testing.js';
 import { announceWaitingRequests } from './messages.js';
@@ -69,6 +69,17 @@ test('a link lasts seven days, is extended at the same address, and is revoked f
   await admin.ok.delete(`C/join-links/${link.id}`);
   assertRefused(await ask(await server.addUser(), link), 404, 'join_link_unknown');
   assert.notEqual((await admin.ok.post('C/join-links', {})).url, link.url);
+});
+
+test('another administrator hears when a link is revoked', async () => {
+  const { addMember, admin } = await server.addCommunity();
+  const socket = await (await addMember({ role: 'admin' })).connect();
+  const heard = (times) => eventually(() => socket.payloads('invites:update').length === times);
+  const link = await admin.ok.post('C/join-links', {});
+  await heard(1);
+  await admin.ok.delete(`C/join-links/${link.id}`);
+  await heard(2);
+  socket.close();
 });
 
 test("a group's link ends when the group is archived", async () => {
