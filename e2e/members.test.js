@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { groupIdsOf, groupsOf, listedNames } from '../server/features/members/testing.js';
 import { button, checkbox, checkScreen, eventually, field, radio, startApp, text } from './support/index.js';
+import { savedBy } from './support/downloads.js';
 import { dialog } from './support/posts.js';
 
 const app = await startApp();
@@ -35,6 +36,49 @@ test('a group is created once its kind is chosen, and a taken name loses nothing
   await field(page, 'グループ名').fill('会計監査');
   await button(page, '保存').click();
   await button(page, /会計監査.*管理者が割り当てる.*0人/).waitFor();
+});
+
+test('an Enter that confirms an IME conversion does not save the form, and the next one does', async () => {
+  const { admin } = await app.addCommunity();
+  const page = await app.open(admin, 'C/groups');
+  await button(page, 'グループを作成').click();
+  await radio(page, '管理者が割り当てる').click();
+  const name = field(page, 'グループ名');
+  await name.fill('会計');
+  await name.dispatchEvent('keydown', { key: 'Enter', isComposing: true });
+  // Safari ends the composition first, and marks the key only by its code.
+  await name.dispatchEvent('keydown', { key: 'Enter', keyCode: 229 });
+  await name.fill('会計監査');
+  await name.press('Enter');
+  await button(page, /会計監査.*0人/).waitFor();
+  assert.deepEqual(
+    (await admin.ok.get('C/groups')).items.map((group) => group.name),
+    ['会計監査'],
+  );
+});
+
+test('the second click of a double click neither answers a question nor repeats a finished request', async () => {
+  const { admin, hanako } = await addSchool();
+  const page = await app.open(admin, `C/members/${hanako.id}`);
+  async function clickAsSecond(control) {
+    await control.hover();
+    await page.mouse.down({ clickCount: 2 });
+    await page.mouse.up({ clickCount: 2 });
+  }
+  await page.getByRole('switch', { name: '管理者' }).click();
+  await clickAsSecond(button(page, '管理者にする'));
+  await button(page, 'キャンセル').click();
+  assert.deepEqual(await listedNames(admin, { role: 'admin' }), ['山田 会長']);
+
+  const formats = [];
+  page.on('request', (request) => formats.push(...(request.url().match(/(?<=members\.)\w+/) ?? [])));
+  await page.goto(`${app.url}/c/${admin.communityId}/members`);
+  await button(page, '名簿の管理').click();
+  await button(page, /名簿を出力・印刷する/).click();
+  await savedBy(button(page, 'CSVで出力'));
+  await clickAsSecond(button(page, 'CSVで出力').and(page.locator('[aria-busy=false]')));
+  await savedBy(button(page, 'Excelで出力'));
+  assert.deepEqual(formats, ['csv', 'xlsx']);
 });
 
 test('groups are renamed, reordered, archived and restored', async () => {

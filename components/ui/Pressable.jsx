@@ -11,10 +11,11 @@ let lastTap = {};
 const hasMouse = () => Platform.OS === 'web' && !matchMedia('(pointer: coarse)').matches;
 
 /** `clicks` is the browser's count, which is 0 for a press made by a key or a screen reader. */
-const followsLastTap = ({ x, y, time, clicks }) =>
-  time - lastTap.time < DOUBLE_TAP_MS &&
-  Math.hypot(x - lastTap.x, y - lastTap.y) < DOUBLE_TAP_REACH &&
-  (hasMouse() ? clicks > 1 : clicks !== 0);
+function followsLastTap({ x, y, time, clicks }) {
+  if (hasMouse()) return clicks === 2;
+  const isNear = Math.hypot(x - lastTap.x, y - lastTap.y) < DOUBLE_TAP_REACH;
+  return clicks !== 0 && isNear && time - lastTap.time < DOUBLE_TAP_MS;
+}
 
 function takesTap(tap) {
   if (tap.control !== lastTap.control && followsLastTap(tap)) return false;
