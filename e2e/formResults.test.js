@@ -42,6 +42,7 @@ test('a general meeting of twenty motions meets its quorum on paper, and prints 
     '議長に委任 1世帯（50%）',
   ])
     assert.ok(words.includes(line), line);
+  assert.doesNotMatch(words, /締切/, 'it was closed before its deadline');
 
   await page.goto(page.url().replace('/results', ''));
   await button(page, '管理').click();

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useCommunity } from '../../context/CommunityContext';
+import { showsDeadline } from '../../domain/postLook';
 import { useIsOffline } from '../../store/connection';
 import { useFetchCirculationMutation, useFetchRecipientsMutation } from '../../store/delivery';
 import { targetOf } from '../../store/results';
@@ -30,7 +31,7 @@ function PrintButton({ post, sheetOf, ...props }) {
         audience,
         event,
         sent: fullDateTime(post.publishedAt),
-        deadline: post.deadline && fullDateTime(post.deadline),
+        deadline: showsDeadline(post) && fullDateTime(post.deadline),
         now: fullDateTime(new Date()),
       }),
     );
