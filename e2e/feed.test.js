@@ -82,7 +82,7 @@ test('a post is read by opening it, or from its card when all of it shows', asyn
   await eventually(async () => (await titlesFor(inA, { unread: true })).length === 1);
   await page.goBack();
   await button(page, /^年間行事予定$/).waitFor();
-  await control(page, 'checkbox', 'Unread only').click();
+  await control(page, 'checkbox', 'Unread').click();
   await shows(page, '総会の出欠');
 });
 
@@ -273,7 +273,7 @@ test('an event is on its card, under Upcoming and in a calendar file, and a post
   );
 });
 
-test('a correction comes back under "Unread only", and can be marked as read where the post is open', async () => {
+test('a correction comes back under the unread filter, and can be marked as read where the post is open', async () => {
   const { admin, inA, publish } = await addSchool(app);
   const post = await publish({ title: '通常どおり登校' });
   await inA.ok.post(`C/posts/${post.id}/read`);

@@ -66,6 +66,8 @@ test('the second click of a double click neither answers a question nor repeats 
     await page.mouse.up({ clickCount: 2 });
   }
   await page.getByRole('switch', { name: '管理者' }).click();
+  await clickAsSecond(text(page, 'を管理者にしますか'));
+  assert.equal(await page.evaluate(() => String(getSelection())), '');
   await clickAsSecond(button(page, '管理者にする'));
   await button(page, 'キャンセル').click();
   assert.deepEqual(await listedNames(admin, { role: 'admin' }), ['山田 会長']);

@@ -16,7 +16,7 @@ import { useTextScale } from '../ui/useTextScale';
 import { ContactButton } from './ContactButton';
 import { wordEnteredBy, wordPlacing } from './wording';
 
-const NARROWEST_NAME = 110;
+const NARROWEST_NAME = 96;
 
 function Answers({ post: { questions }, response, helpIds }) {
   const { t } = useTranslation();

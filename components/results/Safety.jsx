@@ -20,7 +20,7 @@ function Tile({ post, name, count, tone }) {
       accessible
       role="group"
       aria-label={`${label} ${value}`}
-      className={`grow rounded-2xl px-3 py-2 bg-${shownTone}-tint`}
+      className={`grow justify-between rounded-2xl px-3 py-2 bg-${shownTone}-tint`}
       style={{ flexBasis: NARROWEST_TILE * useTextScale() }}
     >
       <Text variant="label" colour={`${shownTone}-ink`}>

@@ -24,7 +24,9 @@ export function Overlay({ label, onClose, atFoot, overSheets, maxWidth, children
             marginBottom: bottom,
           }}
         >
-          <View className="shrink overflow-hidden rounded-dialog border border-line bg-page">{children}</View>
+          <View className="shrink overflow-hidden rounded-dialog border border-neutral bg-page">
+            {children}
+          </View>
         </Appear>
       </KeyboardAvoidingView>
     </ModalLayer>

@@ -23,6 +23,18 @@ function takesTap(tap) {
   return true;
 }
 
+// Where a sheet has just closed, the browser would select the whole page for the second click.
+if (Platform.OS === 'web')
+  document.addEventListener(
+    'mousedown',
+    (event) => {
+      if (!hasMouse()) return;
+      if (event.detail === 1) lastTap = {};
+      else if (lastTap.time) event.preventDefault();
+    },
+    true,
+  );
+
 /** The last tap has started something, which the second half of a double tap must not start again. */
 export function spendTap() {
   lastTap.control = undefined;

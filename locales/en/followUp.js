@@ -36,7 +36,7 @@ export default {
     saveAndNext: 'Save and next',
     saved: 'Saved the answer for {{name}}.',
     savedAs: 'Saved “{{answer}}” for {{name}}.',
-    correct: 'Correct',
+    correct: 'Change',
     takeBack: 'Take back',
     confirmTakeBack: 'Take back the answer entered for {{name}}?',
     takenBack: 'Took back the answer entered for {{name}}.',

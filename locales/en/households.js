@@ -126,7 +126,7 @@ export default {
     add: 'Add a child',
     edit: 'Child’s details',
     nameExample: 'For example, Taro Yamada',
-    number: 'Number in class',
+    number: 'Class number',
     numbered: 'No. {{number}}',
     groups: 'Class and groups',
     groupsHint: 'The household’s adults get the posts sent to these groups.',

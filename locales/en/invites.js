@@ -9,7 +9,7 @@ export default {
     sentToMember: 'This person is already a member. Accepting will add the role and groups.',
     adminHint: 'Administrators can post, manage members and read every result.',
     printed: 'This server has no mail set up, so invitations appear in its terminal.',
-    search: 'Search by name or address',
+    search: 'Name or address',
     nameless: '(No name)',
     filter: 'Status',
     counted: '{{label}} {{number, number}}',

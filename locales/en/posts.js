@@ -43,8 +43,8 @@ export default {
       search: 'Search posts',
       endSearch: 'Close search',
       words: 'Keywords',
-      unread: 'Unread only',
-      unanswered: 'Unanswered only',
+      unread: 'Unread',
+      unanswered: 'Unanswered',
       clear: 'Show all posts',
     },
     empty: {

@@ -36,7 +36,7 @@ export default {
     search: 'Name or reading',
     question: 'Question to filter by',
     onlyGroup: 'Only {{group}} (clear)',
-    seeWaiting: 'See {{respondents}} not answered',
+    seeWaiting: 'See who has not answered ({{respondents}})',
     release: {
       label: 'Release place',
       title: 'Release the place of {{name}}?',
