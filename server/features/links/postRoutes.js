@@ -12,7 +12,7 @@ import { identifyBrowser } from './browserKey.js';
 import { asPage, formOf, frameFor, sendPage } from './pageRoute.js';
 import { mailSettingPage } from './pages/mailSetting.js';
 import { postPage } from './pages/post.js';
-import { readPostedAnswers, responseOf } from './postedAnswers.js';
+import { outdatedFieldsIn, readPostedAnswers, responseOf, typedTextsIn } from './postedAnswers.js';
 import { findLink } from './tokens.js';
 
 /** Makes a handler of `work(visit)`: the request, with the link, its post and the means to draw a page. */
@@ -41,7 +41,7 @@ const throughLink = (work) => async (context) => {
  * Draws the post as it stands once `change` has been made or refused. A redirect would lose what was typed,
  * and in a browser without cookies the answer too. Sending the form again does no harm.
  */
-async function drawAfter(visit, change, { done, entries }) {
+async function drawAfter(visit, change, { done, ...unsent }) {
   const { t, log, frame } = visit;
   let outcome = { status: 200, done };
   try {
@@ -49,7 +49,7 @@ async function drawAfter(visit, change, { done, entries }) {
     visit.browser.remember();
   } catch (error) {
     const { status, body } = errorReply(error, t, log);
-    outcome = { status, refusal: body.error, entries };
+    outcome = { status, refusal: body.error, ...unsent };
   }
   sendPage(visit, postPage(frame, (await visit.open()).post, outcome), outcome.status);
 }
@@ -58,13 +58,14 @@ function answer(visit) {
   const { form, post, t } = visit;
   const entries = readPostedAnswers(form, post);
   const responses = entries.filter(({ isSent }) => isSent).map((entry) => responseOf(post, entry));
+  const outdated = outdatedFieldsIn(form, post);
   async function save() {
     if (post.type === 'vote') throw new Refusal(403, 'vote_needs_sign_in');
-    if (responses.length === 0)
-      throw new Refusal(400, entries.length > 0 ? 'choose_who' : 'unknown_question');
+    if (outdated.length > 0 || entries.length === 0) throw new Refusal(400, 'unknown_question');
+    if (responses.length === 0) throw new Refusal(400, 'choose_who');
     await visit.answer(responses, t);
   }
-  return drawAfter(visit, save, { done: 'sent', entries });
+  return drawAfter(visit, save, { done: 'sent', entries, outdatedTexts: typedTextsIn(outdated) });
 }
 
 /** A form that is partly filled in comes back as it was, still unsent. */
@@ -72,8 +73,10 @@ async function read(visit) {
   const { form, post, frame } = visit;
   await visit.markRead();
   const entries = readPostedAnswers(form, post).map((entry) => ({ ...entry, isSent: false }));
-  if (!entries.some(({ isFilled }) => isFilled)) return visit.res.redirect(303, `${frame.urlOf()}#read`);
-  sendPage(visit, postPage(frame, (await visit.open()).post, { done: 'read', entries }));
+  const outdatedTexts = typedTextsIn(outdatedFieldsIn(form, post));
+  if (outdatedTexts.length === 0 && !entries.some(({ isFilled }) => isFilled))
+    return visit.res.redirect(303, `${frame.urlOf()}#read`);
+  sendPage(visit, postPage(frame, (await visit.open()).post, { done: 'read', entries, outdatedTexts }));
 }
 
 const backToPost = ({ res, frame }) => res.redirect(303, frame.urlOf());

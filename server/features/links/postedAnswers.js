@@ -16,15 +16,22 @@ function readEntry(form, { questions }, respondent) {
   return { respondent, values, applies, isFilled, revision: typed('revision') || undefined };
 }
 
+/** Left blank on a page that showed no answer. It says nothing of one that was given since. */
+const isPassedOver = ({ respondent, isFilled, revision }) =>
+  !isFilled && revision === '0' && respondent.answered;
+
 /**
  * What a posted form holds for each respondent on it, as `{respondent, values, applies, isFilled, isSent}`.
  * As in the app, someone whose part is blank is left out, unless nobody's is filled in.
  */
 export function readPostedAnswers(form, post) {
   const names = [...form.keys()];
-  const entries = post.respondents
+  const posted = post.respondents
     .filter(({ id }) => names.some((name) => name.startsWith(id)))
     .map((respondent) => readEntry(form, post, respondent));
+  const entries = posted.some(({ isFilled }) => isFilled)
+    ? posted.filter((each) => !isPassedOver(each))
+    : posted;
   const isMeant = ({ isFilled, respondent }) => isFilled || Boolean(respondent.response);
   const own = entries.filter(({ respondent }) => respondent.own);
   // One of several applies only when chosen, while everyone is asked a question.
@@ -33,12 +40,23 @@ export function readPostedAnswers(form, post) {
   return entries.map((entry) => ({ ...entry, isSent: sent.includes(entry) }));
 }
 
+const ANSWER_FIELD = /^[\da-f-]{36}\.(?!revision$)/;
+
+/** The `[name, value]` of each field that was filled in for a question or respondent that the post no longer has. */
+export function outdatedFieldsIn(form, { questions, respondents }) {
+  const keys = ['comment', 'applies', ...questions.map(({ id }) => id)];
+  const current = new Set(respondents.flatMap((respondent) => keys.map((key) => fieldName(respondent, key))));
+  return [...form].filter(
+    ([name, value]) => ANSWER_FIELD.test(name) && !current.has(name) && !isBlank(value),
+  );
+}
+
 const TYPED_FIELD = /^[\da-f-]{36}\.(comment|[\da-f-]{36})$/;
 const OPTION_ID = /^[\da-f-]{36}$/;
 
-/** What was typed into a form whose post can no longer be read. A choice is only an id, and is left out. */
-export const typedTextsIn = (form) =>
-  [...form]
+/** What was typed into fields that can no longer be shown. A choice is only an id, and is left out. */
+export const typedTextsIn = (fields) =>
+  [...fields]
     .filter(([name, value]) => TYPED_FIELD.test(name) && !OPTION_ID.test(value) && !isBlank(value))
     .map(([, value]) => value);
 

@@ -6,16 +6,13 @@ import {
   wordWhoSees,
 } from '../../../../domain/answerWording.js';
 import { html } from '../../../../domain/html.js';
-import { slotsOf } from '../../../../domain/questions.js';
 import { placesLeft } from '../../../../domain/responses.js';
+import { isFull } from '../../../../domain/tally.js';
 import { fieldName } from '../postedAnswers.js';
 import { authored, optionRow, placesBadge, questionField, textField } from './fields.js';
 import { callout, caption, hidden, postingForm, signInButton, submitButton } from './layout.js';
 
-const hasNoPlace = (post) =>
-  placesLeft(post.capacity, post.responders) === 0 ||
-  (slotsOf(post).length > 0 &&
-    slotsOf(post).every(({ id, capacity }) => placesLeft(capacity, post.taken[id]) === 0));
+const hasNoPlace = (post) => isFull(post, { responders: post.responders, chosen: post.taken });
 
 const isEditable = (post, { answered, response }) =>
   post.status === 'open' && post.type !== 'vote' && (answered ? Boolean(response) : !hasNoPlace(post));

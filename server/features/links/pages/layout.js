@@ -61,6 +61,13 @@ export function page({ t, language, urlOf, communityName }, { title, path, main,
 export const cardPage = (frame, { tone = 'accent', title, path, content }) =>
   page(frame, { title, path, main: card(tone, [html`<h1>${title}</h1>`, content]) });
 
+/** Gives back what was typed where there is no field to put it in. */
+export const textsToCopy = (t, texts = []) =>
+  texts.length > 0 && [
+    html`<p class="toned attention">${t('linkPage.unsentToCopy')}</p>`,
+    texts.map((text) => html`<p class="field written">${text}</p>`),
+  ];
+
 /** Says nothing of whose link it was, and gives back the `typed` texts that were posted to it. */
 export function refusalPage(frame, status, message, typed) {
   const { t } = frame;
@@ -69,10 +76,7 @@ export function refusalPage(frame, status, message, typed) {
     title: t([404, 409].includes(status) ? 'invitation.unusable' : 'common.loadFailed'),
     content: [
       html`<p>${message}</p>`,
-      typed.length > 0 && [
-        html`<p class="toned attention">${t('linkPage.unsentToCopy')}</p>`,
-        typed.map((text) => html`<p class="field written">${text}</p>`),
-      ],
+      textsToCopy(t, typed),
       linkButton('/', t('linkPage.openApp'), 'accent tinted'),
     ],
   });

@@ -6,7 +6,17 @@ import { showsDeadline, stripTone, TYPE_LOOKS } from '../../../../domain/postLoo
 import { sizeInWords } from '../../../../domain/storage.js';
 import { answersSection, faultLinks, partsOf } from './answers.js';
 import { inLanguageOf } from './fields.js';
-import { callout, caption, card, linkButton, page, postingForm, submitButton, textLink } from './layout.js';
+import {
+  callout,
+  caption,
+  card,
+  linkButton,
+  page,
+  postingForm,
+  submitButton,
+  textLink,
+  textsToCopy,
+} from './layout.js';
 
 const badge = (look, label) => html`<span class="badge ${look}">${label}</span>`;
 
@@ -89,7 +99,7 @@ function notice({ t }, post, parts, { done, refusal }) {
   ];
 }
 
-/** `outcome` is what became of a posted form: `{done}` or `{refusal}`, with any unsent `entries`. */
+/** `outcome` is what became of a posted form: `{done}` or `{refusal}`, with any unsent `entries` and `outdatedTexts`. */
 export function postPage(frame, post, outcome = {}) {
   const { t, language, timeZone, urlOf, name, hint, appUrl } = frame;
   const dates = datesIn(language, timeZone);
@@ -100,6 +110,7 @@ export function postPage(frame, post, outcome = {}) {
     main: [
       caption(t('linkPage.whose', { context: name ? 'named' : undefined, name, hint })),
       notice(frame, post, parts, outcome),
+      textsToCopy(t, outcome.outdatedTexts),
       card(stripTone(post), [
         head(frame, dates, post),
         facts(frame, dates, post),
