@@ -52,11 +52,12 @@ const MARK_READ = prepared(`
   ON CONFLICT (post_id, membership_id) DO UPDATE SET entered_by = NULL WHERE mark.entered_by IS NOT NULL`);
 
 // Whoever is answered for has heard of the post. For a household or child, that is its adults without an account.
+// The mark passes to whoever corrects the entry, so that taking the entry back still finds it.
 const ENTER_READ_MARKS = `
-  INSERT INTO post_reads (community_id, post_id, membership_id, entered_by)
+  INSERT INTO post_reads AS mark (community_id, post_id, membership_id, entered_by)
   SELECT $1, $2, membership_id, $5 FROM post_audience($2)
   WHERE household_id = $4 AND CASE WHEN $6 = 'member' THEN membership_id = $3 ELSE NOT has_account END
-  ON CONFLICT DO NOTHING`;
+  ON CONFLICT (post_id, membership_id) DO UPDATE SET entered_by = $5 WHERE mark.entered_by = $7`;
 
 // An entry for the wrong person must not take them off the list of those to telephone.
 const REMOVE_READ_MARKS = `
@@ -68,16 +69,18 @@ const REMOVE_READ_MARKS = `
 /** The log names only members, so a household or child goes by one of its adults. */
 async function recordEntry(tx, post, { member, respondent, before, after }) {
   const { id, householdId } = respondent;
+  const { id: postId, communityId, answerPer } = post;
+  const earlierId = before?.savedBy?.id;
   if (after)
-    await tx.run(ENTER_READ_MARKS, [post.communityId, post.id, id, householdId, member.id, post.answerPer]);
+    await tx.run(ENTER_READ_MARKS, [communityId, postId, id, householdId, member.id, answerPer, earlierId]);
   else if (before.via === 'entered')
-    await tx.run(REMOVE_READ_MARKS, [post.id, id, householdId, before.savedBy?.id, post.answerPer]);
+    await tx.run(REMOVE_READ_MARKS, [postId, id, householdId, earlierId, answerPer]);
   const subjectId = await tx.value(
     `SELECT id FROM memberships WHERE household_id = $1 AND status = 'active' ORDER BY id <> $2, listing_order LIMIT 1`,
     [householdId, id],
   );
   const removal = before?.via === 'entered' ? 'answer_entry_removed' : 'place_released';
-  const action = `${after ? 'answer_entered' : removal}${post.answerPer === 'member' ? '' : '_household'}`;
+  const action = `${after ? 'answer_entered' : removal}${answerPer === 'member' ? '' : '_household'}`;
   await logAction(tx, member, action, { title: post.title, subjectId });
 }
 
