@@ -70,3 +70,9 @@ export const tallyOf = (post, figures, invited) => ({
 /** What to call a respondent. One without a name has yet to give it, or has left and been erased. */
 export const wordRespondent = (t, { displayName, hasLeft }) =>
   displayName || t(hasLeft ? 'common.formerMember' : 'members.unnamed');
+
+/** What to call those who are in none of the groups that a post's results are split by. */
+export function wordOthers(t, { audienceAll, toChosenPeople }) {
+  if (audienceAll) return t('results.noGroup');
+  return t(toChosenPeople ? 'results.outsideGroups' : 'results.otherGroups');
+}

@@ -1,4 +1,5 @@
 import { percentOf } from '../../domain/responses';
+import { wordOthers } from '../../domain/tally';
 
 /** So many of those whom a post counts: people, households or children. */
 export const wordRespondents = (t, { answerPer }, count) =>
@@ -20,15 +21,7 @@ export const wordQuorum = (t, post, { quorum }) => [
 ];
 
 /** A group without a name holds those who are in none of the others. */
-export const wordGroup = (t, post, { name }) =>
-  name ??
-  t(
-    post.audienceAll
-      ? 'results.noGroup'
-      : post.toChosenPeople
-        ? 'results.outsideGroups'
-        : 'results.otherGroups',
-  );
+export const wordGroup = (t, post, { name }) => name ?? wordOthers(t, post);
 
 export const wordEnteredBy = (t, { name }) =>
   t('results.enteredBy', { name: name || t('common.formerMember') });

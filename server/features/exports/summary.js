@@ -1,6 +1,6 @@
 import { slotsOf } from '../../../domain/questions.js';
 import { percentOf, placesLeft } from '../../../domain/responses.js';
-import { quorumOf } from '../../../domain/tally.js';
+import { quorumOf, wordOthers } from '../../../domain/tally.js';
 import { optionHeading } from './columns.js';
 
 export const headings = (word, ...columns) => columns.map((column) => word(`columns.${column}`));
@@ -73,13 +73,9 @@ export function summaryTable({ post, content: { total, groups, others }, t, word
         ...(hasQuorum ? quorumCells(post, total, word) : []),
       ],
       ...groups.map((group) => rowOf(group.name, group)),
-      ...(others.audienceSize > 0 ? [rowOf(nameOfOthers(post, t), others)] : []),
+      ...(others.audienceSize > 0 ? [rowOf(wordOthers(t, post), others)] : []),
       ...(isWhole ? slotRows(post, total, word) : []),
     ],
     rowOf: (cells) => header.map((_, column) => cells[column] ?? null),
   };
 }
-
-/** What to call those who are in none of the groups that the results are split by. */
-export const nameOfOthers = (post, t) =>
-  t(post.audienceGroupIds.length > 0 ? 'results.otherGroups' : 'results.noGroup');

@@ -1,12 +1,13 @@
-import { wordingFor } from '../../../domain/exports.js';
+import { holdsAnswers, wordingFor } from '../../../domain/exports.js';
 import { optionsOf } from '../../../domain/questions.js';
+import { wordOthers } from '../../../domain/tally.js';
 import { shortened } from '../../../domain/text.js';
 import { inBatches } from '../../platform/tables/batches.js';
 import { withAnswers } from '../results/everyRespondent.js';
 import { withExtraValues } from './choices.js';
 import { onSheetOf } from './classChildren.js';
 import { answerColumns, readColumns } from './columns.js';
-import { nameOfOthers, summaryTable } from './summary.js';
+import { summaryTable } from './summary.js';
 
 // In a file's name, beside the title, the date and a group.
 const LONGEST_FILTER_NAME = 16;
@@ -18,7 +19,7 @@ function sheetsOf({ post, sheetGroups, content: people, t }, scope) {
   const others = people.filter((person) => !sheetGroups.some(isIn(person)));
   const sheets = [
     ...sheetGroups.map((group) => [group.name, onSheetOf(group, people)]),
-    ...(others.length > 0 || sheetGroups.length === 0 ? [[nameOfOthers(post, t), others]] : []),
+    ...(others.length > 0 || sheetGroups.length === 0 ? [[wordOthers(t, post), others]] : []),
   ];
   return sheets.map(([name, items]) => ({ sheetName: name, title: `${name}  ${post.title}`, scope, items }));
 }
@@ -28,7 +29,7 @@ function listTable(layout, filterScope) {
   const columns = (kind === 'reads' ? readColumns : answerColumns)({ ...layout, items });
 
   async function* complete(people) {
-    for await (const answered of withAnswers(db, post, people)) {
+    for await (const answered of holdsAnswers(kind) ? withAnswers(db, post, people) : [people]) {
       if (extraColumns.length === 0) yield answered;
       else for (const batch of inBatches(answered, EXTRAS_PER_BATCH)) yield withExtraValues(db, batch);
     }
@@ -58,7 +59,7 @@ function groupScopeOf([first, ...more], word) {
 function filterScopeOf({ post, filters, t, word }) {
   const labelOf = (known) => (wanted) => known.find(({ id }) => id === wanted).label;
   const wordings = {
-    groupId: () => t('results.noGroup'),
+    groupId: () => wordOthers(t, post),
     optionId: labelOf(optionsOf(post.questions)),
     questionId: labelOf(post.questions),
     search: (typed) => typed,

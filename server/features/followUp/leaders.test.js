@@ -234,3 +234,35 @@ test('a leader learns of no invitation, household number, or household that goes
   assert.deepEqual(await seenBy(admin), [2, 1]);
   assert.deepEqual(await seenBy(leaderA), [0, 0]);
 });
+
+test('those counted outside a post’s groups are the ones listed, written to and exported as such', async () => {
+  const { admin, inA, inB, A, B, addMember, publish, move, close, read, names, csv } =
+    await addSchool(server);
+  const mover = await addMember({ name: '転出', groups: ['A'] });
+  const check = await publish({ type: 'safety', audienceGroupIds: [A], audienceMemberIds: [inB.id] });
+  for (const person of [inA, mover]) await choose(person, check, '賛成');
+  await move(mover, [B]);
+  const firstCells = async (query) => (await csv(check, query)).slice(1).map(([name]) => name);
+  for (const step of [() => {}, close]) {
+    await step(check);
+    const { others } = await read(check, 'breakdown');
+    assert.deepEqual([others.audienceSize, others.responders], [2, 1]);
+    assert.deepEqual(await names(check, 'non-responders?groupId=none'), ['馬場']);
+    assert.deepEqual(await names(check, 'responses?groupId=none'), ['転出']);
+    assert.deepEqual(await read(check, 'membership-ids?list=non-responders&groupId=none'), {
+      membershipIds: [inB.id],
+    });
+    assert.deepEqual(await firstCells('table=everyone&groupId=none'), ['転出', '馬場']);
+    assert.deepEqual(await firstCells('table=summary'), ['Total', 'A', 'Others']);
+  }
+  const { headers } = await admin.get(`C/posts/${check.id}/results.csv?groupId=none`);
+  assert.match(headers.get('Content-Disposition'), /_Others\.csv/);
+});
+
+test('taking back an entry that someone else corrected also leaves the person unread', async () => {
+  const { admin, leaderA, paperA, check, pathOf } = await addDrill();
+  await fillIn(leaderA, check, paperA.id, ['無事']);
+  await fillIn(admin, check, paperA.id, ['助けが必要']);
+  await admin.ok.delete(pathOf(`responses/${paperA.id}`));
+  assert.deepEqual((await leaderA.ok.get(pathOf('recipients?show=read'))).items, []);
+});

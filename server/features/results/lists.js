@@ -6,6 +6,7 @@ import { helpOptionIds } from '../../../domain/tally.js';
 import { statement } from '../../platform/database/statement.js';
 import { pageByName, pageOf, readCursor } from '../../platform/paging.js';
 import { contactsOf } from '../members/membership.js';
+import { splitGroupsOf } from './countedPost.js';
 import { respondentsOf } from './respondents.js';
 
 // A list first finds a page of ids, and then describes only those.
@@ -38,7 +39,7 @@ export function isOnList(
 ) {
   const inGroup = () =>
     groupId === NO_GROUP
-      ? `NOT group_ids && ${bind(post.groups.map(({ id }) => id))}::uuid[]`
+      ? `NOT group_ids && ${bind(splitGroupsOf(post).map(({ id }) => id))}::uuid[]`
       : `${bind(post.groups.find(({ id }) => id === groupId)?.id)}::uuid = ANY(group_ids)`;
   return [
     LISTS[list],
