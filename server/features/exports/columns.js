@@ -134,7 +134,7 @@ const directoryColumns = ({ extraColumns }) =>
       [...new Set(person.extraValues.map((values) => values[id]).filter(Boolean))].join(SEPARATOR) || null,
   }));
 
-const wordHelper = (t, displayName) => wordRespondent(t, { displayName, hasLeft: true });
+const wordHelper = (t, displayName) => wordRespondent(t, { displayName, hasLeft: displayName === null });
 const enteredByWording = ({ t, word }) =>
   memoize((name) => word('cells.enteredBy', { name: wordHelper(t, name) }));
 
@@ -149,7 +149,7 @@ export function answerColumns(layout) {
   function savedBy(person) {
     if (isEntered(person)) return wordEntered(person.savedByName);
     if (!person.optionIds) return null;
-    return person.savedByName === null ? wordRespondent(t, person) : wordHelper(t, person.savedByName);
+    return post.answerPer === 'member' ? wordRespondent(t, person) : wordHelper(t, person.savedByName);
   }
   function comment(person) {
     if (hasSavedBy || !isEntered(person)) return person.comment ?? null;
@@ -177,9 +177,9 @@ export function readColumns(layout) {
   const { word, clock } = layout;
   const wordEntered = enteredByWording(layout);
   const [read, unread] = [word('cells.read'), word('cells.unread')];
-  function status({ readAt, readEnteredByName }) {
+  function status({ readAt, isReadEntered, readEnteredByName }) {
     if (!readAt) return unread;
-    return readEnteredByName === null ? read : `${read} [${wordEntered(readEnteredByName)}]`;
+    return isReadEntered ? `${read} [${wordEntered(readEnteredByName)}]` : read;
   }
   return [
     ...personColumns(layout, [

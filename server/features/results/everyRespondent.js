@@ -11,7 +11,9 @@ import { respondentsOf } from './respondents.js';
 const inMilliseconds = (column) => `round(date_part('epoch', ${column}) * 1000)`;
 const idsIn = (array) => (array === '{}' ? [] : array.slice(1, -1).split(','));
 
-const nameOf = (membershipId) => `(SELECT display_name FROM memberships WHERE id = ${membershipId})`;
+/** Empty for someone who has yet to give a name, and null for someone who has left without one. */
+const nameOf = (membershipId) => `(
+  SELECT CASE WHEN display_name <> '' OR status = 'active' THEN display_name END FROM memberships WHERE id = ${membershipId})`;
 
 // An application keeps the time of its turn when it is edited.
 const answerColumns = (post) => `option_ids::text, comment,
@@ -20,7 +22,8 @@ const answerColumns = (post) => `option_ids::text, comment,
 const SAVED_BY = `via, CASE WHEN saved_by IS NOT NULL THEN ${nameOf('saved_by')} END AS saved_by_name`;
 const DETAILS = `reading, class_number, household_id, household_name, household_number,
   reach, adult_ids::text, turn`;
-const READS = `${inMilliseconds('read_at')} AS read_at, ${nameOf('read_entered_by')} AS read_entered_by_name`;
+const READS = `${inMilliseconds('read_at')} AS read_at, read_entered_by IS NOT NULL AS is_read_entered,
+  ${nameOf('read_entered_by')} AS read_entered_by_name`;
 
 // Those without a class number come after those with one.
 const ROSTER_KEY = `coalesce(lpad(class_number::text, 10, '0'), '~') || sort_key`;
@@ -61,7 +64,7 @@ function inRosterOrder(respondents, groups) {
  * - `order`: `answers` is the order of first answers, and then the rest as on a roster. `roster` is by group,
  *   class number and reading; someone in several of `groups` comes under the first.
  * - `withDetails` adds `reading, classNumber, householdId, householdName, householdNumber, reach, adultIds,
- *   turn`, and `withReads` adds `readAt, readEnteredByName`.
+ *   turn`, and `withReads` adds `readAt, isReadEntered, readEnteredByName`.
  */
 export async function readRespondents(tx, post, { order = 'answers', groups = post.groups, ...extras } = {}) {
   const respondents = await tx.manyRows(...everyRespondent(requireNamed(post), { order, ...extras }));

@@ -241,3 +241,14 @@ test('the audience sees counts only once they are shown after the close, and nev
   assert.doesNotMatch(JSON.stringify(counts), new RegExp(`内緒|青木|${inA.id}`));
   assertRefused(await inB.get(path), 404, 'not_found');
 });
+
+test('a file tells an adult who answered without a name from one whose account is deleted', async () => {
+  const { inA, addMember, publish, csv } = await addSchool(server);
+  const spouse = await addMember({ name: '', householdId: inA.householdId });
+  const post = await publish({ type: 'survey', answerPer: 'household' });
+  const answeredBy = async () => (await csv(post, 'columns=savedBy'))[1].at(-1);
+  await choose(spouse, post, '賛成');
+  assert.equal(await answeredBy(), '(no name yet)');
+  await spouse.ok.delete('/api/me');
+  assert.equal(await answeredBy(), 'Former member');
+});
