@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { assertRefused, startTestServer } from '../../testing/index.js';
+import { eventually } from '../../testing/wait.js';
 import { eraseChildren } from '../members/erasing.js';
 import { mergeMembers } from '../members/merging.js';
 import { readCountedPost } from './countedPost.js';
@@ -189,6 +190,7 @@ test('an edited application keeps its turn and time, and one who leaves the audi
     options: ['午前', '午後'].map((label) => ({ label, capacity: 2 })),
   };
   const post = await publishForm([slots], { type: 'recruitment', audienceGroupIds: [A, B] });
+  const socket = await inA.connect();
   for (const person of [inB, inA]) await fillIn(person, post, person.id, ['午前']);
   await server.db.run(`UPDATE responses SET created_at = '2027-04-01T00:00:00Z' WHERE membership_id = $1`, [
     inB.id,
@@ -198,10 +200,13 @@ test('an edited application keeps its turn and time, and one who leaves the audi
   assert.deepEqual(await turns(), ['馬場1', '青木2']);
   assert.deepEqual((await csv(post))[1], ['馬場', 'B', '午前', '遅れます', '2027-04-01 09:00:00']);
 
-  const socket = await inA.connect();
+  // A figure is sent only when it differs from the last one sent, which may be from before the second application.
+  await socket.waitFor('tally:update', ({ responders }) => responders === 2);
   await move(inB, []);
   assert.deepEqual(await turns(), ['青木1']);
-  const { taken } = await socket.waitFor('tally:update', ({ responders }) => responders === 1);
+  const latest = () => socket.payloads('tally:update').at(-1);
+  await eventually(() => latest().responders === 1);
+  const { taken } = latest();
   assert.deepEqual(
     post.questions[0].options.map(({ id }) => taken[id]),
     [1, 0],
