@@ -3,11 +3,13 @@ import { after, test } from 'node:test';
 import { assertRefused, startTestServer } from '../../testing/index.js';
 import { tablesHolding } from '../../testing/tables.js';
 import { addSchool, titlesFor } from '../posts/testing.js';
-import { purgeDeletedCommunities, ROWS_PER_PIECE } from './purge.js';
+import { purgeDeletedCommunities } from './purge.js';
 
 const server = await startTestServer();
 after(server.close);
 const { db } = server;
+
+const ROWS_PER_PIECE = 2000;
 
 /** Deleted long ago, with 200 members who have read 30 posts, and 5,000 chat messages. */
 async function addDueCommunity() {
@@ -49,6 +51,7 @@ test('a purge deletes a bounded number of rows at a time, and others are served 
       remaining.push(await rowsOf(community));
       assert.deepEqual(await titlesFor(neighbour.inA), ['連絡']);
     }),
+    ROWS_PER_PIECE,
   );
   assert.ok(remaining[0] > 5 * ROWS_PER_PIECE);
   assert.ok(remaining.slice(1).every((rows, piece) => remaining[piece] - rows <= ROWS_PER_PIECE));
@@ -60,7 +63,9 @@ test('a purge that is stopped halfway leaves nothing to restore, and the next on
   const whole = await rowsOf(community);
   const stop = new AbortController();
   const stopping = watching(async () => (await rowsOf(community)) < whole && stop.abort());
-  await assert.rejects(purgeDeletedCommunities({ ...stopping, signal: stop.signal }), { name: 'AbortError' });
+  await assert.rejects(purgeDeletedCommunities({ ...stopping, signal: stop.signal }, ROWS_PER_PIECE), {
+    name: 'AbortError',
+  });
   assert.ok((await rowsOf(community)) > 0);
   assertRefused(
     await community.admin.post(`/api/deleted-communities/${community.id}/restore`),
