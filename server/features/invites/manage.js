@@ -82,18 +82,28 @@ const FIND_LISTED = `
       SELECT FROM users u JOIN memberships held ON held.user_id = u.id
       WHERE $2 IN (u.email, u.phone) AND held.community_id = $1))`;
 
+// Without a client id, only its coming so soon tells a repeat from a wish to send the invitation again.
+const FIND_REPEATED = `
+  SELECT id FROM invites WHERE id = $1 AND $2
+  UNION ALL
+  SELECT id FROM invites WHERE destination = $3 AND community_id = $4 AND accepted_by IS NULL AND resend_id = $1
+    AND ($2 OR created_at > now() - interval '10 minutes' AND expires_at > now() AND undeliverable_reason IS NULL)`;
+
 export async function inviteOne(context, tx) {
   const { member, body } = context;
   const destination = requireInvitable(context, body.destination);
   // With the whole body, so that a form changed after a lost reply is sent again.
-  const newId = idForCreate(member.id, body.clientId && JSON.stringify(body));
-  const earlier = await readInvite(tx, newId);
-  if (earlier) return earlier;
+  const requestId = idForCreate(member.id, JSON.stringify(body));
+  const hasClientId = Boolean(body.clientId);
+  const earlierId = await tx.value(FIND_REPEATED, [requestId, hasClientId, destination, member.communityId]);
+  if (earlierId) return readInvite(tx, earlierId);
   const membershipId = await tx.value(FIND_LISTED, [member.communityId, destination]);
   await requireLiveGroups(tx, member.communityId, body.groupIds);
   const [{ id }] = await invitePeople(context, tx, body.role, [
-    { ...body, id: newId, destination, membershipId },
+    { ...body, id: hasClientId ? requestId : undefined, destination, membershipId },
   ]);
+  // An invitation that this renewed has kept its own id.
+  await tx.run('UPDATE invites SET resend_id = $2 WHERE id = $1', [id, requestId]);
   await logAction(tx, member, `${body.role}_invited`);
   return readInvite(tx, id);
 }

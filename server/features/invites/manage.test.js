@@ -111,6 +111,25 @@ test('a repeated invitation is sent once, and revoking all holds only for as man
   assert.deepEqual(await admin.ok.post('C/invites/revoke', { status: 'pending', count: 2 }), { count: 2 });
 });
 
+test('a repeat mails nobody again when it renews an invitation, nor without a client id', async () => {
+  const { admin } = await server.addCommunity();
+  const destination = 'twice@example.jp';
+  async function mailsAfter(fields) {
+    const { id } = await admin.ok.post('C/invites', { destination, ...fields });
+    await queueEmptied(db);
+    assert.equal((await admin.ok.post('C/invites', { destination, ...fields })).id, id);
+    await queueEmptied(db);
+    return gateways.messages.filter(({ to }) => to === destination).length;
+  }
+  assert.equal(await mailsAfter({}), 1);
+  await db.run(`UPDATE invites SET created_at = now() - interval '11 minutes' WHERE destination = $1`, [
+    destination,
+  ]);
+  assert.equal(await mailsAfter({}), 2);
+  assert.equal(await mailsAfter({ role: 'admin' }), 3);
+  assert.equal(await mailsAfter({ role: 'admin', clientId: crypto.randomUUID() }), 4);
+});
+
 test("a revoked link is dead, and another community's administrator cannot touch an invite", async () => {
   const [{ admin }, other, person] = [
     await server.addCommunity(),
