@@ -132,21 +132,7 @@ async function tellOfEdit(
   await startRound(services, tx, post, 'new', { membershipIds, evenIfTried: true });
 }
 
-// A question without a deadline may have been left open for years.
-async function sendOpenQuestions(services, tx, { communityId, membershipIds }) {
-  const posts = await tx.rows(
-    `SELECT id, community_id, type, urgent FROM posts p
-     WHERE community_id = $1 AND type <> 'announcement' AND status = 'open' AND is_open(status, deadline)
-       AND (deadline IS NOT NULL OR published_at > now() - interval '30 days')
-       AND EXISTS (SELECT FROM post_recipients WHERE post_id = p.id AND membership_id = ANY($2))
-     ORDER BY published_at`,
-    [communityId, membershipIds],
-  );
-  for (const post of posts) await startRound(services, tx, post, 'new', { membershipIds });
-}
-
 export const fanOutHooks = {
   postPublished: (services, tx, { post }) => startRound(services, tx, post, 'new'),
   postEdited: tellOfEdit,
-  membersReached: sendOpenQuestions,
 };

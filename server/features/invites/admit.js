@@ -1,6 +1,7 @@
 import { rooms } from '../../platform/realtime/rooms.js';
 import { admitMembers } from '../members/admission.js';
 import { columnsOf } from '../members/changes.js';
+import { sendMissedPosts } from './missedPosts.js';
 import { signalInvites } from './sending.js';
 
 /** Has the administrators' lists and these applicants' screens fetch again. */
@@ -61,6 +62,11 @@ export async function admitPeople(services, tx, communityId, people) {
     userIds,
   ]);
   const memberships = await admitMembers(services, tx, communityId, [...byUser.values()]);
+  const idsOf = (some) => some.map(({ id }) => id);
+  await sendMissedPosts(services, tx, communityId, {
+    membershipIds: idsOf(memberships),
+    listedIds: idsOf(memberships.filter(({ userId }) => byUser.get(userId).listedId)),
+  });
 
   // A request stays only while it asks for a group that its applicant still lacks.
   const answered = await tx.column(

@@ -6,7 +6,7 @@ import { eraseInvites, voidInvites } from './manage.js';
 import { forgetStaleInvites } from './retention.js';
 import { inviteRoutes } from './routes.js';
 import { queuePutOffInvites, renewUnsentInvites, sendInvite } from './sending.js';
-import { noteWaitingPost, sendWaitingNote, sendWaitingPosts, waitingNoteHooks } from './waitingNote.js';
+import { noteWaitingPost, sendWaitingNote, waitingNoteHooks } from './waitingNote.js';
 
 export default {
   routes: [...inviteRoutes, ...joiningRoutes],
@@ -25,7 +25,6 @@ export default {
     async membershipsChanged(services, tx, change) {
       await voidInvites(services, tx, change);
       await voidRequests(services, tx, change);
-      await sendWaitingPosts(services, tx, change);
     },
   },
 };

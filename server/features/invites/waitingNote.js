@@ -4,7 +4,6 @@ import { prepared } from '../../platform/database/queries.js';
 import { groupBy } from '../../platform/grouping.js';
 import { FAN_OUT } from '../../platform/lanes.js';
 import { queueMessages } from '../../platform/messages/queue.js';
-import { startRound } from '../delivery/fanOut.js';
 import { FRESH_EXPIRY } from './links.js';
 import { awaitsNewcomer } from './pending.js';
 import { composeInvitations, signalInvites } from './sending.js';
@@ -12,7 +11,8 @@ import { composeInvitations, signalInvites } from './sending.js';
 // An address that nobody has confirmed may be a typing mistake. It gets no word of a post, only that one is waiting.
 
 const MOST_NOTES = 5;
-const MOST_SENT_ON_JOINING = 10;
+// Weekly notes must not use up the one that an emergency needs.
+const KEPT_FOR_PRESSING = 1;
 const ADDRESS_FAILURES = ['address_refused', 'number_refused'];
 
 // Invite `i` is to someone for whom post `p` is waiting. Only an administrator renews an administrator's invitation.
@@ -29,7 +29,8 @@ const COUNT_NOTES = `
   FROM posts p
   WHERE p.id = $1 AND ${IS_WAITED_FOR} AND waiting_notes < ${MOST_NOTES}
     AND CASE WHEN $2 THEN p.id <> ALL(noted_post_ids)
-      ELSE NOT i.queued AND (noted_at IS NULL OR noted_at <= now() - interval '7 days') AND i.id::text NOT IN (
+      ELSE waiting_notes < ${MOST_NOTES - KEPT_FOR_PRESSING} AND NOT i.queued
+        AND (noted_at IS NULL OR noted_at <= now() - interval '7 days') AND i.id::text NOT IN (
         SELECT payload->>'id' FROM held_messages WHERE community_id = p.community_id AND kind = 'sendWaitingNote') END
   RETURNING i.id, i.community_id, i.destination`;
 
@@ -99,26 +100,6 @@ async function queueNotes({ jobs }, tx, { post }) {
     await jobs.enqueue(tx, FAN_OUT, 'noteWaitingPost', [
       { communityId, postId, urgent: isPressing(post), canWait: true },
     ]);
-}
-
-// The latest posts that went out while each of these newcomers was being told that one was waiting.
-const CLAIM_WAITING_POSTS = `
-  WITH claimed AS (
-    UPDATE invites i SET noted_at = NULL FROM memberships m
-    WHERE m.id = ANY($2) AND i.accepted_by = m.user_id AND i.community_id = $1 AND i.noted_at IS NOT NULL
-    RETURNING m.id AS membership_id, i.created_at, i.noted_post_ids)
-  SELECT p.*, claimed.membership_id FROM claimed, LATERAL (
-    SELECT id, community_id, type, urgent, published_at FROM posts
-    WHERE community_id = $1 AND published_at > now() - interval '30 days' AND is_open(status, deadline)
-      AND (published_at >= claimed.created_at OR id = ANY(claimed.noted_post_ids))
-      AND EXISTS (SELECT FROM post_recipients WHERE post_id = posts.id AND membership_id = claimed.membership_id OFFSET 0)
-    ORDER BY published_at DESC LIMIT ${MOST_SENT_ON_JOINING}) p
-  ORDER BY p.published_at`;
-
-/** Whoever joins after a note gets what it promised, without having to sign in. */
-export async function sendWaitingPosts(services, tx, { communityId, membershipIds }) {
-  for (const post of await tx.rows(CLAIM_WAITING_POSTS, [communityId, membershipIds]))
-    await startRound(services, tx, post, 'new', { membershipIds: [post.membershipId] });
 }
 
 export const waitingNoteHooks = {

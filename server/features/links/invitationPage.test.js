@@ -96,6 +96,18 @@ test('an unconfirmed address hears only that a message is waiting: weekly, at on
   );
 });
 
+test('weekly notes leave the fifth for an emergency', async () => {
+  const school = await addSchool(server);
+  const invited = await school.addListed({ invited: true });
+  const counts = [];
+  for (const type of [...Array(5).fill('announcement'), 'safety', 'safety']) {
+    await school.publish({ type });
+    counts.push((await messagesTo(invited)).length);
+    await aWeekPasses(school);
+  }
+  assert.deepEqual(counts, [1, 2, 3, 4, 4, 5, 5]);
+});
+
 test('declining through a note ends the notes, for a bare invitation too', async () => {
   const { admin, publish } = await addSchool(server);
   const { destination } = await sendInvite(server, admin, { destination: newAddress() });

@@ -87,7 +87,7 @@ async function admit(change, people) {
   for (const { id, listedId, mergesListed } of plans)
     if (mergesListed) await mergeMembers(change, { fromId: listedId, intoId: id });
   await placeAdults(change, { add: plans.flatMap(({ id, groupIds }) => pairsOf([id], groupIds)) });
-  return { ids, reachedIds: idsOf(plans.filter((plan) => plan.listedId)) };
+  return ids;
 }
 
 /**
@@ -96,11 +96,9 @@ async function admit(change, people) {
  * Someone already active keeps their name and gains the groups. Groups archived since are left out.
  */
 export async function admitMembers(services, tx, communityId, people) {
-  const { ids, reachedIds } = await changeDirectory(services, tx, { communityId }, (change) =>
+  const ids = await changeDirectory(services, tx, { communityId }, (change) =>
     admit(change, onePerAccount(people)),
   );
-  if (reachedIds.length > 0)
-    await services.announce(tx, 'membersReached', { communityId, membershipIds: reachedIds });
   return tx.rows(
     `SELECT ${MEMBERSHIP_COLUMNS} FROM unnest($1::uuid[]) WITH ORDINALITY AS given (id, place)
      JOIN memberships m USING (id) ORDER BY place`,
