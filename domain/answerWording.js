@@ -12,8 +12,9 @@ export const answerSectionOf = ({ type }) =>
   type === 'recruitment' ? 'answer.recruitment' : 'answer.question';
 
 /** The catalogue's key for why an open post that is addressed to someone asks them nothing. */
-export function whyNobodyIsAsked({ answerPer }) {
-  return answerPer === 'child' ? 'answer.noChild' : 'errors.ballot_with_former_household';
+export function whyNobodyIsAsked({ type, answerPer }) {
+  if (answerPer !== 'child') return 'errors.ballot_with_former_household';
+  return type === 'vote' ? 'answer.noChildsBallot' : 'answer.noChild';
 }
 
 export function wordWhoSees(t, { answerPer, anonymous, leadersHelp }) {

@@ -37,6 +37,8 @@ export default {
     votedByOther: 'Another adult of your household has voted. Only they can see or change the ballot.',
     votedByOther_child: 'Another adult of your household has voted for {{name}}.',
     enteredByOther: 'Someone else has entered an answer for {{name}}.',
+    noChildsBallot:
+      'None of your household’s children has a ballot. One whom you add or move into the group after a vote has begun gets none; please ask an administrator.',
     noChild: 'None of your household’s children is asked, so there is nothing to answer.',
     betweenSentences: ' ',
     adminsSee: 'Administrators see your answer and comment.',

@@ -36,6 +36,8 @@ export default {
     votedByOther: '同じ世帯の方が投票済みです。内容は投票した方だけが確認・変更できます。',
     votedByOther_child: '{{name}}さんの分は、同じ世帯の方が投票済みです。',
     enteredByOther: '{{name}}さんの回答は、ほかの方が入力済みです。',
+    noChildsBallot:
+      'この投票の対象になるお子さんがいません。投票の開始後にご自身で追加したり、グループを変更したりしたお子さんは対象になりません。管理者にご相談ください。',
     noChild: '対象のお子さんが登録されていないため、回答はありません。',
     betweenSentences: '',
     adminsSee: '回答とコメントは、管理者に表示されます。',

@@ -41,3 +41,16 @@ CREATE TABLE ballot_households (
 );
 CREATE INDEX ON ballot_households (membership_id);
 CREATE INDEX ON ballot_households (household_id);
+
+-- Whether a child whom their own household added, regrouped or removed during a vote by child has a ballot in it.
+-- Any other child has one while the vote is addressed to them.
+CREATE TABLE child_ballots (
+  community_id uuid NOT NULL,
+  post_id uuid NOT NULL,
+  child_id uuid NOT NULL,
+  has_ballot boolean NOT NULL,
+  PRIMARY KEY (post_id, child_id),
+  FOREIGN KEY (community_id, post_id) REFERENCES posts (community_id, id) ON DELETE CASCADE,
+  FOREIGN KEY (community_id, child_id) REFERENCES children (community_id, id) ON DELETE CASCADE
+);
+CREATE INDEX ON child_ballots (child_id);

@@ -50,7 +50,9 @@ LANGUAGE sql STABLE AS $$
   UNION ALL
   SELECT c.id, c.household_id, 'child'
   FROM posts p JOIN children c ON c.community_id = p.community_id AND c.status || '' = 'active'
-  WHERE p.id = post AND p.answer_per = 'child' AND EXISTS (
+  WHERE p.id = post AND p.answer_per = 'child'
+    AND (p.type <> 'vote' OR (SELECT has_ballot FROM child_ballots WHERE post_id = p.id AND child_id = c.id) IS NOT FALSE)
+    AND EXISTS (
     SELECT FROM memberships adult
     WHERE adult.household_id = c.household_id AND adult.status = 'active'
       AND (adult.user_id IS NOT NULL OR NOT p.anonymous)

@@ -1,4 +1,5 @@
 import { readPost } from '../posts/read.js';
+import { keepChildsBallots, moveChildsBallots, withholdNewBallots } from './childBallots.js';
 import { moveBallotTies, tieAdultsToBallots } from './householdBallots.js';
 import { tellOfAnswers } from './save.js';
 
@@ -26,9 +27,10 @@ async function freePlaces(services, tx, { communityId }) {
  * Of two entries' responses, their own outranks an entered one, and then the later the earlier.
  * Two secret ballots both stay: dropping one would show in the turnout that both had voted.
  */
-async function followMerges(services, tx, { kind, merges }) {
+async function followMerges(services, tx, { communityId, kind, merges }) {
   for (const { fromId, intoId } of merges) {
     if (kind === 'household') await moveBallotTies(tx, { fromId, intoId });
+    if (kind === 'child') await moveChildsBallots(tx, communityId, { fromId, intoId });
     await tx.run(
       `DELETE FROM responses WHERE (post_id, respondent_id) IN (
          SELECT r.post_id, (array_agg(r.respondent_id ORDER BY r.via <> 'entered', r.updated_at))[1]
@@ -62,6 +64,8 @@ const eraseWords = (services, tx, { membershipIds, childIds, householdIds }) =>
 export const hooks = {
   membershipsWillChange: tieAdultsToBallots,
   membershipsChanged: freePlaces,
+  ownChildWillChange: keepChildsBallots,
+  ownChildChanged: withholdNewBallots,
   entriesWillMerge: followMerges,
   peopleWillBeErased: eraseWords,
 };

@@ -159,3 +159,78 @@ test('a child who is removed and added again has one ballot', async () => {
   await fillIn(inA, post, again.id, ['反対']);
   assert.equal(await figures(post), '1/1: 0 1');
 });
+
+/** An open vote by child to group A, in which three households have a child each. `inA` has one in B too. */
+async function openChildVote(anonymous) {
+  const school = await addSchool(server);
+  const { inA, addMember, addChild, A } = school;
+  const [child] = await Promise.all(
+    [inA, await addMember(), await addMember()].map(({ householdId }) =>
+      addChild({ householdId, name: '青木 蓮', groups: ['A'] }),
+    ),
+  );
+  const sibling = await addChild({ householdId: inA.householdId, name: '青木 葵', groups: ['B'] });
+  const fields = { answerPer: 'child', audienceGroupIds: [A] };
+  const post = await school.publish({ ...fields, type: 'vote', anonymous });
+  const survey = await school.publish({ ...fields, type: 'survey' });
+  const add = (adult, name, more) => adult.ok.post('C/children', { name, groupIds: [A], ...more });
+  const askedIn = async ({ id }, adult = inA) =>
+    (await adult.ok.get(`C/posts/${id}`)).respondents.map(({ name }) => name).sort();
+  async function turnout() {
+    const { responders, audienceSize } = await school.read(post, 'tally');
+    return `${responders}/${audienceSize}`;
+  }
+  const vote = (adult, { id }) =>
+    adult.put(`C/posts/${post.id}/responses/${id}`, { optionIds: [post.options[0].id] });
+  return { ...school, child, sibling, post, survey, add, askedIn, turnout, vote };
+}
+
+for (const anonymous of [false, true]) {
+  const kind = anonymous ? 'an anonymous' : 'a named';
+
+  test(`nobody gains a ballot in ${kind} vote by adding or moving a child, though a survey asks them`, async () => {
+    const { admin, inA, A, child, sibling, post, survey, add, askedIn, turnout, vote } =
+      await openChildVote(anonymous);
+    const added = await add(inA, '青木 空');
+    await inA.ok.patch(`C/children/${sibling.id}`, { groupIds: [A] });
+    const administrators = await add(admin, '山田 海');
+    for (const [adult, each] of [
+      [inA, added],
+      [inA, sibling],
+      [admin, administrators],
+    ])
+      assertRefused(await vote(adult, each), 404, 'not_found');
+    assert.deepEqual(await askedIn(post), ['青木 蓮']);
+    assert.deepEqual(await askedIn(survey), ['青木 空', '青木 葵', '青木 蓮']);
+    assert.equal((await vote(inA, child)).status, 200);
+    assert.equal((await inA.ok.get(`C/posts/${post.id}`)).unanswered, false);
+    assert.equal(await turnout(), '1/3');
+
+    await admin.ok.delete(`C/children/${added.id}`);
+    const vouchedFor = await add(admin, '青木 空', { householdId: inA.householdId });
+    assert.equal((await vote(inA, vouchedFor)).status, 200);
+    assert.equal(await turnout(), '2/4');
+  });
+
+  test(`a child keeps one ballot in ${kind} vote however they leave and come back`, async () => {
+    const { admin, inA, A, child, post, add, askedIn, turnout, vote } = await openChildVote(anonymous);
+    for (const groupIds of [[], [A]]) await inA.ok.patch(`C/children/${child.id}`, { groupIds });
+    await inA.ok.delete(`C/children/${child.id}`);
+    const again = await add(inA, '青木 蓮');
+    assert.equal((await vote(inA, again)).status, 200);
+    assert.equal(await turnout(), '1/3');
+
+    // The removed entry has handed its ballot over, so its name brings no second one.
+    await inA.ok.patch(`C/children/${again.id}`, { name: '青木 陸' });
+    const namesake = await add(inA, '青木 蓮');
+    assert.deepEqual(await askedIn(post), ['青木 陸']);
+
+    for (const { id } of [namesake, again]) await admin.ok.delete(`C/children/${id}`);
+    const text = `クラス,児童名,保護者名,連絡先\nA,青木 陸,${inA.name},${inA.email}`;
+    assert.equal((await admin.ok.post('C/roster/import', { text })).childrenAdded, 1);
+    const [returned] = (await inA.ok.get(`C/posts/${post.id}`)).respondents;
+    assert.equal(returned.answered, true);
+    assert.equal((await vote(inA, returned)).status, 200);
+    assert.equal(await turnout(), '1/3');
+  });
+}

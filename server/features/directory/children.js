@@ -45,15 +45,14 @@ const groupsFor = (tx, member, heldIds, groupIds) =>
 const logFor = (tx, member, household, action) =>
   logAction(tx, member, action, { subjectId: household.members[0].id });
 
-/** A child who is removed and added again keeps their answers, and so is not counted twice. */
-async function resumeAnswers(change, childId) {
-  const merges = await change.tx.rows(
-    `SELECT former.id AS from_id, added.id AS into_id FROM children added JOIN children former USING (household_id, name_key)
-     WHERE added.id = $1 AND former.status = 'removed'`,
-    [childId],
-  );
-  if (merges.length > 0) await change.announce('entriesWillMerge', { kind: 'child', merges });
-}
+/** `changeDirectory` for one child. Others hear when it is of the caller's own household, whatever their role. */
+const changeChild = (context, tx, { id: childId, householdId, isNew }, work) =>
+  changeDirectory(context, tx, context.member, async (change) => {
+    const isOwn = householdId === context.member.householdId;
+    if (isOwn && !isNew) await change.announce('ownChildWillChange', { childId });
+    await work(change);
+    if (isOwn) await change.announce('ownChildChanged', { childId, isNew });
+  });
 
 export async function addChild(context, tx) {
   const { member, body } = context;
@@ -65,9 +64,8 @@ export async function addChild(context, tx) {
   const earlier = await readChild(tx, member.communityId, id);
   if (earlier) return asRepeatOf(earlier, { ...child, groupIds });
 
-  await changeDirectory(context, tx, member, async (change) => {
+  await changeChild(context, tx, { ...child, isNew: true }, async (change) => {
     await addChildren(change, [child]);
-    await resumeAnswers(change, id);
     await placeChildren(change, movesBetween(id, [], groupIds));
   });
   await logFor(tx, member, household, 'child_added');
@@ -84,7 +82,7 @@ export async function editChild(context, tx) {
   const edited = { ...child, ...fields };
   const household = await requirePlaceIn(tx, member, edited.householdId, edited);
 
-  await changeDirectory(context, tx, member, async (change) => {
+  await changeChild(context, tx, edited, async (change) => {
     await updateChildren(change, [{ id: child.id, ...fields }]);
     if (groupIds) await placeChildren(change, movesBetween(child.id, child.groupIds, groupIds));
   });
@@ -100,7 +98,7 @@ export async function removeChild(context, tx) {
   const groups = await readLiveGroups(tx, member.communityId);
   const assigned = groups.find(({ id, selfJoin }) => !selfJoin && child.groupIds.includes(id));
   if (assigned && !member.isAdmin) throw new Refusal(403, 'group_is_assigned', { name: assigned.name });
-  await changeDirectory(context, tx, member, (change) => removeChildren(change, [child.id]));
+  await changeChild(context, tx, child, (change) => removeChildren(change, [child.id]));
   await logFor(
     tx,
     member,

@@ -7,6 +7,20 @@ function noteChildren(change, rows) {
   change.note({ children, households });
 }
 
+const FIND_RETURNED = `
+  SELECT * FROM (
+    SELECT former.id AS from_id, (
+      SELECT id FROM children WHERE household_id = former.household_id
+        AND (name_key = former.name_key AND status = 'active') IS TRUE LIMIT 1) AS into_id
+    FROM children former WHERE household_id = ANY($1) AND (status = 'removed' AND name_key <> '') IS TRUE OFFSET 0
+  ) namesakes WHERE into_id IS NOT NULL`;
+
+/** A child who was removed and is in their household again keeps their answers, and so is not counted twice. */
+export async function resumeAnswers(change, householdIds) {
+  const merges = await change.tx.rows(FIND_RETURNED, [householdIds]);
+  if (merges.length > 0) await change.announce('entriesWillMerge', { kind: 'child', merges });
+}
+
 /** Each is `{id, householdId, name, reading?, number?}`, of a household that exists. */
 export async function addChildren(change, children) {
   if (children.length === 0) return;
@@ -18,6 +32,7 @@ export async function addChildren(change, children) {
     [change.communityId, ids, householdIds, numbers, ...nameColumns(names, readings)],
   );
   await tellPlannerOf(change, children, 'children');
+  await resumeAnswers(change, householdIds);
   change.note({ created: ids, households: householdIds });
 }
 

@@ -1,5 +1,5 @@
 import { columnsOf } from './changes.js';
-import { mergeNamesakeChildren } from './children.js';
+import { mergeNamesakeChildren, resumeAnswers } from './children.js';
 
 /** Makes those of the households that do not exist yet. */
 export async function ensureHouseholds(change, householdIds) {
@@ -45,6 +45,7 @@ export async function mergeHouseholds(change, merges) {
   await change.announce('entriesWillMerge', { kind: 'household', merges });
   await change.tx.run(MERGE_HOUSEHOLDS, [fromIds, intoIds]);
   await mergeNamesakeChildren(change, intoIds);
+  await resumeAnswers(change, intoIds);
   change.note({ households: [...fromIds, ...intoIds] });
 }
 

@@ -8,6 +8,10 @@ const RECORD_ANONYMOUS_AUDIENCE = `
   SELECT $1, $2, respondent_id FROM post_respondents($2)
   WHERE (respondent_id IN (SELECT respondent_id FROM anonymous_audiences WHERE post_id = $2)) IS FALSE`;
 
+const MOVE_IN_ANONYMOUS_AUDIENCES = `
+  UPDATE anonymous_audiences asked SET respondent_id = $3 WHERE post_id = ANY($1) AND respondent_id = $2
+    AND (SELECT true FROM anonymous_audiences WHERE post_id = asked.post_id AND respondent_id = $3) IS NULL`;
+
 const postsTakingAnswers = (tx, communityId) =>
   tx.rows(
     `SELECT id, anonymous FROM posts
@@ -24,6 +28,14 @@ export const hooks = {
   async membershipsChanged({ realtime }, tx, { communityId }) {
     const postIds = (await postsTakingAnswers(tx, communityId)).map(({ id }) => id);
     tx.afterCommit(() => audienceChanged(realtime, postIds));
+  },
+
+  // A child who is added again is counted once. Of two who were both asked, both stay.
+  async entriesWillMerge(services, tx, { communityId, kind, merges }) {
+    if (kind !== 'child') return;
+    const postIds = (await postsTakingAnswers(tx, communityId)).map(({ id }) => id);
+    for (const { fromId, intoId } of merges)
+      await tx.run(MOVE_IN_ANONYMOUS_AUDIENCES, [postIds, fromId, intoId]);
   },
 
   postEdited({ realtime }, tx, { post }) {
