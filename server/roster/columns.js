@@ -1,7 +1,7 @@
 import { ROSTER_LIMITS } from '../../domain/roster.js';
 import { comparisonKey } from '../../domain/text.js';
+import { groupBy } from '../platform/grouping.js';
 import { holdsContact, looksLikeEmail } from './contacts.js';
-import { indexBy } from './grouping.js';
 import { isTick } from './groupNames.js';
 import {
   isGuardians,
@@ -14,6 +14,7 @@ import {
   roleOfHeading,
   seniority,
 } from './headings.js';
+import { kanaKey } from './names.js';
 import { saysLeft } from './status.js';
 import { mostly } from './table.js';
 
@@ -73,12 +74,23 @@ function readsOthers(reading, name, contacts, people) {
   const rows = people.filter(
     ({ cells }) => cells[reading.index] && contacts.some(({ index }) => cells[index]),
   );
-  const byPerson = indexBy(rows, ({ cells }) => [
-    [name, ...contacts].map(({ index }) => cells[index]).join(),
-  ]);
+  const byPerson = groupBy(rows, ({ cells }) => [name, ...contacts].map(({ index }) => cells[index]).join());
   const readingsOf = (own) => new Set(own.map(({ cells }) => comparisonKey(cells[reading.index])));
   const repeated = [...byPerson.values()].filter((own) => own.length > 1);
   return repeated.filter((own) => readingsOf(own).size > 1).length > repeated.length / 2;
+}
+
+/** How many rows' readings end as their names do, in kana: たかはし さくら and 髙橋 さくら. */
+const countEchoes = (reading, name, people) =>
+  people.slice(0, SAMPLE_ROWS).filter(({ cells }) => {
+    const [ending] = kanaKey(cells[name.index] ?? '').match(/[ぁ-ゖー]{2,}$/) ?? [];
+    return ending && kanaKey(cells[reading.index] ?? '').endsWith(ending);
+  }).length;
+
+/** Above 0 where the names that are written in kana show a reading to be the children's, and below for the adults'. */
+function leaningOf(reading, { adults, children }, people) {
+  const echoesOf = (names) => Math.max(0, ...names.map((name) => countEchoes(reading, name, people)));
+  return echoesOf(children) - echoesOf(adults);
 }
 
 /** Furigana is of the person whom its heading names, or else of the name beside it, unless the rows deny that. */
@@ -91,8 +103,11 @@ function chooseReadings(columns, { adults, children }, contacts, people) {
       ? names.find(({ index }) => index > reading.index)
       : names.findLast(({ index }) => index < reading.index);
     const rank = seniority(reading.heading);
-    const seemsChilds = () =>
-      children.includes(beside) || (beside && readsOthers(reading, beside, contacts, people));
+    function seemsChilds() {
+      const leaning = leaningOf(reading, { adults, children }, people);
+      if (leaning !== 0) return leaning > 0;
+      return children.includes(beside) || (beside && readsOthers(reading, beside, contacts, people));
+    }
     const isChilds = children.length > 0 && (rank === 0 ? seemsChilds() : rank < 0);
     const isOfUnusedName = withRole(columns, 'name').some(
       (column) => column.index === reading.index + (areAhead ? 1 : -1) && !names.includes(column),

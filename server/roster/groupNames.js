@@ -7,7 +7,7 @@ import { gradeOf, isGrade, isOffice, isWholeClass, roomOf } from './groupSpellin
 export const GROUP_SEPARATOR = '; ';
 
 const SEPARATOR = /[、､,，;；/／|\n]/;
-const ADDRESS_BOOKS_OWN = /^\* |^(my ?contacts|starred)$|^imported (on )?\d|にインポート/i;
+const ADDRESS_BOOKS_OWN = /^\*\s|^(my\s?contacts|starred)$|^imported\s(on\s)?\d|にインポート/i;
 const CLASS_AND_MORE =
   /^([\d０-９一二三四五六]\s*(?:年.{1,4}?組|[-－ーの・･][\d０-９]{1,2}(?![\d０-９])組?))(.+)$/;
 const CLASS_UNITS = ['組', 'クラス'];

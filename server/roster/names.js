@@ -19,11 +19,16 @@ export const hasLostCharacter = (name) => LOST_CHARACTER.test(name);
 /** A title, total or note that stands in the column of names. */
 export const isNotAName = (text) => NOT_A_NAME.test(text);
 
-/** Joins `{value, isFamilyName}` parts. A Japanese family name comes first, whatever the order of the columns. */
+/**
+ * Joins `{value, isFamilyName, heading?}` parts. Whatever the order of the columns, a Japanese family name comes first,
+ * and any other comes last under English headings.
+ */
 export function wholeName(parts) {
   const filled = parts.filter(({ value }) => value);
   if (filled.some(({ value }) => JAPANESE.test(value)))
     filled.sort((one, other) => other.isFamilyName - one.isFamilyName);
+  else if (filled.every(({ heading = '' }) => /name/i.test(heading)))
+    filled.sort((one, other) => one.isFamilyName - other.isFamilyName);
   return filled
     .map(({ value }) => value)
     .join(' ')

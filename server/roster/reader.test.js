@@ -71,6 +71,30 @@ test("a neighbourhood's list has people on paper, and leaves out whoever has lef
 });
 
 const ROSTERS = {
+  'the last name in the first column, and no-break spaces in an address book’s own label': [
+    [
+      'Last Name,First Name,E-mail,Labels',
+      'Santos,Maria,a@example.jp,役員 ::: *\u00a0myContacts',
+      '森,愛,b@example.jp,',
+    ],
+    ['Maria Santos a@example.jp 役員', '森 愛 b@example.jp'],
+  ],
+  "a child's furigana after the guardian's name, as when the columns are reversed": [
+    [
+      'メール,保護者名,ふりがな,児童名',
+      'a@example.jp,森 愛,モリ サクラ,森 さくら',
+      'b@example.jp,林 薫,ハヤシ ヒカル,林 光',
+    ],
+    ['森 愛 a@example.jp / 森 さくら モリ サクラ', '林 薫 b@example.jp / 林 光 ハヤシ ヒカル'],
+  ],
+  "a guardian's furigana after the child's name": [
+    [
+      '児童名,ふりがな,保護者名,メール',
+      '森 陸,もり ゆかり,森 ゆかり,a@example.jp',
+      '林 光,はやし かおる,林 薫,b@example.jp',
+    ],
+    ['森 ゆかり もり ゆかり a@example.jp / 森 陸', '林 薫 はやし かおる b@example.jp / 林 光'],
+  ],
   'ditto marks and empty cells beside a sibling': [
     [
       'クラス,児童名,保護者名,メール',

@@ -83,7 +83,13 @@ function groupReader(speller) {
 }
 
 const nameIn = (columns, { valueOf }) =>
-  wholeName(columns.map((column) => ({ value: valueOf(column), isFamilyName: column.isFamilyName })));
+  wholeName(
+    columns.map((column) => ({
+      value: valueOf(column),
+      isFamilyName: column.isFamilyName,
+      heading: column.heading,
+    })),
+  );
 
 /** The children in one set of columns. A cell may hold several, and the classes then follow in the same order. */
 function readChildren(columns, row, groupsIn) {
