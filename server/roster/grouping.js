@@ -1,18 +1,12 @@
-/** Sorts items under each of their keys, one or several. Empty keys are skipped. */
-export function indexBy(items, keysOf) {
-  const index = new Map();
-  for (const item of items) {
-    const keys = keysOf(item);
-    for (const key of Array.isArray(keys) ? new Set(keys) : [keys]) {
-      if (!key) continue;
-      if (index.has(key)) index.get(key).push(item);
-      else index.set(key, [item]);
-    }
-  }
-  return index;
-}
+import { groupBy, groupByEach } from '../platform/grouping.js';
 
 export const distinct = (values) => [...new Set(values)];
+
+export const without = (some, others) => some.filter((each) => !others.includes(each));
+
+/** For finding people by what their cells hold, one value or several. An empty cell says nothing of who is who. */
+export const indexBy = (items, valuesOf) =>
+  groupByEach(items, (item) => distinct([].concat(valuesOf(item))).filter(Boolean));
 
 /** Tracks which items belong together. `sets()` gives them in the order of `items`. */
 export function createSets(items) {
@@ -28,6 +22,6 @@ export function createSets(items) {
     join(one, other) {
       if (rootOf(one) !== rootOf(other)) parents.set(rootOf(other), rootOf(one));
     },
-    sets: () => [...indexBy(items, rootOf).values()],
+    sets: () => [...groupBy(items, rootOf).values()],
   };
 }

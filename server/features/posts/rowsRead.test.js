@@ -3,6 +3,7 @@ import { after, test } from 'node:test';
 import { feedQuery } from '../../../domain/postInputs.js';
 import { readMember } from '../../platform/access.js';
 import { startTestServer } from '../../testing/index.js';
+import { tablesReadWidely } from '../../testing/rowsRead.js';
 import { saveResponses } from '../answers/save.js';
 import { readFeed } from './feed.js';
 import { findPost } from './read.js';
@@ -31,9 +32,6 @@ const GROW = [
      FROM membership_groups WHERE group_id = $2 RETURNING community_id, post_id, membership_id)
    INSERT INTO post_reads SELECT * FROM answered`,
 ];
-
-const rowsReadSoFar = (tx) =>
-  tx.rows('SELECT relname, seq_tup_read + idx_tup_fetch AS count FROM pg_stat_xact_user_tables ORDER BY 1');
 
 test('the feed, a post and an answer read few rows of a large community that was never analysed', async () => {
   const { id, inA, A, addChild } = await addSchool(server);
@@ -67,12 +65,7 @@ test('the feed, a post and an answer read few rows of a large community that was
     for (const [name, job] of Object.entries(jobs)) {
       // From its sixth run a prepared statement may change to a plan made for any values.
       for (let run = 0; run < 7; run++) {
-        const before = await rowsReadSoFar(tx);
-        await job();
-        (await rowsReadSoFar(tx)).forEach(({ relname, count }, place) => {
-          const read = count - before[place].count;
-          if (read >= CROWD / 3) tooMany.add(`${name}: ${read} of ${relname}`);
-        });
+        for (const read of await tablesReadWidely(tx, CROWD / 3, job)) tooMany.add(`${name}: ${read}`);
       }
     }
     assert.deepEqual([...tooMany], []);

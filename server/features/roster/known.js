@@ -1,4 +1,4 @@
-import { indexBy } from '../../roster/grouping.js';
+import { groupBy } from '../../platform/grouping.js';
 import { mapGently } from '../../roster/pacing.js';
 import { readExtraColumns } from '../members/extraColumns.js';
 import { readLiveGroups } from '../members/groups.js';
@@ -48,14 +48,17 @@ export async function readDirectory(db, communityId) {
   );
   const groups = await readLiveGroups(db, communityId);
   const groupNames = new Map(groups.map(({ id, name }) => [id, name]));
-  const held = indexBy(rows.held, ({ holderId, groupId }) => groupNames.has(groupId) && holderId);
+  const held = groupBy(
+    rows.held.filter(({ groupId }) => groupNames.has(groupId)),
+    ({ holderId }) => holderId,
+  );
   const groupsOf = (id) => {
     const own = held.get(id) ?? [];
     const names = (some) => some.map(({ groupId }) => groupNames.get(groupId));
     return { groups: names(own), importedGroups: names(own.filter(({ imported }) => imported)) };
   };
   const invited = new Map(rows.invites.map(({ membershipId, destination }) => [membershipId, destination]));
-  const extras = indexBy(rows.extras, ({ membershipId }) => membershipId);
+  const extras = groupBy(rows.extras, ({ membershipId }) => membershipId);
   const numbers = new Map(rows.numbers.map(({ id, number }) => [id, number]));
 
   const households = new Map();
