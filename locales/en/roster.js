@@ -239,7 +239,8 @@ export default {
     roster_bad_quote: 'A quotation mark (") on line {{line}} is out of place or not closed.',
     roster_sheets_differ:
       'The sheet “{{name}}” has other headings than “{{first}}”. Please import them separately.',
-    roster_too_many_rows: 'A roster can have at most {{max, number}} rows. Please split it.',
+    roster_too_many_rows:
+      'A roster can have at most {{max, number}} rows. Split it into files that each have the heading row, with each household in one file, and import them in turn.',
     roster_too_many_adults:
       'The household on line {{line}} has more than {{max}} adults. Please check the rows that share its contact or number.',
     roster_too_many_children:

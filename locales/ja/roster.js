@@ -225,7 +225,8 @@ export default {
       'パスワード付き、または古い形式（.xls）のファイルです。パスワードなしの .xlsx で保存し直してください。',
     roster_bad_quote: '{{line}}行目の引用符（"）が閉じていないか、位置が正しくありません。',
     roster_sheets_differ: 'シート「{{name}}」は「{{first}}」と見出しが違います。別々に取り込んでください。',
-    roster_too_many_rows: '名簿は{{max, number}}行までです。分けて取り込んでください。',
+    roster_too_many_rows:
+      '名簿は{{max, number}}行までです。世帯の途中で切らないようにファイルを分け、それぞれに見出しの行を付けて、順に取り込んでください。',
     roster_too_many_adults:
       '{{line}}行目の世帯の大人が{{max}}人を超えます。同じ連絡先や世帯番号の行を確かめてください。',
     roster_too_many_children:

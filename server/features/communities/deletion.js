@@ -1,6 +1,7 @@
 import { RESTORE_DAYS } from '../../../domain/communities.js';
 import { PICKER_PATH } from '../../../domain/picker.js';
 import { isSameText } from '../../../domain/text.js';
+import { ACTIVE_MEMBERSHIPS } from '../../platform/access.js';
 import { queueMessages } from '../../platform/messages/queue.js';
 import { pageByInstant } from '../../platform/paging.js';
 import { rooms } from '../../platform/realtime/rooms.js';
@@ -89,11 +90,14 @@ export function restoreCommunity(context) {
   const { userId } = context.session;
   return context.db.transaction(async (tx) => {
     await lockCommunity(tx, communityId);
-    const admin = await tx.one(
-      `SELECT m.id, m.community_id FROM ${RESTORERS} WHERE c.id = $1 AND m.user_id = $2`,
-      [communityId, userId],
-    );
-    await setDeleted(context, tx, found(admin), false);
+    const findAdminIn = (memberships) =>
+      tx.one(
+        `SELECT m.id, m.community_id FROM ${memberships} WHERE c.id = $1 AND m.user_id = $2 AND m.role = 'admin'`,
+        [communityId, userId],
+      );
+    // A repeat, or a second administrator, finds it restored already.
+    if (!(await findAdminIn(ACTIVE_MEMBERSHIPS)))
+      await setDeleted(context, tx, found(await findAdminIn(RESTORERS)), false);
     return readCommunity(tx, communityId, userId);
   });
 }

@@ -115,6 +115,8 @@ test('within 30 days any of its administrators, and nobody else, brings it back 
   }
   assert.deepEqual(await idsAt(deputy, '/api/deleted-communities'), [school.id]);
   assert.equal((await restore(deputy, school)).body.name, NAME);
+  assert.equal((await restore(deputy, school)).body.name, NAME, 'a repeat succeeds');
+  assertRefused(await restore(school.inA, school), 404, 'not_found');
   assert.deepEqual(await titlesFor(school.inA), ['出欠']);
   assert.equal((await storedFiles(school)).length, 2);
   assert.deepEqual(await idsAt(deputy, '/api/deleted-communities'), []);

@@ -133,6 +133,17 @@ for (const [departure, depart] of Object.entries(DEPARTURES)) {
   });
 }
 
+test('an unused administrator invite does not undo a demotion', async () => {
+  const { admin, addMember } = await server.addCommunity();
+  const [deputy, next] = [await addMember(), await addMember()];
+  const spare = await sendInvite(server, admin, { destination: deputy.email, role: 'admin' });
+  const offer = await sendInvite(server, admin, { destination: next.email, role: 'admin' });
+  for (const role of ['admin', 'member']) await admin.ok.patch(`C/members/${deputy.id}`, { role });
+  assertRefused(await accept(deputy, spare), 404, 'invite_unknown');
+  await admin.ok.patch(`C/members/${next.id}`, { displayName: '次期 会長' });
+  assert.equal((await accept(next, offer)).body.role, 'admin');
+});
+
 test('a member invite never demotes an administrator or renames them', async () => {
   const { admin } = await server.addCommunity();
   const { body } = await accept(

@@ -2,7 +2,7 @@ import { voidRequests } from './joining/deciding.js';
 import { announceWaitingRequests, sendApproval, sendDecline, sendWaitingCount } from './joining/messages.js';
 import { joiningRoutes } from './joining/routes.js';
 import { dropInvites, mergeInvites } from './listed.js';
-import { eraseInvites, voidInvites } from './manage.js';
+import { eraseInvites, voidAdminInvitesTo, voidInvites } from './manage.js';
 import { forgetStaleInvites } from './retention.js';
 import { inviteRoutes } from './routes.js';
 import { queuePutOffInvites, renewUnsentInvites, sendInvite } from './sending.js';
@@ -19,6 +19,7 @@ export default {
   ],
   hooks: {
     ...waitingNoteHooks,
+    adminsDemoted: voidAdminInvitesTo,
     entriesWillMerge: mergeInvites,
     peopleWillBeErased: dropInvites,
     accountWillBeDeleted: eraseInvites,

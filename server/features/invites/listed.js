@@ -1,5 +1,6 @@
 import { channelOf } from '../../platform/destination.js';
 import { columnsOf } from '../members/changes.js';
+import { INVITE_REACHES } from '../members/membership.js';
 import { placeAdults } from '../members/placements.js';
 import { invitePeople } from './manage.js';
 import { signalInvites } from './sending.js';
@@ -10,13 +11,16 @@ import { signalInvites } from './sending.js';
 // It would read that index whole for each person; roster/longRoster.test.js counts the rows.
 
 /**
- * Someone's contacts once `destination` replaces the one that invitations go to: their address, or else their number.
- * Null clears both.
+ * Someone's contacts once `destination` takes the place of `replaced`, by default the one that invitations go to:
+ * their address, or else their number. Null clears both.
  */
-export function contactsWith({ email, phone }, destination) {
+export function contactsWith({ email = null, phone = null }, destination, replaced = email ?? phone) {
   if (!destination) return { email: null, phone: null };
-  if (channelOf(destination) === 'sms') return { email: null, phone: destination };
-  return { email: destination, phone: email ? phone : null };
+  return {
+    email: email === replaced ? null : email,
+    phone: phone === replaced ? null : phone,
+    [channelOf(destination) === 'sms' ? 'phone' : 'email']: destination,
+  };
 }
 
 const DROP_MISADDRESSED = `
@@ -41,16 +45,16 @@ export async function replaceContacts(change, people) {
 }
 
 /**
- * Who has each of these destinations in the community, as a map to `{membershipId, inviteId}`: a member's account,
- * a listed member's unused invitation, or a bare one.
+ * Who has each of these destinations in the community, as a map to `{membershipId, inviteId, hasLapsed}`: a member's
+ * account, a listed member's unused invitation, or a bare one.
  */
 export async function findHolders(db, communityId, destinations) {
   const holders = await db.rows(
     `SELECT given.destination, invite.id AS invite_id, coalesce(account.id, invite.membership_id) AS membership_id,
-       account.id IS NOT NULL AS is_member
+       account.id IS NOT NULL AS is_member, invite.has_lapsed
      FROM unnest($2::text[]) AS given (destination)
      LEFT JOIN LATERAL (
-       SELECT id, membership_id FROM invites
+       SELECT id, membership_id, NOT ${INVITE_REACHES} AS has_lapsed FROM invites
        WHERE destination = given.destination AND (community_id = $1) IS TRUE AND accepted_by IS NULL LIMIT 1) invite ON true
      LEFT JOIN LATERAL (
        SELECT id, status FROM memberships WHERE (community_id = $1) IS TRUE
@@ -88,7 +92,8 @@ const READ_UNINVITED = `
 /**
  * Invites those of the listed members who have a contact and no unused invitation, and gives the ids of those to whom
  * a message goes. A contact is invited once: for the first who has it, and not if it is a member's. A bare invitation
- * to it becomes theirs, with no new message. `change.services` is the context of an administrator's request.
+ * to it becomes theirs, with no new message unless it has lapsed. `change.services` is the context of an
+ * administrator's request.
  */
 export async function inviteListed(change, membershipIds, sending) {
   const { services, tx, communityId } = change;
@@ -98,7 +103,8 @@ export async function inviteListed(change, membershipIds, sending) {
   for (const person of candidates) {
     const holder = holders.get(person.destination);
     if (holder?.membershipId) continue;
-    (holder ? toAdopt : toInvite).push({ ...holder, ...person });
+    if (holder) toAdopt.push({ ...holder, ...person });
+    if (!holder || holder.hasLapsed) toInvite.push(person);
     holders.set(person.destination, person);
   }
   await adoptInvites(change, toAdopt);

@@ -5,6 +5,7 @@ import { readDestination } from '../../platform/destination.js';
 import { found, Refusal } from '../../platform/refusal.js';
 import { logAction } from '../members/actionLog.js';
 import { requireLiveGroups } from '../members/groups.js';
+import { reachOf } from '../members/membership.js';
 import { FRESH_EXPIRY } from './links.js';
 import { IS_WORTH_RESENDING, readInvite, STATUS } from './list.js';
 import { queueInvites, signalInvites } from './sending.js';
@@ -72,15 +73,31 @@ export function requireInvitable(context, typed) {
   return destination;
 }
 
-// Without this, inviting a listed member's address by hand would enter them a second time.
+// Of one household's adults who share the address, the first is invited.
 const FIND_LISTED = `
-  SELECT (array_agg(id))[1] FROM memberships m
+  SELECT (array_agg(id ORDER BY status, listing_order))[1] FROM memberships m
   WHERE $2 IN (listed_email, listed_phone) AND community_id = $1 AND status <> 'removed'
-  HAVING count(*) = 1 AND bool_and(user_id IS NULL
-    AND NOT EXISTS (SELECT FROM invites WHERE membership_id = m.id AND accepted_by IS NULL)
+  HAVING count(DISTINCT household_id) = 1 AND bool_and(${reachOf('m')} = 'paper')
+    AND NOT EXISTS (SELECT FROM invites WHERE destination = $2 AND community_id = $1 AND accepted_by IS NULL)
     AND NOT EXISTS (
       SELECT FROM users u JOIN memberships held ON held.user_id = u.id
-      WHERE $2 IN (u.email, u.phone) AND held.community_id = $1))`;
+      WHERE $2 IN (u.email, u.phone) AND held.community_id = $1)`;
+
+/**
+ * The listed member whom a new invitation to this address is for, and who would otherwise be entered a second time.
+ * It takes the place of one that has lapsed at their other contact.
+ */
+async function claimListed(context, tx, destination) {
+  const { communityId } = context.member;
+  const membershipId = await tx.value(FIND_LISTED, [communityId, destination]);
+  if (!membershipId) return null;
+  const lapsed = await tx.rows(
+    'DELETE FROM invites WHERE membership_id = $1 AND accepted_by IS NULL RETURNING destination',
+    [membershipId],
+  );
+  if (lapsed.length > 0) await signalInvites(context, tx, communityId, lapsed);
+  return membershipId;
+}
 
 // Without a client id, only its coming so soon tells a repeat from a wish to send the invitation again.
 const FIND_REPEATED = `
@@ -97,7 +114,7 @@ export async function inviteOne(context, tx) {
   const hasClientId = Boolean(body.clientId);
   const earlierId = await tx.value(FIND_REPEATED, [requestId, hasClientId, destination, member.communityId]);
   if (earlierId) return readInvite(tx, earlierId);
-  const membershipId = await tx.value(FIND_LISTED, [member.communityId, destination]);
+  const membershipId = await claimListed(context, tx, destination);
   await requireLiveGroups(tx, member.communityId, body.groupIds);
   const [{ id }] = await invitePeople(context, tx, body.role, [
     { ...body, id: hasClientId ? requestId : undefined, destination, membershipId },
@@ -177,6 +194,17 @@ export async function voidInvites(services, tx, { communityId, membershipIds }) 
        OR membership_id = ANY(ARRAY(SELECT id FROM memberships WHERE id = ANY($2) AND status = 'removed'))
        OR role = 'admin' AND inviter_id = ANY(ARRAY(
          SELECT id FROM memberships WHERE id = ANY($2) AND (status = 'removed' OR role <> 'admin'))))
+     RETURNING destination`,
+    [communityId, membershipIds],
+  );
+  if (voided.length > 0) await signalInvites(services, tx, communityId, voided);
+}
+
+/** Otherwise someone who was appointed while an invitation was open could undo their demotion with it. */
+export async function voidAdminInvitesTo(services, tx, { communityId, membershipIds }) {
+  const voided = await tx.rows(
+    `DELETE FROM invites WHERE community_id = $1 AND accepted_by IS NULL AND role = 'admin' AND destination = ANY(ARRAY(
+       SELECT unnest(ARRAY[u.email, u.phone]) FROM memberships m JOIN users u ON u.id = m.user_id WHERE m.id = ANY($2)))
      RETURNING destination`,
     [communityId, membershipIds],
   );

@@ -34,7 +34,7 @@ export async function readdressInvite(context, tx) {
   await signalInvites(context, tx, communityId, [old]);
   if (old.membershipId) {
     await changeDirectory(context, tx, member, (change) =>
-      replaceContacts(change, [{ id: old.membershipId, ...contactsWith(old, destination) }]),
+      replaceContacts(change, [{ id: old.membershipId, ...contactsWith(old, destination, old.destination) }]),
     );
   }
   await invitePeople(context, tx, old.role, [{ ...old, id, destination }]);

@@ -6,9 +6,11 @@ import { MEMBERSHIP_COLUMNS } from './membership.js';
 import { mergeMembers } from './merging.js';
 import { pairsOf, placeAdults } from './placements.js';
 
+// A housemate who returns at the same time counts too.
 const READ_ENTRIES = `
   SELECT id, user_id, role, status, display_name, household_id, (
-    SELECT count(*) FROM memberships WHERE household_id = m.household_id AND id <> m.id AND status <> 'removed'
+    SELECT count(*) FROM memberships
+    WHERE household_id = m.household_id AND id <> m.id AND (status <> 'removed' OR user_id = ANY($2))
   ) > 0 AS has_housemates
   FROM memberships m WHERE id = ANY($3) OR (user_id = ANY($2) AND community_id = $1)`;
 

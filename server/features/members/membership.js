@@ -15,10 +15,13 @@ export const liveGroupsAmong = (groupIds, column = 'id') => `ARRAY(
 export const liveGroups = (membership, column) =>
   liveGroupsAmong(`SELECT group_id FROM membership_groups WHERE membership_id = ${membership}.id`, column);
 
-/** `account`, `invited` or `paper`. An invitation that has expired or bounced reaches nobody. */
+/** Of a row of `invites`. One that has expired or bounced reaches nobody. */
+export const INVITE_REACHES = '(accepted_by IS NULL AND expires_at > now() AND undeliverable_reason IS NULL)';
+
+/** `account`, `invited` or `paper`. */
 export const reachOf = (membership) => `(CASE WHEN ${membership}.user_id IS NOT NULL THEN 'account'
-  WHEN (SELECT bool_or(accepted_by IS NULL AND expires_at > now() AND undeliverable_reason IS NULL)
-        FROM invites WHERE membership_id = ${membership}.id) THEN 'invited' ELSE 'paper' END)`;
+  WHEN (SELECT bool_or(${INVITE_REACHES}) FROM invites WHERE membership_id = ${membership}.id)
+  THEN 'invited' ELSE 'paper' END)`;
 
 /** That of its best-reached adult: the three happen to be in alphabetical order. */
 export const householdReach = (householdId) =>

@@ -123,5 +123,6 @@ export async function setRole(change, membershipIds, role) {
   );
   await requireAnAdmin(change);
   await logForEach(tx, actor, role === 'admin' ? 'member_promoted' : 'member_demoted', changedIds);
+  if (role !== 'admin') await change.announce('adminsDemoted', { membershipIds: changedIds });
   change.note({ adults: changedIds });
 }

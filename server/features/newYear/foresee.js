@@ -89,7 +89,7 @@ function sortChildren(plan, { groups, children }, { leavers, staying }, move) {
 }
 
 /**
- * An invitation ends with its leaver, and one to be an administrator when its sender stops being one.
+ * An invitation ends with its leaver, and one to be an administrator when its sender or its recipient steps down.
  * One that lists nobody is judged by its groups, as a member would be.
  */
 function sortInvitations(plan, { groups, invitations }, { leavers, admins }) {
@@ -98,7 +98,7 @@ function sortInvitations(plan, { groups, invitations }, { leavers, admins }) {
   const keepsNobody = isAmong([...plan.leaverGroupIds, ...plan.disregardedGroupIds]);
   function ends({ membershipId, role, inviterId, groupIds }) {
     if (isLeaver(membershipId)) return true;
-    if (role === 'admin') return !isAdmin(inviterId);
+    if (role === 'admin') return !isAdmin(inviterId) || plan.retiringAdminIds.includes(membershipId);
     return !membershipId && groupIds.some(isLeaving) && groupIds.every(keepsNobody);
   }
   const move = createMover(plan, groups, { leavesClassesOpen: false });

@@ -224,6 +224,16 @@ test('the preview names the administrator invitations that end when their sender
   assert.deepEqual((await deputy.ok.get('C/invites')).items, []);
 });
 
+test('the preview names an administrator invitation to someone who steps down', async () => {
+  const { admin, addMember } = await addSchool();
+  const deputy = await addMember({ name: '副会長', role: 'admin' });
+  await admin.ok.post('C/invites', { destination: deputy.email, role: 'admin' });
+  const plan = { retiringAdminIds: [deputy.id] };
+  assert.deepEqual(namesOf((await preview(admin, plan)).invitations.ending), ['副会長']);
+  await start(admin, plan);
+  assert.deepEqual((await admin.ok.get('C/invites')).items, []);
+});
+
 test('a printed code and its waiting applicant go on to the group of the same name, if there is one', async () => {
   for (const renewGroups of [true, false]) {
     const school = await addSchool();

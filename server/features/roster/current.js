@@ -2,17 +2,15 @@ import { memoize } from '../../../domain/memoize.js';
 import { prepared } from '../../platform/database/queries.js';
 import { readExtraColumns } from '../members/extraColumns.js';
 import { readLiveGroups } from '../members/groups.js';
+import { reachOf } from '../members/membership.js';
 
 // The directory as files and class lists show it: far less than an import is compared with.
 // A FULL JOIN, which is always hashed, and look-ups by key need no statistics. Lists of ids parse quicker as text.
 
 const ADULTS = prepared(`
   SELECT m.id, household_id, display_name AS name, reading, sort_key,
-    CASE WHEN user_id IS NULL THEN listed_email ELSE account.email END AS email,
-    CASE WHEN user_id IS NULL THEN listed_phone ELSE account.phone END AS phone,
-    CASE WHEN user_id IS NOT NULL THEN 'account'
-      WHEN (SELECT bool_or(accepted_by IS NULL) FROM invites WHERE membership_id = m.id) THEN 'invited'
-      ELSE 'paper' END AS reach,
+    coalesce(account.email, listed_email) AS email, coalesce(account.phone, listed_phone) AS phone,
+    ${reachOf('m')} AS reach,
     coalesce(held.groups, '') AS groups,
     CASE WHEN $2 THEN (SELECT json_object_agg(column_id, value) FROM extra_values WHERE membership_id = m.id) END AS extras
   FROM (SELECT * FROM memberships WHERE community_id = $1) m FULL JOIN (

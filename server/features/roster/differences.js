@@ -60,9 +60,11 @@ function comesBack(adult, { ask, t }) {
   );
 }
 
-function standingOf({ status, hasAccount, invited, isNew }) {
+function standingOf({ status, hasAccount, invited, hasLapsed, isNew }) {
   if (status !== 'active') return status === 'declined' ? 'declined' : 'former';
-  return hasAccount ? 'member' : invited ? 'invited' : isNew ? 'new' : 'paper';
+  if (hasAccount) return 'member';
+  if (invited) return hasLapsed ? 'paper' : 'invited';
+  return isNew ? 'new' : 'paper';
 }
 
 /** Gives the family's `writes`, and its `rows`: each adult with their `standing`, `changes` and `problem`. */

@@ -346,6 +346,20 @@ test('the directory, whole or by group, imports back with no change, however awk
   assert.match(String(await download(admin, 'members.csv')), /^\uFEFF"世帯番号".*"'=1\+1"/s);
 });
 
+test("the directory's file, split between households as the refusal of a long one says, changes nothing", async () => {
+  const { admin } = await communityWith({ text: SCHOOL });
+  const [heading, ...rows] = String(await download(admin, 'members.csv')).split('\r\n');
+  const refused = await admin.post(
+    'C/roster/preview',
+    formWith([heading, ...Array(5001).fill(rows[0])].join('\n')),
+  );
+  assertRefused(refused, 413, 'roster_too_many_rows');
+  assert.match(refused.body.error.message, /見出し|heading row/);
+  const isTakahashi = (row) => row.includes('髙橋');
+  for (const part of [rows.filter(isTakahashi), rows.filter((row) => !isTakahashi(row))])
+    assert.deepEqual(await imported(admin, formWith([heading, ...part].join('\n'))), {});
+});
+
 test("the directory's file can be edited, and builds the same directory elsewhere", async () => {
   const { admin, households } = await communityWith({ text: SCHOOL });
   const text = String(await download(admin, 'members.csv')).replace(/^.*山田 会長.*\r\n/m, '');
@@ -361,6 +375,42 @@ test("the directory's file can be edited, and builds the same directory elsewher
     '上田 舞 <mai@example.jp> 3年2組 / 上田 湊 3年2組',
     '原 誠 <hara@example.jp> 1年1組 / 原 結 1年1組',
   ]);
+});
+
+test("the directory's file keeps the listed number of someone who joined by e-mail", async () => {
+  const email = newAddress();
+  const { admin } = await communityWith({ text: `氏名,メール,携帯\n髙橋 花子,${email},090-6666-0001` });
+  const token = tokenIn((await server.gateways.next(email)).text);
+  await server.stranger.ok.post('/api/invites/confirm', { token });
+  const file = await download(admin, 'members.csv');
+  assert.match(String(file), /"髙橋 花子".*"090-?6666-?0001"/);
+  assert.deepEqual(await imported(admin, formWith(file)), {});
+});
+
+test('the file and the preview call nobody invited whose invitation has expired or bounced', async () => {
+  const [expired, bounced, live, bare] = Array.from({ length: 4 }, () => newAddress());
+  const rows = [`青木 一,${expired},`, `石田 二,${bounced},`, `上野 三,${live},`];
+  const { admin, preview } = await communityWith(list(...rows));
+  await admin.ok.post('C/invites', { destination: bare });
+  await queueEmptied(server.db);
+  await server.db.run('UPDATE invites SET expires_at = now() WHERE destination = ANY($1)', [[expired, bare]]);
+  await server.db.run(`UPDATE invites SET undeliverable_reason = 'address_refused' WHERE destination = $1`, [
+    bounced,
+  ]);
+
+  const lines = String(await download(admin, 'members.csv')).split('\n');
+  const saysInvited = (address) => lines.find((line) => line.includes(address)).includes('招待');
+  assert.deepEqual([expired, bounced, live].map(saysInvited), [false, false, true]);
+  const shown = (await preview(list(...rows, `江口 四,${bare},`))).rows;
+  assert.deepEqual(
+    shown.map(({ standing, willInvite, problem }) => [standing, willInvite, problem !== null]),
+    [
+      ['paper', false, true],
+      ['paper', false, true],
+      ['invited', false, false],
+      ['paper', false, true],
+    ],
+  );
 });
 
 test('class lists go by class number and then reading, without contacts', async () => {

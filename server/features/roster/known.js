@@ -2,6 +2,7 @@ import { groupBy } from '../../platform/grouping.js';
 import { mapGently } from '../../roster/pacing.js';
 import { readExtraColumns } from '../members/extraColumns.js';
 import { readLiveGroups } from '../members/groups.js';
+import { INVITE_REACHES } from '../members/membership.js';
 
 // The directory as a roster is compared with it. Each table is read by itself, since an import outruns the
 // planner's statistics and a join then goes quadratic.
@@ -22,13 +23,16 @@ const TABLES = {
   extras: 'SELECT membership_id, column_id, value FROM extra_values WHERE community_id = $1',
 };
 
+// Only the preview's words depend on it, so a bounce during an import is no reason to start again.
+const LAPSED = `SELECT destination FROM invites WHERE community_id = $1 AND accepted_by IS NULL AND NOT ${INVITE_REACHES}`;
+
 const FINGERPRINTS = [
   ...Object.values(TABLES),
   'SELECT id, name, self_join, position FROM groups WHERE community_id = $1 AND archived_at IS NULL',
   'SELECT id, name FROM extra_columns WHERE community_id = $1',
 ].map((table) => `SELECT sum(hash_record(each)) FROM (${table}) each`);
 
-/** Differs once anything that `readDirectory` reads has changed. */
+/** Differs once anything that an import's writes depend on has changed. */
 export async function readFingerprint(db, communityId) {
   const sums = [];
   for (const sql of FINGERPRINTS) sums.push(await db.value(sql, [communityId]));
@@ -47,6 +51,7 @@ export async function readDirectory(db, communityId) {
     }),
   );
   const groups = await readLiveGroups(db, communityId);
+  const lapsed = new Set(await db.column(LAPSED, [communityId]));
   const groupNames = new Map(groups.map(({ id, name }) => [id, name]));
   const held = groupBy(
     rows.held.filter(({ groupId }) => groupNames.has(groupId)),
@@ -76,6 +81,7 @@ export async function readDirectory(db, communityId) {
     person.accountContacts = [person.accountEmail, person.accountPhone].filter(Boolean);
     person.hasAccount = person.accountContacts.length > 0;
     person.invited = invited.get(person.id);
+    person.hasLapsed = lapsed.has(person.invited);
     person.contacts = [...person.accountContacts, person.email, person.phone, person.invited].filter(Boolean);
     person.extras = Object.fromEntries(
       (extras.get(person.id) ?? []).map(({ columnId, value }) => [columnId, value]),
@@ -90,7 +96,7 @@ export async function readDirectory(db, communityId) {
     children,
     bareInvites: rows.invites
       .filter(({ membershipId }) => !membershipId)
-      .map((invite) => ({ ...invite, ...groupsOf(invite.id) })),
+      .map((invite) => ({ ...invite, ...groupsOf(invite.id), hasLapsed: lapsed.has(invite.destination) })),
     groups,
     extraColumns: await readExtraColumns(db, communityId),
   };

@@ -65,7 +65,8 @@ function compareContacts(adult, entry, writes, note, context) {
     });
   }
   if (willInvite) writes.invited.push(id);
-  if (staysInvited && adult.contacts.length === 0)
+  const isReached = staysInvited && !entry.hasLapsed;
+  if (isReached && adult.contacts.length === 0)
     adult.notes.push(t('rosterNotes.stillInvited', { contact: asDialled(entry.invited) }));
 
   const holder = adult.destination && holderOf(adult.destination);
@@ -79,7 +80,7 @@ function compareContacts(adult, entry, writes, note, context) {
   if (taken && !(holder.household && holder.household === entry.household))
     adult.notes.push(t('rosterNotes.contactTaken'));
   const problem =
-    willInvite || staysInvited ? null : taken || adult.cause || t('rosterProblems.notInvitedAgain');
+    willInvite || isReached ? null : taken || adult.cause || t('rosterProblems.notInvitedAgain');
   return { email, phone, willInvite, problem };
 }
 

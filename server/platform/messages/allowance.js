@@ -3,7 +3,7 @@ import { groupBy } from '../grouping.js';
 import { MESSAGE_LANES } from '../lanes.js';
 
 // Anyone may register a community, so until the host trusts one it sends no SMS, and little mail to strangers.
-export const MAILS_A_DAY = { eachCommunity: 20, inAll: 200 };
+const MAILS_A_DAY = { eachCommunity: 20, inAll: 200 };
 
 const A_DAY_AGO = `now() - interval '24 hours'`;
 const URGENT_LANES = MESSAGE_LANES.filter(({ urgency }) => urgency === 'urgent').map(({ name }) => name);

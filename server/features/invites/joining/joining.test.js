@@ -209,3 +209,16 @@ test('an applicant is attached to the listed member whom the administrator picks
   assert.deepEqual((await admin.ok.get('C/invites')).items, []);
   assertRefused(await approveAsListed(asked[1]), 400, 'not_listed');
 });
+
+test('two who once shared a household, and are approved together, each return alone', async () => {
+  const { admin, addMember, link } = await withLink();
+  const first = await addMember();
+  const second = await addMember({ householdId: first.householdId });
+  await admin.ok.post('C/members/remove', { membershipIds: [first.id, second.id] });
+  await decide(admin, 'approve', await ask(first, link), await ask(second, link));
+  for (const { id, ok } of [first, second])
+    assert.deepEqual(
+      (await ok.get('C/household')).members.map((member) => member.id),
+      [id],
+    );
+});
