@@ -16,7 +16,10 @@ function watchListOf(realtime) {
 
 function watch(realtime, postIds, news) {
   const watchList = watchListOf(realtime);
-  for (const postId of postIds) watchList.set(postId, { ...watchList.get(postId), ...news });
+  for (const postId of postIds) {
+    if (!watchList.has(postId)) watchList.set(postId, { changes: 0 });
+    Object.assign(watchList.get(postId), news).changes++;
+  }
 }
 
 export const answersChanged = (realtime, postIds) => watch(realtime, postIds, { tellsMembers: true });
@@ -71,16 +74,17 @@ async function updatesOf(tx, postId, tellsMembers) {
  */
 async function sendTallies({ db, realtime }) {
   const watchList = watchListOf(realtime);
-  for (const postId of [...watchList.keys()]) {
-    const watched = watchList.get(postId);
+  for (const [postId, watched] of [...watchList]) {
+    const counted = watched.changes;
     const updates = await db.atOneMoment((tx) => updatesOf(tx, postId, watched.tellsMembers));
-    const changed = [...updates].filter(
-      ([key, update]) => !isDeepStrictEqual(update, watched.sent?.get(key)),
+    // Two changes may have undone each other, and a screen may have fetched the figure between them.
+    const due = [...updates].filter(
+      ([key, update]) => watched.changes > 1 || !isDeepStrictEqual(update, watched.sent?.get(key)),
     );
-    realtime.emitEach(changed.map(([, update]) => update));
-    if (changed.length > 0) watch(realtime, [postId], { sent: updates });
-    // A change during the count would have replaced the entry.
-    else if (watchList.get(postId) === watched) watchList.delete(postId);
+    realtime.emitEach(due.map(([, update]) => update));
+    watched.sent = updates;
+    watched.changes -= counted;
+    if (due.length === 0 && watched.changes === 0) watchList.delete(postId);
   }
 }
 

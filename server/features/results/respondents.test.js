@@ -200,7 +200,6 @@ test('an edited application keeps its turn and time, and one who leaves the audi
   assert.deepEqual(await turns(), ['馬場1', '青木2']);
   assert.deepEqual((await csv(post))[1], ['馬場', 'B', '午前', '遅れます', '2027-04-01 09:00:00']);
 
-  // A figure is sent only when it differs from the last one sent, which may be from before the second application.
   await socket.waitFor('tally:update', ({ responders }) => responders === 2);
   await move(inB, []);
   assert.deepEqual(await turns(), ['青木1']);

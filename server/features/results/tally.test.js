@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { percentOf } from '../../../domain/responses.js';
 import { assertRefused, eventually, startTestServer } from '../../testing/index.js';
+import { answersChanged, tallyTask } from './liveTally.js';
 import { addSchool, choose } from './testing.js';
 
 const server = await startTestServer();
@@ -194,6 +195,19 @@ test('administrators hear the tally; its audience hears only the count of a recr
     [1, 0].map((responders) => ({ communityId: id, postId: recruitment.id, responders })),
   );
   assert.deepEqual(toB.payloads('tally:update'), []);
+});
+
+test('a figure is sent again when two changes have undone each other', async () => {
+  const { inA, publish } = await addSchool(server);
+  const post = await publish({ type: 'survey' });
+  const sent = [];
+  const services = { db: server.db, realtime: { emitEach: (updates) => sent.push(updates.length) } };
+  await choose(inA, post, '賛成');
+  for (const changes of [1, 2, 1, 0]) {
+    for (let count = 0; count < changes; count++) answersChanged(services.realtime, [post.id]);
+    await tallyTask.run(services);
+  }
+  assert.deepEqual(sent, [1, 1, 0]);
 });
 
 test('a burst of answers loses none, and its few events end on the true figure', async () => {
