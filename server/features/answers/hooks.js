@@ -1,4 +1,5 @@
 import { readPost } from '../posts/read.js';
+import { answersChanged } from '../results/liveTally.js';
 import { keepChildsBallots, moveChildsBallots, withholdNewBallots } from './childBallots.js';
 import { moveBallotTies, tieAdultsToBallots } from './householdBallots.js';
 import { tellOfAnswers } from './save.js';
@@ -23,22 +24,28 @@ async function freePlaces(services, tx, { communityId }) {
   }
 }
 
-/**
- * Of two entries' responses, their own outranks an entered one, and then the later the earlier.
- * Two secret ballots both stay: dropping one would show in the turnout that both had voted.
- */
-async function followMerges(services, tx, { communityId, kind, merges }) {
+// Of two entries' responses, their own outranks an entered one, and then the later the earlier. It keeps the
+// earlier turn. Two secret ballots both stay: dropping one would show in the turnout that both had voted.
+const KEEP_ONE_RESPONSE = `
+  WITH dropped AS (
+    DELETE FROM responses WHERE (post_id, respondent_id) IN (
+      SELECT r.post_id, (array_agg(r.respondent_id ORDER BY r.via <> 'entered', r.updated_at))[1]
+      FROM responses r JOIN posts p ON p.id = r.post_id AND p.status = 'open' AND NOT p.anonymous
+      WHERE r.membership_id IN ($1, $2) OR r.household_id IN ($1, $2) OR r.child_id IN ($1, $2)
+      GROUP BY r.post_id HAVING count(*) = 2)
+    RETURNING post_id, respondent_id, arrival, created_at)
+  UPDATE responses kept
+  SET arrival = least(kept.arrival, dropped.arrival), created_at = least(kept.created_at, dropped.created_at)
+  FROM dropped
+  WHERE kept.post_id = dropped.post_id AND kept.respondent_id = CASE dropped.respondent_id WHEN $1 THEN $2 ELSE $1 END
+  RETURNING kept.post_id`;
+
+async function followMerges({ realtime }, tx, { communityId, kind, merges }) {
   for (const { fromId, intoId } of merges) {
     if (kind === 'household') await moveBallotTies(tx, { fromId, intoId });
     if (kind === 'child') await moveChildsBallots(tx, communityId, { fromId, intoId });
-    await tx.run(
-      `DELETE FROM responses WHERE (post_id, respondent_id) IN (
-         SELECT r.post_id, (array_agg(r.respondent_id ORDER BY r.via <> 'entered', r.updated_at))[1]
-         FROM responses r JOIN posts p ON p.id = r.post_id AND p.status = 'open' AND NOT p.anonymous
-         WHERE r.membership_id IN ($1, $2) OR r.household_id IN ($1, $2) OR r.child_id IN ($1, $2)
-         GROUP BY r.post_id HAVING count(*) = 2)`,
-      [fromId, intoId],
-    );
+    const postIds = await tx.column(KEEP_ONE_RESPONSE, [fromId, intoId]);
+    tx.afterCommit(() => answersChanged(realtime, postIds));
     await tx.run(
       `UPDATE responses r SET membership_id = CASE WHEN membership_id = $1 THEN $2::uuid END,
          household_id = CASE WHEN household_id = $1 THEN $2::uuid END,

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { assertRefused, startTestServer } from '../../testing/index.js';
+import { eventually } from '../../testing/wait.js';
 import { tokenIn } from '../invites/testing.js';
 import { addSchool, choose, fillIn } from '../results/testing.js';
 
@@ -25,6 +26,26 @@ test('an entered answer follows a merge, and gives way to the person’s own', a
   assert.deepEqual(await answersTo(school, both), [[inA.id, '反対']]);
   assert.equal(await figures(both), '1/3: 0 1');
   assert.equal((await inA.ok.get(`C/posts/${entered.id}`)).unanswered, false);
+});
+
+test('two entries that both applied keep the earlier turn, and the audience hears of the free place', async () => {
+  const { admin, inA, inB, addListed, publish, read } = await addSchool(server);
+  const listed = await addListed();
+  const post = await publish({ type: 'recruitment', capacity: 3 });
+  const socket = await inB.connect();
+  await fillIn(admin, post, listed.id, []);
+  for (const person of [inB, inA]) await fillIn(person, post, person.id, []);
+  await socket.waitFor('tally:update', ({ responders }) => responders === 3);
+  await admin.ok.post(`C/members/${listed.id}/merge`, { fromId: inA.id });
+  const { items } = await read(post, 'responses');
+  assert.deepEqual(
+    items.map(({ respondentId, turn }) => [respondentId, turn]),
+    [
+      [inA.id, 1],
+      [inB.id, 2],
+    ],
+  );
+  await eventually(() => socket.payloads('tally:update').at(-1).responders === 2);
 });
 
 test('answers follow joined households and merged children', async () => {
