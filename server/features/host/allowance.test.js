@@ -76,7 +76,8 @@ test("resending counts; mail to a community's own members does not, and their SM
   const { id, admin, addMember } = await server.addCommunity();
   const [parent, grandfather] = [await addMember(), await addMember({ phone: newNumber() })];
   const target = newAddress();
-  for (let times = 0; times < 22; times++) await invite(admin, [target]);
+  for (let times = 0; times < 22; times++)
+    await admin.ok.post('C/invites', { destination: target, clientId: crypto.randomUUID() });
   await admin.ok.post('C/posts', postOf({ urgent: true }));
   const counts = () => Promise.all([target, parent.email, grandfather.phone].map((to) => countSentTo([to])));
   assert.deepEqual(await counts(), [20, 1, 0]);
