@@ -114,7 +114,7 @@ export const presentResponse = (post, response) => ({
   via: response.via,
   savedBy: response.savedBy,
   revision: response.revision,
-  updatedAt: new Date(response.updatedAt).toISOString(),
+  updatedAt: response.updatedAt,
 });
 
 /** A respondent as replies show them to a member who may answer for them. */

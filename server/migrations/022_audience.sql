@@ -64,12 +64,12 @@ $$;
 
 -- What a post shows of a response.
 CREATE FUNCTION shown_of(r responses)
-RETURNS TABLE ("optionIds" uuid[], written jsonb, comment text, via text, "savedBy" json, revision integer, "updatedAt" timestamptz)
+RETURNS TABLE ("optionIds" uuid[], written jsonb, comment text, via text, "savedBy" json, revision integer, "updatedAt" text)
 LANGUAGE sql STABLE AS $$
   SELECT r.option_ids, r.written, r.comment, r.via,
     CASE WHEN r.saved_by IS NOT NULL THEN (
       SELECT json_build_object('id', id, 'name', display_name) FROM memberships WHERE id = r.saved_by) END,
-    r.revision, r.updated_at
+    r.revision, to_char(r.updated_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
 $$;
 
 -- The same respondents, each with a name, groups and any response: whole, or only what is shown of it.

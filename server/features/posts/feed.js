@@ -74,7 +74,7 @@ export const readFeed = ({ db, member, query }) =>
     member,
     (members) => readFeeds(db, members, query),
     // The database reads for one batch while the server sends another.
-    { atOnce: 3, worthAnother: 14 },
+    { atOnce: 3 },
   );
 
 export const listScheduled = ({ db, member, query }) =>

@@ -22,7 +22,8 @@ function keptFor(row) {
 
 /** A number that two viewers of a post share only if their standing is the same. */
 function keyOf({ targeted, unread, unanswered, can, audienceMemberIds }) {
-  const flags = [targeted, unread, unanswered, audienceMemberIds.length > 0, ...Object.values(can)];
+  const flags = [targeted, unread, unanswered, audienceMemberIds.length > 0];
+  for (const power in can) flags.push(can[power]);
   return flags.reduce((key, flag) => key * 2 + (flag ? 1 : 0), 0);
 }
 

@@ -64,12 +64,13 @@ const SIGHTINGS = prepared(`
 export const readSightings = (db, postId, membershipIds) =>
   db.rows(SIGHTINGS, [postId, JSON.stringify(membershipIds)]);
 
+// For each post, a list of `[id, name, hasAccount, response]` for each of its households.
 const HOUSEHOLD_RESPONDENTS = prepared(`
   SELECT to_json(ARRAY(
-    SELECT respondent FROM unnest(asked.household_ids) home, LATERAL (
-      SELECT id, household_id AS "householdId", name, has_account AS "hasAccount", shown_response AS response
-      FROM respondents_with_responses(asked.post_id) WHERE kind = asked.answer_per AND household_id = home
-      ORDER BY sort_key, id) respondent))
+    SELECT to_json(ARRAY(
+      SELECT json_build_array(id, name, has_account, shown_response) FROM respondents_with_responses(asked.post_id)
+      WHERE kind = asked.answer_per AND household_id = home ORDER BY sort_key, id))
+    FROM unnest(asked.household_ids) WITH ORDINALITY AS homes (home, home_place) ORDER BY home_place))
   FROM ROWS FROM (json_to_recordset($1) AS (post_id uuid, answer_per text, household_ids uuid[]))
     WITH ORDINALITY AS asked (post_id, answer_per, household_ids, place)
   ORDER BY place`);
@@ -81,13 +82,21 @@ async function addRespondents(db, sightings) {
   const asked = byPost.map(([post, viewers]) => ({
     post_id: post.id,
     answer_per: post.answerPer,
-    household_ids: [...new Set(viewers.map(({ householdId }) => householdId))],
+    household_ids: viewers.map(({ householdId }) => householdId),
   }));
   const lists = await db.column(HOUSEHOLD_RESPONDENTS, [JSON.stringify(asked)]);
-  byPost.forEach(([, viewers], place) => {
-    const byHousehold = groupBy(lists[place], ({ householdId }) => householdId);
-    for (const viewer of viewers) viewer.respondents = byHousehold.get(viewer.householdId) ?? [];
-  });
+  byPost.forEach(([, viewers], postPlace) =>
+    viewers.forEach((viewer, place) => {
+      const { householdId } = viewer;
+      viewer.respondents = lists[postPlace][place].map(([id, name, hasAccount, response]) => ({
+        id,
+        householdId,
+        name,
+        hasAccount,
+        response,
+      }));
+    }),
+  );
 }
 
 const OWN_RESPONSES = prepared(`

@@ -24,21 +24,22 @@ test('calls that arrive while the connection is taken share the next batch, and 
   assert.deepEqual(batches, [[1], [2, 3, 4]]);
 });
 
-test('a second batch starts beside the first once it is worth it, and a small one when the first has ended', async () => {
+test('behind a crowd a few calls wait a moment for more, while many, and any on a quiet topic, go at once', async (t) => {
+  t.mock.timers.enable({ apis: ['setTimeout'] });
   const batched = createBatching(10);
-  const batches = [];
-  let open;
-  const gate = new Promise((resolve) => (open = resolve));
-  const read = (keys) => (batches.push(keys), gate.then(() => keys));
-  const results = [];
-  for (const key of [1, 2, 3, 4, 5]) {
-    results.push(batched('numbers', key, read, { worthAnother: 3 }));
+  const sizes = [];
+  async function read(keys) {
+    sizes.push(keys.length);
+    return keys;
+  }
+  async function call(count) {
+    for (let key = 0; key < count; key++) batched('numbers', key, read);
     await nextTurn();
   }
-  assert.deepEqual(batches, [[1], [2, 3, 4]]);
-  open();
-  assert.deepEqual(await Promise.all(results), [1, 2, 3, 4, 5]);
-  assert.deepEqual(batches, [[1], [2, 3, 4], [5]]);
+  for (const count of [1, 1, 2, 13, 1, 1, 2]) await call(count);
+  assert.deepEqual(sizes, [1, 1, 2, 14]);
+  t.mock.timers.tick(5);
+  assert.deepEqual(sizes, [1, 1, 2, 14, 3]);
 });
 
 test('a failed batch fails its own calls only', async () => {
