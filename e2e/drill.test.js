@@ -138,6 +138,8 @@ test('ten block leaders complete a drill of 200 households, 80 on paper, each se
   await checkScreen(page, 'entering-comment');
   await enter('上田 キヨ', '保存して次へ');
 
+  // Otherwise it could be the last save whose reply is lost.
+  await sheetOf('遠藤 勇').waitFor();
   const loseReply = (route) => route.fetch().then(() => route.abort());
   await page.route('**/responses/*', loseReply, { times: 1 });
   await enter('遠藤 勇', SAFE);
