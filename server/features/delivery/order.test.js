@@ -34,6 +34,10 @@ async function orderAfter(queueUp) {
   return gateways.messages.slice(sentBefore).map(({ subject }) => subject);
 }
 
+/** Over several connections a mail can arrive after later ones, as when its own is being opened again. */
+const useOneConnection = (t) =>
+  restartWith(t, server, { SMTP_URL: `${gateways.env.SMTP_URL}?maxConnections=1` });
+
 const lastOf = (subjects, word) => subjects.findLastIndex((subject) => subject.includes(word));
 const firstOf = (subjects, word) => subjects.findIndex((subject) => subject.includes(word));
 const askForCode = (destination) => server.stranger.ok.post('/api/auth/code', { destination });
@@ -41,7 +45,8 @@ const askForCode = (destination) => server.stranger.ok.post('/api/auth/code', { 
 /** A gateway that has just taken a message is used at full width. */
 const proveGateway = (destination) => askForCode(destination).then(() => queueEmptied(server.db));
 
-test('a small community takes turns with a large one that came first, and each gets one mail', async () => {
+test('a small community takes turns with a large one that came first, and each gets one mail', async (t) => {
+  await useOneConnection(t);
   const [town, club] = [await addTown(600), await addTown(30)];
   const subjects = await orderAfter(async () => {
     await town.publish({ type: 'safety', title: '町' });
@@ -52,7 +57,8 @@ test('a small community takes turns with a large one that came first, and each g
   assert.ok(lastOf(subjects, '部') < 100, `${lastOf(subjects, '部')}`);
 });
 
-test("first messages go before reminders, another community's too", async () => {
+test("first messages go before reminders, another community's too", async (t) => {
+  await useOneConnection(t);
   const [town, club] = [await addTown(100), await addTown(100)];
   const post = await town.publish({ title: '町' });
   await queueEmptied(server.db);
