@@ -1,12 +1,11 @@
 #!/usr/bin/env node
 import { mkdir } from 'node:fs/promises';
 import { loadEnvFile } from './host/envFile.js';
+import { readConfig } from './platform/config.js';
 import { HostError } from './platform/hostError.js';
 import { loadCode } from './platform/loadCode.js';
 
-const [{ COMMANDS }, { readConfig }] = await loadCode(() =>
-  Promise.all([import('./host/commands.js'), import('./platform/config.js')]),
-);
+const { COMMANDS } = await loadCode(() => import('./host/commands.js'));
 
 const usage = Object.entries(COMMANDS)
   .map(([name, { takes, does }]) => `\n  ccn ${[name, ...takes].join(' ').padEnd(28)}${does}`)
