@@ -8,7 +8,7 @@ export const lockCommunity = (tx, communityId) => tx.run(LOCK, [communityId]);
 
 /** Locks the community and gives the caller as they are now: they may have been demoted while they waited. */
 export async function lockAs(tx, member, access) {
-  await lockCommunity(tx, member.communityId);
+  await tx.send(LOCK, [member.communityId]);
   return requireStanding(await readMember(tx, member.id), access);
 }
 

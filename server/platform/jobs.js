@@ -17,6 +17,10 @@ const bossConnection = ({ connection }) => ({ executeSql: (sql, values) => conne
 const within = ({ connection }) => ({
   db: { executeSql: (sql, values) => connection.query(prepared(sql), values) },
 });
+/** For a call whose rows nobody reads, so that the transaction need not wait for them. */
+const sentIn = (tx) => ({
+  db: { executeSql: (sql, values) => tx.send(prepared(sql), values).then(() => ({ rows: [] })) },
+});
 const idsOf = (jobs) => jobs.map(({ id }) => id);
 
 async function createLanes(tx) {
@@ -32,12 +36,12 @@ async function createLanes(tx) {
 }
 
 // A community joins at the head of the lane, or behind its own last job.
-const NEXT_PRIORITY = `
+const NEXT_PRIORITY = prepared(`
   SELECT count(*) AS backlog, least($3,
     max(priority) FILTER (WHERE start_after <= now()),
     min(priority) FILTER (WHERE start_after <= now() AND data->'payload'->>'communityId' = $2) - 1) AS next
   FROM pgboss.job
-  WHERE name = $1 AND state < 'active' AND priority <= $3::int AND priority > $3 + ${AFTER_THE_REST}`;
+  WHERE name = $1 AND state < 'active' AND priority <= $3::int AND priority > $3 + ${AFTER_THE_REST}`);
 
 /** Gives each job without a `priority` its place in the lane. */
 async function place(tx, lane, jobs) {
@@ -82,7 +86,7 @@ export async function openJobs(db, log) {
       priority,
       startAfter: `${waitSeconds} seconds`,
     }));
-    await boss.insert(rows, within(tx));
+    await boss.insert(rows, sentIn(tx));
     tx.afterCommit(() => wake(lane));
   }
 

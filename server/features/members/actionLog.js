@@ -9,7 +9,7 @@ const ADD_ENTRY = prepared(
  * People go in `subjectId`, never in `details`, so that deleting an account takes the name out of the log.
  */
 export const logAction = (tx, actor, action, { subjectId, ...details } = {}) =>
-  tx.run(ADD_ENTRY, [actor.communityId, actor.id, subjectId, action, details]);
+  tx.send(ADD_ENTRY, [actor.communityId, actor.id, subjectId, action, details]);
 
 /** One entry for each person that the action was done to. */
 export const logForEach = (tx, actor, action, subjectIds) =>

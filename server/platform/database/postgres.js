@@ -2,6 +2,12 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 import copyStreams from 'pg-copy-streams';
 
+/** pg refuses COPY on a pipelined connection, so the rest of this transaction waits for each reply. */
+function startCopy({ client }, stream) {
+  client.pipeline = false;
+  return client.query(stream);
+}
+
 export const postgresEngine = (connectionString) => ({
   poolOptions: {
     connectionString,
@@ -13,7 +19,7 @@ export const postgresEngine = (connectionString) => ({
   },
   longWorkAtOnce: 5,
   copyOut: (tx, table, file) =>
-    pipeline(tx.connection.query(copyStreams.to(`COPY ${table} TO STDOUT`)), createWriteStream(file)),
+    pipeline(startCopy(tx, copyStreams.to(`COPY ${table} TO STDOUT`)), createWriteStream(file)),
   copyIn: (tx, table, file) =>
-    pipeline(createReadStream(file), tx.connection.query(copyStreams.from(`COPY ${table} FROM STDIN`))),
+    pipeline(createReadStream(file), startCopy(tx, copyStreams.from(`COPY ${table} FROM STDIN`))),
 });

@@ -31,5 +31,7 @@ export function queriesOn(connection) {
     value: async (sql, values) => (await query(sql, values)).rows[0]?.[0],
     /** Gives the number of rows changed. */
     run: async (sql, values) => (await query(sql, values)).rowCount,
+    /** For a statement whose outcome the caller does not read. */
+    send: async (sql, values) => void (await query(sql, values)),
   };
 }
