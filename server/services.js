@@ -23,7 +23,7 @@ export async function openServices(config) {
   services.storage = createStorage(services);
   /** Lets other features act on a change, inside its transaction. */
   services.announce = async (tx, name, details) => {
-    for (const hook of hooks) await hook[name]?.(services, tx, details);
+    for (const hook of hooks) if (hook[name]) await hook[name](services, tx, details);
   };
   return services;
 }

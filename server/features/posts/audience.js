@@ -19,7 +19,9 @@ const ADD_GROUPS = prepared(`
 
 const ADD_MEMBERS = `
   INSERT INTO post_members (community_id, post_id, membership_id)
-  SELECT community_id, $2, id FROM memberships WHERE community_id = $1 AND id = ANY($3) AND status = 'active'`;
+  SELECT m.community_id, $2, m.id
+  FROM unnest($3::uuid[]) chosen (id), LATERAL (SELECT * FROM memberships WHERE id = chosen.id OFFSET 0) m
+  WHERE m.community_id = $1 AND m.status = 'active'`;
 
 /** Addresses the post to these live groups and active members as well. */
 export async function addAudience(tx, { communityId }, postId, groupIds, memberIds) {

@@ -11,8 +11,7 @@ import { readPosts } from './read.js';
 const safetyLabels = (t) => t('posts.safetyOptions', { returnObjects: true });
 
 /** All the usual options of a safety check but the first, "Safe", mean that someone needs help. */
-const usuallyNeedsHelp = (label) =>
-  LANGUAGES.some((language) => safetyLabels(translator(language)).indexOf(label) > 0);
+const USUALLY_NEED_HELP = LANGUAGES.flatMap((language) => safetyLabels(translator(language)).slice(1));
 
 /** Whatever is reworded gets a new id, so that an answer from a screen showing the old words is refused. */
 function withIds(type, questions, earlierQuestions) {
@@ -24,7 +23,7 @@ function withIds(type, questions, earlierQuestions) {
         id: kept?.id ?? randomUUID(),
         label,
         capacity,
-        needsHelp: type === 'safety' && (needsHelp ?? kept?.needsHelp ?? usuallyNeedsHelp(label)),
+        needsHelp: type === 'safety' && (needsHelp ?? kept?.needsHelp ?? USUALLY_NEED_HELP.includes(label)),
       };
     });
     return { ...question, id: earlier?.id ?? randomUUID(), options };
@@ -33,7 +32,8 @@ function withIds(type, questions, earlierQuestions) {
 
 /** Input as `postInput` parses it, with every default settled and its `questions` as they are stored. */
 export function settleContent(input, { t, byLeader, earlierQuestions = [] }) {
-  const options = input.options ?? safetyLabels(t).map((label) => ({ label }));
+  const options =
+    input.options ?? (input.type === 'safety' ? safetyLabels(t).map((label) => ({ label })) : []);
   const content = contentOf({ ...input, options });
   return {
     ...content,
@@ -64,7 +64,7 @@ const SAVE_POST = prepared(`
 
 /** Writes a new post or rewrites one. Without a sending time it is out from now on. */
 export const savePost = (tx, member, postId, content, { clientId, clientDigest } = {}) =>
-  tx.run(SAVE_POST, [
+  tx.send(SAVE_POST, [
     postId,
     member.communityId,
     member.id,

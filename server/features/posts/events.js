@@ -14,21 +14,28 @@ async function memberRooms(tx, post) {
   return viewerIds.map(rooms.member);
 }
 
-const asNew = (post, targeted) => ({
+// The words go last, as V8 decodes whatever comes before the first Japanese letter in one quick copy.
+const asNew = ({ questions, options, authorName, title, body, ...post }, targeted) => ({
   ...post,
   targeted,
   unread: targeted,
   unanswered: targeted && isQuestion(post),
   myResponse: null,
+  questions,
+  options,
+  authorName,
+  title,
+  body,
 });
+
+const ADDRESSED_ADMINS = `
+  SELECT id FROM memberships m WHERE community_id = $2 AND status = 'active' AND role = 'admin'
+    AND (SELECT addressed FROM post_member_pairs WHERE post_id = $1 AND membership_id = m.id)`;
 
 /** Administrators among a post's recipients, who alone of them may know who else was chosen. */
 async function addressedAdminRooms(tx, post) {
   if (!post.toChosenPeople) return [];
-  const adminIds = await tx.column(
-    `SELECT membership_id FROM post_member_pairs WHERE post_id = $1 AND role = 'admin' AND addressed`,
-    [post.id],
-  );
+  const adminIds = await tx.column(ADDRESSED_ADMINS, [post.id, post.communityId]);
   return adminIds.map(rooms.member);
 }
 

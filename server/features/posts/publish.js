@@ -29,18 +29,22 @@ const MARK_READ_BY_AUTHOR = prepared(`
   WHERE post_id = $1 AND membership_id = $2 AND addressed`);
 
 /** Tells other features, and after the commit open screens, that the post has gone out. */
-export async function announcePublished(services, tx, post) {
-  await tx.run(MARK_READ_BY_AUTHOR, [post.id, post.authorId]);
-  await emitNew(services, tx, post);
-  await services.announce(tx, 'postPublished', { post });
+export async function announcePublished(services, tx, { id, communityId, authorId, type, urgent }) {
+  // Side by side, so that the database has work in hand while each waits for a reply.
+  await Promise.all([
+    services.announce(tx, 'postPublished', { post: { id, communityId, type, urgent } }),
+    tx.send(MARK_READ_BY_AUTHOR, [id, authorId]),
+    readPost(tx, id).then((post) => emitNew(services, tx, post)),
+  ]);
 }
+
+const FIND_EARLIER_TRY = prepared(
+  'SELECT id, client_digest, retracted_at FROM posts WHERE community_id = $1 AND client_id = $2',
+);
 
 /** The id of the post that an earlier try with this client id made, if there was one. */
 async function findEarlierTry(tx, member, { clientId, clientDigest }) {
-  const earlier = await tx.one(
-    'SELECT id, client_digest, retracted_at FROM posts WHERE community_id = $1 AND client_id = $2',
-    [member.communityId, clientId],
-  );
+  const earlier = await tx.one(FIND_EARLIER_TRY, [member.communityId, clientId]);
   if (earlier && (earlier.retractedAt || earlier.clientDigest !== clientDigest))
     throw new Refusal(409, 'already_posted');
   return earlier?.id;
@@ -59,23 +63,24 @@ export async function createPost(context, tx, member, body) {
   if (earlierId) return earlierId;
   validate(postTiming, content, t);
 
-  const postId = randomUUID();
-  const hasAttachments = content.attachmentIds.length > 0;
-  await savePost(tx, member, postId, content, origin);
-  await addAudience(tx, member, postId, content.audienceGroupIds, content.audienceMemberIds);
-  if (hasAttachments) await setAttachments({ ...context, member }, tx, postId, content.attachmentIds);
-  const post = await readPost(tx, postId);
-  if (hasAttachments) await saveSearchKey(tx, post);
+  const post = { ...content, id: randomUUID(), communityId: member.communityId, authorId: member.id };
+  await savePost(tx, member, post.id, content, origin);
+  await addAudience(tx, member, post.id, post.audienceGroupIds, post.audienceMemberIds);
+  if (post.attachmentIds.length > 0) {
+    await setAttachments({ ...context, member }, tx, post.id, post.attachmentIds);
+    await saveSearchKey(tx, await readPost(tx, post.id));
+  }
   await requireAnswerable(tx, post);
-  await logAction(tx, member, post.publishedAt ? 'post_published' : 'post_scheduled', { title: post.title });
-  await (post.publishedAt ? announcePublished : emitUpdate)(context, tx, post);
-  return postId;
+  await logAction(tx, member, post.scheduledFor ? 'post_scheduled' : 'post_published', { title: post.title });
+  if (post.scheduledFor) await emitUpdate(context, tx, await readPost(tx, post.id));
+  else await announcePublished(context, tx, post);
+  return post.id;
 }
 
 export async function publishPost(context) {
   const { db, body } = context;
   // The author's own view is read after the commit, so that the audience does not wait for it.
-  const postId = await db.transaction(async (tx) =>
+  const postId = await db.plannedOnce(async (tx) =>
     createPost(context, tx, await lockAs(tx, context.member, 'leader'), body),
   );
   return presentSaved(db, context.member, postId, !body.scheduledFor);

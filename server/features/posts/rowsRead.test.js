@@ -1,13 +1,16 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { feedQuery } from '../../../domain/postInputs.js';
+import { feedQuery, postInput } from '../../../domain/postInputs.js';
 import { readMember } from '../../platform/access.js';
+import { translator } from '../../platform/translate.js';
 import { startTestServer } from '../../testing/index.js';
 import { tablesReadWidely } from '../../testing/rowsRead.js';
 import { saveResponses } from '../answers/save.js';
 import { readFeed } from './feed.js';
+import { createPost } from './publish.js';
 import { findPost } from './read.js';
-import { addSchool } from './testing.js';
+import { addSchool, postOf } from './testing.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -69,5 +72,25 @@ test('the feed, a post and an answer read few rows of a large community that was
       }
     }
     assert.deepEqual([...tooMany], []);
+  });
+});
+
+test('publishing reads few rows of a large community, by plans made for any values', async () => {
+  const { id, admin, inA, A } = await addSchool(server);
+  const context = { ...server.services, t: translator('en') };
+  await server.db.plannedOnce(async (tx) => {
+    for (const sql of GROW) await tx.run(sql, [id, A]);
+    const member = await readMember(tx, admin.id);
+    for (const audience of [
+      {},
+      { audienceGroupIds: [A] },
+      { audienceAll: false, audienceMemberIds: [inA.id] },
+    ]) {
+      const body = postInput.parse(postOf({ type: 'safety', clientId: randomUUID(), ...audience }));
+      assert.deepEqual(
+        await tablesReadWidely(tx, CROWD / 3, () => createPost(context, tx, member, body)),
+        [],
+      );
+    }
   });
 });

@@ -37,14 +37,15 @@ async function releaseOrHold(services, tx, postId) {
   // Another process may have sent it, or its author changed it, while this one waited for the lock.
   const [due] = await findDue(tx, postId);
   if (!due) return;
-  const reason = await reasonToHold(tx, await readPost(tx, postId), due);
+  const post = await readPost(tx, postId);
+  const reason = await reasonToHold(tx, post, due);
   if (reason) return hold(services, tx, postId, reason);
   await tx.run(
     `UPDATE posts SET published_at = statement_timestamp(), feed_position = nextval('feed_positions'),
        scheduled_for = NULL, scheduled_by_leader = NULL, revision = revision + 1 WHERE id = $1`,
     [postId],
   );
-  await announcePublished(services, tx, await readPost(tx, postId));
+  await announcePublished(services, tx, post);
 }
 
 export async function releaseDuePosts(services) {
