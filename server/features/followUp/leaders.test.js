@@ -84,7 +84,7 @@ test('where the community allows contacts, a leader sees only those of their own
   const household = (await listOf('household')).find((each) => each.id === inA.householdId);
   assert.deepEqual(
     household.adults.map(({ email }) => email),
-    [inA.email, null],
+    [inA.email],
   );
   assert.deepEqual(await listOf('child'), []);
 });
@@ -220,6 +220,24 @@ test('an entry is corrected by its listed revision, and taking it back leaves th
   );
   await leaderA.ok.delete(pathOf(`responses/${paperA.id}?revision=${revision}`));
   assert.deepEqual(await readerIds(), []);
+});
+
+test('a household in a leader’s groups shows, and is found by, only its adults in them', async () => {
+  const { admin, inA, leaderA, addMember, publish, close } = await addDrill();
+  const outsider = await addMember({ name: '渡辺 健', groups: ['B'], householdId: inA.householdId });
+  const check = await publish({ type: 'safety', answerPer: 'household' });
+  const seenBy = async (person, view) => JSON.stringify(await person.ok.get(`C/posts/${check.id}/${view}`));
+  for (const step of [() => {}, close]) {
+    await step(check);
+    for (const view of ['non-responders', 'recipients', 'safety']) {
+      assert.match(await seenBy(admin, view), new RegExp(outsider.id), view);
+      assert.match(await seenBy(leaderA, view), new RegExp(inA.id), view);
+      assert.doesNotMatch(await seenBy(leaderA, view), new RegExp(`渡辺|${outsider.id}`), view);
+    }
+    const search = `non-responders?search=${encodeURIComponent('渡辺')}`;
+    assert.match(await seenBy(admin, search), new RegExp(inA.householdId));
+    assert.deepEqual(JSON.parse(await seenBy(leaderA, search)).items, []);
+  }
 });
 
 test('a leader learns of no invitation, household number, or household that goes by someone outside', async () => {

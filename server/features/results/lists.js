@@ -19,12 +19,19 @@ const LISTS = {
   unread: 'read_at IS NULL',
 };
 
+/** A household in a leader's groups may have an adult outside them, of whom the leader is told nothing. */
+const isInScope = ({ scope }, bind, adultId) =>
+  scope
+    ? `${bind(scope)}::uuid[] && ARRAY(SELECT group_id FROM membership_groups WHERE membership_id = ${adultId})`
+    : 'true';
+
 // A household's paper ballot may be signed by either adult.
-function isNamed(search, bind) {
+function isNamed(post, search, bind) {
   const [name, reading] = [namePattern(search), readingPattern(search)].map((each) => `${bind(each)}::text`);
   const matches = `(name_key ~ ${name} OR reading_key ~ ${reading})`;
   return `(display_name ~* ${name} OR (SELECT ${matches} FROM children WHERE id = respondent_id) IS TRUE
-    OR EXISTS (SELECT FROM unnest(adult_ids) named_id WHERE (SELECT ${matches} FROM memberships WHERE id = named_id)))`;
+    OR EXISTS (SELECT FROM unnest(adult_ids) named_id WHERE (SELECT ${matches} FROM memberships WHERE id = named_id)
+      AND (named_id = respondent_id OR ${isInScope(post, bind, 'named_id')})))`;
 }
 
 const isUnreachable = (post, bind) => `NOT EXISTS (
@@ -45,7 +52,7 @@ export function isOnList(
     LISTS[list],
     groupId && inGroup(),
     hasAccount !== undefined && `reach ${hasAccount ? '=' : '<>'} 'account'`,
-    search && isNamed(search, bind),
+    search && isNamed(post, search, bind),
     unreachable && isUnreachable(post, bind),
     optionId && `${bind(optionId)}::uuid = ANY(option_ids)`,
     questionId && `written ? ${bind(questionId)}::text`,
@@ -56,13 +63,17 @@ export function isOnList(
     .join(' AND ');
 }
 
-// A leader sees the contacts of their own groups at most, and a household may have an adult outside them.
-const ADULTS = `
-  SELECT m.id, m.user_id, m.display_name, m.status = 'active' AS is_active, is_in_scope, contact.*
-  FROM memberships m CROSS JOIN
-    coalesce($3::uuid[] && ARRAY(SELECT group_id FROM membership_groups WHERE membership_id = m.id), true) is_in_scope
-  LEFT JOIN LATERAL (SELECT ${contactsOf('m')} WHERE $2 AND is_in_scope) contact ON true
-  WHERE m.id = ANY($1)`;
+const readAdults = (db, post, ids) =>
+  db.rows(
+    ...statement(
+      (bind) => `
+      SELECT m.id, m.user_id, m.display_name, m.status = 'active' AND ${isInScope(post, bind, 'm.id')} AS is_shown,
+        contact.*
+      FROM memberships m
+      LEFT JOIN LATERAL (SELECT ${contactsOf('m')} WHERE ${bind(Boolean(post.showsContacts))}) contact ON true
+      WHERE m.id = ANY(${bind(ids)})`,
+    ),
+  );
 
 const named = (id, people) => id && { id, name: people.get(id).displayName };
 
@@ -96,10 +107,8 @@ function personIn(post, row, people) {
     hasLeft: row.hasLeft,
     readAt: row.readAt,
     readEnteredBy: named(row.readEnteredBy, people),
-    // The first is one for whom the caller may mark the post as read.
     adults: adults
-      .filter(({ isActive }) => isActive)
-      .sort((one, other) => other.isInScope - one.isInScope)
+      .filter(({ isShown }) => isShown)
       .map(({ id, displayName, email, phone }) => ({ id, displayName, email, phone })),
   };
 }
@@ -115,7 +124,7 @@ export async function describeRespondents(db, post, ids) {
     row.savedBy,
     row.readEnteredBy,
   ]);
-  const adults = await db.rows(ADULTS, [mentioned, Boolean(post.showsContacts), post.scope]);
+  const adults = await readAdults(db, post, mentioned);
   const people = new Map(adults.map((adult) => [adult.id, adult]));
   const describe = (row) => ({
     person: personIn(post, row, people),
