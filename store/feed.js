@@ -1,4 +1,5 @@
 import { useSelector } from 'react-redux';
+import { distinct } from '../domain/distinct';
 import { searchKeyOf, searchWords } from '../domain/posts';
 import { todayIn } from '../domain/time';
 import { itemsOf } from './api';
@@ -7,8 +8,6 @@ import { selectPost } from './heldPosts';
 import { useFeedInfiniteQuery, useMarkedPostsQuery, usePinnedPosts, usePosts } from './posts';
 
 // What Home shows, put together from the lists of ids and the held posts.
-
-const distinct = (items) => [...new Set(items)];
 
 const isUpcoming = (post, timeZone) => post.event?.date >= todayIn(timeZone);
 

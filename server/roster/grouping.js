@@ -1,6 +1,5 @@
+import { distinct } from '../../domain/distinct.js';
 import { groupBy, groupByEach } from '../platform/grouping.js';
-
-export const distinct = (values) => [...new Set(values)];
 
 export const without = (some, others) => some.filter((each) => !others.includes(each));
 

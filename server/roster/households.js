@@ -1,9 +1,10 @@
+import { distinct } from '../../domain/distinct.js';
 import { LIMITS } from '../../domain/limits.js';
 import { asDialled, codePointLength, plainDigits } from '../../domain/text.js';
 import { channelOf } from '../platform/destination.js';
 import { Refusal } from '../platform/refusal.js';
 import { readCode } from './directoryFile.js';
-import { createSets, distinct, indexBy } from './grouping.js';
+import { createSets, indexBy } from './grouping.js';
 import { hasFamilyName, isPartOfName, shareFamilyName, nameKey } from './names.js';
 import { mapGently } from './pacing.js';
 

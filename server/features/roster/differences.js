@@ -1,5 +1,6 @@
+import { distinct } from '../../../domain/distinct.js';
 import { groupBy } from '../../platform/grouping.js';
-import { distinct, without } from '../../roster/grouping.js';
+import { without } from '../../roster/grouping.js';
 import { numberKey } from '../../roster/households.js';
 import { textKey } from '../../roster/names.js';
 import { compareAdult, compareChild } from './personDifferences.js';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { distinct } from '../../../domain/distinct.js';
 import { shortId } from '../../roster/directoryFile.js';
-import { createSets, distinct, indexBy } from '../../roster/grouping.js';
+import { createSets, indexBy } from '../../roster/grouping.js';
 import { numberKey } from '../../roster/households.js';
 import { areAlike, hasFamilyName, isPartOfName, nameKey } from '../../roster/names.js';
 

@@ -1,5 +1,6 @@
+import { distinct } from '../../../domain/distinct.js';
 import { memoize } from '../../../domain/memoize.js';
-import { distinct, indexBy } from '../../roster/grouping.js';
+import { indexBy } from '../../roster/grouping.js';
 import { gradeOf, inClassOrder, kindOfGroup } from '../../roster/groupSpelling.js';
 
 /** Settles a row's half-named classes, such as 3年, by what the person holds already or else by asking `adult`'s row. */

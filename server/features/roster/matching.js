@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { distinct } from '../../../domain/distinct.js';
 import { asDialled } from '../../../domain/text.js';
 import { channelOf } from '../../platform/destination.js';
 import { shortId } from '../../roster/directoryFile.js';
-import { distinct, indexBy } from '../../roster/grouping.js';
+import { indexBy } from '../../roster/grouping.js';
 import { gradeOf, kindOfGroup } from '../../roster/groupSpelling.js';
 import { numberKey } from '../../roster/households.js';
 import { areAlike, kanaKey, nameKey } from '../../roster/names.js';

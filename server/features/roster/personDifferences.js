@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { distinct } from '../../../domain/distinct.js';
 import { asDialled } from '../../../domain/text.js';
 import { channelOf } from '../../platform/destination.js';
-import { distinct, without } from '../../roster/grouping.js';
+import { without } from '../../roster/grouping.js';
 import { hasLostCharacter, isPartOfName, kanaKey, textKey } from '../../roster/names.js';
 import { allGroupsOf } from './matching.js';
 

@@ -1,6 +1,6 @@
+import { distinct } from '../../../domain/distinct.js';
 import { LIMITS } from '../../../domain/limits.js';
 import { Refusal } from '../../platform/refusal.js';
-import { distinct } from '../../roster/grouping.js';
 import { nameKey } from '../../roster/names.js';
 import { mapGently } from '../../roster/pacing.js';
 import { requireRoomForColumns } from '../members/extraColumns.js';

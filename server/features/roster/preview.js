@@ -1,5 +1,5 @@
+import { distinct } from '../../../domain/distinct.js';
 import { digest } from '../../platform/secrets.js';
-import { distinct } from '../../roster/grouping.js';
 import { mapGently } from '../../roster/pacing.js';
 import { allGroupsOf } from './matching.js';
 
