@@ -18,13 +18,13 @@ function withPlacesMoved(post, before, after) {
   return { ...post, taken, responders: post.responders - Number(Boolean(before)) + Number(Boolean(after)) };
 }
 
-function stamped(response, member, { id: respondentId, response: saved }) {
+function stamped(response, member, { id: respondentId, response: saved, withdrawnRevision }) {
   const now = new Date().toISOString();
   return {
     ...response,
     id: saved?.id ?? randomUUID(),
     savedBy: respondentId === member.id ? null : { id: member.id, name: member.name },
-    revision: (saved?.revision ?? 0) + 1,
+    revision: (saved?.revision ?? withdrawnRevision) + 1,
     createdAt: saved?.createdAt ?? now,
     updatedAt: now,
   };
@@ -81,6 +81,9 @@ export function decide(state, request) {
   if (faults.length > 0) throw refusalOfFaults(faults, { ...request, post });
 
   state.post = post;
-  for (const { respondent, after } of steps) respondent.response = after;
+  for (const { respondent, before, after } of steps) {
+    respondent.response = after;
+    if (before && !after) respondent.withdrawnRevision = before.revision;
+  }
   return steps;
 }

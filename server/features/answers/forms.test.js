@@ -163,6 +163,25 @@ test('a stale second device neither erases a comment nor overwrites an answer, a
   assert.equal((await put(inA, post, { ...choosing(post, '反対'), comment: null })).body.comment, null);
 });
 
+test('a screen that missed a withdrawal and a new answer cannot overwrite or withdraw that answer', async () => {
+  const { admin, inA, spouse, A, publish } = await addFamily();
+  const survey = await publish({ type: 'survey', answerPer: 'household' });
+  const { revision } = (await put(inA, survey, choosing(survey, '賛成'))).body;
+  await spouse.ok.delete(at(survey, '/response'));
+  assert.equal((await put(spouse, survey, { ...choosing(survey, '反対'), revision: 0 })).status, 200);
+  assertRefused(await put(inA, survey, { ...choosing(survey, '賛成'), revision }), 409, 'stale');
+  assertRefused(await inA.delete(at(survey, `/response?revision=${revision}`)), 409, 'stale');
+
+  // Leaving the audience withdraws an application too.
+  const helper = await admin.ok.post('C/members', { displayName: '小林', groupIds: [A] });
+  const call = await publish({ type: 'recruitment', audienceGroupIds: [A] });
+  const place = at(call, `/responses/${helper.id}`);
+  const earlier = await admin.ok.put(place, { optionIds: [] });
+  for (const groupIds of [[], [A]]) await admin.ok.patch(`C/members/${helper.id}`, { groupIds });
+  await admin.ok.put(place, { optionIds: [] });
+  assertRefused(await admin.delete(`${place}?revision=${earlier.revision}`), 409, 'stale');
+});
+
 test("either adult gives or changes a household's one answer, and the badge stops for both", async () => {
   const { admin, inA, inB, spouse, householdId, publish } = await addFamily();
   const post = await publish({

@@ -2,24 +2,25 @@ import { readPost } from '../posts/read.js';
 import { answersChanged } from '../results/liveTally.js';
 import { keepChildsBallots, moveChildsBallots, withholdNewBallots } from './childBallots.js';
 import { moveBallotTies, tieAdultsToBallots } from './householdBallots.js';
-import { tellOfAnswers } from './save.js';
+import { tellOfAnswers, withdraw } from './save.js';
 
 // How responses follow the directory. A closed post's stay with the entries that it counted.
 
 /** Whoever has left a recruitment's audience gives up their place. */
 async function freePlaces(services, tx, { communityId }) {
   const freed = await tx.rows(
-    `DELETE FROM responses r USING posts p
-     WHERE p.community_id = $1 AND p.type = 'recruitment' AND is_open(p.status, p.deadline)
-       AND is_out(p.published_at, p.retracted_at) AND r.post_id = p.id
-       AND (SELECT true FROM post_respondents(r.post_id) WHERE respondent_id = r.respondent_id LIMIT 1) IS NULL
-     RETURNING r.post_id, r.respondent_id AS id, false AS has_account, coalesce(r.household_id,
+    `SELECT r.post_id, r.respondent_id AS id, r.revision, false AS has_account, coalesce(r.household_id,
        (SELECT household_id FROM children WHERE id = r.child_id),
-       (SELECT household_id FROM memberships WHERE id = r.membership_id)) AS household_id`,
+       (SELECT household_id FROM memberships WHERE id = r.membership_id)) AS household_id
+     FROM responses r JOIN posts p ON p.id = r.post_id
+     WHERE p.community_id = $1 AND p.type = 'recruitment' AND is_open(p.status, p.deadline)
+       AND is_out(p.published_at, p.retracted_at)
+       AND (SELECT true FROM post_respondents(r.post_id) WHERE respondent_id = r.respondent_id LIMIT 1) IS NULL`,
     [communityId],
   );
   for (const postId of new Set(freed.map((place) => place.postId))) {
     const respondents = freed.filter((place) => place.postId === postId);
+    await withdraw(tx, { id: postId, communityId }, respondents);
     await tellOfAnswers(services, tx, await readPost(tx, postId), respondents);
   }
 }

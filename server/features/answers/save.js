@@ -1,4 +1,5 @@
 import { presentResponse } from '../../../domain/answering.js';
+import { distinct } from '../../../domain/distinct.js';
 import { readMembers } from '../../platform/access.js';
 import { lockCommunity } from '../../platform/communityLock.js';
 import { prepared } from '../../platform/database/queries.js';
@@ -11,12 +12,12 @@ import { answersChanged } from '../results/liveTally.js';
 import { decide, respondentIdOf } from './decide.js';
 
 const byKey = (rows, key) => new Map(rows.map((row) => [row[key], row]));
-const distinct = (values) => [...new Set(values)];
 
 const RESPONDENTS = prepared(`
   SELECT who.* FROM json_array_elements_text($2) asked (id), LATERAL (
-    SELECT id, household_id, name, has_account, group_ids, response FROM respondents_with_responses($1)
-    WHERE id = asked.id::uuid LIMIT 1) who`);
+    SELECT id, household_id, name, has_account, group_ids, response, coalesce(
+      (SELECT revision FROM withdrawn_responses WHERE post_id = $1 AND respondent_id = id), 0) AS withdrawn_revision
+    FROM respondents_with_responses($1) WHERE id = asked.id::uuid LIMIT 1) who`);
 
 async function load(tx, postId, requests) {
   const memberIds = distinct(requests.map(({ memberId }) => memberId));
@@ -84,13 +85,22 @@ async function recordEntry(tx, post, { member, respondent, before, after }) {
   await logAction(tx, member, action, { title: post.title, subjectId });
 }
 
+const WITHDRAW = `
+  WITH withdrawn AS (SELECT * FROM json_to_recordset($3) AS given (id uuid, revision integer)),
+    deleted AS (DELETE FROM responses WHERE post_id = $2 AND respondent_id = ANY(ARRAY(SELECT id FROM withdrawn)))
+  INSERT INTO withdrawn_responses (community_id, post_id, respondent_id, revision)
+  SELECT $1, $2, id, max(revision) FROM withdrawn GROUP BY id
+  ON CONFLICT (post_id, respondent_id) DO UPDATE SET revision = excluded.revision`;
+
+/** Deletes the responses of these respondents, each `{id, revision}`, and keeps the revisions. */
+export const withdraw = (tx, post, withdrawn) =>
+  tx.run(WITHDRAW, [post.communityId, post.id, JSON.stringify(withdrawn)]);
+
 async function write(tx, post, steps) {
-  const withdrawnIds = steps.filter(({ after }) => !after).map(({ respondent }) => respondent.id);
-  if (withdrawnIds.length > 0)
-    await tx.run('DELETE FROM responses WHERE post_id = $1 AND respondent_id = ANY($2)', [
-      post.id,
-      withdrawnIds,
-    ]);
+  const withdrawn = steps
+    .filter(({ after }) => !after)
+    .map(({ respondent, before }) => ({ id: respondent.id, revision: before.revision }));
+  if (withdrawn.length > 0) await withdraw(tx, post, withdrawn);
   const responses = distinct(steps.map(({ respondent }) => respondent))
     .filter(({ response }) => response)
     .map(({ id, response }) => ({ ...response, respondentId: id }));
