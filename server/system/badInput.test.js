@@ -140,6 +140,21 @@ test('bodies that are not what their headers say are refused', async () => {
   }
 });
 
+test('a caller who is refused hears that, and nothing of a bad body', async () => {
+  const { id, addMember } = await server.addCommunity();
+  for (const [token, status] of [
+    ['unknown', 401],
+    [(await addMember()).token, 403],
+  ]) {
+    const reply = await fetch(`${server.url}/api/communities/${id}/posts`, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
+      body: '{"title":',
+    });
+    assert.equal(reply.status, status);
+  }
+});
+
 test('the server is still well after all of it', async (t) => {
   assert.equal((await server.stranger.get('/api/health')).status, 200);
   t.diagnostic(`${tried} inputs`);

@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { promisify } from 'node:util';
 import express from 'express';
 import { id } from '../../../domain/fields.js';
 import { LIMITS } from '../../../domain/limits.js';
@@ -8,7 +10,13 @@ import { translator } from '../translate.js';
 import { validate } from '../validate.js';
 import { sendJson } from './sendJson.js';
 
-const readJson = express.json({ limit: LIMITS.jsonBytes });
+const readJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
+
+/** Starts once this turn's queries have left, and gives the body's fault if it has one. */
+const readJsonSoon = (req, res) =>
+  nextTurn()
+    .then(() => readJson(req, res))
+    .catch((fault) => fault);
 
 export const languageOf = (req) => req.acceptsLanguages(...LANGUAGES) || LANGUAGES[0];
 
@@ -40,16 +48,20 @@ const checkedParams = (params) =>
  * One that `isPage` stands outside the API, and `onError(services)` gives the middleware that draws its refusals.
  */
 export function mountRoute(app, route, services) {
-  async function checkAccess(req, res, next) {
-    if (route.access !== 'public') {
-      req.caller = await authorize(services.db, {
-        token: bearerTokenOf(req),
-        tokenHash: req.linkedTokenHash,
-        access: route.access,
-        communityId: req.params.communityId,
-      });
-    }
-    next();
+  async function identify(req) {
+    if (route.access === 'public') return;
+    req.caller = await authorize(services.db, {
+      token: bearerTokenOf(req),
+      tokenHash: req.linkedTokenHash,
+      access: route.access,
+      communityId: req.params.communityId,
+    });
+  }
+
+  // JSON is read while the database looks the caller up. One who is refused hears only that.
+  async function admit(req, res, next) {
+    const [, bodyFault] = await Promise.all([identify(req), route.body && readJsonSoon(req, res)]);
+    next(bodyFault);
   }
 
   async function answer(req, res) {
@@ -66,7 +78,8 @@ export function mountRoute(app, route, services) {
   }
 
   // An upload may take minutes, in which its sender may be removed or demoted.
-  const readUpload = route.readBody && [route.readBody(services), checkAccess];
-  const steps = [checkAccess, route.body && readJson, readUpload, answer, route.onError?.(services)];
+  const checkAgain = (req, res, next) => identify(req).then(() => next());
+  const readUpload = route.readBody && [route.readBody(services), checkAgain];
+  const steps = [admit, readUpload, answer, route.onError?.(services)];
   app[route.method](fullPath(route), steps.filter(Boolean));
 }
