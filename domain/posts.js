@@ -7,6 +7,22 @@ export const QUESTION_TYPES = ['survey', 'vote', 'safety'];
 /** With fewer, the counts would show how each person voted. */
 export const MIN_ANONYMOUS_AUDIENCE = 3;
 
+/** How a post reads that uses none of these. Its `post:new` goes to a whole crowd, and so leaves them out. */
+export const UNUSED_EXTRAS = {
+  language: null,
+  toChosenPeople: false,
+  audienceMemberIds: [],
+  questions: [],
+  answerPer: 'member',
+  quorum: null,
+  byLeader: false,
+  leadersHelp: false,
+  countsShown: false,
+  remindBeforeDeadline: false,
+  event: null,
+  taken: null,
+};
+
 export const isQuestion = (post) => QUESTION_TYPES.includes(post.type);
 
 /** Leaders help with their own groups' people, so not with a secret ballot or a post only to chosen people. */

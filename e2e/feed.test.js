@@ -180,6 +180,27 @@ test('composing is off while offline, and a reconnect catches up on what was mis
   await shows(page, '新着', '訂正後');
 });
 
+test('a new post is shown and answered from its event, so a crowd need not fetch it', async () => {
+  const { inA, publish } = await addSchool(app);
+  await publish({ title: '年間行事予定' });
+  const page = await app.open(inA, 'C');
+  await shows(page, '年間行事予定');
+  await untilCaughtUp(page);
+  const fetched = [];
+  page.on('request', (request) => request.method() === 'GET' && fetched.push(request.url()));
+  const notice = await publish({ title: '本日は休校です' });
+  const survey = await publish({ type: 'survey', title: '総会の出欠', options: labelled('出席', '欠席') });
+  await shows(page, survey.title, notice.title, '年間行事予定');
+  await control(page, 'radio', '欠席').click();
+  await checkScreen(page, 'feed-live');
+  await button(page, '回答する').click();
+  await text(page, '回答済みです。').waitFor();
+  assert.deepEqual(
+    fetched.filter((url) => url.endsWith(notice.id) || url.endsWith(survey.id)),
+    [],
+  );
+});
+
 test('a feed that a post covers draws and fetches nothing more', async () => {
   const { admin: chair } = await app.addCommunity();
   for (let number = 1; number <= 25; number++)

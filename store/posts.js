@@ -1,5 +1,6 @@
 import { shallowEqual, useSelector } from 'react-redux';
 import { LIMITS } from '../domain/limits';
+import { UNUSED_EXTRAS } from '../domain/posts';
 import { addEndpoints, api, itemsOf, paged, patchQuery, selectProfile } from './api';
 import { moment, postChanged, postGone, postsReceived, selectIsPostGone, selectPost } from './heldPosts';
 
@@ -187,7 +188,8 @@ function asFirstSeenBy(profile, post) {
   };
 }
 
-export const showNewPost = (post) => (dispatch, getState) => {
+export const showNewPost = (news) => (dispatch, getState) => {
+  const post = { ...UNUSED_EXTRAS, ...news };
   const { communityId, id: postId } = post;
   const profile = selectProfile(getState(), communityId);
   if (!profile) return;

@@ -1,4 +1,4 @@
-import { isQuestion } from '../../../domain/posts.js';
+import { differences, isQuestion, UNUSED_EXTRAS } from '../../../domain/posts.js';
 import { rooms } from '../../platform/realtime/rooms.js';
 import { audienceRooms } from './audience.js';
 
@@ -15,18 +15,19 @@ async function memberRooms(tx, post) {
 }
 
 // The words go last, as V8 decodes whatever comes before the first Japanese letter in one quick copy.
-const asNew = ({ questions, options, authorName, title, body, ...post }, targeted) => ({
-  ...post,
-  targeted,
-  unread: targeted,
-  unanswered: targeted && isQuestion(post),
-  myResponse: null,
-  questions,
-  options,
-  authorName,
-  title,
-  body,
-});
+const asNew = ({ questions, options, authorName, title, body, ...post }, targeted) =>
+  differences(UNUSED_EXTRAS, {
+    ...post,
+    targeted,
+    unread: targeted,
+    unanswered: targeted && isQuestion(post),
+    myResponse: null,
+    questions,
+    options,
+    authorName,
+    title,
+    body,
+  });
 
 const ADDRESSED_ADMINS = `
   SELECT id FROM memberships m WHERE community_id = $2 AND status = 'active' AND role = 'admin'
@@ -41,8 +42,9 @@ async function addressedAdminRooms(tx, post) {
 
 export async function emitNew({ realtime }, tx, post) {
   const [audience, addressedAdmins] = [audienceRooms(post), await addressedAdminRooms(tx, post)];
+  const news = asNew(forAudience(post), true);
   tx.afterCommit(() => {
-    realtime.emit(audience, 'post:new', asNew(forAudience(post), true), { except: addressedAdmins });
+    realtime.emit(audience, 'post:new', news, { except: addressedAdmins });
     realtime.emit(addressedAdmins, 'post:new', asNew(post, true));
     if (!post.audienceAll)
       realtime.emit([rooms.admins(post.communityId)], 'post:new', asNew(post, false), { except: audience });
