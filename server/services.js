@@ -23,6 +23,7 @@ export async function openServices(config) {
   services.storage = createStorage(services);
   /** Lets other features act on a change, inside its transaction. */
   services.announce = async (tx, name, details) => {
+    // Nothing is awaited before the first hook, so its statement leaves ahead of any that run beside it.
     for (const hook of hooks) if (hook[name]) await hook[name](services, tx, details);
   };
   return services;

@@ -19,7 +19,7 @@ const LISTS = {
   unread: 'read_at IS NULL',
 };
 
-/** A household in a leader's groups may have an adult outside them, of whom the leader is told nothing. */
+/** A household in a leader's groups may have an adult outside them, who is neither listed nor searched. */
 const isInScope = ({ scope }, bind, adultId) =>
   scope
     ? `${bind(scope)}::uuid[] && ARRAY(SELECT group_id FROM membership_groups WHERE membership_id = ${adultId})`
@@ -67,10 +67,9 @@ const readAdults = (db, post, ids) =>
   db.rows(
     ...statement(
       (bind) => `
-      SELECT m.id, m.user_id, m.display_name, m.status = 'active' AND ${isInScope(post, bind, 'm.id')} AS is_shown,
-        contact.*
-      FROM memberships m
-      LEFT JOIN LATERAL (SELECT ${contactsOf('m')} WHERE ${bind(Boolean(post.showsContacts))}) contact ON true
+      SELECT m.id, m.user_id, m.display_name, is_shown, contact.*
+      FROM memberships m CROSS JOIN coalesce(m.status = 'active' AND ${isInScope(post, bind, 'm.id')}, false) is_shown
+      LEFT JOIN LATERAL (SELECT ${contactsOf('m')} WHERE ${bind(Boolean(post.showsContacts))} AND is_shown) contact ON true
       WHERE m.id = ANY(${bind(ids)})`,
     ),
   );
